@@ -1,0 +1,97 @@
+import * as z from 'zod';
+
+import { MAX_DISPLAY_NAME_LENGTH, MAX_EMAIL_LENGTH, PASSWORD_LENGTH_RANGE } from './limits';
+import {
+    bodyWeightKgSchema,
+    countCodePoints,
+    createStoredTextSchema,
+    idSchema,
+    instantSchema,
+    unitSchema,
+} from './primitives';
+
+export const emailSchema = z
+    .string()
+    .trim()
+    .toLowerCase()
+    .max(MAX_EMAIL_LENGTH)
+    .regex(z.regexes.email, 'Must be an e-mail address');
+
+export const newPasswordSchema = z
+    .string()
+    .refine(
+        (password) => countCodePoints(password) >= PASSWORD_LENGTH_RANGE.min,
+        `Must have at least ${PASSWORD_LENGTH_RANGE.min} characters`,
+    )
+    .refine(
+        (password) => countCodePoints(password) <= PASSWORD_LENGTH_RANGE.max,
+        `Must have at most ${PASSWORD_LENGTH_RANGE.max} characters`,
+    )
+    .meta({ minLength: PASSWORD_LENGTH_RANGE.min, maxLength: PASSWORD_LENGTH_RANGE.max });
+
+export const displayNameSchema = createStoredTextSchema(MAX_DISPLAY_NAME_LENGTH);
+
+export const userSchema = z.object({
+    id: idSchema,
+    email: z.string(),
+    displayName: z.string().nullable(),
+    unit: unitSchema,
+    bodyWeightKg: z.number().nullable(),
+    createdAt: instantSchema,
+    deletionRequestedAt: instantSchema.nullable(),
+});
+export type User = z.infer<typeof userSchema>;
+
+export const tokensSchema = z.object({ accessToken: z.string(), refreshToken: z.string() });
+export type Tokens = z.infer<typeof tokensSchema>;
+
+export const authResponseSchema = tokensSchema.extend({ user: userSchema });
+export type AuthResponse = z.infer<typeof authResponseSchema>;
+
+export const signUpRequestSchema = z.object({
+    email: emailSchema,
+    password: newPasswordSchema,
+    displayName: displayNameSchema.nullish(),
+});
+export type SignUpRequest = z.infer<typeof signUpRequestSchema>;
+
+export const loginRequestSchema = z.object({
+    email: emailSchema,
+    password: z.string().min(1),
+    cancelDeletion: z.boolean().optional(),
+});
+export type LoginRequest = z.infer<typeof loginRequestSchema>;
+
+export const refreshTokenRequestSchema = z.object({ refreshToken: z.string() });
+
+export const passwordResetRequestSchema = z.object({ email: emailSchema });
+export type PasswordResetRequest = z.infer<typeof passwordResetRequestSchema>;
+
+export const confirmPasswordResetRequestSchema = z.object({
+    email: emailSchema,
+    resetCode: z.string(),
+    password: newPasswordSchema,
+});
+export type ConfirmPasswordResetRequest = z.infer<typeof confirmPasswordResetRequestSchema>;
+
+export const updateUserRequestSchema = z.object({
+    unit: unitSchema.optional(),
+    bodyWeightKg: bodyWeightKgSchema.nullish(),
+    displayName: displayNameSchema.nullish(),
+});
+export type UpdateUserRequest = z.infer<typeof updateUserRequestSchema>;
+
+export const changePasswordRequestSchema = z.object({
+    currentPassword: z.string().min(1),
+    password: newPasswordSchema,
+});
+export type ChangePasswordRequest = z.infer<typeof changePasswordRequestSchema>;
+
+export const deletionResponseSchema = z.object({ erasureAt: instantSchema });
+export type DeletionResponse = z.infer<typeof deletionResponseSchema>;
+
+export const exportRequestSchema = z.object({ format: z.enum(['csv', 'json']) });
+export type ExportFormat = z.infer<typeof exportRequestSchema>['format'];
+
+export const exportResponseSchema = z.object({ url: z.string() });
+export type ExportResponse = z.infer<typeof exportResponseSchema>;

@@ -1,0 +1,64 @@
+import * as z from 'zod';
+
+export const FLAGS = [
+    'forefootDominant',
+    'heelDominant',
+    'innerCollapse',
+    'outerRoll',
+    'asymmetry',
+] as const;
+export const flagSchema = z.enum(FLAGS);
+export type Flag = z.infer<typeof flagSchema>;
+
+/** `null` stands for a value that has no frames to be computed from. */
+const measurementSchema = z.number().nullable();
+
+const sharesSchema = z.object({
+    toe: z.number(),
+    heel: z.number(),
+    inner: z.number(),
+    outer: z.number(),
+});
+
+const repAnalysisSchema = z.object({
+    repIndex: z.int(),
+    heelShare: measurementSchema,
+    apShift: measurementSchema,
+    mlShift: measurementSchema,
+    durationMs: z.int(),
+});
+export type RepAnalysis = z.infer<typeof repAnalysisSchema>;
+
+const repMetricsSchema = z.object({
+    repIndex: z.int(),
+    leftShare: measurementSchema,
+    descentMs: z.int(),
+    ascentMs: z.int(),
+    descentLeftShare: measurementSchema,
+    ascentLeftShare: measurementSchema,
+    ascentApShift: measurementSchema,
+    ascentMlShift: measurementSchema,
+    cogPathLength: measurementSchema,
+});
+export type RepMetrics = z.infer<typeof repMetricsSchema>;
+
+export const setMetricsSchema = z.object({
+    leftShare: measurementSchema,
+    leftMeanShares: sharesSchema.nullable(),
+    rightMeanShares: sharesSchema.nullable(),
+    cogPathLength: measurementSchema,
+    cogRangeX: measurementSchema,
+    cogRangeY: measurementSchema,
+    cogEllipseArea: measurementSchema,
+    perRep: z.array(repMetricsSchema),
+});
+export type SetMetrics = z.infer<typeof setMetricsSchema>;
+
+export const analysisSchema = z.object({
+    meanShares: sharesSchema,
+    perRep: z.array(repAnalysisSchema),
+    flags: z.array(flagSchema),
+    notes: z.array(z.string()),
+    metrics: setMetricsSchema,
+});
+export type Analysis = z.infer<typeof analysisSchema>;

@@ -1,0 +1,28 @@
+import * as z from 'zod';
+
+export const errorCodeSchema = z.enum([
+    'invalid_request',
+    'unauthorized',
+    'not_found',
+    'payload_too_large',
+    'rate_limited',
+    'unavailable',
+    'internal_error',
+    'email_taken',
+    'invalid_credentials',
+    'deletion_pending',
+    'invalid_token',
+    'mail_unavailable',
+    'invalid_reset_code',
+    'expired',
+    'pairing_ended',
+    'not_pt_mode',
+]);
+export type ErrorCode = z.infer<typeof errorCodeSchema>;
+
+export const errorResponseSchema = z.object({
+    code: errorCodeSchema,
+    message: z.string(),
+    fields: z.array(z.object({ path: z.string(), message: z.string() })).optional(),
+});
+export type ErrorResponse = z.infer<typeof errorResponseSchema>;

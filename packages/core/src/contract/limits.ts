@@ -1,0 +1,18 @@
+export const BODY_WEIGHT_RANGE_KG = { min: 30, max: 250 } as const;
+export const LOAD_RANGE_KG = { min: 0, max: 500 } as const;
+
+/** Text lengths count Unicode code points. */
+export const PASSWORD_LENGTH_RANGE = { min: 8, max: 128 } as const;
+export const MAX_EMAIL_LENGTH = 254;
+export const MAX_DISPLAY_NAME_LENGTH = 100;
+export const MAX_COACH_NOTE_LENGTH = 500;
+
+export const FRAME_RATE_HZ = 50;
+export const MAX_FRAME_COUNT = 30_000;
+export const MAX_FRAME_TIME_MS = 600_000;
+export const MAX_REP_COUNT = 200;
+
+export const MAX_POLL_TIMEOUT_MS = 3000;
+export const MAX_SESSION_RANGE_DAYS = 400;
+export const MAX_SET_LIST_LIMIT = 100;
+export const DEFAULT_SET_LIST_LIMIT = 5;

@@ -1,0 +1,54 @@
+import * as z from 'zod';
+
+import { exerciseSchema, idSchema, instantSchema, loadKgSchema, modeSchema } from './primitives';
+import { trainingSessionSchema } from './records';
+
+export const PAIRING_STATES = ['pending', 'active', 'ended', 'expired'] as const;
+export type PairingState = (typeof PAIRING_STATES)[number];
+
+export const END_REASONS = ['user', 'kiosk', 'replaced', 'takeover', 'timeout'] as const;
+export type EndReason = (typeof END_REASONS)[number];
+
+export const pairingSchema = z.object({
+    id: idSchema,
+    userId: idSchema,
+    kioskId: idSchema,
+    kioskName: z.string(),
+    mode: modeSchema.nullable(),
+    exercise: exerciseSchema.nullable(),
+    loadKg: z.number(),
+    state: z.enum(PAIRING_STATES),
+    endReason: z.enum(END_REASONS).nullable(),
+    startedAt: instantSchema,
+    endedAt: instantSchema.nullable(),
+    lastHeartbeatAt: instantSchema,
+});
+export type Pairing = z.infer<typeof pairingSchema>;
+
+export const isPairingOpen = (pairing: Pick<Pairing, 'state'> | null | undefined): boolean =>
+    pairing?.state === 'pending' || pairing?.state === 'active';
+
+export const createPairingRequestSchema = z.object({
+    nonce: z.string(),
+    mode: modeSchema.optional(),
+    loadKg: loadKgSchema.optional(),
+    requestId: idSchema.optional(),
+});
+export type CreatePairingRequest = z.infer<typeof createPairingRequestSchema>;
+
+export const updatePairingRequestSchema = z.object({
+    mode: modeSchema.optional(),
+    loadKg: loadKgSchema.optional(),
+    exercise: exerciseSchema.optional(),
+});
+export type UpdatePairingRequest = z.infer<typeof updatePairingRequestSchema>;
+
+export const activePairingResponseSchema = z.object({ pairing: pairingSchema.nullable() });
+export type ActivePairingResponse = z.infer<typeof activePairingResponseSchema>;
+
+/** The user's latest pairing, open or not, with the sessions of its workout. */
+export const workoutSnapshotSchema = activePairingResponseSchema.extend({
+    cursor: z.string(),
+    sessions: z.array(trainingSessionSchema),
+});
+export type WorkoutSnapshot = z.infer<typeof workoutSnapshotSchema>;

@@ -1,0 +1,36 @@
+import * as z from 'zod';
+
+import { BODY_WEIGHT_RANGE_KG, LOAD_RANGE_KG } from './limits';
+
+export const countCodePoints = (text: string): number => Array.from(text).length;
+
+export const idSchema = z.guid();
+export const instantSchema = z.iso.datetime({ offset: true });
+export const loadKgSchema = z.number().min(LOAD_RANGE_KG.min).max(LOAD_RANGE_KG.max);
+export const bodyWeightKgSchema = z
+    .number()
+    .min(BODY_WEIGHT_RANGE_KG.min)
+    .max(BODY_WEIGHT_RANGE_KG.max);
+
+export const UNITS = ['kg', 'lb'] as const;
+export const unitSchema = z.enum(UNITS);
+export type Unit = z.infer<typeof unitSchema>;
+
+export const EXERCISES = ['squat', 'deadlift'] as const;
+export const exerciseSchema = z.enum(EXERCISES);
+export type Exercise = z.infer<typeof exerciseSchema>;
+
+export const MODES = [...EXERCISES, 'pt'] as const;
+export const modeSchema = z.enum(MODES);
+export type Mode = z.infer<typeof modeSchema>;
+
+/** Text that a PostgreSQL `text` column can hold, of at most `maxLength` code points. */
+export const createStoredTextSchema = (maxLength: number): z.ZodString =>
+    z
+        .string()
+        .refine((text) => !text.includes('\0'), 'Must not contain a NUL character')
+        .refine(
+            (text) => countCodePoints(text) <= maxLength,
+            `Must have at most ${maxLength} characters`,
+        )
+        .meta({ maxLength });
