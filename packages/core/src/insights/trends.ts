@@ -1,0 +1,63 @@
+import { getShareValue, type ShareMetric } from '../analysis/share-metrics';
+import type { Exercise, SessionSet } from '../contract';
+import { groupItems } from '../group-items';
+import { compareSetOrder, groupSetsByDay } from '../history/sets';
+import { getMean } from '../statistics';
+import { getLoadKey } from '../units/mass';
+
+/** One set in a trend. `value` is a share from 0 to 1, or kilograms for the top load. */
+export interface TrendPoint {
+    setId: string;
+    recordedAt: string;
+    /** `recordedAt` in epoch milliseconds. */
+    timeMs: number;
+    loadKg: number;
+    value: number;
+}
+
+/** The mean of a group of points, through which a chart draws its line. */
+export type TrendMean = Pick<TrendPoint, 'timeMs' | 'loadKg' | 'value'>;
+
+const listWorkSets = (sets: readonly SessionSet[], exercise: Exercise): SessionSet[] =>
+    sets.filter((set) => set.exercise === exercise && !set.isWarmup).sort(compareSetOrder);
+
+const toTrendPoint = ({ id, recordedAt, loadKg }: SessionSet, value: number): TrendPoint => ({
+    setId: id,
+    recordedAt,
+    timeMs: Date.parse(recordedAt),
+    loadKg,
+    value,
+});
+
+const toTrendMean = (points: readonly TrendPoint[]): TrendMean => ({
+    timeMs: getMean(points.map((point) => point.timeMs)),
+    loadKg: getMean(points.map((point) => point.loadKg)),
+    value: getMean(points.map((point) => point.value)),
+});
+
+/** Returns one point for each work set that has a value, oldest first. */
+export const getShareTrend = (
+    sets: readonly SessionSet[],
+    exercise: Exercise,
+    metric: ShareMetric,
+): TrendPoint[] =>
+    listWorkSets(sets, exercise).flatMap((set) => {
+        const value = getShareValue(set, metric);
+        return value === null ? [] : toTrendPoint(set, value);
+    });
+
+/** Returns each day's heaviest work set, the latest of equals, oldest day first. */
+export const getTopLoadTrend = (sets: readonly SessionSet[], exercise: Exercise): TrendPoint[] =>
+    Array.from(groupSetsByDay(listWorkSets(sets, exercise)).values(), (daySets) => {
+        const topSet = daySets.reduce((top, set) => (set.loadKg >= top.loadKg ? set : top));
+        return toTrendPoint(topSet, topSet.loadKg);
+    });
+
+export const getMeansByDay = (points: readonly TrendPoint[]): TrendMean[] =>
+    Array.from(groupSetsByDay(points).values(), toTrendMean);
+
+/** Returns one mean for each load, lightest first. */
+export const getMeansByLoad = (points: readonly TrendPoint[]): TrendMean[] =>
+    Array.from(groupItems(points, (point) => getLoadKey(point.loadKg)).values(), toTrendMean).sort(
+        (first, second) => first.loadKg - second.loadKg,
+    );

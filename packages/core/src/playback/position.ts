@@ -1,0 +1,29 @@
+import type { Phase } from '../analysis/phases';
+import { getLoadDistribution, type LoadDistribution } from '../analysis/shares';
+import type { RepSpan } from '../contract';
+import type { FrameChannels } from '../frames/channels';
+
+export interface RepPosition {
+    repIndex: number;
+    phase: Phase;
+}
+
+/**
+ * Returns `null` between reps. The descent includes `bottomT`, and the instant at which two reps
+ * touch belongs to the later one.
+ */
+export const getRepPositionAt = (
+    repBoundaries: readonly RepSpan[],
+    timeMs: number,
+): RepPosition | null => {
+    const nextIndex = repBoundaries.findIndex(({ startT }) => startT > timeMs);
+    const rep = repBoundaries[(nextIndex === -1 ? repBoundaries.length : nextIndex) - 1];
+    if (!rep || timeMs > rep.endT) return null;
+    const isDescent = timeMs <= rep.bottomT && rep.bottomT > rep.startT;
+    return { repIndex: rep.repIndex, phase: isDescent ? 'descent' : 'ascent' };
+};
+
+export const getFrameDistribution = (
+    channels: FrameChannels,
+    frameIndex: number,
+): LoadDistribution => getLoadDistribution(channels, [{ start: frameIndex, end: frameIndex + 1 }]);
