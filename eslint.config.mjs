@@ -17,7 +17,7 @@ const workspaceZones = [
     createZone(['src', 'index.ts'], 'server', 'The app shares code with the server through core.'),
     createZone('server', 'src', 'The server shares code with the app through core.'),
     createZone(
-        ['src', 'server', 'packages', 'app-config', 'app.config.ts', 'index.ts', 'unistyles.ts'],
+        ['src', 'server', 'packages', 'app.config.ts', 'index.ts', 'unistyles.ts'],
         ['dev', 'e2e', 'bench'],
         'A release builds with dev/, e2e/ and bench/ deleted.',
     ),

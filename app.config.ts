@@ -1,0 +1,162 @@
+import type { ExpoConfig } from 'expo/config';
+
+import { version } from './package.json';
+
+const DARK_BACKGROUND = '#0a0a0a';
+const LIGHT_BACKGROUND = '#ffffff';
+const LOGO_PATH = './assets/logo.png';
+
+const CAMERA_PERMISSION_TEXTS = {
+    en: 'Solemap uses the camera only to scan the QR code on the kiosk.',
+    de: 'Solemap nutzt die Kamera nur, um den QR-Code am Kiosk zu scannen.',
+    es: 'Solemap usa la cámara solo para escanear el código QR del quiosco.',
+    ko: 'Solemap은 키오스크의 QR 코드를 스캔할 때만 카메라를 사용합니다.',
+};
+
+const INTER_FONTS = ['400Regular', '500Medium', '600SemiBold', '700Bold', '800ExtraBold'].map(
+    (variant) => ({
+        path: `@expo-google-fonts/inter/${variant}/Inter_${variant}.ttf`,
+        weight: Number.parseInt(variant, 10),
+    }),
+);
+
+/** What the server or Crashlytics receives, in Apple's categories. */
+const COLLECTED_DATA_TYPES = [
+    'EmailAddress',
+    'Name',
+    'UserID',
+    'Health', // Body weight
+    'Fitness', // Sets and their measurements
+    'OtherUserContent', // Coach notes
+    'CrashData',
+    'OtherDiagnosticData',
+];
+
+/** Apple's reason codes, as the privacy manifests of React Native and Expo's modules give them. */
+const ACCESSED_API_REASONS = {
+    DiskSpace: ['85F4.1', 'E174.1'],
+    FileTimestamp: ['3B52.1', 'C617.1'],
+    SystemBootTime: ['35F9.1'],
+    UserDefaults: ['CA92.1'],
+};
+
+const assertHttpsApiUrl = (apiUrl: string): void => {
+    if (!apiUrl.startsWith('https://') || !URL.canParse(apiUrl)) {
+        throw new Error(
+            `EXPO_PUBLIC_API_URL must be an https:// URL in a release build, but is "${apiUrl}".`,
+        );
+    }
+};
+
+const appIdentifier = process.env.APP_IDENTIFIER || 'app.solemap';
+const buildNumber = process.env.APP_BUILD_NUMBER || '1';
+if (!/^[1-9]\d*$/.test(buildNumber)) {
+    throw new Error(`APP_BUILD_NUMBER must be a positive integer, but is "${buildNumber}".`);
+}
+
+const config: ExpoConfig = {
+    name: process.env.APP_NAME || 'Solemap',
+    slug: 'solemap',
+    scheme: 'solemap',
+    version,
+    platforms: ['ios', 'android'],
+    orientation: 'portrait',
+    userInterfaceStyle: 'automatic',
+    icon: './assets/icon.png',
+    experiments: { typedRoutes: true, reactCompiler: true },
+    locales: Object.fromEntries(
+        Object.entries(CAMERA_PERMISSION_TEXTS).map(([language, text]) => [
+            language,
+            { ios: { NSCameraUsageDescription: text } },
+        ]),
+    ),
+    ios: {
+        bundleIdentifier: appIdentifier,
+        buildNumber,
+        appleTeamId: process.env.APPLE_TEAM_ID || undefined,
+        googleServicesFile: process.env.GOOGLE_SERVICES_PLIST,
+        config: { usesNonExemptEncryption: false },
+        infoPlist: { CFBundleAllowMixedLocalizations: true },
+        privacyManifests: {
+            NSPrivacyTracking: false,
+            NSPrivacyCollectedDataTypes: COLLECTED_DATA_TYPES.map((dataType) => ({
+                NSPrivacyCollectedDataType: `NSPrivacyCollectedDataType${dataType}`,
+                NSPrivacyCollectedDataTypeLinked: true,
+                NSPrivacyCollectedDataTypeTracking: false,
+                NSPrivacyCollectedDataTypePurposes: [
+                    'NSPrivacyCollectedDataTypePurposeAppFunctionality',
+                ],
+            })),
+            NSPrivacyAccessedAPITypes: Object.entries(ACCESSED_API_REASONS).map(
+                ([category, reasons]) => ({
+                    NSPrivacyAccessedAPIType: `NSPrivacyAccessedAPICategory${category}`,
+                    NSPrivacyAccessedAPITypeReasons: reasons,
+                }),
+            ),
+        },
+    },
+    android: {
+        package: appIdentifier,
+        versionCode: Number(buildNumber),
+        googleServicesFile: process.env.GOOGLE_SERVICES_JSON,
+        adaptiveIcon: {
+            foregroundImage: LOGO_PATH,
+            monochromeImage: LOGO_PATH,
+            backgroundColor: DARK_BACKGROUND,
+        },
+        // From Android 12, device-to-device transfer ignores this flag. It follows the rules of
+        // expo-secure-store, which leave out the tokens and every file, MMKV's included.
+        allowBackup: false,
+        // Expo's project template and expo-file-system declare these.
+        blockedPermissions: [
+            'android.permission.READ_EXTERNAL_STORAGE',
+            'android.permission.WRITE_EXTERNAL_STORAGE',
+            'android.permission.SYSTEM_ALERT_WINDOW',
+        ],
+    },
+    plugins: [
+        ['expo-router', { root: './src/routes', sitemap: false }],
+        ['expo-localization', { supportedLocales: Object.keys(CAMERA_PERMISSION_TEXTS) }],
+        [
+            'expo-camera',
+            {
+                cameraPermission: CAMERA_PERMISSION_TEXTS.en,
+                microphonePermission: false,
+                recordAudioAndroid: false,
+            },
+        ],
+        ['expo-secure-store', { faceIDPermission: false }],
+        [
+            'expo-font',
+            {
+                // iOS reads the family name, Inter, from the files.
+                ios: { fonts: INTER_FONTS.map(({ path }) => path) },
+                android: { fonts: [{ fontFamily: 'Inter', fontDefinitions: INTER_FONTS }] },
+            },
+        ],
+        [
+            'expo-splash-screen',
+            {
+                image: LOGO_PATH,
+                imageWidth: 240,
+                backgroundColor: LIGHT_BACKGROUND,
+                dark: { image: LOGO_PATH, backgroundColor: DARK_BACKGROUND },
+            },
+        ],
+        '@react-native-firebase/app',
+        '@react-native-firebase/crashlytics',
+        // Firebase comes through Swift Package Manager, which requires dynamic frameworks.
+        ['expo-build-properties', { ios: { useFrameworks: 'dynamic' } }],
+    ],
+};
+
+// Expo sets NODE_ENV to "production" when it bundles a release, from Xcode and Gradle too. By then
+// it has already loaded this module, so the check belongs in the function.
+const getConfig = (): ExpoConfig => {
+    if (process.env.NODE_ENV === 'production') {
+        assertHttpsApiUrl(process.env.EXPO_PUBLIC_API_URL ?? '');
+    }
+    return config;
+};
+
+export default getConfig;

@@ -1,0 +1,28 @@
+import assert from 'node:assert/strict';
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
+
+export const checkIosProject = (projectDirectory: string): void => {
+    const readFile = (path: string): string => readFileSync(join(projectDirectory, path), 'utf8');
+    const infoPlist = readFile('Solemap/Info.plist');
+
+    // iOS prompts only for a permission that has a usage description. The development client
+    // finds Metro on the local network, and its build phase deletes that key from a release.
+    assert.deepEqual(infoPlist.match(/\w+UsageDescription/g)?.sort(), [
+        'NSCameraUsageDescription',
+        'NSLocalNetworkUsageDescription',
+    ]);
+    assert.match(
+        readFile('Solemap.xcodeproj/project.pbxproj'),
+        /Delete :NSLocalNetworkUsageDescription/,
+    );
+
+    for (const language of ['en', 'de', 'es', 'ko']) {
+        assert.match(
+            readFile(`Solemap/Supporting/${language}.lproj/InfoPlist.strings`),
+            /NSCameraUsageDescription.+Solemap/,
+        );
+    }
+    assert.match(infoPlist, /CFBundleURLSchemes<\/key>\s*<array>\s*<string>solemap</);
+    assert.match(readFile('Solemap/PrivacyInfo.xcprivacy'), /NSPrivacyTracking<\/key>\s*<false/);
+};
