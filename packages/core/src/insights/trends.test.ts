@@ -1,0 +1,33 @@
+import { expect, it } from 'vitest';
+
+import { createSet } from '../testing/records';
+import { getMeansByDay, getMeansByLoad, getShareTrend, getTopLoadTrend } from './trends';
+
+const sets = [
+    createSet('2027-01-06T10:00:00', { id: 'third', loadKg: 60, leftShare: 0.25 }),
+    createSet('2027-01-06T10:05:00', { id: 'empty', loadKg: 50, leftShare: null }),
+    createSet('2027-01-04T10:00:00', { id: 'warmup', loadKg: 100, isWarmup: true }),
+    createSet('2027-01-04T10:05:00', { id: 'first', loadKg: 80, leftShare: 0.75 }),
+    createSet('2027-01-04T10:10:00', { id: 'second', loadKg: 60, leftShare: 0.5 }),
+    createSet('2027-01-04T10:20:00', { id: 'deadlift', loadKg: 120, exercise: 'deadlift' }),
+];
+const points = getShareTrend(sets, 'squat', 'leftShare');
+
+it("lists an exercise's measured work sets, oldest first", () => {
+    expect(points.map((point) => point.setId)).toEqual(['first', 'second', 'third']);
+});
+
+it("takes each day's heaviest work set as its top load", () => {
+    expect(getTopLoadTrend(sets, 'squat')).toMatchObject([
+        { setId: 'first', value: 80 },
+        { setId: 'third', value: 60 },
+    ]);
+});
+
+it('averages by day and by load', () => {
+    expect(getMeansByDay(points).map((mean) => mean.value)).toEqual([0.625, 0.25]);
+    expect(getMeansByLoad(points)).toMatchObject([
+        { loadKg: 60, value: 0.375 },
+        { loadKg: 80, value: 0.75 },
+    ]);
+});
