@@ -29,7 +29,7 @@ export const newPasswordSchema = z
     )
     .meta({ minLength: PASSWORD_LENGTH_RANGE.min, maxLength: PASSWORD_LENGTH_RANGE.max });
 
-export const displayNameSchema = createStoredTextSchema(MAX_DISPLAY_NAME_LENGTH);
+export const displayNameSchema = createStoredTextSchema(MAX_DISPLAY_NAME_LENGTH).trim();
 
 export const userSchema = z.object({
     id: idSchema,
@@ -90,7 +90,8 @@ export type ChangePasswordRequest = z.infer<typeof changePasswordRequestSchema>;
 export const deletionResponseSchema = z.object({ erasureAt: instantSchema });
 export type DeletionResponse = z.infer<typeof deletionResponseSchema>;
 
-export const exportRequestSchema = z.object({ format: z.enum(['csv', 'json']) });
+export const EXPORT_FORMATS = ['csv', 'json'] as const;
+export const exportRequestSchema = z.object({ format: z.enum(EXPORT_FORMATS) });
 export type ExportFormat = z.infer<typeof exportRequestSchema>['format'];
 
 export const exportResponseSchema = z.object({ url: z.string() });

@@ -62,3 +62,19 @@ export const analysisSchema = z.object({
     metrics: setMetricsSchema,
 });
 export type Analysis = z.infer<typeof analysisSchema>;
+
+/** The part of an analysis whose size does not depend on the rep count. */
+export const setOverviewSchema = z.object({
+    ...analysisSchema.pick({ flags: true, meanShares: true }).shape,
+    ...setMetricsSchema.pick({ leftMeanShares: true, rightMeanShares: true, leftShare: true })
+        .shape,
+});
+export type SetOverview = z.infer<typeof setOverviewSchema>;
+
+export const toSetOverview = ({ flags, meanShares, metrics }: Analysis): SetOverview => ({
+    flags,
+    meanShares,
+    leftMeanShares: metrics.leftMeanShares,
+    rightMeanShares: metrics.rightMeanShares,
+    leftShare: metrics.leftShare,
+});

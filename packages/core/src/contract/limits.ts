@@ -16,3 +16,7 @@ export const MAX_POLL_TIMEOUT_MS = 3000;
 export const MAX_SESSION_RANGE_DAYS = 400;
 export const MAX_SET_LIST_LIMIT = 100;
 export const DEFAULT_SET_LIST_LIMIT = 5;
+
+/** Body sizes count decompressed bytes. */
+export const MAX_UPLOAD_BYTES = 16 * 1024 * 1024;
+export const MAX_BODY_BYTES = 16 * 1024;

@@ -32,7 +32,7 @@ export const createPairingRequestSchema = z.object({
     nonce: z.string(),
     mode: modeSchema.optional(),
     loadKg: loadKgSchema.optional(),
-    requestId: idSchema.optional(),
+    requestId: idSchema.toLowerCase().optional(),
 });
 export type CreatePairingRequest = z.infer<typeof createPairingRequestSchema>;
 

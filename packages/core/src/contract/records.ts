@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-import { analysisSchema, setMetricsSchema } from './analysis';
+import { analysisSchema, setOverviewSchema } from './analysis';
 import { frameSchema, repSpanSchema } from './frames';
 import { MAX_COACH_NOTE_LENGTH } from './limits';
 import {
@@ -23,11 +23,7 @@ const setBaseSchema = z.object({
 });
 
 /** The part of a set that a session embeds: what Live, History and Reports draw. */
-const sessionSetSchema = setBaseSchema.extend({
-    ...analysisSchema.pick({ flags: true, meanShares: true }).shape,
-    ...setMetricsSchema.pick({ leftMeanShares: true, rightMeanShares: true, leftShare: true })
-        .shape,
-});
+const sessionSetSchema = setBaseSchema.extend(setOverviewSchema.shape);
 export type SessionSet = z.infer<typeof sessionSetSchema>;
 
 export const setSummarySchema = setBaseSchema.extend({

@@ -1,0 +1,38 @@
+import type { UserRow } from '@solemap/server/db/schema/index';
+import type { MaintenanceRepository } from '@solemap/server/modules/maintenance/repository';
+
+import { cascadeDeletes, type Tables } from './tables';
+
+const hasRequestedDeletion = ({ deletionRequestedAt }: UserRow, requestedBy: Date): boolean =>
+    deletionRequestedAt !== null && deletionRequestedAt <= requestedBy;
+
+export const createMaintenanceRepository = (tables: Tables): MaintenanceRepository => ({
+    checkConnection: async () => {},
+    deleteExpiredRows: async (now) => {
+        for (const table of [tables.nonces, tables.resetCodes, tables.exportLinks]) {
+            table.deleteRows(({ expiresAt }) => expiresAt <= now);
+        }
+        tables.tokenPairs.deleteRows(({ refreshExpiresAt }) => refreshExpiresAt <= now);
+    },
+    deleteEmptyTokenFamilies: async () => {
+        tables.tokenFamilies.deleteRows(
+            ({ id }) => !tables.tokenPairs.findRow(({ familyId }) => familyId === id),
+        );
+        cascadeDeletes(tables);
+    },
+    eraseWorkouts: async (requestedBy, limit) => {
+        const batch = tables.workouts
+            .filterRows(({ userId }) =>
+                hasRequestedDeletion(tables.users.getRow(userId), requestedBy),
+            )
+            .slice(0, limit);
+        for (const { id } of batch) tables.workouts.delete(id);
+        cascadeDeletes(tables);
+        return batch.length;
+    },
+    eraseUsers: async (requestedBy) => {
+        const users = tables.users.deleteRows((user) => hasRequestedDeletion(user, requestedBy));
+        cascadeDeletes(tables);
+        return users.length;
+    },
+});

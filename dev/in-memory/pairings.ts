@@ -1,0 +1,76 @@
+import type { PairingRow } from '@solemap/server/db/schema/index';
+import type { Repositories } from '@solemap/server/dependencies';
+import type { PairingOwner, PairingRecord } from '@solemap/server/modules/pairings/repository';
+
+import { incrementWorkoutRevision, type Tables } from './tables';
+
+const isOwnedBy = (row: PairingRow, owner: PairingOwner): boolean =>
+    'userId' in owner ? row.userId === owner.userId : row.kioskId === owner.kioskId;
+
+export const createPairingRepositories = (
+    tables: Tables,
+): Pick<Repositories, 'kiosks' | 'pairings'> => {
+    const findLastRecord = (predicate: (row: PairingRow) => boolean): PairingRecord | undefined => {
+        const row = tables.pairings.filterRows(predicate).at(-1);
+        return row && { ...row, kioskName: tables.kiosks.getRow(row.kioskId).name };
+    };
+
+    return {
+        kiosks: {
+            insertKiosk: async (kiosk) => {
+                tables.kiosks.set(kiosk.id, kiosk);
+            },
+            listKiosks: async () => [...tables.kiosks.values()],
+            findKioskByKey: async (keyHash) =>
+                tables.kiosks.findRow((kiosk) => kiosk.keyHash === keyHash),
+            lockKiosk: async (kioskId) => tables.kiosks.get(kioskId),
+            updateKiosk: async (kioskId, changes) => tables.kiosks.updateRow(kioskId, changes),
+            insertNonce: async (nonce) => {
+                tables.nonces.set(nonce.nonceHash, nonce);
+            },
+            deleteNonce: async (nonceHash) =>
+                tables.nonces.deleteRows((nonce) => nonce.nonceHash === nonceHash)[0],
+        },
+
+        pairings: {
+            insertWorkout: async (workout) => {
+                tables.workouts.set(workout.id, workout);
+            },
+            incrementWorkoutRevision: async (workoutId) =>
+                incrementWorkoutRevision(tables, workoutId),
+            insertPairing: async (pairing) => {
+                tables.pairings.set(pairing.id, { ...pairing, sequence: ++tables.lastSequence });
+            },
+            updateUnendedPairing: async (pairingId, changes) => {
+                if (!tables.pairings.get(pairingId)?.endedAt) {
+                    tables.pairings.updateRow(pairingId, changes);
+                }
+            },
+            lockPairing: async (owner, pairingId) =>
+                findLastRecord((row) => row.id === pairingId && isOwnedBy(row, owner)),
+            lockUnendedPairings: async (...owners) =>
+                tables.pairings.filterRows(
+                    (row) => !row.endedAt && owners.some((owner) => isOwnedBy(row, owner)),
+                ),
+            findLatestPairing: async (userId) => {
+                const record = findLastRecord((row) => row.userId === userId);
+                if (!record) return undefined;
+                const { revision } = tables.workouts.getRow(record.workoutId);
+                return { ...record, workoutRevision: revision };
+            },
+            findPairingByRequest: async (userId, requestId) =>
+                findLastRecord((row) => row.userId === userId && row.requestId === requestId),
+            findKioskPairing: async (kioskId, pairingId) =>
+                tables.pairings.findRow((row) => row.id === pairingId && row.kioskId === kioskId),
+            findUnendedKioskPairing: async (kioskId) => {
+                const record = findLastRecord((row) => row.kioskId === kioskId && !row.endedAt);
+                if (!record) return undefined;
+                return { ...record, displayName: tables.users.getRow(record.userId).displayName };
+            },
+            findNextKioskPairing: async ({ kioskId, sequence }) =>
+                tables.pairings.findRow(
+                    (row) => row.kioskId === kioskId && row.sequence > sequence,
+                ),
+        },
+    };
+};

@@ -1,0 +1,62 @@
+import type * as schema from '@solemap/server/db/schema/index';
+
+import { Table } from './table';
+
+export interface Tables {
+    lastSequence: number;
+    users: Table<schema.UserRow>;
+    tokenFamilies: Table<schema.TokenFamilyRow>;
+    tokenPairs: Table<schema.TokenPairRow>;
+    resetCodes: Table<schema.ResetCodeRow>;
+    exportLinks: Table<schema.ExportLinkRow>;
+    kiosks: Table<schema.KioskRow>;
+    nonces: Table<schema.NonceRow>;
+    workouts: Table<schema.WorkoutRow>;
+    pairings: Table<schema.PairingRow>;
+    sessions: Table<schema.SessionRow>;
+    sets: Table<schema.SetRow>;
+    setFrames: Table<schema.SetFramesRow>;
+    uploadReceipts: Table<schema.UploadReceiptRow>;
+}
+
+/** Returns a copy of `source`, or empty tables without one. */
+export const createTables = (source?: Tables): Tables => ({
+    lastSequence: source?.lastSequence ?? 0,
+    users: new Table(source?.users),
+    tokenFamilies: new Table(source?.tokenFamilies),
+    tokenPairs: new Table(source?.tokenPairs),
+    resetCodes: new Table(source?.resetCodes),
+    exportLinks: new Table(source?.exportLinks),
+    kiosks: new Table(source?.kiosks),
+    nonces: new Table(source?.nonces),
+    workouts: new Table(source?.workouts),
+    pairings: new Table(source?.pairings),
+    sessions: new Table(source?.sessions),
+    sets: new Table(source?.sets),
+    setFrames: new Table(source?.setFrames),
+    uploadReceipts: new Table(source?.uploadReceipts),
+});
+
+/** Deletes the rows whose parent is gone, as the schema's `on delete cascade` does. */
+export const cascadeDeletes = (tables: Tables): void => {
+    for (const table of [
+        tables.tokenFamilies,
+        tables.resetCodes,
+        tables.workouts,
+        tables.uploadReceipts,
+    ]) {
+        table.deleteRows(({ userId }) => !tables.users.has(userId));
+    }
+    for (const table of [tables.tokenPairs, tables.exportLinks]) {
+        table.deleteRows(({ familyId }) => !tables.tokenFamilies.has(familyId));
+    }
+    for (const table of [tables.pairings, tables.sessions]) {
+        table.deleteRows(({ workoutId }) => !tables.workouts.has(workoutId));
+    }
+    tables.sets.deleteRows(({ sessionId }) => !tables.sessions.has(sessionId));
+    tables.setFrames.deleteRows(({ setId }) => !tables.sets.has(setId));
+};
+
+export const incrementWorkoutRevision = ({ workouts }: Tables, workoutId: string): void => {
+    workouts.updateRow(workoutId, { revision: workouts.getRow(workoutId).revision + 1 });
+};

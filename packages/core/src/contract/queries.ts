@@ -1,0 +1,38 @@
+import * as z from 'zod';
+
+import {
+    DEFAULT_SET_LIST_LIMIT,
+    MAX_POLL_TIMEOUT_MS,
+    MAX_SESSION_RANGE_DAYS,
+    MAX_SET_LIST_LIMIT,
+} from './limits';
+import { exerciseSchema, instantSchema } from './primitives';
+
+const MAX_SESSION_RANGE_MS = MAX_SESSION_RANGE_DAYS * 24 * 60 * 60 * 1000;
+
+export const workoutPollQuerySchema = z.object({
+    since: z.string().optional().describe('The cursor of the last snapshot'),
+    timeoutMs: z.coerce.number().int().min(0).max(MAX_POLL_TIMEOUT_MS).default(0),
+});
+export type WorkoutPollQuery = z.infer<typeof workoutPollQuerySchema>;
+
+export const sessionRangeQuerySchema = z.object({ from: instantSchema, to: instantSchema }).refine(
+    ({ from, to }) => {
+        const rangeMs = Date.parse(to) - Date.parse(from);
+        return rangeMs >= 0 && rangeMs <= MAX_SESSION_RANGE_MS;
+    },
+    {
+        path: ['to'],
+        error: `Must be 0 to ${MAX_SESSION_RANGE_DAYS} days after from`,
+        when: ({ issues }) => issues.length === 0,
+    },
+);
+export type SessionRangeQuery = z.infer<typeof sessionRangeQuerySchema>;
+
+export const setListQuerySchema = z.object({
+    limit: z.coerce.number().int().min(1).max(MAX_SET_LIST_LIMIT).default(DEFAULT_SET_LIST_LIMIT),
+    exercise: exerciseSchema.optional(),
+});
+export type SetListQuery = z.infer<typeof setListQuerySchema>;
+
+export const setQuerySchema = z.object({ frames: z.enum(['true', 'false']).default('true') });

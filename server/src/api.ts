@@ -1,0 +1,61 @@
+import compress from '@fastify/compress';
+import cors from '@fastify/cors';
+import helmet from '@fastify/helmet';
+import { validatorCompiler } from 'fastify-type-provider-zod';
+
+import { ApiError } from './api-error';
+import { authRoutes } from './modules/accounts/auth-routes';
+import { profileRoutes } from './modules/accounts/profile-routes';
+import { exportDownloadRoutes, exportLinkRoutes } from './modules/exports/routes';
+import { kioskRoutes } from './modules/kiosks/routes';
+import { healthRoutes } from './modules/maintenance/routes';
+import { pairingRoutes } from './modules/pairings/routes';
+import { sessionRoutes } from './modules/records/session-routes';
+import { setRoutes } from './modules/records/set-routes';
+import { uploadRoutes } from './modules/uploads/routes';
+import { requireKiosk, requireUser } from './plugins/auth';
+import { openApiPlugin } from './plugins/openapi';
+import type { RoutePlugin } from './routing';
+
+const PUBLIC_ROUTES = [healthRoutes, authRoutes, exportDownloadRoutes];
+const USER_ROUTES = [profileRoutes, exportLinkRoutes, pairingRoutes, sessionRoutes, setRoutes];
+const KIOSK_ROUTES = [kioskRoutes, uploadRoutes];
+
+export const apiPlugin: RoutePlugin = async (api, context) => {
+    api.setValidatorCompiler(validatorCompiler);
+    // Responses are built field by field from typed rows, so they are not parsed a second time.
+    api.setSerializerCompiler(() => JSON.stringify);
+    api.addHook('onRequest', (_request, reply, done) => {
+        // Keeps a user's data out of the phone's HTTP cache, which signing out does not clear.
+        reply.header('cache-control', 'no-store');
+        done();
+    });
+
+    await api.register(helmet, {
+        contentSecurityPolicy: { useDefaults: false, directives: { defaultSrc: ["'none'"] } },
+    });
+    // Any origin may call: credentials are bearer tokens, which a browser never adds by itself.
+    await api.register(cors, {
+        methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
+        exposedHeaders: ['retry-after', 'x-request-id'],
+        maxAge: 7200,
+    });
+    await api.register(compress, {
+        encodings: ['gzip', 'identity'],
+        requestEncodings: ['gzip', 'identity'],
+    });
+    await api.register(openApiPlugin);
+    api.setNotFoundHandler(() => {
+        throw new ApiError('not_found');
+    });
+
+    for (const routes of PUBLIC_ROUTES) api.register(routes, context);
+    api.register(async (scope) => {
+        requireUser(scope, context.services);
+        for (const routes of USER_ROUTES) scope.register(routes, context);
+    });
+    api.register(async (scope) => {
+        requireKiosk(scope, context.services);
+        for (const routes of KIOSK_ROUTES) scope.register(routes, context);
+    });
+};

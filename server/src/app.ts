@@ -1,0 +1,51 @@
+import { randomUUID } from 'node:crypto';
+
+import fastify, { type FastifyInstance, type FastifyServerOptions, LogController } from 'fastify';
+
+import { MAX_BODY_BYTES } from '@solemap/core';
+
+import { apiPlugin } from './api';
+import type { Dependencies } from './dependencies';
+import { scheduleCleanup } from './modules/maintenance/schedule';
+import { sendError } from './plugins/errors';
+import { addJsonBodyParser } from './plugins/json-body';
+import { addRequestLogging, getLoggerOptions, type LogOptions } from './plugins/logging';
+import { createServices } from './services';
+import { MINUTE_MS } from './time';
+
+export interface AppOptions extends LogOptions, Pick<FastifyServerOptions, 'trustProxy'> {
+    /** The base of export links, without a trailing slash. Defaults to the request's origin. */
+    publicUrl?: string;
+}
+
+/** Builds the server without listening. The caller closes the storage after the app. */
+export const createApp = (
+    dependencies: Dependencies,
+    options: AppOptions = {},
+): FastifyInstance => {
+    const app = fastify({
+        logger: getLoggerOptions(options),
+        logController: new LogController({ disableRequestLogging: true }),
+        genReqId: () => randomUUID(),
+        trustProxy: options.trustProxy,
+        bodyLimit: MAX_BODY_BYTES,
+        requestTimeout: 5 * MINUTE_MS,
+        // The cleanup at start may outlast the default of 10 s.
+        pluginTimeout: 0,
+        exposeHeadRoutes: false,
+        return503OnClosing: false,
+        frameworkErrors: sendError,
+    });
+    const services = createServices(dependencies);
+
+    app.setErrorHandler(sendError);
+    addJsonBodyParser(app);
+    addRequestLogging(app);
+    scheduleCleanup(app, services.maintenance);
+    app.addHook('preClose', async () => {
+        // A connection that is busy now would otherwise stay open, idle, after its response.
+        app.server.keepAliveTimeout = 1;
+    });
+    app.register(apiPlugin, { services, publicUrl: options.publicUrl });
+    return app;
+};

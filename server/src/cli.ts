@@ -1,0 +1,105 @@
+import { Argument, Command, InvalidArgumentError } from 'commander';
+
+import { countCodePoints, idSchema } from '@solemap/core';
+
+import { createPostgresStorage } from './db/storage';
+import { exitWithError } from './fatal-error';
+import {
+    createKioskService,
+    type KioskCredentials,
+    type KioskService,
+} from './modules/kiosks/service';
+import { databaseSettingsSchema, parseSettings } from './settings';
+import { systemClock } from './time';
+
+const MAX_LABEL_LENGTH = 100;
+
+interface OutputOptions {
+    json?: boolean;
+}
+
+const parseLabel = (text: string): string => {
+    const label = text.trim();
+    if (!label || countCodePoints(label) > MAX_LABEL_LENGTH || /\p{Cc}/u.test(label)) {
+        throw new InvalidArgumentError(`Must be one line of 1 to ${MAX_LABEL_LENGTH} characters.`);
+    }
+    return label;
+};
+
+const idArgument = new Argument('<id>', 'the id that "kiosk list" shows').argParser((text) => {
+    const { data: id } = idSchema.safeParse(text.trim().toLowerCase());
+    if (!id) throw new InvalidArgumentError('Must be a UUID.');
+    return id;
+});
+
+const callKioskService = async <Result>(
+    operation: (kiosks: KioskService) => Promise<Result>,
+): Promise<Result> => {
+    const settings = parseSettings(databaseSettingsSchema, process.env);
+    const storage = await createPostgresStorage(settings.DATABASE_URL);
+    try {
+        return await operation(createKioskService({ ...storage, clock: systemClock }));
+    } finally {
+        await storage.close();
+    }
+};
+
+const printCredentials = ({ id, key }: KioskCredentials, { json }: OutputOptions): void =>
+    console.log(
+        json
+            ? JSON.stringify({ id, key })
+            : `id:  ${id}\nkey: ${key}\nStore the key on the kiosk now. It cannot be shown again.`,
+    );
+
+const program = new Command('admin').description('Manage the Solemap database at DATABASE_URL');
+const kioskCommand = program.command('kiosk').description('manage kiosks and their keys');
+
+kioskCommand
+    .command('create')
+    .description('register a kiosk and print its key')
+    .requiredOption('--name <name>', 'the name that the app shows', parseLabel)
+    .requiredOption('--location <location>', 'where the kiosk stands', parseLabel)
+    .option('--json', 'print JSON')
+    .action(async (options: OutputOptions & { name: string; location: string }) => {
+        printCredentials(await callKioskService((kiosks) => kiosks.createKiosk(options)), options);
+    });
+
+kioskCommand
+    .command('list')
+    .description('list the kiosks and when each was last seen')
+    .option('--json', 'print JSON')
+    .action(async ({ json }: OutputOptions) => {
+        const rows = await callKioskService((kiosks) => kiosks.listKiosks());
+        if (json) return console.log(JSON.stringify(rows));
+        if (rows.length === 0) return console.log('No kiosks. Add one with "kiosk create".');
+        console.table(
+            rows.map(({ id, name, location, isRevoked, lastSeenAt }) => ({
+                id,
+                name,
+                location,
+                status: isRevoked ? 'revoked' : 'active',
+                'last seen': lastSeenAt ?? 'never',
+            })),
+        );
+    });
+
+kioskCommand
+    .command('rotate-key')
+    .description('replace the key of a kiosk, revoked or not, and print it')
+    .addArgument(idArgument)
+    .option('--json', 'print JSON')
+    .action(async (id: string, options: OutputOptions) => {
+        printCredentials(await callKioskService((kiosks) => kiosks.rotateKey(id)), options);
+    });
+
+kioskCommand
+    .command('revoke')
+    .description('invalidate the key of a kiosk and end its pairing; its sets stay')
+    .addArgument(idArgument)
+    .option('--json', 'print JSON')
+    .action(async (id: string, { json }: OutputOptions) => {
+        await callKioskService((kiosks) => kiosks.revokeKiosk(id));
+        console.log(json ? JSON.stringify({ id, isRevoked: true }) : `Revoked kiosk ${id}.`);
+    });
+
+await program.parseAsync().catch(exitWithError);

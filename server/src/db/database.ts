@@ -1,0 +1,46 @@
+import { drizzle, type NodePgQueryResultHKT } from 'drizzle-orm/node-postgres';
+import type { PgDatabase } from 'drizzle-orm/pg-core';
+import pg from 'pg';
+
+import { SECOND_MS } from '../time';
+
+const POOL_SIZE = 10;
+
+/** A pool, one connection or a transaction. */
+export type Database = PgDatabase<NodePgQueryResultHKT>;
+
+/** Receives connection failures that belong to no request. */
+export type ErrorListener = (error: unknown) => void;
+
+export const createDatabase = (client: pg.Pool | pg.PoolClient | pg.Client): Database =>
+    drizzle({ client, casing: 'snake_case' });
+
+export const getConnectionConfig = (databaseUrl: string): pg.ClientConfig => ({
+    connectionString: databaseUrl,
+    application_name: 'solemap',
+    connectionTimeoutMillis: 5 * SECOND_MS,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: 10 * SECOND_MS,
+});
+
+export const createPool = (databaseUrl: string, onError: ErrorListener): pg.Pool =>
+    new pg.Pool({
+        ...getConnectionConfig(databaseUrl),
+        max: POOL_SIZE,
+        // A connection holds its prepared statements, so it is worth keeping between sets.
+        idleTimeoutMillis: 300 * SECOND_MS,
+        query_timeout: 10 * SECOND_MS,
+        // Releases the row locks of an instance that vanished without closing its sockets.
+        idle_in_transaction_session_timeout: 30 * SECOND_MS,
+    })
+        .on('error', onError)
+        // A checked-out client also rejects its query, which is where that error is handled.
+        .on('connect', (client) => client.on('error', () => {}));
+
+/** Defers `prepare` to the first use: repositories are created anew for each transaction. */
+export const prepareLazily = <Statement>(prepare: () => Statement): (() => Statement) => {
+    let statement: Statement | undefined;
+    return () => (statement ??= prepare());
+};
+
+export const getFirstRow = <Row>(rows: Row[]): Row | undefined => rows[0];

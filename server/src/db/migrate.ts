@@ -1,0 +1,20 @@
+import { sql } from 'drizzle-orm';
+import { migrate } from 'drizzle-orm/node-postgres/migrator';
+import pg from 'pg';
+
+import { MIGRATIONS_DIRECTORY } from '../migrations-directory';
+import { createDatabase, getConnectionConfig } from './database';
+
+/** Applies pending migrations. Drizzle takes no lock, so instances queue on an advisory one. */
+export const migrateDatabase = async (databaseUrl: string): Promise<void> => {
+    // A connection error also rejects the running query.
+    const client = new pg.Client(getConnectionConfig(databaseUrl)).on('error', () => {});
+    await client.connect();
+    try {
+        const db = createDatabase(client);
+        await db.execute(sql`select pg_advisory_lock(hashtext('solemap_migrations'))`);
+        await migrate(db, { migrationsFolder: MIGRATIONS_DIRECTORY });
+    } finally {
+        await client.end();
+    }
+};

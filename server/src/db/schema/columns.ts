@@ -1,0 +1,11 @@
+import { customType, pgEnum } from 'drizzle-orm/pg-core';
+
+import { END_REASONS, EXERCISES, EXPORT_FORMATS, MODES, UNITS } from '@solemap/core';
+
+export const bytea = customType<{ data: Buffer }>({ dataType: () => 'bytea' });
+
+export const unitEnum = pgEnum('unit', UNITS);
+export const modeEnum = pgEnum('training_mode', MODES);
+export const exerciseEnum = pgEnum('exercise', EXERCISES);
+export const endReasonEnum = pgEnum('end_reason', END_REASONS);
+export const exportFormatEnum = pgEnum('export_format', EXPORT_FORMATS);

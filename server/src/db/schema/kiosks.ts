@@ -1,0 +1,13 @@
+import { pgTable, text, timestamp, uuid } from 'drizzle-orm/pg-core';
+
+export const kiosks = pgTable('kiosks', {
+    id: uuid().primaryKey(),
+    name: text().notNull(),
+    location: text().notNull(),
+    /** `null` while the kiosk is revoked. */
+    keyHash: text().unique('kiosks_key_unique'),
+    createdAt: timestamp({ withTimezone: true }).notNull(),
+    lastSeenAt: timestamp({ withTimezone: true }),
+});
+
+export type KioskRow = typeof kiosks.$inferSelect;

@@ -1,0 +1,56 @@
+import { sql } from 'drizzle-orm';
+import {
+    bigint,
+    doublePrecision,
+    index,
+    pgTable,
+    timestamp,
+    uniqueIndex,
+    uuid,
+} from 'drizzle-orm/pg-core';
+
+import { endReasonEnum, exerciseEnum, modeEnum } from './columns';
+import { kiosks } from './kiosks';
+import { workouts } from './workouts';
+
+/** The state is not stored: it follows from `mode`, `endReason` and `lastHeartbeatAt`. */
+export const pairings = pgTable(
+    'pairings',
+    {
+        id: uuid().primaryKey(),
+        /** Creation order, which holds when the clocks of two instances disagree. */
+        sequence: bigint({ mode: 'number' }).generatedAlwaysAsIdentity(),
+        userId: uuid().notNull(),
+        kioskId: uuid()
+            .notNull()
+            .references(() => kiosks.id),
+        workoutId: uuid()
+            .notNull()
+            .references(() => workouts.id, { onDelete: 'cascade' }),
+        /** The token family that scanned. No foreign key: the pairing outlives it. */
+        familyId: uuid().notNull(),
+        requestId: uuid(),
+        mode: modeEnum(),
+        exercise: exerciseEnum(),
+        loadKg: doublePrecision().notNull(),
+        startedAt: timestamp({ withTimezone: true }).notNull(),
+        lastHeartbeatAt: timestamp({ withTimezone: true }).notNull(),
+        lastPhoneHeartbeatAt: timestamp({ withTimezone: true }).notNull(),
+        endedAt: timestamp({ withTimezone: true }),
+        endReason: endReasonEnum(),
+    },
+    (table) => [
+        uniqueIndex('pairings_open_user_unique')
+            .on(table.userId)
+            .where(sql`${table.endedAt} is null`),
+        uniqueIndex('pairings_open_kiosk_unique')
+            .on(table.kioskId)
+            .where(sql`${table.endedAt} is null`),
+        uniqueIndex('pairings_request_unique').on(table.requestId, table.userId),
+        index('pairings_user_index').on(table.userId, table.sequence),
+        index('pairings_kiosk_index').on(table.kioskId, table.sequence),
+        index('pairings_workout_index').on(table.workoutId, table.sequence),
+    ],
+);
+
+export type PairingRow = typeof pairings.$inferSelect;

@@ -1,0 +1,80 @@
+import { RateLimiterDrizzle } from 'rate-limiter-flexible';
+
+import { ApiError } from '../api-error';
+import type { Repositories, Storage } from '../dependencies';
+import { createResetCodeRepository } from '../modules/accounts/reset-code-repository';
+import { createTokenRepository } from '../modules/accounts/token-repository';
+import { createUserRepository } from '../modules/accounts/user-repository';
+import { createExportRepository } from '../modules/exports/repository';
+import { createKioskRepository } from '../modules/kiosks/repository';
+import { createMaintenanceRepository } from '../modules/maintenance/repository';
+import { createPairingRepository } from '../modules/pairings/repository';
+import { createSessionRepository } from '../modules/records/session-repository';
+import { createSetRepository } from '../modules/records/set-repository';
+import { createUploadRepository } from '../modules/uploads/repository';
+import { createRateLimiter } from '../rate-limiter';
+import { createPostgresChangeNotifier } from './change-notifier';
+import { createDatabase, createPool, type Database, type ErrorListener } from './database';
+import { isDatabaseUnavailable } from './errors';
+import { migrateDatabase } from './migrate';
+import { rateLimits } from './schema';
+
+const createRepositories = (db: Database): Repositories => ({
+    users: createUserRepository(db),
+    tokens: createTokenRepository(db),
+    resetCodes: createResetCodeRepository(db),
+    kiosks: createKioskRepository(db),
+    pairings: createPairingRepository(db),
+    uploads: createUploadRepository(db),
+    sessions: createSessionRepository(db),
+    sets: createSetRepository(db),
+    exports: createExportRepository(db),
+    maintenance: createMaintenanceRepository(db),
+});
+
+/** Migrates the database at `databaseUrl` and connects to it. */
+export const createPostgresStorage = async (
+    databaseUrl: string,
+    onError: ErrorListener = () => {},
+): Promise<Storage> => {
+    await migrateDatabase(databaseUrl).catch((cause: unknown) => {
+        throw new Error('Cannot open the database at DATABASE_URL', { cause });
+    });
+    const pool = createPool(databaseUrl, onError);
+    const db = createDatabase(pool);
+    const changeNotifier = createPostgresChangeNotifier(databaseUrl, db, onError);
+
+    return {
+        repositories: createRepositories(db),
+        changeNotifier,
+        rateLimiter: createRateLimiter(
+            (options) =>
+                new RateLimiterDrizzle({
+                    ...options,
+                    storeClient: db,
+                    schema: rateLimits,
+                    clearExpiredByTimeout: false,
+                }),
+        ),
+        runInTransaction: async (operation) => {
+            const client = await pool.connect().catch((cause: unknown) => {
+                throw new ApiError('unavailable', { cause });
+            });
+            try {
+                const result = await createDatabase(client).transaction((transaction) =>
+                    operation(createRepositories(transaction)),
+                );
+                client.release();
+                return result;
+            } catch (error) {
+                // After a timeout the transaction may still be open, so the client is discarded.
+                client.release(isDatabaseUnavailable(error));
+                throw error;
+            }
+        },
+        close: async () => {
+            await changeNotifier.close();
+            await pool.end();
+        },
+    };
+};

@@ -1,0 +1,14 @@
+import { createTransport } from 'nodemailer';
+
+export interface Mail {
+    to: string;
+    subject: string;
+    text: string;
+}
+
+export interface Mailer {
+    sendMail(mail: Mail): Promise<unknown>;
+}
+
+export const createSmtpMailer = (smtpUrl: string, from: string): Mailer =>
+    createTransport(smtpUrl, { from });

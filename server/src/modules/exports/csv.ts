@@ -1,0 +1,64 @@
+import { pipeline, type Readable } from 'node:stream';
+
+import { stringify } from 'csv-stringify';
+
+import { getSetVolumeKg, ZONE_NAMES, type Zones } from '@solemap/core';
+
+import type { ExportedSet } from './history';
+
+type Cell = string | number | boolean | null | undefined;
+type Columns = Record<string, (set: ExportedSet) => Cell>;
+
+const createZoneColumns = (
+    prefix: string,
+    getShares: (set: ExportedSet) => Zones | null,
+): Columns =>
+    Object.fromEntries(
+        ZONE_NAMES.map((zone) => [`${prefix}.${zone}`, (set) => getShares(set)?.[zone]]),
+    );
+
+const COLUMNS: Columns = {
+    recordedAt: (set) => set.recordedAt.toISOString(),
+    kioskName: (set) => set.kioskName,
+    mode: (set) => set.mode,
+    exercise: (set) => set.exercise,
+    index: (set) => set.index,
+    isWarmup: (set) => set.isWarmup,
+    loadKg: (set) => set.loadKg,
+    reps: (set) => set.reps,
+    volumeKg: getSetVolumeKg,
+    ...createZoneColumns('meanShares', (set) => set.analysis.meanShares),
+    ...createZoneColumns('leftMeanShares', (set) => set.analysis.metrics.leftMeanShares),
+    ...createZoneColumns('rightMeanShares', (set) => set.analysis.metrics.rightMeanShares),
+    leftShare: (set) => set.analysis.metrics.leftShare,
+    cogPathLength: (set) => set.analysis.metrics.cogPathLength,
+    cogRangeX: (set) => set.analysis.metrics.cogRangeX,
+    cogRangeY: (set) => set.analysis.metrics.cogRangeY,
+    cogEllipseArea: (set) => set.analysis.metrics.cogEllipseArea,
+    flags: (set) => set.analysis.flags.join(' '),
+    coachNote: (set) => set.coachNote,
+    sessionId: (set) => set.sessionId,
+    setId: (set) => set.id,
+};
+
+async function* iterateRows(sets: AsyncIterable<ExportedSet>): AsyncGenerator<Cell[]> {
+    yield Object.keys(COLUMNS);
+    const cellGetters = Object.values(COLUMNS);
+    for await (const set of sets) yield cellGetters.map((getCell) => getCell(set));
+}
+
+export const createCsvStream = (sets: AsyncIterable<ExportedSet>): Readable =>
+    pipeline(
+        iterateRows(sets),
+        stringify({
+            // Excel reads UTF-8 only after a byte order mark.
+            bom: true,
+            record_delimiter: 'windows',
+            // Spreadsheets split on a bare line break, and in some locales on `;` or a tab.
+            quoted_match: /[\r\n;\t]/,
+            escape_formulas: true,
+            cast: { boolean: String },
+        }),
+        // An error destroys the returned stream, whose consumer reports it.
+        () => {},
+    );

@@ -1,0 +1,40 @@
+import { Readable } from 'node:stream';
+
+import type { MeasuredSet, User } from '@solemap/core';
+
+import type { Repositories } from '../../dependencies';
+import { decompressFrames } from '../records/compressed-frames';
+import { toSetSummary, toTrainingSession } from '../records/mappers';
+import { iterateSessions, iterateSets } from './history';
+
+async function* iterateChunks(
+    repositories: Repositories,
+    user: User,
+    now: Date,
+): AsyncGenerator<string> {
+    yield `{"user":${JSON.stringify(user)},"sessions":[`;
+    let separator = '';
+    for await (const record of iterateSessions(repositories, user.id)) {
+        yield separator + JSON.stringify(toTrainingSession(record, now));
+        separator = ',';
+    }
+
+    yield '],"sets":[';
+    separator = '';
+    for await (const record of iterateSets(repositories, user.id)) {
+        const compressedFrames = await repositories.sets.findCompressedFrames(user.id, record.id);
+        // The set was deleted after its page was read.
+        if (!compressedFrames) continue;
+        const set: MeasuredSet = {
+            ...toSetSummary(record),
+            frames: decompressFrames(compressedFrames),
+        };
+        yield separator + JSON.stringify(set);
+        separator = ',';
+    }
+    yield ']}';
+}
+
+/** A byte stream applies backpressure by size, so it holds the frames of one set at a time. */
+export const createJsonStream = (repositories: Repositories, user: User, now: Date): Readable =>
+    Readable.from(iterateChunks(repositories, user, now), { objectMode: false });

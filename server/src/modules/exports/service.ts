@@ -1,0 +1,51 @@
+import type { Readable } from 'node:stream';
+
+import type { ExportFormat } from '@solemap/core';
+
+import { ApiError, requireFound } from '../../api-error';
+import type { Dependencies } from '../../dependencies';
+import { generateSecret, hashText } from '../../secrets';
+import { addMs, MINUTE_MS } from '../../time';
+import { toUser } from '../accounts/account-service';
+import { lockPrincipal, type Principal } from '../accounts/token-service';
+import { createCsvStream } from './csv';
+import { iterateSets } from './history';
+import { createJsonStream } from './json';
+
+const LINK_LIFETIME_MS = 5 * MINUTE_MS;
+
+interface ExportService {
+    createExportToken(principal: Principal, format: ExportFormat): Promise<string>;
+    openExport(token: string): Promise<{ format: ExportFormat; stream: Readable }>;
+}
+
+export const createExportService = ({
+    repositories,
+    runInTransaction,
+    clock,
+}: Dependencies): ExportService => ({
+    createExportToken: (principal, format) =>
+        runInTransaction(async (transaction) => {
+            await lockPrincipal(transaction, principal);
+            const token = generateSecret();
+            await transaction.exports.insertLink({
+                ...principal,
+                tokenHash: hashText(token),
+                format,
+                expiresAt: addMs(clock.now(), LINK_LIFETIME_MS),
+            });
+            return token;
+        }),
+
+    openExport: async (token) => {
+        const link = await repositories.exports.findLink(hashText(token));
+        const now = clock.now();
+        if (!link || link.expiresAt <= now) throw new ApiError('not_found');
+
+        const { format, userId } = link;
+        if (format === 'csv')
+            return { format, stream: createCsvStream(iterateSets(repositories, userId)) };
+        const user = toUser(requireFound(await repositories.users.findUser(userId)));
+        return { format, stream: createJsonStream(repositories, user, now) };
+    },
+});

@@ -1,0 +1,75 @@
+import type { WorkoutPollQuery, WorkoutSnapshot } from '@solemap/core';
+
+import type { Dependencies } from '../../dependencies';
+import { hashText } from '../../secrets';
+import { toTrainingSessions } from '../records/mappers';
+import { getPairingState, recordPhoneHeartbeat, toPairing } from './lifecycle';
+import type { LatestPairingRecord } from './repository';
+
+interface PollService {
+    /** Returns `null` if the snapshot still has the cursor `since` after `timeoutMs`. */
+    pollWorkout(userId: string, query: WorkoutPollQuery): Promise<WorkoutSnapshot | null>;
+}
+
+/** Covers every value of a snapshot that can change, without reading a session. */
+const createCursor = (record: LatestPairingRecord | undefined, now: Date): string => {
+    if (!record) return hashText('');
+    const { id, mode, exercise, loadKg, workoutRevision } = record;
+    return hashText(
+        [id, getPairingState(record, now), mode, exercise, loadKg, workoutRevision].join(),
+    );
+};
+
+export const createPollService = ({
+    repositories,
+    changeNotifier,
+    clock,
+}: Dependencies): PollService => {
+    const readChangedSnapshot = async (
+        userId: string,
+        since: string | undefined,
+    ): Promise<WorkoutSnapshot | null> => {
+        const latest = await repositories.pairings.findLatestPairing(userId);
+        const now = clock.now();
+        const record = latest && (await recordPhoneHeartbeat(repositories, latest, now));
+        const cursor = createCursor(record, now);
+        if (cursor === since) return null;
+        if (!record) return { cursor, pairing: null, sessions: [] };
+
+        // Sessions are read after the cursor, so a write in between is sent twice and never missed.
+        const sessions = await repositories.sessions.listWorkoutSessions(userId, record.workoutId);
+        return {
+            cursor,
+            pairing: toPairing(record, now),
+            sessions: toTrainingSessions(sessions, now),
+        };
+    };
+
+    return {
+        pollWorkout: async (userId, { since, timeoutMs }) => {
+            if (timeoutMs === 0) return readChangedSnapshot(userId, since);
+
+            let resolveSignal: (isChange: boolean) => void = () => {};
+            let isTimedOut = false;
+            const unsubscribe = changeNotifier.subscribeToChanges(userId, () =>
+                resolveSignal(true),
+            );
+            const timer = setTimeout(() => {
+                isTimedOut = true;
+                resolveSignal(false);
+            }, timeoutMs);
+
+            try {
+                while (true) {
+                    // Created before the read, so that a change during the read resolves it.
+                    const signal = new Promise<boolean>((resolve) => (resolveSignal = resolve));
+                    const snapshot = await readChangedSnapshot(userId, since);
+                    if (snapshot || isTimedOut || !(await signal)) return snapshot;
+                }
+            } finally {
+                clearTimeout(timer);
+                unsubscribe();
+            }
+        },
+    };
+};

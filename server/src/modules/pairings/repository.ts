@@ -1,0 +1,136 @@
+import { and, desc, eq, getTableColumns, gt, isNull, or, type SQL, sql } from 'drizzle-orm';
+
+import { type Database, getFirstRow, prepareLazily } from '../../db/database';
+import {
+    kiosks,
+    type PairingRow,
+    pairings,
+    users,
+    type WorkoutRow,
+    workouts,
+} from '../../db/schema';
+
+export type PairingOwner = { userId: string } | { kioskId: string };
+export type PairingRecord = PairingRow & { kioskName: string };
+export type LatestPairingRecord = PairingRecord & { workoutRevision: number };
+type KioskPairingRecord = PairingRow & { displayName: string | null };
+
+/** An "unended" pairing has no stored `endedAt`. It may have expired all the same. */
+export interface PairingRepository {
+    insertWorkout(workout: WorkoutRow): Promise<void>;
+    incrementWorkoutRevision(workoutId: string): Promise<void>;
+    insertPairing(pairing: Omit<PairingRow, 'sequence'>): Promise<void>;
+    updateUnendedPairing(pairingId: string, changes: Partial<PairingRow>): Promise<void>;
+    lockPairing(owner: PairingOwner, pairingId: string): Promise<PairingRecord | undefined>;
+    /** Locks in creation order, so that two users who swap kiosks cannot deadlock. */
+    lockUnendedPairings(...owners: PairingOwner[]): Promise<PairingRow[]>;
+    findLatestPairing(userId: string): Promise<LatestPairingRecord | undefined>;
+    findPairingByRequest(userId: string, requestId: string): Promise<PairingRecord | undefined>;
+    findKioskPairing(kioskId: string, pairingId: string): Promise<PairingRow | undefined>;
+    findUnendedKioskPairing(kioskId: string): Promise<KioskPairingRecord | undefined>;
+    findNextKioskPairing(pairing: PairingRow): Promise<PairingRow | undefined>;
+}
+
+const pairingColumns = getTableColumns(pairings);
+const recordColumns = { ...pairingColumns, kioskName: kiosks.name };
+const isPairingKiosk = eq(kiosks.id, pairings.kioskId);
+const isUnended = isNull(pairings.endedAt);
+
+const isOwnedBy = (owner: PairingOwner): SQL =>
+    'userId' in owner ? eq(pairings.userId, owner.userId) : eq(pairings.kioskId, owner.kioskId);
+
+export const createPairingRepository = (db: Database): PairingRepository => {
+    const getLatestPairingStatement = prepareLazily(() =>
+        db
+            .select({ ...recordColumns, workoutRevision: workouts.revision })
+            .from(pairings)
+            .innerJoin(kiosks, isPairingKiosk)
+            .innerJoin(workouts, eq(workouts.id, pairings.workoutId))
+            // A literal limit lets PostgreSQL reuse one plan; Drizzle's `limit` is a parameter.
+            .where(
+                sql`${pairings.id} = (
+                    select ${pairings.id} from ${pairings}
+                    where ${pairings.userId} = ${sql.placeholder('userId')}
+                    order by ${desc(pairings.sequence)} limit 1
+                )`,
+            )
+            .prepare('find_latest_pairing'),
+    );
+    const getKioskPairingStatement = prepareLazily(() =>
+        db
+            .select()
+            .from(pairings)
+            .where(
+                and(
+                    eq(pairings.id, sql.placeholder('pairingId')),
+                    eq(pairings.kioskId, sql.placeholder('kioskId')),
+                ),
+            )
+            .prepare('find_kiosk_pairing'),
+    );
+    const getUnendedKioskPairingStatement = prepareLazily(() =>
+        db
+            .select({ ...pairingColumns, displayName: users.displayName })
+            .from(pairings)
+            .innerJoin(users, eq(users.id, pairings.userId))
+            .where(and(eq(pairings.kioskId, sql.placeholder('kioskId')), isUnended))
+            .prepare('find_unended_kiosk_pairing'),
+    );
+
+    return {
+        insertWorkout: async (workout) => {
+            await db.insert(workouts).values(workout);
+        },
+        incrementWorkoutRevision: async (workoutId) => {
+            await db
+                .update(workouts)
+                .set({ revision: sql`${workouts.revision} + 1` })
+                .where(eq(workouts.id, workoutId));
+        },
+        insertPairing: async (pairing) => {
+            await db.insert(pairings).values(pairing);
+        },
+        updateUnendedPairing: async (pairingId, changes) => {
+            await db
+                .update(pairings)
+                .set(changes)
+                .where(and(eq(pairings.id, pairingId), isUnended));
+        },
+        lockPairing: (owner, pairingId) =>
+            db
+                .select(recordColumns)
+                .from(pairings)
+                .innerJoin(kiosks, isPairingKiosk)
+                .where(and(eq(pairings.id, pairingId), isOwnedBy(owner)))
+                .for('no key update', { of: pairings })
+                .then(getFirstRow),
+        lockUnendedPairings: (...owners) =>
+            db
+                .select()
+                .from(pairings)
+                .where(and(or(...owners.map(isOwnedBy)), isUnended))
+                .orderBy(pairings.sequence)
+                .for('no key update'),
+        findLatestPairing: (userId) =>
+            getLatestPairingStatement().execute({ userId }).then(getFirstRow),
+        findPairingByRequest: (userId, requestId) =>
+            db
+                .select(recordColumns)
+                .from(pairings)
+                .innerJoin(kiosks, isPairingKiosk)
+                .where(and(eq(pairings.requestId, requestId), isOwnedBy({ userId })))
+                .then(getFirstRow),
+        findKioskPairing: (kioskId, pairingId) =>
+            getKioskPairingStatement().execute({ kioskId, pairingId }).then(getFirstRow),
+        findUnendedKioskPairing: (kioskId) =>
+            getUnendedKioskPairingStatement().execute({ kioskId }).then(getFirstRow),
+        findNextKioskPairing: ({ kioskId, sequence }) =>
+            db
+                .select()
+                .from(pairings)
+                .where(and(isOwnedBy({ kioskId }), gt(pairings.sequence, sequence)))
+                .orderBy(pairings.sequence)
+                .limit(1)
+                .then(getFirstRow),
+    };
+};

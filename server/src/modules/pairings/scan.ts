@@ -1,0 +1,104 @@
+import { randomUUID } from 'node:crypto';
+
+import { type CreatePairingRequest, normalizeNonce, type Pairing } from '@solemap/core';
+
+import type { KioskRow } from '../../db/schema';
+import type { Repositories } from '../../dependencies';
+import { hashText } from '../../secrets';
+import { type Clock, getElapsedMs, MINUTE_MS } from '../../time';
+import { lockPrincipal, type Principal } from '../accounts/token-service';
+import { endPairing, resolveExercise, toPairing } from './lifecycle';
+
+const MAX_WORKOUT_GAP_MS = 30 * MINUTE_MS;
+
+interface ScanResult {
+    pairing: Pairing;
+    affectedUserIds: Set<string>;
+}
+
+/** Returns the nonce's kiosk, locked, or `null` if the nonce is not valid. */
+const consumeNonce = async (
+    { kiosks }: Repositories,
+    typedNonce: string,
+    now: Date,
+): Promise<KioskRow | null> => {
+    const nonce = normalizeNonce(typedNonce);
+    const row = nonce && (await kiosks.deleteNonce(hashText(nonce)));
+    if (!row || row.expiresAt <= now) return null;
+    const kiosk = await kiosks.lockKiosk(row.kioskId);
+    return kiosk?.keyHash ? kiosk : null;
+};
+
+/** Returns the id of the workout that a new pairing continues or starts. */
+const findOrCreateWorkout = async (
+    { pairings }: Repositories,
+    userId: string,
+    kioskId: string,
+    now: Date,
+): Promise<string> => {
+    const previous = await pairings.findLatestPairing(userId);
+    if (
+        previous?.endedAt &&
+        previous.kioskId === kioskId &&
+        previous.endReason !== 'user' &&
+        getElapsedMs(previous.endedAt, now) < MAX_WORKOUT_GAP_MS
+    ) {
+        return previous.workoutId;
+    }
+    const id = randomUUID();
+    await pairings.insertWorkout({ id, userId, revision: 0 });
+    return id;
+};
+
+/**
+ * Opens the pairing that a scan asks for, or returns `null` if its nonce is refused.
+ * The lock order is user, kiosk, pairings; any other order deadlocks with a crossing scan.
+ */
+export const applyScan = async (
+    transaction: Repositories,
+    clock: Clock,
+    principal: Principal,
+    { nonce, mode, loadKg = 0, requestId }: CreatePairingRequest,
+): Promise<ScanResult | null> => {
+    const { userId, familyId } = principal;
+    await lockPrincipal(transaction, principal);
+    const original =
+        requestId && (await transaction.pairings.findPairingByRequest(userId, requestId));
+    if (original) return { pairing: toPairing(original, clock.now()), affectedUserIds: new Set() };
+
+    const kiosk = await consumeNonce(transaction, nonce, clock.now());
+    if (!kiosk) return null;
+
+    const conflicts = await transaction.pairings.lockUnendedPairings(
+        { userId },
+        { kioskId: kiosk.id },
+    );
+    // Read after the last lock, so that no pairing ends before it started.
+    const now = clock.now();
+    for (const conflict of conflicts) {
+        const endReason = conflict.userId === userId ? 'replaced' : 'takeover';
+        await endPairing(transaction, conflict, endReason, now);
+    }
+
+    const row = {
+        id: randomUUID(),
+        userId,
+        kioskId: kiosk.id,
+        workoutId: await findOrCreateWorkout(transaction, userId, kiosk.id, now),
+        familyId,
+        requestId: requestId ?? null,
+        mode: mode ?? null,
+        exercise: mode ? resolveExercise(mode) : null,
+        loadKg,
+        startedAt: now,
+        lastHeartbeatAt: now,
+        lastPhoneHeartbeatAt: now,
+        endedAt: null,
+        endReason: null,
+    };
+    await transaction.pairings.insertPairing(row);
+    return {
+        pairing: toPairing({ ...row, kioskName: kiosk.name }, now),
+        affectedUserIds: new Set([userId, ...conflicts.map((conflict) => conflict.userId)]),
+    };
+};

@@ -1,0 +1,100 @@
+import {
+    measuredSetSchema,
+    setListQuerySchema,
+    setListSchema,
+    setQuerySchema,
+    setSummarySchema,
+    updateSetRequestSchema,
+} from '@solemap/core';
+
+import {
+    describeDownload,
+    emptyResponseSchema,
+    idParamsSchema,
+    type RoutePlugin,
+} from '../../routing';
+import { decompressFrames } from './compressed-frames';
+
+const PACKED_FRAMES_CONTENT_TYPE = 'application/octet-stream';
+
+export const setRoutes: RoutePlugin = async (app, { services: { records } }) => {
+    app.get(
+        '/sets',
+        {
+            schema: {
+                summary: 'List the latest sets, newest first',
+                querystring: setListQuerySchema,
+                response: { 200: setListSchema },
+            },
+        },
+        async ({ principal, query }) => ({
+            sets: await records.listRecentSets(principal.userId, query),
+        }),
+    );
+
+    app.get(
+        '/sets/:id',
+        {
+            schema: {
+                summary: 'Read a set, with its frames unless frames=false',
+                params: idParamsSchema,
+                querystring: setQuerySchema,
+                response: { 200: measuredSetSchema.partial({ frames: true }) },
+            },
+        },
+        async ({ principal, params, query }) => {
+            const set = await records.getSet(principal.userId, params.id);
+            if (query.frames === 'false') return set;
+            const compressedFrames = await records.getCompressedFrames(principal.userId, params.id);
+            return { ...set, frames: decompressFrames(compressedFrames) };
+        },
+    );
+
+    app.get(
+        '/sets/:id/frames',
+        {
+            // Passes the stored gzip through, and inflates it for a client that does not accept it.
+            compress: {
+                encodings: ['gzip', 'identity'],
+                inflateIfDeflated: true,
+                threshold: 0,
+                syncThreshold: Infinity,
+            },
+            schema: {
+                summary: 'Download the packed frames of a set',
+                params: idParamsSchema,
+                response: { 200: describeDownload('Packed frames', [PACKED_FRAMES_CONTENT_TYPE]) },
+            },
+        },
+        async ({ principal, params }, reply) => {
+            const compressedFrames = await records.getCompressedFrames(principal.userId, params.id);
+            return reply.type(PACKED_FRAMES_CONTENT_TYPE).send(compressedFrames);
+        },
+    );
+
+    app.patch(
+        '/sets/:id',
+        {
+            schema: {
+                summary: 'Change the load, exercise or warm-up mark of a set',
+                params: idParamsSchema,
+                body: updateSetRequestSchema,
+                response: { 200: setSummarySchema },
+            },
+        },
+        ({ principal, params, body }) => records.updateSet(principal.userId, params.id, body),
+    );
+
+    app.delete(
+        '/sets/:id',
+        {
+            schema: {
+                summary: 'Delete a set, and its session if no set is left',
+                params: idParamsSchema,
+                response: { 204: emptyResponseSchema },
+            },
+        },
+        async ({ principal, params }, reply) =>
+            reply.code(204).send(await records.deleteSet(principal.userId, params.id)),
+    );
+};

@@ -1,0 +1,115 @@
+import { and, eq, sql } from 'drizzle-orm';
+
+import type { UploadReceipt } from '@solemap/core';
+
+import { type Database, getFirstRow, prepareLazily } from '../../db/database';
+import { isUniqueViolation } from '../../db/errors';
+import {
+    type SessionRow,
+    sessions,
+    setFrames,
+    type SetFramesRow,
+    type SetRow,
+    sets,
+    uploadReceipts,
+    workouts,
+} from '../../db/schema';
+
+type NewSet = Omit<SetRow, 'id' | 'sequence' | 'sessionId'> &
+    Pick<SessionRow, 'kioskId' | 'workoutId' | 'mode'> &
+    SetFramesRow & {
+        uploadId: string;
+        /** Used only if the workout has no session in `mode` yet. */
+        newSessionId: string;
+    };
+
+export interface UploadRepository {
+    findReceipt(kioskId: string, uploadId: string): Promise<UploadReceipt | undefined>;
+    /**
+     * Atomically increments the workout's revision and stores the session, set, frames and
+     * receipt. If the kiosk has a receipt for `uploadId`, stores nothing and returns `undefined`.
+     */
+    insertSet(set: NewSet): Promise<UploadReceipt | undefined>;
+}
+
+const userId = sql.placeholder('userId');
+const kioskId = sql.placeholder('kioskId');
+const uploadId = sql.placeholder('uploadId');
+const setId = sql.placeholder('setId');
+const receiptColumns = { setId: uploadReceipts.setId, sessionId: uploadReceipts.sessionId };
+
+export const createUploadRepository = (db: Database): UploadRepository => {
+    const getReceiptStatement = prepareLazily(() =>
+        db
+            .select(receiptColumns)
+            .from(uploadReceipts)
+            .where(and(eq(uploadReceipts.kioskId, kioskId), eq(uploadReceipts.uploadId, uploadId)))
+            .prepare('find_receipt'),
+    );
+
+    const getInsertStatement = prepareLazily(() => {
+        const workout = db.$with('locked_workout').as(
+            db
+                .update(workouts)
+                .set({ revision: sql`${workouts.revision} + 1` })
+                .where(eq(workouts.id, sql.placeholder('workoutId')))
+                .returning({ id: workouts.id }),
+        );
+        // Reading `workout` takes its lock first. The no-op update returns an existing row's id.
+        const session = db.$with('target_session').as(
+            db
+                .insert(sessions)
+                .values({
+                    id: sql.placeholder('newSessionId'),
+                    userId,
+                    kioskId,
+                    workoutId: sql`(select ${workout.id} from ${workout})`,
+                    mode: sql.placeholder('mode'),
+                })
+                .onConflictDoUpdate({
+                    target: [sessions.workoutId, sessions.mode],
+                    set: { coachNote: sessions.coachNote },
+                })
+                .returning({ id: sessions.id }),
+        );
+        const sessionId = sql`(select ${session.id} from ${session})`;
+        const set = db.$with('new_set').as(
+            db.insert(sets).values({
+                id: setId,
+                userId,
+                sessionId,
+                recordedAt: sql.placeholder('recordedAt'),
+                exercise: sql.placeholder('exercise'),
+                loadKg: sql.placeholder('loadKg'),
+                reps: sql.placeholder('reps'),
+                isWarmup: sql.placeholder('isWarmup'),
+                overview: sql.placeholder('overview'),
+                repBoundaries: sql.placeholder('repBoundaries'),
+                analysis: sql.placeholder('analysis'),
+            }),
+        );
+        const compressedFrames = sql.placeholder('compressedFrames');
+        const frames = db
+            .$with('new_frames')
+            .as(db.insert(setFrames).values({ setId, userId, compressedFrames }));
+        return db
+            .with(workout, session, set, frames)
+            .insert(uploadReceipts)
+            .values({ kioskId, uploadId, userId, setId, sessionId })
+            .returning(receiptColumns)
+            .prepare('insert_set');
+    });
+
+    return {
+        findReceipt: (kioskId, uploadId) =>
+            getReceiptStatement().execute({ kioskId, uploadId }).then(getFirstRow),
+        insertSet: async (set) => {
+            try {
+                return getFirstRow(await getInsertStatement().execute(set));
+            } catch (error) {
+                if (isUniqueViolation(error)) return undefined;
+                throw error;
+            }
+        },
+    };
+};

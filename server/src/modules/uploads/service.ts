@@ -1,0 +1,69 @@
+import { randomUUID } from 'node:crypto';
+
+import { analyzeSet, toSetOverview, type UploadReceipt } from '@solemap/core';
+
+import { ApiError, requireFound } from '../../api-error';
+import type { Dependencies } from '../../dependencies';
+import { recordKioskHeartbeat, resolveExercise } from '../pairings/lifecycle';
+import { compressFrames } from '../records/compressed-frames';
+import type { ParsedUpload } from './parse-upload';
+import { findTimingViolation, resolveRecordedAt } from './timing';
+
+interface UploadResult {
+    receipt: UploadReceipt;
+    isRepeat: boolean;
+}
+
+interface UploadService {
+    /** Resolves after the set is committed. */
+    storeUpload(kioskId: string, upload: ParsedUpload): Promise<UploadResult>;
+}
+
+export const createUploadService = ({
+    repositories,
+    changeNotifier,
+    clock,
+}: Dependencies): UploadService => ({
+    storeUpload: async (kioskId, upload) => {
+        const { uploads, pairings } = repositories;
+        const { uploadId, channels, repBoundaries } = upload;
+        const originalReceipt = await uploads.findReceipt(kioskId, uploadId);
+        if (originalReceipt) return { receipt: originalReceipt, isRepeat: true };
+
+        const pairing = requireFound(await pairings.findKioskPairing(kioskId, upload.pairingId));
+        if (!pairing.mode)
+            throw new ApiError('pairing_ended', { message: 'The pairing was never active' });
+        const now = clock.now();
+        const recordedAt = resolveRecordedAt(pairing, upload.recordedAt, now);
+        const violation = await findTimingViolation(repositories, pairing, recordedAt, now);
+        if (violation) throw new ApiError('pairing_ended', { message: violation });
+        await recordKioskHeartbeat(repositories, pairing, now);
+
+        const mode = upload.mode ?? pairing.mode;
+        const analysis = analyzeSet(channels, repBoundaries);
+        const receipt = await uploads.insertSet({
+            setId: randomUUID(),
+            newSessionId: randomUUID(),
+            uploadId,
+            kioskId,
+            userId: pairing.userId,
+            workoutId: pairing.workoutId,
+            mode,
+            exercise: resolveExercise(mode, upload.exercise ?? pairing.exercise),
+            loadKg: upload.loadKg ?? pairing.loadKg,
+            reps: upload.reps,
+            isWarmup: false,
+            recordedAt,
+            repBoundaries,
+            analysis,
+            overview: toSetOverview(analysis),
+            compressedFrames: compressFrames(channels),
+        });
+        if (!receipt) {
+            const concurrentReceipt = requireFound(await uploads.findReceipt(kioskId, uploadId));
+            return { receipt: concurrentReceipt, isRepeat: true };
+        }
+        changeNotifier.publishChange(pairing.userId);
+        return { receipt, isRepeat: false };
+    },
+});

@@ -1,0 +1,40 @@
+import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { hasZodFastifySchemaValidationErrors } from 'fastify-type-provider-zod';
+
+import type { ErrorResponse } from '@solemap/core';
+
+import { ApiError, createValidationError } from '../api-error';
+import { isDatabaseUnavailable } from '../db/errors';
+
+const toApiError = (error: FastifyError): ApiError => {
+    if (error instanceof ApiError) return error;
+    if (isDatabaseUnavailable(error)) return new ApiError('unavailable');
+    const { statusCode = 500, message } = error;
+    if (hasZodFastifySchemaValidationErrors(error)) {
+        return createValidationError(
+            error.validation.map((issue) => ({
+                path: issue.instancePath.slice(1).replaceAll('/', '.'),
+                message: issue.message ?? issue.keyword,
+            })),
+        );
+    }
+    if (statusCode === 413) return new ApiError('payload_too_large');
+    return statusCode < 500
+        ? new ApiError('invalid_request', { message })
+        : new ApiError('internal_error');
+};
+
+export const sendError = (
+    error: FastifyError,
+    request: FastifyRequest,
+    reply: FastifyReply,
+): void => {
+    const { statusCode, code, message, fields, retryAfterSeconds } = toApiError(error);
+    if (statusCode >= 500) request.log.error({ err: error }, 'Request failed');
+    if (retryAfterSeconds) reply.header('retry-after', retryAfterSeconds);
+    if (code === 'unauthorized') reply.header('www-authenticate', 'Bearer');
+    reply
+        .code(statusCode)
+        .type('application/json')
+        .send({ code, message, fields } satisfies ErrorResponse);
+};

@@ -1,0 +1,43 @@
+import swagger from '@fastify/swagger';
+import fastifyPlugin from 'fastify-plugin';
+import { jsonSchemaTransform } from 'fastify-type-provider-zod';
+
+import { errorResponseSchema } from '@solemap/core';
+
+import { describeDownload } from '../routing';
+
+const commonErrorSchema = errorResponseSchema.describe(
+    '400 `invalid_request`, 401 `unauthorized`, 404 `not_found`, 413 `payload_too_large`, ' +
+        '429 `rate_limited` or 503 `unavailable`',
+);
+
+/** Serves `/openapi.json` for the routes that are registered after it. */
+export const openApiPlugin = fastifyPlugin(async (app) => {
+    await app.register(swagger, {
+        openapi: {
+            openapi: '3.1.0',
+            info: { title: 'Solemap API', version: '1.0.0' },
+            components: {
+                securitySchemes: {
+                    accessToken: { type: 'http', scheme: 'bearer' },
+                    kioskKey: { type: 'http', scheme: 'bearer' },
+                },
+            },
+        },
+        transform: (route) => {
+            const response = { ...(route.schema?.response ?? {}), default: commonErrorSchema };
+            return jsonSchemaTransform({ ...route, schema: { ...route.schema, response } });
+        },
+    });
+
+    app.get(
+        '/openapi.json',
+        {
+            schema: {
+                summary: 'Read this document',
+                response: { 200: describeDownload('OpenAPI 3.1', ['application/json']) },
+            },
+        },
+        async () => app.swagger(),
+    );
+});

@@ -1,0 +1,38 @@
+import type { Dependencies } from './dependencies';
+import { createAccountService } from './modules/accounts/account-service';
+import { createPasswordService } from './modules/accounts/password-service';
+import { createTokenService } from './modules/accounts/token-service';
+import { createExportService } from './modules/exports/service';
+import { createKioskService } from './modules/kiosks/service';
+import { createMaintenanceService } from './modules/maintenance/service';
+import { createPollService } from './modules/pairings/poll-service';
+import { createPairingService } from './modules/pairings/service';
+import { createRecordService } from './modules/records/service';
+import { createUploadService } from './modules/uploads/service';
+
+export interface Services extends Pick<Dependencies, 'mailer'> {
+    accounts: ReturnType<typeof createAccountService>;
+    tokens: ReturnType<typeof createTokenService>;
+    passwords: ReturnType<typeof createPasswordService>;
+    kiosks: ReturnType<typeof createKioskService>;
+    pairings: ReturnType<typeof createPairingService>;
+    polls: ReturnType<typeof createPollService>;
+    uploads: ReturnType<typeof createUploadService>;
+    records: ReturnType<typeof createRecordService>;
+    exports: ReturnType<typeof createExportService>;
+    maintenance: ReturnType<typeof createMaintenanceService>;
+}
+
+export const createServices = (dependencies: Dependencies): Services => ({
+    mailer: dependencies.mailer,
+    accounts: createAccountService(dependencies),
+    tokens: createTokenService(dependencies),
+    passwords: createPasswordService(dependencies),
+    kiosks: createKioskService(dependencies),
+    pairings: createPairingService(dependencies),
+    polls: createPollService(dependencies),
+    uploads: createUploadService(dependencies),
+    records: createRecordService(dependencies),
+    exports: createExportService(dependencies),
+    maintenance: createMaintenanceService(dependencies),
+});

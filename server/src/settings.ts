@@ -1,0 +1,81 @@
+import * as z from 'zod';
+
+const PROXY_RANGE_NAMES = ['loopback', 'linklocal', 'uniquelocal'] as const;
+const proxyAddressSchema = z.union([
+    z.ipv4(),
+    z.ipv6(),
+    z.cidrv4(),
+    z.cidrv6(),
+    z.enum(PROXY_RANGE_NAMES),
+]);
+
+type TrustProxy = boolean | string[] | ((address: string, hopIndex: number) => boolean);
+
+/** `true` counts as one hop: trusting every hop would let a client choose its own address. */
+const parseTrustProxy = (text: string, context: z.RefinementCtx): TrustProxy => {
+    if (/^(false|off)$/i.test(text)) return false;
+    const hopCount = /^(true|on)$/i.test(text) ? 1 : Number(text);
+    if (Number.isInteger(hopCount) && hopCount >= 0)
+        return (_address, hopIndex) => hopIndex < hopCount;
+
+    const addresses = text.split(',').map((address) => address.trim());
+    if (!addresses.every((address) => proxyAddressSchema.safeParse(address).success)) {
+        context.addIssue(
+            'must be true, false, a hop count, or a list of IP addresses or CIDR ranges',
+        );
+    }
+    return addresses;
+};
+
+const LOG_LEVELS = ['fatal', 'error', 'warn', 'info', 'debug', 'trace', 'silent'] as const;
+
+export const databaseSettingsSchema = z.object({
+    DATABASE_URL: z
+        .string('must be set to a URL such as postgres://user:password@host:5432/solemap')
+        .regex(/^postgres(ql)?:\/\//),
+});
+
+export const serverSettingsSchema = databaseSettingsSchema.extend({
+    HOST: z
+        .union([z.hostname(), z.ipv6()], 'must be a host name or an IP address')
+        .default('127.0.0.1'),
+    PORT: z.coerce
+        .number('must be an integer from 0 to 65535')
+        .int()
+        .min(0)
+        .max(65_535)
+        .default(4000),
+    PUBLIC_URL: z
+        .url({ protocol: /^https?$/, error: 'must be an http:// or https:// URL' })
+        .transform((url) => url.replace(/\/+$/, ''))
+        .optional(),
+    TRUST_PROXY: z.string().transform(parseTrustProxy).default(false),
+    SMTP_URL: z
+        .url({ protocol: /^smtps?$/, error: 'must be an smtp:// or smtps:// URL' })
+        .optional(),
+    MAIL_FROM: z
+        .string()
+        .regex(/^.*[^\s<]@[^\s>]+>?$/, 'must be an address such as Solemap <no-reply@example.com>')
+        .optional(),
+    LOG_LEVEL: z
+        .string()
+        .toLowerCase()
+        .pipe(z.enum(LOG_LEVELS, `must be one of ${LOG_LEVELS.join(', ')}`))
+        .default('info'),
+});
+
+/** Reads `environment`, where an empty value counts as unset. An error never quotes a value. */
+export const parseSettings = <Settings>(
+    schema: z.ZodType<Settings>,
+    environment: Record<string, string | undefined>,
+): Settings => {
+    const entries = Object.entries(environment).map(([name, value]) => [
+        name,
+        value?.trim() || undefined,
+    ]);
+    const result = schema.safeParse(Object.fromEntries(entries));
+    if (result.success) return result.data;
+    throw new Error(
+        result.error.issues.map(({ path, message }) => `${path.join()} ${message}`).join('\n'),
+    );
+};
