@@ -1,5 +1,5 @@
 import { type DayKey, getDayKey, type InstantRange } from '../calendar/days';
-import type { SessionSet, SetSummary } from '../contract';
+import { type SessionSet, type SetSummary, toSetOverview } from '../contract';
 import { groupItems } from '../group-items';
 
 type RecordedItem = Pick<SessionSet, 'recordedAt'>;
@@ -15,11 +15,7 @@ export const toSessionSet = (
     recordedAt: set.recordedAt,
     exercise: set.exercise,
     isWarmup: set.isWarmup,
-    flags: set.analysis.flags,
-    meanShares: set.analysis.meanShares,
-    leftMeanShares: set.analysis.metrics.leftMeanShares,
-    rightMeanShares: set.analysis.metrics.rightMeanShares,
-    leftShare: set.analysis.metrics.leftShare,
+    ...toSetOverview(set.analysis),
 });
 
 /** Sorts oldest first. `index` orders the sets that a session holds at one instant. */
