@@ -1,0 +1,113 @@
+import { afterEach, beforeEach, expect, it, vi } from 'vitest';
+
+import { MINUTE_MS, SECOND_MS } from '@solemap/server/time';
+
+import { FakeClock } from '../fake-clock';
+import { type DevServer, startDevServer } from '../server/start-dev-server';
+import { createPhone } from '../server/testing/phone';
+import { generateSet } from '../sets/generate-set';
+import { KioskSimulator } from './kiosk-simulator';
+
+const START_TIME = '2026-06-01T10:00:00.000Z';
+
+let clock: FakeClock;
+let server: DevServer;
+let kiosk: KioskSimulator;
+let phone: Awaited<ReturnType<typeof createPhone>>;
+
+const sendToServer = (path: string, init: RequestInit) => fetch(server.url + path, init);
+const sendUpload = vi.fn(sendToServer);
+const recordSet = () => kiosk.recordSet((exercise) => generateSet({ seed: 1, reps: 1, exercise }));
+const advanceTime = async (durationMs: number) => {
+    clock.advanceTime(durationMs);
+    await kiosk.synchronize();
+};
+
+beforeEach(async () => {
+    sendUpload.mockReset();
+    clock = new FakeClock(START_TIME);
+    server = await startDevServer({ port: 0, clock });
+    kiosk = new KioskSimulator({
+        key: server.kioskKey,
+        sendRequest: (path, init) =>
+            (path === '/kiosk/sets' ? sendUpload : sendToServer)(path, init),
+        getMonotonicMs: () => clock.now().getTime() - Date.parse(START_TIME),
+    });
+    phone = await createPhone(server.url);
+    await phone.linkKiosk();
+    await kiosk.synchronize();
+});
+afterEach(() => server.close());
+
+it('renews the QR code after 30 s and after a scan', async () => {
+    const firstNonce = kiosk.getState().nonce;
+    await advanceTime(29 * SECOND_MS);
+    expect(kiosk.getState().nonce).toEqual(firstNonce);
+
+    await advanceTime(SECOND_MS);
+    const secondNonce = kiosk.getState().nonce;
+    expect(secondNonce).not.toEqual(firstNonce);
+
+    await phone.callApi('POST', '/pairings', { nonce: secondNonce?.nonce });
+    await kiosk.synchronize();
+    expect(kiosk.getState().pairing?.state).toBe('pending');
+    expect(kiosk.getState().nonce).not.toEqual(secondNonce);
+});
+
+it('delivers a set recorded offline to its lifter, after another user has taken over', async () => {
+    await kiosk.setSwitches({ isNetworkEnabled: false });
+    await advanceTime(MINUTE_MS);
+    expect((await recordSet())?.response).toBeNull();
+
+    await advanceTime(MINUTE_MS);
+    const nextPhone = await createPhone(server.url);
+    await nextPhone.linkKiosk({ mode: 'deadlift', loadKg: 100 });
+    await kiosk.setSwitches({ isNetworkEnabled: true });
+    expect(await phone.listSets()).toMatchObject([
+        { loadKg: 40, exercise: 'squat', recordedAt: '2026-06-01T10:01:00.000Z' },
+    ]);
+    expect(await nextPhone.listSets()).toEqual([]);
+});
+
+it('stores a set once when the response is lost', async () => {
+    sendUpload.mockImplementationOnce(async (path, init) => {
+        await sendToServer(path, init);
+        throw new Error('Connection reset');
+    });
+    const record = await recordSet();
+    await kiosk.synchronize();
+    expect(record?.response?.status).toBe(200);
+    expect(await phone.listSets()).toHaveLength(1);
+});
+
+it.each([
+    [401, 201],
+    [429, 201],
+    [503, 201],
+    [400, 400],
+    [409, 409],
+])('ends an upload that first meets %d with %d', async (status, expectedStatus) => {
+    sendUpload.mockResolvedValueOnce(Response.json({}, { status }));
+    const record = await recordSet();
+    await kiosk.synchronize();
+    expect(record?.response?.status).toBe(expectedStatus);
+});
+
+it('keeps a pairing open only while someone stands on the platform', async () => {
+    await kiosk.setSwitches({ isOccupied: true });
+    await advanceTime(9 * MINUTE_MS);
+    await advanceTime(9 * MINUTE_MS);
+    expect(kiosk.getState().pairing?.state).toBe('active');
+
+    await kiosk.setSwitches({ isOccupied: false });
+    await advanceTime(10 * MINUTE_MS);
+    expect(kiosk.getState().pairing).toBeNull();
+});
+
+it('forgets the pairing after 10 minutes offline with an empty platform', async () => {
+    await kiosk.setSwitches({ isNetworkEnabled: false });
+    await advanceTime(10 * MINUTE_MS - 1);
+    expect(kiosk.getState()).toMatchObject({ isConnected: false, pairing: { state: 'active' } });
+    await advanceTime(1);
+    expect(await recordSet()).toBeNull();
+});

@@ -1,0 +1,48 @@
+import type { SetUpload } from '@solemap/core';
+
+import type { KioskClient, UploadResponse } from './kiosk-client';
+
+const MAX_RECORD_COUNT = 20;
+
+export interface UploadRecord extends Pick<
+    SetUpload,
+    'uploadId' | 'reps' | 'loadKg' | 'exercise' | 'recordedAt'
+> {
+    /** The server's final answer; `null` while the upload is queued. */
+    response: UploadResponse | null;
+}
+
+/** A 401 is retried so that the sets recorded around a key rotation are not lost. */
+const isRetryableStatus = (status: number): boolean =>
+    status === 401 || status === 429 || status >= 500;
+
+/** Keeps each upload until the server stores or refuses it. A real kiosk keeps its queue on disk. */
+export class UploadQueue {
+    /** The latest uploads, newest first. */
+    records: UploadRecord[] = [];
+    private readonly entries: { upload: SetUpload; record: UploadRecord }[] = [];
+
+    constructor(private readonly client: KioskClient) {}
+
+    enqueue(upload: SetUpload): UploadRecord {
+        const { uploadId, reps, loadKg, exercise, recordedAt } = upload;
+        const record = { uploadId, reps, loadKg, exercise, recordedAt, response: null };
+        this.entries.push({ upload, record });
+        this.records = [record, ...this.records].slice(0, MAX_RECORD_COUNT);
+        return record;
+    }
+
+    /**
+     * Sends uploads in order until one needs a retry. A retry repeats the `uploadId`, so a lost
+     * response stores nothing twice. Calls must not overlap.
+     */
+    async flush(): Promise<void> {
+        while (this.entries.length > 0) {
+            const { upload, record } = this.entries[0];
+            const response = await this.client.uploadSet(upload).catch(() => null);
+            if (!response || isRetryableStatus(response.status)) return;
+            record.response = response;
+            this.entries.shift();
+        }
+    }
+}

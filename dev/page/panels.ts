@@ -1,0 +1,59 @@
+import type { UploadRecord } from '../kiosk/upload-queue';
+import type { DevState } from '../server/page-routes';
+import { createCopyButton, createElement, getElement, setText } from './dom';
+import { EXERCISE_LABELS, formatLoad } from './kiosk-screen';
+
+const createRow = (title: string, detail: string, className = ''): HTMLLIElement =>
+    createElement(
+        'li',
+        {},
+        createElement('strong', {}, title),
+        createElement('span', { className }, detail),
+    );
+
+const createUploadRow = ({ exercise, loadKg, reps, response }: UploadRecord): HTMLLIElement => {
+    const title =
+        exercise && loadKg !== undefined
+            ? `${EXERCISE_LABELS[exercise]} · ${formatLoad(loadKg)} × ${reps}`
+            : `Set of ${reps}`;
+    if (!response) return createRow(title, 'Queued, retrying', 'queued');
+    return 'code' in response.body
+        ? createRow(title, `Refused: ${response.body.message}`, 'error')
+        : createRow(title, 'Stored', 'stored');
+};
+
+export const renderUploads = (uploads: UploadRecord[]): void =>
+    getElement('uploads').replaceChildren(...uploads.map(createUploadRow));
+
+export const renderMails = (mails: DevState['mails']): void =>
+    getElement('mails').replaceChildren(
+        ...mails.map(({ to, subject, text }) => createRow(subject, `To ${to}\n${text}`)).reverse(),
+    );
+
+export const renderSettings = ({
+    appUrl,
+    kioskName,
+    recordingNames,
+    demoLogin,
+    isPersistent,
+}: DevState['settings']): void => {
+    getElement<HTMLIFrameElement>('app').src = appUrl ?? 'about:blank';
+    setText('kiosk-name', kioskName);
+
+    getElement('recordings').replaceChildren(...recordingNames.map((name) => new Option(name)));
+    getElement('recordings').hidden = getElement('replay').hidden = recordingNames.length === 0;
+
+    const loginButtons = demoLogin
+        ? [
+              createCopyButton('Copy e-mail', demoLogin.email),
+              createCopyButton('Copy password', demoLogin.password),
+          ]
+        : [];
+    getElement('demo-login').replaceChildren(...loginButtons);
+    setText(
+        'storage',
+        isPersistent
+            ? 'Data is kept in PostgreSQL. “npm run dev:seed” adds the demo account and prints its login.'
+            : 'Data is in memory: nothing is kept after the server stops.',
+    );
+};
