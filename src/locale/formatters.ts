@@ -1,0 +1,34 @@
+import type { DayKey, Unit } from '@solemap/core';
+import type { TFunction } from 'i18next';
+
+import { createDateFormatters, type DateFormatters } from './date-formatters';
+import { createNumberFormatters, type NumberFormatters } from './number-formatters';
+import { createSetFormatters, type SetFormatters } from './set-formatters';
+
+interface FormatSettings {
+    t: TFunction;
+    /** A BCP 47 tag. */
+    locale: string;
+    unit: Unit;
+    today: DayKey;
+    /** `null` leaves the choice to `locale`. */
+    uses24hourClock: boolean | null;
+}
+
+export type Formatters = NumberFormatters & DateFormatters & SetFormatters & { unit: Unit };
+
+export const createFormatters = ({
+    t,
+    locale,
+    unit,
+    today,
+    uses24hourClock,
+}: FormatSettings): Formatters => {
+    const numberFormatters = createNumberFormatters(t, locale, unit);
+    return {
+        unit,
+        ...numberFormatters,
+        ...createDateFormatters(t, locale, today, uses24hourClock),
+        ...createSetFormatters(t, numberFormatters),
+    };
+};

@@ -1,0 +1,29 @@
+import { createInstance } from 'i18next';
+import { initReactI18next } from 'react-i18next';
+
+import { en } from './resources/en';
+
+const resources = { en };
+
+export type Language = keyof typeof resources;
+export const LANGUAGES = Object.keys(resources) as Language[];
+export const DEFAULT_LANGUAGE: Language = 'en';
+
+declare module 'i18next' {
+    interface CustomTypeOptions {
+        defaultNS: 'common';
+        resources: typeof en;
+    }
+}
+
+export const i18n = createInstance();
+
+void i18n.use(initReactI18next).init({
+    resources,
+    lng: DEFAULT_LANGUAGE,
+    fallbackLng: DEFAULT_LANGUAGE,
+    defaultNS: 'common',
+    initAsync: false,
+    // React Native renders text and never markup, so there is nothing to escape.
+    interpolation: { escapeValue: false },
+});

@@ -1,0 +1,57 @@
+import { MASS_DECIMALS, roundMassForDisplay, type Unit } from '@solemap/core';
+import type { TFunction } from 'i18next';
+
+/** Stands for a value that was not measured. */
+export const NO_VALUE = '–';
+
+export interface NumberFormatters {
+    formatNumber: (value: number | null, decimalCount?: number) => string;
+    /** A share from 0 to 1 as a whole percentage. */
+    formatPercent: (share: number | null) => string;
+    /** A mass in the user's unit, without the unit: "60", "61.25" or "225.0". */
+    formatMassValue: (kg: number) => string;
+    formatMass: (kg: number) => string;
+    formatSeconds: (milliseconds: number | null, decimalCount?: number) => string;
+}
+
+export const createNumberFormatters = (
+    t: TFunction,
+    locale: string,
+    unit: Unit,
+): NumberFormatters => {
+    // On Hermes each Intl call crosses into native code, so formats and percentages are cached.
+    const decimalFormats: Intl.NumberFormat[] = [];
+    const percentTexts: Record<number, string> = {};
+    const percentFormat = new Intl.NumberFormat(locale, { style: 'percent' });
+    const massFormat = new Intl.NumberFormat(locale, {
+        minimumFractionDigits: unit === 'lb' ? MASS_DECIMALS.lb : 0,
+        maximumFractionDigits: MASS_DECIMALS[unit],
+    });
+
+    const formatNumber = (value: number | null, decimalCount = 0): string => {
+        if (value === null) return NO_VALUE;
+        decimalFormats[decimalCount] ??= new Intl.NumberFormat(locale, {
+            minimumFractionDigits: decimalCount,
+            maximumFractionDigits: decimalCount,
+        });
+        // Rounding here avoids "-0" and the half-to-even rounding of Android's formatter.
+        return decimalFormats[decimalCount].format(Number(value.toFixed(decimalCount)) || 0);
+    };
+    const formatMassValue = (kg: number): string =>
+        massFormat.format(roundMassForDisplay(kg, unit));
+
+    return {
+        formatNumber,
+        formatPercent: (share) => {
+            if (share === null) return NO_VALUE;
+            const percentage = Math.round(share * 100) || 0;
+            return (percentTexts[percentage] ??= percentFormat.format(percentage / 100));
+        },
+        formatMassValue,
+        formatMass: (kg) => `${formatMassValue(kg)}\u00a0${unit}`,
+        formatSeconds: (milliseconds, decimalCount = 1) =>
+            milliseconds === null
+                ? NO_VALUE
+                : t('format.seconds', { value: formatNumber(milliseconds / 1000, decimalCount) }),
+    };
+};

@@ -1,0 +1,71 @@
+import {
+    findOneFootFlags,
+    type LoadDistribution,
+    type RepChange,
+    type SessionSet,
+    ZONE_NAMES,
+    type Foot,
+    type Zones,
+} from '@solemap/core';
+import type { TFunction } from 'i18next';
+
+import type { NumberFormatters } from './number-formatters';
+
+export interface SetFormatters {
+    /** "60 kg × 5", or "Body weight × 5" for a set with no load. */
+    formatSetTitle: (set: Pick<SessionSet, 'loadKg' | 'reps'>) => string;
+    /** One line on where the load went: the first flag, else a flag of one foot. */
+    formatSetHeadline: (set: LoadDistribution & Pick<SessionSet, 'flags'>) => string;
+    /** "Left 48% · Right 52%". */
+    formatBalance: (leftShare: number | null) => string;
+    /** "Left share rose from 52% to 57% over 5 reps". */
+    formatRepChange: (change: RepChange) => string;
+    /** The spoken form of a sole heatmap. */
+    formatSoleSummary: (foot: Foot, shares: Zones | null) => string;
+}
+
+/** Each foot's share in whole percentage points, so that the two add up to 100%. */
+export const splitBalance = (leftShare: number | null): Record<Foot, number | null> => {
+    if (leftShare === null) return { left: null, right: null };
+    const left = Math.round(leftShare * 100) / 100;
+    return { left, right: 1 - left };
+};
+
+export const createSetFormatters = (
+    t: TFunction,
+    { formatMass, formatPercent, formatSeconds }: NumberFormatters,
+): SetFormatters => ({
+    formatSetTitle: ({ loadKg, reps }) =>
+        t('set.title', { load: loadKg === 0 ? t('mass.bodyWeight') : formatMass(loadKg), reps }),
+
+    formatSetHeadline: (set) => {
+        if (set.leftShare === null) return t('set.noLoad');
+        if (set.flags.length > 0) return t(`flag.${set.flags[0]}`);
+        const [footFlag] = findOneFootFlags(set);
+        return footFlag
+            ? t(`footFlag.${footFlag.flag}`, { foot: t(`foot.${footFlag.foot}`) })
+            : t('set.noFlags');
+    },
+
+    formatBalance: (leftShare) => {
+        const { left, right } = splitBalance(leftShare);
+        return t('set.balance', { left: formatPercent(left), right: formatPercent(right) });
+    },
+
+    formatRepChange: ({ metric, direction, first, last, repCount }) => {
+        const formatValue = metric === 'durationMs' ? formatSeconds : formatPercent;
+        return t(`repChange.${direction}`, {
+            metric: t(`repMetric.${metric}`),
+            first: formatValue(first.value),
+            last: formatValue(last.value),
+            repCount,
+        });
+    },
+
+    formatSoleSummary: (foot, shares) => {
+        const zones =
+            shares &&
+            ZONE_NAMES.map((zone) => `${t(`zone.${zone}`)} ${formatPercent(shares[zone])}`);
+        return `${t(`foot.${foot}`)}: ${zones?.join(', ') ?? t('foot.off')}`;
+    },
+});

@@ -1,0 +1,33 @@
+import { onlineManager, QueryClient } from '@tanstack/react-query';
+
+import { probeServer } from '@/api/connectivity';
+import { isTransientError } from '@/api/errors';
+
+import { persistQueries } from './persistence';
+
+const STALE_TIME_MS = 30_000;
+
+/** The pause after a transient failure, before the app asks the server again. */
+export const RETRY_DELAY_MS = 3000;
+
+export const queryClient = new QueryClient({
+    defaultOptions: {
+        queries: {
+            staleTime: STALE_TIME_MS,
+            // A failure shows at once, and a transient one heals without the user's help.
+            retry: false,
+            refetchInterval: ({ state }): number | false =>
+                isTransientError(state.error) && RETRY_DELAY_MS,
+        },
+        // By default an offline mutation is paused and replayed, perhaps under the next account.
+        mutations: { networkMode: 'always' },
+    },
+});
+
+persistQueries(queryClient.getQueryCache());
+
+/** Pull to refresh. The long poll is left out, since it would hold the spinner for 3 s. */
+export const refetchActiveQueries = (): Promise<void> =>
+    onlineManager.isOnline()
+        ? queryClient.refetchQueries({ type: 'active', fetchStatus: 'idle' })
+        : probeServer();

@@ -1,0 +1,29 @@
+import { partialMatchKey, type QueryCache, type QueryKey } from '@tanstack/react-query';
+
+import { accountStorage, readJson, writeJson } from '@/storage';
+
+import { queryKeys } from './keys';
+
+// Each query is its own entry and is read when a screen first asks for it. Launch time therefore
+// does not grow with the history, and saved data is on screen in the first frame.
+const getStorageKey = (queryKey: QueryKey): string => `query:${queryKey.join(':')}`;
+
+export const readPersistedData = <Data>(queryKey: QueryKey): Data | undefined =>
+    readJson<Data>(accountStorage, getStorageKey(queryKey));
+
+export const removePersistedData = (queryKey: QueryKey): void => {
+    accountStorage.remove(getStorageKey(queryKey));
+};
+
+/** Saves the data of every query when it changes. Frames have their own, bounded cache. */
+export const persistQueries = (queryCache: QueryCache): (() => void) => {
+    const savedData = new WeakMap<object, unknown>();
+    return queryCache.subscribe((event) => {
+        if (event.type !== 'updated' || event.action.type !== 'success') return;
+        const { queryKey, state } = event.query;
+        if (partialMatchKey(queryKey, queryKeys.allFrames)) return;
+        if (savedData.get(event.query) === state.data) return;
+        savedData.set(event.query, state.data);
+        writeJson(accountStorage, getStorageKey(queryKey), state.data);
+    });
+};

@@ -1,0 +1,113 @@
+import {
+    EXERCISES,
+    getMonthKey,
+    listSessionSets,
+    type SessionSet,
+    type SetSummary,
+    sumTotals,
+    toSessionSet,
+    type TrainingSession,
+    type WorkoutSnapshot,
+} from '@solemap/core';
+
+import { removeCachedFrames } from '@/storage/frame-cache';
+
+import { getCachedData, invalidateCachedData, removeCachedData, updateCachedData } from './cache';
+import { queryClient } from './client';
+import { queryKeys } from './keys';
+
+// These edits reach the saved queries too, so a change holds even if the network drops right after.
+
+const RECENT_SET_KEYS = [queryKeys.recentSets, ...EXERCISES.map(queryKeys.latestSet)];
+
+/** The workout and the months hold whole sessions, so a listed session needs no request. */
+export const findCachedSession = (sessionId: string): TrainingSession | undefined =>
+    [
+        ...(getCachedData<WorkoutSnapshot>(queryKeys.workout)?.sessions ?? []),
+        ...queryClient
+            .getQueriesData<TrainingSession[]>({ queryKey: queryKeys.months })
+            .flatMap(([, sessions = []]) => sessions),
+    ].find((session) => session.id === sessionId) ?? getCachedData(queryKeys.session(sessionId));
+
+const listSetMonths = (sets: Pick<SessionSet, 'recordedAt'>[]): string[] => [
+    ...new Set(sets.map((set) => getMonthKey(set.recordedAt))),
+];
+
+const updateRecentSets = (update: (sets: SetSummary[]) => SetSummary[]): void =>
+    RECENT_SET_KEYS.forEach((queryKey) => updateCachedData(queryKey, update));
+
+/** Applies `update` to every cached copy of a session, and drops a copy that is left with no sets. */
+const updateSessionCopies = (
+    sessionId: string,
+    knownSets: SessionSet[],
+    update: (session: TrainingSession) => TrainingSession,
+): void => {
+    const updateList = (sessions: TrainingSession[]): TrainingSession[] =>
+        sessions
+            .map((session) => (session.id === sessionId ? update(session) : session))
+            .filter((session) => session.sets.length > 0);
+
+    const sessionKey = queryKeys.session(sessionId);
+    const session = findCachedSession(sessionId);
+    for (const monthKey of listSetMonths([...knownSets, ...(session?.sets ?? [])])) {
+        updateCachedData(queryKeys.month(monthKey), updateList);
+    }
+    updateCachedData<WorkoutSnapshot>(queryKeys.workout, (workout) => ({
+        ...workout,
+        sessions: updateList(workout.sessions),
+    }));
+    if (session && update(session).sets.length === 0) removeCachedData(sessionKey);
+    else updateCachedData(sessionKey, update);
+};
+
+const replaceSets = (session: TrainingSession, sets: SessionSet[]): TrainingSession => ({
+    ...session,
+    sets: sets.map((set, position) => ({ ...set, index: position + 1 })),
+    startedAt: sets[0]?.recordedAt ?? session.startedAt,
+    setCount: sets.length,
+    totalVolumeKg: sumTotals(sets).volumeKg,
+});
+
+const removeSetDetails = (setId: string): void => {
+    removeCachedData(queryKeys.set(setId));
+    removeCachedData(queryKeys.frames(setId));
+    removeCachedFrames(setId);
+};
+
+export const applySetsDeletion = (sessionId: string, sets: SessionSet[]): void => {
+    const isKept = ({ id }: { id: string }): boolean => !sets.some((set) => set.id === id);
+    updateSessionCopies(sessionId, sets, (session) =>
+        replaceSets(session, session.sets.filter(isKept)),
+    );
+    updateRecentSets((recentSets) => recentSets.filter(isKept));
+    sets.forEach((set) => removeSetDetails(set.id));
+    for (const { id, index } of findCachedSession(sessionId)?.sets ?? []) {
+        updateCachedData<SetSummary>(queryKeys.set(id), (set) => ({ ...set, index }));
+    }
+};
+
+export const applySetUpdate = (updatedSet: SetSummary): void => {
+    const sessionSet = toSessionSet(updatedSet);
+    updateSessionCopies(updatedSet.sessionId, [sessionSet], (session) =>
+        replaceSets(
+            session,
+            session.sets.map((set) => (set.id === updatedSet.id ? sessionSet : set)),
+        ),
+    );
+    updateRecentSets((sets) => sets.map((set) => (set.id === updatedSet.id ? updatedSet : set)));
+    updateCachedData(queryKeys.set(updatedSet.id), () => updatedSet);
+};
+
+export const applySessionUpdate = (session: TrainingSession): void =>
+    updateSessionCopies(session.id, session.sets, () => session);
+
+/** Refetches the queries that list `sessions` or their sets. */
+export const invalidateSessions = (sessions: TrainingSession[]): void => {
+    if (sessions.length === 0) return;
+    const sessionIds = [...new Set(sessions.map((session) => session.id))];
+    [
+        ...RECENT_SET_KEYS,
+        ...listSetMonths(listSessionSets(sessions)).map(queryKeys.month),
+        ...sessionIds.map(queryKeys.session),
+    ].forEach(invalidateCachedData);
+};

@@ -1,0 +1,104 @@
+import {
+    decodeFrames,
+    DEFAULT_SET_LIST_LIMIT,
+    type Exercise,
+    type FrameChannels,
+    type SessionSet,
+    type SetSummary,
+    type UpdateSetRequest,
+} from '@solemap/core';
+import {
+    type FetchQueryOptions,
+    useMutation,
+    type UseMutationResult,
+    useQuery,
+    type UseQueryResult,
+} from '@tanstack/react-query';
+
+import { ignoreNotFound } from '@/api/errors';
+import { deleteSet, fetchPackedFrames, fetchRecentSets, fetchSet, updateSet } from '@/api/records';
+import { hasCachedFrames, readCachedFrames, writeCachedFrames } from '@/storage/frame-cache';
+
+import { createPersistedQuery, getCachedData, type PersistedQuery } from './cache';
+import { queryClient } from './client';
+import { queryKeys } from './keys';
+import { removePersistedData } from './persistence';
+import { applySetsDeletion, applySetUpdate } from './record-cache';
+
+/** Decoded frames are large and quick to decode again, so they leave memory early. */
+const FRAMES_GC_TIME_MS = 30_000;
+
+const createSetQuery = (setId: string): PersistedQuery<SetSummary> =>
+    createPersistedQuery(queryKeys.set(setId), () => fetchSet(setId));
+
+const loadFrames = async (setId: string): Promise<FrameChannels> => {
+    const cachedFrames = readCachedFrames(setId);
+    if (cachedFrames) return decodeFrames(cachedFrames);
+
+    const packedFrames = await fetchPackedFrames(setId);
+    const channels = decodeFrames(packedFrames);
+    const evictedIds = writeCachedFrames(setId, packedFrames);
+    evictedIds.forEach((evictedId) => removePersistedData(queryKeys.set(evictedId)));
+    return channels;
+};
+
+const createFramesQuery = (setId: string): FetchQueryOptions<FrameChannels> => ({
+    queryKey: queryKeys.frames(setId),
+    queryFn: () => loadFrames(setId),
+    // Frames never change, and the query reads the frame cache when the phone is offline.
+    staleTime: 'static',
+    networkMode: 'offlineFirst',
+    structuralSharing: false,
+    gcTime: FRAMES_GC_TIME_MS,
+});
+
+export const useSet = (setId: string): UseQueryResult<SetSummary> =>
+    useQuery(createSetQuery(setId));
+
+export const useFrames = (setId: string): UseQueryResult<FrameChannels> =>
+    useQuery(createFramesQuery(setId));
+
+/** Saves a set for offline use, unless it is saved already. */
+export const prefetchSet = (setId: string): void => {
+    if (!getCachedData(queryKeys.set(setId))) void queryClient.prefetchQuery(createSetQuery(setId));
+    if (!hasCachedFrames(setId)) void queryClient.prefetchQuery(createFramesQuery(setId));
+};
+
+/** The last 5 sets, newest first. */
+export const useRecentSets = (): UseQueryResult<SetSummary[]> =>
+    useQuery(
+        createPersistedQuery(queryKeys.recentSets, ({ signal }) =>
+            fetchRecentSets({ limit: DEFAULT_SET_LIST_LIMIT }, signal),
+        ),
+    );
+
+/** The data holds the newest set of `exercise`, or no set. */
+export const useLatestSet = (exercise: Exercise): UseQueryResult<SetSummary[]> =>
+    useQuery(
+        createPersistedQuery(queryKeys.latestSet(exercise), ({ signal }) =>
+            fetchRecentSets({ limit: 1, exercise }, signal),
+        ),
+    );
+
+export const useUpdateSet = (
+    setId: string,
+): UseMutationResult<SetSummary, Error, UpdateSetRequest> =>
+    useMutation({
+        mutationFn: (changes: UpdateSetRequest) => updateSet(setId, changes),
+        onSuccess: applySetUpdate,
+    });
+
+interface SetDeletion {
+    sessionId: string;
+    set: SessionSet;
+}
+
+/** `onDeleted` runs before the set leaves the caches, while its caller is still mounted. */
+export const useDeleteSet = (onDeleted: () => void): UseMutationResult<void, Error, SetDeletion> =>
+    useMutation({
+        mutationFn: ({ set }: SetDeletion) => deleteSet(set.id).catch(ignoreNotFound),
+        onSuccess: (_, { sessionId, set }) => {
+            onDeleted();
+            applySetsDeletion(sessionId, [set]);
+        },
+    });

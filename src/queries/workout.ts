@@ -1,0 +1,74 @@
+import {
+    isPairingOpen,
+    listSessionSets,
+    MAX_POLL_TIMEOUT_MS,
+    type WorkoutSnapshot,
+} from '@solemap/core';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useEffect, useRef } from 'react';
+
+import { pollWorkout } from '@/api/pairings';
+import { useIsForeground } from '@/hooks/use-is-foreground';
+import { useIsOnline } from '@/hooks/use-is-online';
+
+import { createPersistedQuery, getCachedData } from './cache';
+import { queryClient, RETRY_DELAY_MS } from './client';
+import { queryKeys } from './keys';
+import { invalidateSessions } from './record-cache';
+import { prefetchSet } from './sets';
+
+/** An empty cursor makes the next poll return the whole snapshot at once. */
+export const EMPTY_WORKOUT: WorkoutSnapshot = { cursor: '', pairing: null, sessions: [] };
+
+/** TanStack Query reads an interval of 0 as "never". */
+const IMMEDIATE_INTERVAL_MS = 1;
+
+const workoutQuery = {
+    ...createPersistedQuery(queryKeys.workout, async ({ signal }) => {
+        const workout = getCachedData<WorkoutSnapshot>(queryKeys.workout) ?? EMPTY_WORKOUT;
+        const timeoutMs = isPairingOpen(workout.pairing) ? MAX_POLL_TIMEOUT_MS : undefined;
+        const params = workout.cursor ? { since: workout.cursor, timeoutMs } : {};
+        return (await pollWorkout(params, signal)) ?? workout;
+    }),
+    networkMode: 'always',
+    staleTime: 0,
+} as const;
+
+/** The user's latest pairing, open or not, and the sessions of its workout. */
+export const useWorkout = (): UseQueryResult<WorkoutSnapshot> =>
+    useQuery({ ...workoutQuery, refetchInterval: false });
+
+/** Runs the one long poll, and carries each change over to the other caches. */
+export const useWorkoutSync = (): void => {
+    const isForeground = useIsForeground();
+    const isOnline = useIsOnline();
+
+    const { data: sessions } = useQuery({
+        ...workoutQuery,
+        select: (workout) => workout.sessions,
+        refetchOnReconnect: true,
+        refetchInterval: ({ state }) => {
+            if (!isForeground || state.fetchStatus !== 'idle') return false;
+            if (state.status === 'error') return RETRY_DELAY_MS;
+            return isPairingOpen(state.data?.pairing) && IMMEDIATE_INTERVAL_MS;
+        },
+    });
+
+    // The system drops a suspended app's connection, which would read as an outage on return.
+    useEffect(() => {
+        if (!isForeground) void queryClient.cancelQueries({ queryKey: queryKeys.workout });
+    }, [isForeground]);
+
+    const previousSessionsRef = useRef(sessions);
+    useEffect(() => {
+        const previousSessions = previousSessionsRef.current;
+        previousSessionsRef.current = sessions;
+        if (sessions && sessions !== previousSessions) {
+            invalidateSessions([...(previousSessions ?? []), ...sessions]);
+        }
+    }, [sessions]);
+
+    useEffect(() => {
+        if (sessions && isOnline) listSessionSets(sessions).forEach((set) => prefetchSet(set.id));
+    }, [sessions, isOnline]);
+};

@@ -1,0 +1,32 @@
+import type { Tokens } from '@solemap/core';
+
+export interface TokenStore {
+    /** Resolves to `null` when no tokens are stored, and rejects when the store cannot be read. */
+    loadTokens(): Promise<Tokens | null>;
+    saveTokens(tokens: Tokens): Promise<void>;
+    clearTokens(): Promise<void>;
+}
+
+export interface CrashReporter {
+    setUserId(userId: string | null): void;
+    recordError(error: Error): void;
+}
+
+/** The app's outside world, injected by an entry point. */
+export interface AppServices {
+    apiUrl: string;
+    tokenStore: TokenStore;
+    crashReporter: CrashReporter;
+    openSystemSettings(): Promise<void>;
+}
+
+let injectedServices: AppServices | undefined;
+
+export const injectServices = (services: AppServices): void => {
+    injectedServices = services;
+};
+
+export const getServices = (): AppServices => {
+    if (!injectedServices) throw new Error('getServices was called before initializeApp');
+    return injectedServices;
+};
