@@ -1,0 +1,40 @@
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import type { FC } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+
+import { Icon } from '@/components/primitives/icon';
+import { Text } from '@/components/primitives/text';
+import { useIsOnline } from '@/hooks/use-is-online';
+
+const styles = StyleSheet.create((theme) => ({
+    banner: {
+        flexDirection: 'row',
+        alignItems: 'center',
+        justifyContent: 'center',
+        gap: theme.space(2),
+        marginHorizontal: theme.size.screenPadding,
+        marginTop: theme.space(2),
+        marginBottom: theme.space(1),
+        paddingHorizontal: theme.space(4),
+        paddingVertical: theme.space(2),
+        borderRadius: theme.radius.tile,
+        backgroundColor: theme.colors.raised,
+    },
+    label: { flexShrink: 1 },
+}));
+
+export const OfflineBanner: FC = () => {
+    const { t } = useTranslation();
+    if (useIsOnline()) return null;
+
+    return (
+        <View role="status" style={styles.banner}>
+            <Icon source={WifiOff} size={16} />
+            <Text variant="label" maxFontSizeMultiplier={1.3} style={styles.label}>
+                {t('offline.banner')}
+            </Text>
+        </View>
+    );
+};

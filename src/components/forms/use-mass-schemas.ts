@@ -1,0 +1,45 @@
+import { BODY_WEIGHT_RANGE_KG, LOAD_RANGE_KG, type MassRange } from '@solemap/core';
+import { useTranslation } from 'react-i18next';
+import * as z from 'zod';
+
+import { useFormat } from '@/hooks/use-format';
+
+import { type MassInput, resolveMassInput } from './mass-input';
+
+interface MassSchemas {
+    loadSchema: z.ZodType<number, MassInput>;
+    /** An empty field gives `null`. */
+    bodyWeightSchema: z.ZodType<number | null, MassInput>;
+}
+
+/** Schemas that turn the value of a `MassField` into kilograms, or into a translated message. */
+export const useMassSchemas = (): MassSchemas => {
+    const { t } = useTranslation();
+    const { unit, formatMass, formatMassValue, formatNumber } = useFormat();
+
+    const readKg = (input: MassInput, rangeKg: MassRange, context: z.RefinementCtx): number => {
+        const mass = resolveMassInput(input, unit, rangeKg);
+        if ('kg' in mass) return mass.kg;
+        context.addIssue(
+            t(`mass.error.${mass.error}`, {
+                unit,
+                example: formatNumber(62.5, 1),
+                min: formatMassValue(rangeKg.min),
+                max: formatMass(rangeKg.max),
+            }),
+        );
+        return z.NEVER;
+    };
+
+    const isEmpty = (input: MassInput): boolean =>
+        'kg' in input ? input.kg === null : input.text.trim() === '';
+
+    return {
+        loadSchema: z.transform((input: MassInput, context) =>
+            readKg(input, LOAD_RANGE_KG, context),
+        ),
+        bodyWeightSchema: z.transform((input: MassInput, context) =>
+            isEmpty(input) ? null : readKg(input, BODY_WEIGHT_RANGE_KG, context),
+        ),
+    };
+};
