@@ -1,0 +1,37 @@
+import 'react-native-get-random-values';
+import 'intl-pluralrules';
+import '@expo/metro-runtime';
+import '../../unistyles';
+
+import { registerRootComponent } from 'expo';
+import { Linking, Platform } from 'react-native';
+
+import { initializeApp } from '@/initialize-app';
+import { secureTokenStore } from '@/services/secure-token-store';
+
+import { openBrowserSettings, prepareBrowser } from './browser-environment';
+import { browserTokenStore } from './browser-token-store';
+import { DevRoot } from './dev-root';
+import { noopCrashReporter } from './noop-crash-reporter';
+
+declare global {
+    /** Set by the browser tests, each of which starts an API server on its own port. */
+    var SOLEMAP_API_URL: string | undefined;
+}
+
+const apiUrl = globalThis.SOLEMAP_API_URL ?? process.env.EXPO_PUBLIC_API_URL;
+if (!apiUrl) throw new Error('EXPO_PUBLIC_API_URL is not set; start the app with "npm run dev"');
+
+const isBrowser = Platform.OS === 'web';
+if (isBrowser) prepareBrowser();
+
+initializeApp({
+    apiUrl,
+    tokenStore: isBrowser ? browserTokenStore : secureTokenStore,
+    crashReporter: noopCrashReporter,
+    openSystemSettings: isBrowser
+        ? openBrowserSettings
+        : (): Promise<void> => Linking.openSettings(),
+});
+
+registerRootComponent(DevRoot);

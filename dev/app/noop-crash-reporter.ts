@@ -1,0 +1,6 @@
+import type { CrashReporter } from '@/services';
+
+export const noopCrashReporter: CrashReporter = {
+    setUserId: () => {},
+    recordError: () => {},
+};

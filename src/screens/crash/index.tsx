@@ -1,0 +1,35 @@
+import type { ErrorBoundaryProps } from 'expo-router';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import { type FC, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/buttons/button';
+import { StateMessage } from '@/components/feedback/state-message';
+import { Screen } from '@/components/layout/screen';
+import { ScrollContent } from '@/components/layout/scroll-content';
+import { Heading } from '@/components/primitives/heading';
+import { getServices } from '@/services';
+
+/** The root error boundary. It renders outside the app's providers. */
+export const CrashScreen: FC<ErrorBoundaryProps> = ({ error, retry }) => {
+    const { t } = useTranslation();
+
+    useEffect(() => getServices().crashReporter.recordError(error), [error]);
+
+    return (
+        <Screen>
+            <ScrollContent hasBottomInset>
+                <Heading isCentered level={1}>
+                    {t('appName')}
+                </Heading>
+                <StateMessage
+                    icon={CircleAlert}
+                    title={t('crash.title')}
+                    description={t('crash.description')}
+                >
+                    <Button label={t('action.goHome')} onPress={retry} />
+                </StateMessage>
+            </ScrollContent>
+        </Screen>
+    );
+};

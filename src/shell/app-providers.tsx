@@ -1,0 +1,62 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { DarkTheme, DefaultTheme, ThemeProvider } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import { setBackgroundColorAsync } from 'expo-system-ui';
+import { type FC, type PropsWithChildren, useEffect } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { PaperProvider } from 'react-native-paper';
+import { Toaster } from 'sonner-native';
+
+import { useAppTheme } from '@/hooks/use-app-theme';
+import { FormatProvider } from '@/hooks/use-format';
+import { queryClient } from '@/queries/client';
+
+import { createPaperTheme } from './paper-theme';
+import { useServerProbe } from './use-server-probe';
+
+export const AppProviders: FC<PropsWithChildren> = ({ children }) => {
+    const theme = useAppTheme();
+    const { isDark, colors, fontFamily } = theme;
+    const navigationTheme = isDark ? DarkTheme : DefaultTheme;
+    useServerProbe();
+
+    useEffect(() => {
+        void setBackgroundColorAsync(colors.background);
+    }, [colors.background]);
+
+    // Paper renders dialogs and sheets at its provider, so the other providers must enclose it.
+    return (
+        <GestureHandlerRootView>
+            <KeyboardProvider>
+                <QueryClientProvider client={queryClient}>
+                    <FormatProvider>
+                        <ThemeProvider
+                            value={{
+                                ...navigationTheme,
+                                colors: {
+                                    ...navigationTheme.colors,
+                                    background: colors.background,
+                                },
+                            }}
+                        >
+                            <PaperProvider theme={createPaperTheme(theme)}>
+                                <StatusBar style={isDark ? 'light' : 'dark'} />
+                                {children}
+                            </PaperProvider>
+                        </ThemeProvider>
+                    </FormatProvider>
+                </QueryClientProvider>
+            </KeyboardProvider>
+            <Toaster
+                theme={isDark ? 'dark' : 'light'}
+                duration={2500}
+                visibleToasts={1}
+                toastOptions={{
+                    style: { borderRadius: theme.radius.tile, backgroundColor: colors.raised },
+                    titleStyle: { fontFamily, color: colors.text },
+                }}
+            />
+        </GestureHandlerRootView>
+    );
+};
