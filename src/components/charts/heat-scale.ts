@@ -14,6 +14,11 @@ const HEAT_STOPS = [
     [242, 240, 125],
 ];
 
+export const HEAT_GRADIENT = HEAT_STOPS.map((channels, index) => ({
+    offset: index / (HEAT_STOPS.length - 1),
+    color: `rgb(${channels.join(', ')})`,
+}));
+
 /** From this share on, black text has more contrast than white on the heat color. */
 const DARK_LABEL_SHARE = 0.343;
 

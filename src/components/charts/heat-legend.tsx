@@ -1,0 +1,53 @@
+import { type FC, useId } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
+import { StyleSheet } from 'react-native-unistyles';
+
+import { Text } from '@/components/primitives/text';
+import { useFormat } from '@/hooks/use-format';
+
+import { HEAT_GRADIENT, MAX_HEAT_SHARE } from './heat-scale';
+
+const BAR_HEIGHT = 6;
+
+const styles = StyleSheet.create((theme) => ({
+    legend: { flexDirection: 'row', alignItems: 'center', gap: theme.space(2) },
+    bar: { flex: 1, minWidth: theme.space(12), height: BAR_HEIGHT },
+    maxLabel: { flexShrink: 1 },
+}));
+
+export const HeatLegend: FC = () => {
+    const { t } = useTranslation('setDetail');
+    const { formatPercent } = useFormat();
+    const gradientId = `heat${useId().replace(/\W/g, '')}`;
+    const range = { min: formatPercent(0), max: formatPercent(MAX_HEAT_SHARE) };
+
+    return (
+        <View accessible role="img" aria-label={t('legend.summary', range)} style={styles.legend}>
+            <Text variant="caption" tone="muted">
+                {range.min}
+            </Text>
+            <View style={styles.bar}>
+                <Svg width="100%" height={BAR_HEIGHT}>
+                    <Defs>
+                        <LinearGradient id={gradientId}>
+                            {HEAT_GRADIENT.map(({ offset, color }) => (
+                                <Stop key={offset} offset={offset} stopColor={color} />
+                            ))}
+                        </LinearGradient>
+                    </Defs>
+                    <Rect
+                        width="100%"
+                        height={BAR_HEIGHT}
+                        rx={BAR_HEIGHT / 2}
+                        fill={`url(#${gradientId})`}
+                    />
+                </Svg>
+            </View>
+            <Text variant="caption" tone="muted" style={styles.maxLabel}>
+                {t('legend.max', range)}
+            </Text>
+        </View>
+    );
+};
