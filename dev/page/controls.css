@@ -17,7 +17,7 @@ select,
 }
 
 :is(button, .chips label):hover {
-    filter: brightness(1.2);
+    background-image: linear-gradient(#ffffff1a 0 0);
 }
 
 button:active {

@@ -15,6 +15,7 @@
                 title="Solemap app"
                 allow="camera; clipboard-write; screen-wake-lock"
             ></iframe>
+            <p id="app-status">Building the app. The first start takes longest.</p>
         </section>
 
         <main>

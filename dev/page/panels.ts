@@ -3,6 +3,8 @@ import type { DevState } from '../server/page-routes';
 import { createCopyButton, createElement, getElement, setText } from './dom';
 import { EXERCISE_LABELS, formatLoad } from './kiosk-screen';
 
+const APP_RETRY_DELAY_MS = 500;
+
 const createRow = (title: string, detail: string, className = ''): HTMLLIElement =>
     createElement(
         'li',
@@ -30,6 +32,15 @@ export const renderMails = (mails: DevState['mails']): void =>
         ...mails.map(({ to, subject, text }) => createRow(subject, `To ${to}\n${text}`)).reverse(),
     );
 
+/** A frame does not retry a refused connection, and Metro may start after this page. */
+const loadApp = (appUrl: string): void => {
+    const frame = getElement<HTMLIFrameElement>('app');
+    fetch(appUrl, { mode: 'no-cors' }).then(
+        () => Object.assign(frame, { src: appUrl, onload: () => setText('app-status', '') }),
+        () => setTimeout(loadApp, APP_RETRY_DELAY_MS, appUrl),
+    );
+};
+
 export const renderSettings = ({
     appUrl,
     kioskName,
@@ -37,7 +48,7 @@ export const renderSettings = ({
     demoLogin,
     isPersistent,
 }: DevState['settings']): void => {
-    getElement<HTMLIFrameElement>('app').src = appUrl ?? 'about:blank';
+    if (appUrl) loadApp(appUrl);
     setText('kiosk-name', kioskName);
 
     getElement('recordings').replaceChildren(...recordingNames.map((name) => new Option(name)));

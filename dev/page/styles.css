@@ -73,6 +73,7 @@ strong {
 }
 
 .phone {
+    position: relative;
     flex: none;
     height: clamp(588px, 100vh - 32px, 864px);
     overflow: hidden;
@@ -85,6 +86,15 @@ strong {
     width: min(390px, 100vw - 68px);
     height: 100%;
     border: 0;
+}
+
+.phone p {
+    position: absolute;
+    inset: 0;
+    align-content: center;
+    background: var(--background);
+    color: var(--muted);
+    text-align: center;
 }
 
 .columns {
