@@ -1,0 +1,37 @@
+import Trash from 'lucide-react-native/icons/trash';
+import { type FC, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/buttons/button';
+import { Text } from '@/components/primitives/text';
+import { useIsOnline } from '@/hooks/use-is-online';
+
+import { DeleteSetDialog, type SetActionProps } from './delete-set-dialog';
+
+export const DeleteSetButton: FC<SetActionProps> = (props) => {
+    const { t } = useTranslation(['setActions', 'common']);
+    const isOnline = useIsOnline();
+    const [isDialogOpen, setIsDialogOpen] = useState(false);
+
+    return (
+        <>
+            <Button
+                variant="danger"
+                icon={Trash}
+                label={t('delete.action')}
+                disabled={!isOnline}
+                onPress={() => setIsDialogOpen(true)}
+            />
+            {isOnline ? null : (
+                <Text isCentered variant="caption" tone="muted">
+                    {t('common:offline.needsNetwork')}
+                </Text>
+            )}
+            <DeleteSetDialog
+                {...props}
+                isOpen={isDialogOpen}
+                onClose={() => setIsDialogOpen(false)}
+            />
+        </>
+    );
+};
