@@ -77,8 +77,12 @@ export const createSway = (random: Random, amplitude: number): ((timeMs: number)
         phase: random.drawUniform(0, 2 * Math.PI),
     }));
     return (timeMs) =>
-        amplitude * getMean(waves.map((wave) => Math.sin(wave.radiansPerMs * timeMs + wave.phase)));
+        (amplitude / waves.length) *
+        waves.reduce((sum, wave) => sum + Math.sin(wave.radiansPerMs * timeMs + wave.phase), 0);
 };
+
+const interpolateValue = (from: number, to: number, weight: number): number =>
+    from + (to - from) * weight;
 
 /** Returns the lifter's posture over time. Calls must come in order of `timeMs`. */
 export const createMotion = (
@@ -93,14 +97,13 @@ export const createMotion = (
         while (index < keyframes.length - 2 && keyframes[index + 1].t <= timeMs) index++;
         const [from, to] = [keyframes[index], keyframes[index + 1]];
         const fraction = clampValue((timeMs - from.t) / Math.max(1, to.t - from.t), 0, 1);
-        const easedFraction = (1 - Math.cos(Math.PI * fraction)) / 2;
-        const interpolateField = (field: keyof Posture): number =>
-            from[field] + (to[field] - from[field]) * easedFraction;
+        const weight = (1 - Math.cos(Math.PI * fraction)) / 2;
         return {
-            force: interpolateField('force'),
-            leftShare: interpolateField('leftShare') + getBalanceSway(timeMs),
-            forwardLean: interpolateField('forwardLean'),
-            inwardRoll: interpolateField('inwardRoll'),
+            force: interpolateValue(from.force, to.force, weight),
+            leftShare:
+                interpolateValue(from.leftShare, to.leftShare, weight) + getBalanceSway(timeMs),
+            forwardLean: interpolateValue(from.forwardLean, to.forwardLean, weight),
+            inwardRoll: interpolateValue(from.inwardRoll, to.inwardRoll, weight),
         };
     };
 };

@@ -77,6 +77,7 @@ describe('frame codec', () => {
             [1, 0xff, 0xff, ...version1Bytes.subarray(3)],
             /count 65535/,
         ],
+        ['a varint of 4 bytes', [1, 1, 0, 1, 0x80, 0x80, 0x80, ...Array(21).fill(0)], /Channel t/],
         ['trailing bytes', [...version1Bytes, 0, 0], /2 bytes follow/],
         [
             'a repeated time',

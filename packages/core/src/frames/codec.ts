@@ -83,7 +83,6 @@ const writeChannel = (bytes: Uint8Array, startOffset: number, values: Int32Array
 /** Returns the offset after the channel. */
 const readChannel = (bytes: Uint8Array, startOffset: number, channel: Channel): number => {
     const { name, values, min, max, minDelta } = channel;
-    const byteCount = bytes.length;
     const frameCount = values.length;
     let offset = startOffset;
     const order = bytes[offset++];
@@ -93,14 +92,11 @@ const readChannel = (bytes: Uint8Array, startOffset: number, channel: Channel): 
     let value = 0;
     let delta = 0;
     for (let index = 0; index < frameCount; index++) {
-        let byte = bytes[offset++];
-        let zigzag = byte & 0x7f;
-        for (let shift = 7; byte >= 0x80 && shift < 7 * MAX_VARINT_LENGTH; shift += 7) {
-            byte = bytes[offset++];
-            zigzag |= (byte & 0x7f) << shift;
-        }
-        if (offset > byteCount || byte >= 0x80) {
-            throw new FrameDecodeError(`Channel ${name} has no complete varint at frame ${index}`);
+        // Unrolled for Hermes. A varint of over 3 bytes fails the range check below.
+        let zigzag = bytes[offset++];
+        if (zigzag >= 0x80) {
+            zigzag = (zigzag & 0x7f) | (bytes[offset++] << 7);
+            if (zigzag >= 0x4000) zigzag = (zigzag & 0x3fff) | (bytes[offset++] << 14);
         }
         const residual = (zigzag >> 1) ^ -(zigzag & 1);
         delta = order === 2 ? delta + residual : residual;
@@ -112,6 +108,7 @@ const readChannel = (bytes: Uint8Array, startOffset: number, channel: Channel): 
         }
         values[index] = value;
     }
+    if (offset > bytes.length) throw new FrameDecodeError(`Channel ${name} is truncated`);
     return offset;
 };
 
