@@ -1,0 +1,86 @@
+import type { Tokens } from '@solemap/core';
+import { onlineManager } from '@tanstack/react-query';
+import { cleanupAsync, renderAsync } from '@testing-library/react-native';
+import { ExpoRoot } from 'expo-router';
+import { getMockContext } from 'expo-router/testing-library';
+
+import { signOut } from '@/api/auth-session';
+import { initializeApp } from '@/initialize-app';
+import { queryClient } from '@/queries/client';
+import { accountStorage, deviceStorage } from '@/storage';
+import { useAuthStore } from '@/stores/auth';
+
+import { createAccount, type TestAccount } from '../../../e2e/support/account';
+import { KioskDriver } from '../../../e2e/support/kiosk-driver';
+import type { FakeClock } from '../../fake-clock';
+import type { DevServer } from '../../server/start-dev-server';
+
+declare const startTestServer: () => Promise<DevServer & { clock: FakeClock }>;
+
+const createServices = (apiUrl: string) => {
+    let storedTokens: Tokens | null = null;
+    return {
+        apiUrl,
+        tokenStore: {
+            loadTokens: jest.fn(async () => storedTokens),
+            saveTokens: jest.fn(async (tokens: Tokens) => void (storedTokens = tokens)),
+            clearTokens: jest.fn(async () => void (storedTokens = null)),
+        },
+        crashReporter: { setUserId: jest.fn(), recordError: jest.fn() },
+        openSystemSettings: jest.fn(async () => {}),
+    };
+};
+
+let disposeTestApp: (() => Promise<void>) | undefined;
+
+afterEach(async () => {
+    await disposeTestApp?.();
+    disposeTestApp = undefined;
+});
+
+/** Starts an in-memory server with one account, and returns the means to launch the app on it. */
+export const createTestApp = async () => {
+    const server = await startTestServer();
+    const account = await createAccount(server, 'lifter@solemap.test');
+    const services = createServices(server.url);
+    let uninitializeApp: (() => void) | undefined;
+
+    /** Drops what a killed process loses, and keeps the phone's storage. */
+    const terminate = async () => {
+        await cleanupAsync();
+        uninitializeApp?.();
+        queryClient.clear();
+        useAuthStore.setState(useAuthStore.getInitialState());
+        onlineManager.setOnline(true);
+    };
+
+    /** Starts the app at `path` on whatever it has stored, so a second call is a relaunch. */
+    const launch = async (path = '/') => {
+        await terminate();
+        uninitializeApp = initializeApp(services);
+        await renderAsync(<ExpoRoot context={getMockContext('src/routes')} location={path} />);
+    };
+
+    const launchSignedIn = async (path = '/', signedInAccount: TestAccount = account) => {
+        await services.tokenStore.saveTokens(await signedInAccount.createTokens());
+        accountStorage.set('userId', signedInAccount.user.id);
+        await launch(path);
+    };
+
+    disposeTestApp = async () => {
+        await terminate();
+        await services.tokenStore.clearTokens();
+        if (uninitializeApp) await signOut();
+        deviceStorage.clearAll();
+        await server.close();
+    };
+
+    return {
+        server,
+        account,
+        services,
+        kiosk: new KioskDriver(server.url),
+        launch,
+        launchSignedIn,
+    };
+};

@@ -1,0 +1,26 @@
+/** Packages that publish no CommonJS build for React Native. */
+const TRANSFORMED_PACKAGES = [
+    '@?react-native',
+    '@?expo',
+    '@shopify/flash-list',
+    'lucide-react-native',
+    'sonner-native',
+    'standard-navigation',
+];
+
+const createProject = (platform) => ({
+    preset: `jest-expo/${platform}`,
+    roots: ['<rootDir>/src'],
+    testEnvironment: '<rootDir>/dev/app/testing/environment.js',
+    setupFiles: ['<rootDir>/dev/app/testing/native-mocks.ts'],
+    setupFilesAfterEnv: ['<rootDir>/dev/app/testing/lifecycle.ts'],
+    transform: { '\\.mjs$': 'babel-jest' },
+    transformIgnorePatterns: [
+        `/node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')}))`,
+        '/node_modules/@react-native/babel-preset/',
+    ],
+    // Jest has no XMLHttpRequest, so axios uses its Node adapter to reach the test server.
+    moduleNameMapper: { '^axios$': 'axios/dist/node/axios.cjs' },
+});
+
+module.exports = { testTimeout: 120_000, projects: ['ios', 'android'].map(createProject) };
