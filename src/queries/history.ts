@@ -2,6 +2,7 @@ import {
     type DaySpan,
     getDayKey,
     getMonthRange,
+    getMonthSpan,
     getPeriodRange,
     getTrailingMonths,
     listMonthKeys,
@@ -11,20 +12,40 @@ import {
     type SessionSet,
     type TrainingSession,
 } from '@solemap/core';
-import { useQueries, type UseQueryResult } from '@tanstack/react-query';
+import { useQueries, type UseQueryOptions, type UseQueryResult } from '@tanstack/react-query';
+import { useMemo } from 'react';
 
 import { fetchSessions } from '@/api/records';
 
-import { createPersistedQuery, type PersistedQuery } from './cache';
+import { createPersistedQuery } from './cache';
 import { queryKeys } from './keys';
 
-const createMonthQuery = (monthKey: MonthKey): PersistedQuery<TrainingSession[]> =>
-    createPersistedQuery(queryKeys.month(monthKey), ({ signal }) =>
-        fetchSessions(getMonthRange(monthKey), signal),
-    );
+/**
+ * A month is saved with whole sessions and cut to `span` on reading, so a set never counts twice,
+ * even after the phone has changed its time zone.
+ */
+const createMonthQuery = (
+    monthKey: MonthKey,
+    span: DaySpan,
+): UseQueryOptions<TrainingSession[]> => {
+    const month = getMonthSpan(monthKey);
+    const overlap = getPeriodRange({
+        firstDay: span.firstDay > month.firstDay ? span.firstDay : month.firstDay,
+        lastDay: span.lastDay < month.lastDay ? span.lastDay : month.lastDay,
+    });
+    return {
+        ...createPersistedQuery(queryKeys.month(monthKey), ({ signal }) =>
+            fetchSessions(getMonthRange(monthKey), signal),
+        ),
+        select: (sessions) => restrictSessionsToRange(sessions, overlap),
+    };
+};
 
 export interface HistoryResult {
-    /** The sessions with only their sets inside the span, newest first, once every month is loaded. */
+    /**
+     * The sessions with only their sets inside the span, newest first, once every month is loaded.
+     * A session that crosses into another month is listed once for each month.
+     */
     data: TrainingSession[] | undefined;
     /** The same for the months that are loaded so far. */
     partialData: TrainingSession[];
@@ -32,36 +53,33 @@ export interface HistoryResult {
     refetch: () => void;
 }
 
-/**
- * Reads a span of days from the month queries, the one cache behind Home, History and Reports.
- * A month is saved with whole sessions and cut on reading, so a set never counts twice, even
- * after the phone has changed its time zone.
- */
-export const useHistory = ({ firstDay, lastDay }: DaySpan): HistoryResult => {
-    const monthKeys = listMonthKeys(firstDay, lastDay).reverse();
-
-    const combine = (months: UseQueryResult<TrainingSession[]>[]): HistoryResult => {
-        const partialData = restrictSessionsToRange(
-            months.flatMap(({ data = [] }, index) =>
-                restrictSessionsToRange(data, getMonthRange(monthKeys[index])),
-            ),
-            getPeriodRange({ firstDay, lastDay }),
-        );
-        const missingMonths = months.filter((month) => month.data === undefined);
-        return {
-            data: missingMonths.length === 0 ? partialData : undefined,
-            partialData,
-            error: missingMonths.find((month) => month.error)?.error ?? null,
-            refetch: () => missingMonths.forEach((month) => void month.refetch()),
-        };
+const combineMonths = (months: UseQueryResult<TrainingSession[]>[]): HistoryResult => {
+    const partialData = months.flatMap((month) => month.data ?? []);
+    const missingMonths = months.filter((month) => month.data === undefined);
+    return {
+        data: missingMonths.length === 0 ? partialData : undefined,
+        partialData,
+        error: missingMonths.find((month) => month.error)?.error ?? null,
+        refetch: () => missingMonths.forEach((month) => void month.refetch()),
     };
+};
 
-    return useQueries({ queries: monthKeys.map(createMonthQuery), combine });
+/** Reads a span of days from the month queries, the one cache behind Home, History and Reports. */
+export const useHistory = ({ firstDay, lastDay }: DaySpan): HistoryResult => {
+    // While `select` keeps its identity, a month's sets are read again only when that month changes.
+    const queries = useMemo(
+        () =>
+            listMonthKeys(firstDay, lastDay)
+                .reverse()
+                .map((monthKey) => createMonthQuery(monthKey, { firstDay, lastDay })),
+        [firstDay, lastDay],
+    );
+    return useQueries({ queries, combine: combineMonths });
 };
 
 const EARLIER_MONTH_COUNT = 3;
 
-/** The loaded sets of the 3 months up to `recordedAt`: where a set's reference and usual range come from. */
+/** The loaded sets of the 3 months up to `recordedAt`, for a set's reference and usual range. */
 export const useEarlierSets = (recordedAt: string): SessionSet[] => {
     const { partialData } = useHistory(
         getTrailingMonths(getDayKey(recordedAt), EARLIER_MONTH_COUNT),

@@ -1,4 +1,4 @@
-import type { TrainingSession, UpdateSessionRequest } from '@solemap/core';
+import type { TrainingSession } from '@solemap/core';
 import {
     useMutation,
     type UseMutationResult,
@@ -12,6 +12,7 @@ import { deleteSession, fetchSession, updateSession } from '@/api/records';
 import { createPersistedQuery } from './cache';
 import { queryKeys } from './keys';
 import { applySessionUpdate, applySetsDeletion, findCachedSession } from './record-cache';
+import { readCoachNoteDraft, removeCoachNoteDraft } from './sessions-drafts';
 
 export const useSession = (sessionId: string): UseQueryResult<TrainingSession> =>
     useQuery({
@@ -21,12 +22,16 @@ export const useSession = (sessionId: string): UseQueryResult<TrainingSession> =
         initialData: () => findCachedSession(sessionId),
     });
 
-export const useUpdateSession = (
+/** A blank `text` removes the note. What was typed during the request remains a draft. */
+export const useSaveCoachNote = (
     sessionId: string,
-): UseMutationResult<TrainingSession, Error, UpdateSessionRequest> =>
+): UseMutationResult<TrainingSession, Error, string> =>
     useMutation({
-        mutationFn: (changes: UpdateSessionRequest) => updateSession(sessionId, changes),
-        onSuccess: applySessionUpdate,
+        mutationFn: (text: string) => updateSession(sessionId, { coachNote: text.trim() || null }),
+        onSuccess: (session, text) => {
+            applySessionUpdate(session);
+            if (readCoachNoteDraft(sessionId) === text) removeCoachNoteDraft(sessionId);
+        },
     });
 
 /** `onDeleted` runs before the session leaves the caches, while its caller is still mounted. */

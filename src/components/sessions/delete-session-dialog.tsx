@@ -1,0 +1,55 @@
+import { groupSetsByDay, sumTotals, type TrainingSession } from '@solemap/core';
+import type { FC } from 'react';
+import { useTranslation } from 'react-i18next';
+import { toast } from 'sonner-native';
+
+import { ConfirmDialog } from '@/components/overlays/confirm-dialog';
+import { Text } from '@/components/primitives/text';
+import { useFormat } from '@/hooks/use-format';
+import { joinFacts } from '@/locale/join-facts';
+import { useDeleteSession } from '@/queries/sessions';
+import { useCoachNoteDraft } from '@/queries/sessions-drafts';
+
+interface DeleteSessionDialogProps {
+    /** The whole session, not the part that one day of History lists. */
+    session: TrainingSession;
+    isOpen: boolean;
+    onClose: () => void;
+}
+
+export const DeleteSessionDialog: FC<DeleteSessionDialogProps> = ({ session, isOpen, onClose }) => {
+    const { t } = useTranslation(['history', 'common']);
+    const { formatDayAndTime, formatMass } = useFormat();
+    const noteDraft = useCoachNoteDraft(session.id);
+    const mutation = useDeleteSession(() => {
+        toast.success(t('deletion.done'));
+        onClose();
+    });
+
+    const { setCount, repCount, volumeKg } = sumTotals(session.sets);
+    const amount =
+        volumeKg > 0 ? formatMass(volumeKg) : t('common:count.reps', { count: repCount });
+
+    return (
+        <ConfirmDialog
+            isDestructive
+            isOpen={isOpen}
+            title={t('deletion.title')}
+            confirmLabel={t('common:action.delete')}
+            mutation={mutation}
+            onConfirm={() => mutation.mutate(session)}
+            onClose={onClose}
+        >
+            <Text variant="strong">
+                {joinFacts(t(`common:mode.${session.mode}`), formatDayAndTime(session.startedAt))}
+            </Text>
+            <Text tone="muted">{t('deletion.message', { count: setCount, amount })}</Text>
+            {groupSetsByDay(session.sets).size > 1 ? (
+                <Text tone="muted">{t('deletion.otherDay')}</Text>
+            ) : null}
+            {session.coachNote || noteDraft ? (
+                <Text tone="muted">{t('deletion.coachNote')}</Text>
+            ) : null}
+        </ConfirmDialog>
+    );
+};
