@@ -136,4 +136,12 @@ export default defineConfig([
             ],
         },
     },
+    {
+        files: ['e2e/**'],
+        rules: {
+            // A Playwright fixture must destructure its first parameter, and it calls `use`.
+            'no-empty-pattern': 'off',
+            'react-hooks/rules-of-hooks': 'off',
+        },
+    },
 ]);

@@ -1,0 +1,38 @@
+import type { CreatePairingRequest, KioskNonce, Pairing, UploadReceipt } from '@solemap/core';
+import type { AxiosInstance } from 'axios';
+
+import type { SetRequest } from '../../dev/server/kiosk-routes';
+import type { TestAccount } from './account';
+import { createApiClient } from './api-client';
+
+/** Operates the dev server's kiosk simulator. */
+export class KioskDriver {
+    private readonly api: AxiosInstance;
+
+    constructor(serverUrl: string) {
+        this.api = createApiClient(`${serverUrl}/dev/kiosk`);
+    }
+
+    async createNonce(): Promise<KioskNonce> {
+        return (await this.api.post('/nonces', {})).data;
+    }
+
+    /** Creates an active pairing through the API, without the app. */
+    async linkAccount(
+        account: TestAccount,
+        request: Omit<CreatePairingRequest, 'nonce'> = {},
+    ): Promise<Pairing> {
+        const { nonce } = await this.createNonce();
+        const body = { nonce, mode: 'squat', loadKg: 60, ...request };
+        return (await account.api.post('/pairings', body)).data;
+    }
+
+    /** By default, 5 reps at the pairing's load. */
+    async postSet(request: SetRequest = {}): Promise<UploadReceipt> {
+        return (await this.api.post('/sets', request)).data;
+    }
+
+    async endPairing(): Promise<void> {
+        await this.api.delete('/pairing');
+    }
+}

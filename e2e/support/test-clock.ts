@@ -1,0 +1,25 @@
+import type { BrowserContext } from '@playwright/test';
+
+import { FakeClock } from '../../dev/fake-clock';
+
+/** Moves the server's and the browser's clocks together. Both run at real speed in between. */
+export class TestClock {
+    readonly serverClock = new FakeClock();
+
+    constructor(private readonly context: BrowserContext) {}
+
+    now(): Date {
+        return this.serverClock.now();
+    }
+
+    async setTime(instant: Date | string): Promise<void> {
+        this.serverClock.setTime(instant);
+        await this.context.clock.setSystemTime(instant);
+    }
+
+    /** Each browser timer that falls due fires once, as when a phone wakes from sleep. */
+    async advanceTime(durationMs: number): Promise<void> {
+        this.serverClock.advanceTime(durationMs);
+        await this.context.clock.fastForward(durationMs);
+    }
+}
