@@ -6,6 +6,7 @@ const TRANSFORMED_PACKAGES = [
     'lucide-react-native',
     'sonner-native',
     'standard-navigation',
+    'uuid',
 ];
 
 const createProject = (platform) => ({
