@@ -11,8 +11,20 @@ const styles = StyleSheet.create((theme) => ({
     accessory: { flexDirection: 'row', alignItems: 'center', gap: theme.space(3) },
 }));
 
+const renderAccessory = (accessory: ReactNode): ReactNode =>
+    accessory ? <View style={styles.accessory}>{accessory}</View> : null;
+
+const renderCaption = (caption: string | undefined): ReactNode =>
+    caption ? (
+        <Text variant="caption" tone="muted">
+            {caption}
+        </Text>
+    ) : null;
+
 interface ListRowProps extends AccessibilityProps {
     title: string;
+    /** A small line above the title. */
+    overline?: string;
     description?: string;
     tone?: Tone;
     leading?: ReactNode;
@@ -24,6 +36,7 @@ interface ListRowProps extends AccessibilityProps {
 /** A pressable row with no horizontal padding of its own, for a card, a sheet or the page. */
 export const ListRow: FC<ListRowProps> = ({
     title,
+    overline,
     description,
     tone,
     leading,
@@ -32,25 +45,19 @@ export const ListRow: FC<ListRowProps> = ({
     ...props
 }) => {
     const theme = useAppTheme();
-    const renderAccessory = (accessory: ReactNode): ReactNode =>
-        accessory ? <View style={styles.accessory}>{accessory}</View> : null;
-
     return (
         <List.Item
             role="button"
             disabled={disabled}
             title={() => (
-                <Text variant="strong" tone={tone}>
-                    {title}
-                </Text>
-            )}
-            description={() =>
-                description ? (
-                    <Text variant="caption" tone="muted">
-                        {description}
+                <>
+                    {renderCaption(overline)}
+                    <Text variant="strong" tone={tone}>
+                        {title}
                     </Text>
-                ) : null
-            }
+                </>
+            )}
+            description={() => renderCaption(description)}
             left={() => renderAccessory(leading)}
             right={() => renderAccessory(trailing)}
             borderless
