@@ -12,29 +12,48 @@ import {
 
 import { removeCachedFrames } from '@/storage/frame-cache';
 
-import { getCachedData, invalidateCachedData, removeCachedData, updateCachedData } from './cache';
+import {
+    getCachedData,
+    invalidateCachedData,
+    removeCachedData,
+    setCachedData,
+    updateCachedData,
+} from './cache';
 import { queryClient } from './client';
 import { queryKeys } from './keys';
+import { removeCoachNoteDraft } from './sessions-drafts';
 
 // These edits reach the saved queries too, so a change holds even if the network drops right after.
 
 const RECENT_SET_KEYS = [queryKeys.recentSets, ...EXERCISES.map(queryKeys.latestSet)];
 
+const listLoadedSessions = (): TrainingSession[] => [
+    ...(getCachedData<WorkoutSnapshot>(queryKeys.workout)?.sessions ?? []),
+    ...queryClient
+        .getQueriesData<TrainingSession[]>({ queryKey: queryKeys.months })
+        .flatMap(([, sessions = []]) => sessions),
+];
+
 /** The workout and the months hold whole sessions, so a listed session needs no request. */
 export const findCachedSession = (sessionId: string): TrainingSession | undefined =>
-    [
-        ...(getCachedData<WorkoutSnapshot>(queryKeys.workout)?.sessions ?? []),
-        ...queryClient
-            .getQueriesData<TrainingSession[]>({ queryKey: queryKeys.months })
-            .flatMap(([, sessions = []]) => sessions),
-    ].find((session) => session.id === sessionId) ?? getCachedData(queryKeys.session(sessionId));
+    listLoadedSessions().find((session) => session.id === sessionId) ??
+    getCachedData(queryKeys.session(sessionId));
+
+export const findListedSet = (setId: string): SessionSet | undefined =>
+    listSessionSets(listLoadedSessions()).find((set) => set.id === setId);
 
 const listSetMonths = (sets: Pick<SessionSet, 'recordedAt'>[]): string[] => [
     ...new Set(sets.map((set) => getMonthKey(set.recordedAt))),
 ];
 
-const updateRecentSets = (update: (sets: SetSummary[]) => SetSummary[]): void =>
-    RECENT_SET_KEYS.forEach((queryKey) => updateCachedData(queryKey, update));
+const updateRecentSets = (update: (sets: SetSummary[]) => SetSummary[]): void => {
+    updateCachedData(queryKeys.recentSets, update);
+    for (const exercise of EXERCISES) {
+        updateCachedData<SetSummary[]>(queryKeys.latestSet(exercise), (sets) =>
+            update(sets).filter((set) => set.exercise === exercise),
+        );
+    }
+};
 
 /** Applies `update` to every cached copy of a session, and drops a copy that is left with no sets. */
 const updateSessionCopies = (
@@ -56,8 +75,13 @@ const updateSessionCopies = (
         ...workout,
         sessions: updateList(workout.sessions),
     }));
-    if (session && update(session).sets.length === 0) removeCachedData(sessionKey);
-    else updateCachedData(sessionKey, update);
+
+    const updatedSession = session && update(session);
+    if (updatedSession?.sets.length !== 0) return updateCachedData(sessionKey, update);
+    // A screen that still shows the session receives it with no sets, and closes.
+    setCachedData(sessionKey, updatedSession);
+    removeCachedData(sessionKey);
+    removeCoachNoteDraft(sessionId);
 };
 
 const replaceSets = (session: TrainingSession, sets: SessionSet[]): TrainingSession => ({

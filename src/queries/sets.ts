@@ -5,6 +5,7 @@ import {
     type FrameChannels,
     type SessionSet,
     type SetSummary,
+    toSessionSet,
     type UpdateSetRequest,
 } from '@solemap/core';
 import {
@@ -14,8 +15,9 @@ import {
     useQuery,
     type UseQueryResult,
 } from '@tanstack/react-query';
+import { useEffect } from 'react';
 
-import { ignoreNotFound } from '@/api/errors';
+import { hasErrorCode, ignoreNotFound } from '@/api/errors';
 import { deleteSet, fetchPackedFrames, fetchRecentSets, fetchSet, updateSet } from '@/api/records';
 import { hasCachedFrames, readCachedFrames, writeCachedFrames } from '@/storage/frame-cache';
 
@@ -23,7 +25,7 @@ import { createPersistedQuery, getCachedData, type PersistedQuery } from './cach
 import { queryClient } from './client';
 import { queryKeys } from './keys';
 import { removePersistedData } from './persistence';
-import { applySetsDeletion, applySetUpdate } from './record-cache';
+import { applySetsDeletion, applySetUpdate, findListedSet } from './record-cache';
 
 /** Decoded frames are large and quick to decode again, so they leave memory early. */
 const FRAMES_GC_TIME_MS = 30_000;
@@ -37,6 +39,9 @@ const loadFrames = async (setId: string): Promise<FrameChannels> => {
 
     const packedFrames = await fetchPackedFrames(setId);
     const channels = decodeFrames(packedFrames);
+    // A deletion or sign-out during the download cancels the query, and nothing may be saved then.
+    if (!queryClient.isFetching({ queryKey: queryKeys.frames(setId) })) return channels;
+
     const evictedIds = writeCachedFrames(setId, packedFrames);
     evictedIds.forEach((evictedId) => removePersistedData(queryKeys.set(evictedId)));
     return channels;
@@ -52,8 +57,31 @@ const createFramesQuery = (setId: string): FetchQueryOptions<FrameChannels> => (
     gcTime: FRAMES_GC_TIME_MS,
 });
 
-export const useSet = (setId: string): UseQueryResult<SetSummary> =>
-    useQuery(createSetQuery(setId));
+interface SetResult<Data> {
+    data: Data | undefined;
+    error: Error | null;
+    refetch: () => unknown;
+}
+
+/** A saved set that was deleted on another phone has no data, and leaves this phone's caches. */
+export const useSet = (setId: string): SetResult<SetSummary> => {
+    const { data, error, refetch } = useQuery(createSetQuery(setId));
+    const isDeleted = hasErrorCode(error, 'not_found');
+
+    useEffect(() => {
+        if (data && isDeleted) applySetsDeletion(data.sessionId, [toSessionSet(data)]);
+    }, [data, isDeleted]);
+
+    return { data: isDeleted ? undefined : data, error, refetch };
+};
+
+/** A set as lists show it. One that a loaded list holds is available at once, offline too. */
+export const useListedSet = (setId: string): SetResult<SessionSet> => {
+    const { data, error, refetch } = useSet(setId);
+    if (data) return { data: toSessionSet(data), error, refetch };
+    const isDeleted = hasErrorCode(error, 'not_found');
+    return { data: isDeleted ? undefined : findListedSet(setId), error, refetch };
+};
 
 export const useFrames = (setId: string): UseQueryResult<FrameChannels> =>
     useQuery(createFramesQuery(setId));
