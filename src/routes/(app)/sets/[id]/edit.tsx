@@ -1,0 +1,1 @@
+export { EditSetScreen as default } from '@/screens/edit-set';

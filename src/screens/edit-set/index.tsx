@@ -1,0 +1,23 @@
+import { toSessionSet } from '@solemap/core';
+import { useLocalSearchParams } from 'expo-router';
+import type { FC } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { QueryFallback } from '@/components/feedback/query-fallback';
+import { StackScreen } from '@/components/layout/stack-screen';
+import { useSet } from '@/queries/sets';
+
+import { EditSetForm } from './components/edit-set-form';
+
+export const EditSetScreen: FC = () => {
+    const { t } = useTranslation('setActions');
+    const { id } = useLocalSearchParams<{ id: string }>();
+    const setQuery = useSet(id);
+
+    if (setQuery.data) return <EditSetForm set={toSessionSet(setQuery.data)} />;
+    return (
+        <StackScreen title={t('edit.title')}>
+            <QueryFallback query={setQuery} />
+        </StackScreen>
+    );
+};
