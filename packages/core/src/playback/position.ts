@@ -8,6 +8,18 @@ export interface RepPosition {
     phase: Phase;
 }
 
+/** A binary search, because playback calls it on every animation frame. */
+const countStartedReps = (repBoundaries: readonly RepSpan[], timeMs: number): number => {
+    let low = 0;
+    let high = repBoundaries.length;
+    while (low < high) {
+        const middle = (low + high) >> 1;
+        if (repBoundaries[middle].startT <= timeMs) low = middle + 1;
+        else high = middle;
+    }
+    return low;
+};
+
 /**
  * Returns `null` between reps. The descent includes `bottomT`, and the instant at which two reps
  * touch belongs to the later one.
@@ -16,8 +28,7 @@ export const getRepPositionAt = (
     repBoundaries: readonly RepSpan[],
     timeMs: number,
 ): RepPosition | null => {
-    const nextIndex = repBoundaries.findIndex(({ startT }) => startT > timeMs);
-    const rep = repBoundaries[(nextIndex === -1 ? repBoundaries.length : nextIndex) - 1];
+    const rep = repBoundaries[countStartedReps(repBoundaries, timeMs) - 1];
     if (!rep || timeMs > rep.endT) return null;
     const isDescent = timeMs <= rep.bottomT && rep.bottomT > rep.startT;
     return { repIndex: rep.repIndex, phase: isDescent ? 'descent' : 'ascent' };
