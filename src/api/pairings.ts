@@ -8,8 +8,10 @@ import { HttpStatusCode } from 'axios';
 
 import { getAuthorizedClient } from './auth-session';
 
-export const createPairing = async (body: CreatePairingRequest): Promise<Pairing> =>
-    (await getAuthorizedClient().post('/pairings', body)).data;
+export const createPairing = async (
+    body: CreatePairingRequest,
+    signal?: AbortSignal,
+): Promise<Pairing> => (await getAuthorizedClient().post('/pairings', body, { signal })).data;
 
 export const updatePairing = async (
     pairingId: string,

@@ -1,7 +1,10 @@
 import {
+    compareSetOrder,
     isPairingOpen,
     listSessionSets,
     MAX_POLL_TIMEOUT_MS,
+    type SessionSet,
+    type TrainingSession,
     type WorkoutSnapshot,
 } from '@solemap/core';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
@@ -10,22 +13,36 @@ import { useEffect, useRef } from 'react';
 import { pollWorkout } from '@/api/pairings';
 import { useIsForeground } from '@/hooks/use-is-foreground';
 import { useIsOnline } from '@/hooks/use-is-online';
+import { recordSetArrival } from '@/stores/link';
 
-import { createPersistedQuery, getCachedData } from './cache';
+import { createPersistedQuery, getCachedData, invalidateCachedData, setCachedData } from './cache';
 import { queryClient, RETRY_DELAY_MS } from './client';
 import { queryKeys } from './keys';
 import { invalidateSessions } from './record-cache';
 import { prefetchSet } from './sets';
 
 /** An empty cursor makes the next poll return the whole snapshot at once. */
-export const EMPTY_WORKOUT: WorkoutSnapshot = { cursor: '', pairing: null, sessions: [] };
+const EMPTY_WORKOUT: WorkoutSnapshot = { cursor: '', pairing: null, sessions: [] };
 
 /** TanStack Query reads an interval of 0 as "never". */
 const IMMEDIATE_INTERVAL_MS = 1;
 
+export const getCachedWorkout = (): WorkoutSnapshot =>
+    getCachedData<WorkoutSnapshot>(queryKeys.workout) ?? EMPTY_WORKOUT;
+
+/** Shows the result of a mutation at once, and has the next poll confirm the whole snapshot. */
+export const updateCachedWorkout = (changes: Partial<WorkoutSnapshot>): void => {
+    const { cursor } = EMPTY_WORKOUT;
+    setCachedData(queryKeys.workout, { ...getCachedWorkout(), ...changes, cursor });
+    invalidateCachedData(queryKeys.workout);
+};
+
+export const findNewestSet = (sessions: TrainingSession[]): SessionSet | undefined =>
+    listSessionSets(sessions).sort(compareSetOrder).at(-1);
+
 const workoutQuery = {
     ...createPersistedQuery(queryKeys.workout, async ({ signal }) => {
-        const workout = getCachedData<WorkoutSnapshot>(queryKeys.workout) ?? EMPTY_WORKOUT;
+        const workout = getCachedWorkout();
         const timeoutMs = isPairingOpen(workout.pairing) ? MAX_POLL_TIMEOUT_MS : undefined;
         const params = workout.cursor ? { since: workout.cursor, timeoutMs } : {};
         return (await pollWorkout(params, signal)) ?? workout;
@@ -71,4 +88,9 @@ export const useWorkoutSync = (): void => {
     useEffect(() => {
         if (sessions && isOnline) listSessionSets(sessions).forEach((set) => prefetchSet(set.id));
     }, [sessions, isOnline]);
+
+    const newestSetId = findNewestSet(sessions ?? [])?.id;
+    useEffect(() => {
+        if (newestSetId) recordSetArrival(newestSetId);
+    }, [newestSetId]);
 };

@@ -1,6 +1,7 @@
 import { Stack } from 'expo-router';
 import type { FC } from 'react';
 
+import { useDeferredPairLink } from '@/navigation/use-deferred-pair-link';
 import { useStackOptions } from '@/navigation/use-stack-options';
 import { useUnitSync } from '@/queries/unit';
 import { useWorkoutSync } from '@/queries/workout';
@@ -10,10 +11,12 @@ export const unstable_settings = { anchor: '(tabs)' };
 const AppLayout: FC = () => {
     useWorkoutSync();
     useUnitSync();
+    useDeferredPairLink();
 
     return (
         <Stack screenOptions={useStackOptions()}>
             <Stack.Screen name="(tabs)" />
+            <Stack.Screen name="live" options={useStackOptions('slide_from_bottom')} />
         </Stack>
     );
 };

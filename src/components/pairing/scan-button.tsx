@@ -1,0 +1,24 @@
+import { router } from 'expo-router';
+import ScanQrCode from 'lucide-react-native/icons/scan-qr-code';
+import type { FC } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/buttons/button';
+import { useIsOnline } from '@/hooks/use-is-online';
+
+import { OfflineHint } from './offline-hint';
+
+export const ScanButton: FC<{ isRescan?: boolean }> = ({ isRescan = false }) => {
+    const { t } = useTranslation(['scan', 'common']);
+    return (
+        <>
+            <Button
+                icon={ScanQrCode}
+                label={isRescan ? t('scanAgain') : t('common:action.scanKiosk')}
+                disabled={!useIsOnline()}
+                onPress={() => router.navigate('/scan')}
+            />
+            <OfflineHint />
+        </>
+    );
+};

@@ -1,0 +1,36 @@
+import { router, useNavigation } from 'expo-router';
+import type { FC } from 'react';
+import { toast } from 'sonner-native';
+
+import { Button, type ButtonProps } from '@/components/buttons/button';
+import { InlineError } from '@/components/feedback/inline-error';
+import { useIsOnline } from '@/hooks/use-is-online';
+import { describeError } from '@/locale/describe-error';
+import { useEndPairing } from '@/queries/pairing';
+
+interface UnlinkButtonProps extends Pick<ButtonProps, 'label' | 'variant'> {
+    pairingId: string;
+    successMessage: string;
+}
+
+/** Ends the pairing and returns to Home. */
+export const UnlinkButton: FC<UnlinkButtonProps> = ({ pairingId, successMessage, ...props }) => {
+    const navigation = useNavigation();
+    const isOnline = useIsOnline();
+    const { mutate, isPending, error } = useEndPairing(() => {
+        toast.success(successMessage);
+        if (navigation.isFocused()) router.dismissTo('/');
+    });
+
+    return (
+        <>
+            <InlineError message={describeError(error)} />
+            <Button
+                {...props}
+                isLoading={isPending}
+                disabled={!isOnline}
+                onPress={() => mutate(pairingId)}
+            />
+        </>
+    );
+};

@@ -1,0 +1,10 @@
+import type { Pairing } from '@solemap/core';
+import { useTranslation } from 'react-i18next';
+
+import { joinFacts } from '@/locale/join-facts';
+
+/** "Squat" or "PT · Deadlift", and empty while no mode is chosen. */
+export const useModeLabel = ({ mode, exercise }: Pairing): string => {
+    const { t } = useTranslation();
+    return joinFacts(mode === 'pt' && t('mode.pt'), exercise && t(`mode.${exercise}`));
+};

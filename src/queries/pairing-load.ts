@@ -1,0 +1,46 @@
+import type { Pairing } from '@solemap/core';
+
+import { type LoadRequest, useLinkStore } from '@/stores/link';
+
+import { savePairing } from './pairing';
+import { getCachedWorkout, useWorkout } from './workout';
+
+type FailureListener = (loadKg: number) => void;
+
+const resolveLoadKg = (pairing: Pairing | null, pendingLoad: LoadRequest | null): number =>
+    (pendingLoad?.pairingId === pairing?.id ? pendingLoad : pairing)?.loadKg ?? 0;
+
+/** The load for the next set: the user's latest request, or else the server's value. */
+export const useNextLoadKg = (): number =>
+    resolveLoadKg(
+        useWorkout().data?.pairing ?? null,
+        useLinkStore((state) => state.pendingLoad),
+    );
+
+/** The same for an event handler, which can run twice between two renders. */
+export const getNextLoadKg = (): number =>
+    resolveLoadKg(getCachedWorkout().pairing, useLinkStore.getState().pendingLoad);
+
+const sendPendingLoad = async (onFailure: FailureListener): Promise<void> => {
+    const request = useLinkStore.getState().pendingLoad;
+    if (!request) return;
+
+    const failedLoad = await savePairing(request.pairingId, { loadKg: request.loadKg }).then(
+        () => null,
+        () => request,
+    );
+    if (useLinkStore.getState().pendingLoad !== request) return sendPendingLoad(onFailure);
+
+    useLinkStore.setState({ pendingLoad: null, failedLoad });
+    if (failedLoad) onFailure(request.loadKg);
+};
+
+/**
+ * Keeps one request in flight and sends only the latest value after it, so the server applies
+ * changes in order. It runs outside React, so leaving the screen loses none.
+ */
+export const requestLoad = (request: LoadRequest, onFailure: FailureListener): void => {
+    const isSending = useLinkStore.getState().pendingLoad !== null;
+    useLinkStore.setState({ pendingLoad: request, failedLoad: null });
+    if (!isSending) void sendPendingLoad(onFailure);
+};

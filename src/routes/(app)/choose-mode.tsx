@@ -1,0 +1,1 @@
+export { ChooseModeScreen as default } from '@/screens/choose-mode';

@@ -1,0 +1,1 @@
+export { PairLinkScreen as default } from '@/screens/pair-link';

@@ -1,0 +1,34 @@
+import { useLatestSet, useRecentSets } from '@/queries/sets';
+import { useWorkout } from '@/queries/workout';
+import { type ModeChoice, useLinkStore } from '@/stores/link';
+
+interface SetupDefaults {
+    choice: ModeChoice;
+    /** `null` until the last load of the exercise is known. */
+    loadKg: number | null;
+}
+
+/** Continues an interrupted pairing if there was one, and otherwise the user's last set. */
+export const useSetupDefaults = (
+    pairingId: string,
+    userChoice: ModeChoice | null,
+): SetupDefaults => {
+    const draft = useLinkStore(({ setupDraft }) =>
+        setupDraft?.pairingId === pairingId ? setupDraft : null,
+    );
+    const recentSets = useRecentSets().data ?? [];
+    const { sessionId, exercise: lastExercise = 'squat' } = recentSets.at(0) ?? {};
+    const openSession = useWorkout().data?.sessions.find(({ id }) => id === sessionId);
+    const lastChoice = { mode: openSession?.mode ?? lastExercise, exercise: lastExercise };
+    const { mode, exercise } = userChoice ?? draft ?? lastChoice;
+
+    // Home keeps the recent sets fresh, whereas the other query starts from its saved result.
+    const latestSets = useLatestSet(exercise).data;
+    const lastSet = recentSets.find((set) => set.exercise === exercise) ?? latestSets?.at(0);
+    const lastLoadKg = lastSet?.loadKg ?? (latestSets ? 0 : null);
+
+    return {
+        choice: { mode, exercise },
+        loadKg: draft?.exercise === exercise ? draft.loadKg : lastLoadKg,
+    };
+};

@@ -1,0 +1,24 @@
+import { isPairingOpen } from '@solemap/core';
+import { router, useIsFocused } from 'expo-router';
+import { type FC, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { UnlinkedScreen } from '@/components/pairing/unlinked-screen';
+import { useWorkout } from '@/queries/workout';
+
+import { SetupForm } from './components/setup-form';
+
+/** Back keeps the pending pairing, and Home leads here again. Only Unlink ends it. */
+export const ChooseModeScreen: FC = () => {
+    const { t } = useTranslation('chooseMode');
+    const pairing = useWorkout().data?.pairing;
+
+    // Following the pairing's state also covers a confirmation whose response was lost.
+    const isConfirmed = useIsFocused() && pairing?.state === 'active';
+    useEffect(() => {
+        if (isConfirmed) router.dismissTo('/live');
+    }, [isConfirmed]);
+
+    if (!pairing || !isPairingOpen(pairing)) return <UnlinkedScreen title={t('title')} />;
+    return <SetupForm key={pairing.id} pairing={pairing} />;
+};

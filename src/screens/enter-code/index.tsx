@@ -1,0 +1,79 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { NONCE_LENGTH, normalizeNonce } from '@solemap/core';
+import type { FC } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import * as z from 'zod';
+
+import { Button } from '@/components/buttons/button';
+import { InlineError } from '@/components/feedback/inline-error';
+import { OfflineBanner } from '@/components/feedback/offline-banner';
+import { TextField } from '@/components/forms/text-field';
+import { FormScreen } from '@/components/layout/form-screen';
+import { ScreenHeader } from '@/components/layout/screen-header';
+import { OfflineHint } from '@/components/pairing/offline-hint';
+import { useIsOnline } from '@/hooks/use-is-online';
+import { describeError } from '@/locale/describe-error';
+import { openChooseMode } from '@/navigation/open-choose-mode';
+import { MAX_RETRY_COUNT, usePairingAttempt } from '@/queries/pairing-attempt';
+
+export const EnterCodeScreen: FC = () => {
+    const { t } = useTranslation(['scan', 'common']);
+    const isOnline = useIsOnline();
+    const { status, retryCount, error, submitNonce } = usePairingAttempt(openChooseMode);
+    const isLinking = status === 'linking';
+    const isDisabled = !isOnline && !isLinking;
+
+    const nonceSchema = z
+        .string()
+        .transform(normalizeNonce)
+        .pipe(z.string(t('code.malformed', { length: NONCE_LENGTH })));
+    const { control, handleSubmit } = useForm({
+        resolver: zodResolver(z.object({ nonce: nonceSchema })),
+        defaultValues: { nonce: '' },
+    });
+    const submitForm = handleSubmit(({ nonce }) => {
+        if (isOnline && !isLinking) submitNonce(nonce);
+    });
+
+    return (
+        <FormScreen
+            header={
+                <>
+                    <ScreenHeader title={t('code.title')} />
+                    <OfflineBanner />
+                </>
+            }
+            footer={
+                <>
+                    <Button
+                        label={status === 'failed' ? t('common:action.retry') : t('linkKiosk')}
+                        isLoading={isLinking}
+                        disabled={isDisabled}
+                        onPress={submitForm}
+                    />
+                    {isDisabled ? <OfflineHint /> : null}
+                </>
+            }
+        >
+            <TextField
+                autoFocus
+                control={control}
+                name="nonce"
+                label={t('code.label')}
+                hint={
+                    isLinking && retryCount > 0
+                        ? t('linking.retry', { retryCount, maxRetryCount: MAX_RETRY_COUNT })
+                        : t('code.hint')
+                }
+                autoCapitalize="characters"
+                autoComplete="off"
+                autoCorrect={false}
+                keyboardType="ascii-capable"
+                enterKeyHint="go"
+                onSubmitEditing={() => void submitForm()}
+            />
+            <InlineError message={describeError(error)} />
+        </FormScreen>
+    );
+};

@@ -1,0 +1,45 @@
+import { type Mode, type SessionSet, sumTotals } from '@solemap/core';
+import type { FC } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+
+import { Heading } from '@/components/primitives/heading';
+import { SetRow } from '@/components/sets/set-row';
+import { useFormat } from '@/hooks/use-format';
+import { joinFacts } from '@/locale/join-facts';
+
+const styles = StyleSheet.create((theme) => ({
+    heading: { padding: theme.space(1) },
+}));
+
+interface EarlierSetsProps {
+    /** Oldest first. They are listed newest first. */
+    sets: SessionSet[];
+    /** Heads the list, for a session other than the current one. */
+    mode?: Mode;
+}
+
+export const EarlierSets: FC<EarlierSetsProps> = ({ sets, mode }) => {
+    const { t } = useTranslation();
+    const { formatMass } = useFormat();
+    const { setCount, volumeKg } = sumTotals(sets);
+
+    if (setCount === 0) return null;
+    return (
+        <View>
+            {mode ? (
+                <Heading variant="label" tone="muted" style={styles.heading}>
+                    {joinFacts(
+                        t(`mode.${mode}`),
+                        t('count.sets', { count: setCount }),
+                        formatMass(volumeKg),
+                    )}
+                </Heading>
+            ) : null}
+            {[...sets].reverse().map((set) => (
+                <SetRow key={set.id} set={set} listKind="session" />
+            ))}
+        </View>
+    );
+};

@@ -1,0 +1,45 @@
+import Unlink from 'lucide-react-native/icons/unlink';
+import { type FC, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo, View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+
+import { Icon } from '@/components/primitives/icon';
+import { Text } from '@/components/primitives/text';
+
+// The notice never scrolls away, so at large text sizes it must leave room for the sets.
+const MAX_FONT_SCALE = 1.4;
+
+const styles = StyleSheet.create((theme) => ({
+    notice: {
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: theme.space(3),
+        paddingHorizontal: theme.space(2),
+        paddingBottom: theme.space(1),
+    },
+    texts: { flex: 1 },
+}));
+
+/** Says, aloud too, why sets are no longer being recorded. */
+export const LinkNotice: FC<{ reason: string }> = ({ reason }) => {
+    const { t } = useTranslation('live');
+
+    useEffect(() => {
+        AccessibilityInfo.announceForAccessibility(reason);
+    }, [reason]);
+
+    return (
+        <View accessible role="status" style={styles.notice}>
+            <Icon source={Unlink} size={24} />
+            <View style={styles.texts}>
+                <Text variant="strong" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+                    {t('link.none')}
+                </Text>
+                <Text variant="caption" tone="muted" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+                    {reason}
+                </Text>
+            </View>
+        </View>
+    );
+};

@@ -1,0 +1,67 @@
+import type { Pairing, SessionSet } from '@solemap/core';
+import { useIsFocused } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import type { FC } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { StyleSheet } from 'react-native-unistyles';
+
+import { IconButton } from '@/components/buttons/icon-button';
+import { ScreenHeader } from '@/components/layout/screen-header';
+import { useModeLabel } from '@/components/pairing/use-mode-label';
+import { joinFacts } from '@/locale/join-facts';
+import { navigateBack } from '@/navigation/navigate-back';
+
+import { useRestTime } from '../hooks/use-rest-time';
+import { ChangeModeButton } from './change-mode-button';
+import { LoadStepper } from './load-stepper';
+
+const styles = StyleSheet.create((theme) => ({
+    header: (topInset: number, isActive: boolean) => ({
+        paddingTop: topInset,
+        backgroundColor: isActive ? theme.colors.accent : theme.colors.background,
+    }),
+}));
+
+interface LiveHeaderProps {
+    pairing: Pairing;
+    newestSet: SessionSet | undefined;
+}
+
+/** Mint only while sets are being recorded, so that a lost link shows from across the platform. */
+export const LiveHeader: FC<LiveHeaderProps> = ({ pairing, newestSet }) => {
+    const { t } = useTranslation('live');
+    const isFocused = useIsFocused();
+    const { top } = useSafeAreaInsets();
+    const restTime = useRestTime(newestSet);
+    const modeLabel = useModeLabel(pairing);
+    const { id, kioskName, mode, exercise, state } = pairing;
+    const isActive = state === 'active';
+
+    return (
+        <View style={styles.header(top, isActive)}>
+            {isActive && isFocused ? <StatusBar style="dark" /> : null}
+            <ScreenHeader
+                title={kioskName}
+                subtitle={joinFacts(modeLabel, restTime && t('rest', { time: restTime }))}
+                isOnAccent={isActive}
+                leading={
+                    <IconButton
+                        icon={ChevronDown}
+                        variant={isActive ? 'onAccent' : 'default'}
+                        label={t('leave')}
+                        onPress={navigateBack}
+                    />
+                }
+                trailing={
+                    isActive && mode && exercise ? (
+                        <ChangeModeButton pairingId={id} choice={{ mode, exercise }} />
+                    ) : null
+                }
+            />
+            {isActive ? <LoadStepper pairingId={id} /> : null}
+        </View>
+    );
+};

@@ -1,0 +1,71 @@
+import { type Pairing, sumTotals, type TrainingSession } from '@solemap/core';
+import Footprints from 'lucide-react-native/icons/footprints';
+import { type FC, useEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import {
+    type KeyboardAwareScrollViewRef,
+    KeyboardController,
+} from 'react-native-keyboard-controller';
+import { StyleSheet } from 'react-native-unistyles';
+
+import { StateMessage } from '@/components/feedback/state-message';
+import { ScrollContent } from '@/components/layout/scroll-content';
+import { CoachNote } from '@/components/sessions/coach-note';
+import { TotalsRow } from '@/components/sets/totals-row';
+
+import { EarlierSets } from './earlier-sets';
+import { NewestSetCard } from './newest-set-card';
+
+const styles = StyleSheet.create((theme) => ({
+    totals: { paddingHorizontal: theme.space(5), paddingTop: theme.space(1) },
+}));
+
+interface WorkoutSetsProps {
+    pairing: Pairing;
+    sessions: TrainingSession[];
+}
+
+/** The session of the current mode, above the sessions of the workout's other modes. */
+export const WorkoutSets: FC<WorkoutSetsProps> = ({ pairing, sessions }) => {
+    const { t } = useTranslation('live');
+    const session = sessions.find(({ mode }) => mode === (pairing.mode ?? mode));
+    const newestSet = session?.sets.at(-1);
+    const isActive = pairing.state === 'active';
+
+    const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
+    const newestSetId = newestSet?.id;
+    useEffect(() => {
+        // A trainer who is typing the coach note keeps the field in view.
+        if (!KeyboardController.isVisible()) scrollRef.current?.scrollTo({ y: 0, animated: false });
+    }, [newestSetId]);
+
+    return (
+        <ScrollContent ref={scrollRef}>
+            <View style={styles.totals}>
+                <TotalsRow
+                    totals={sumTotals(session?.sets ?? [])}
+                    volumeLabel={t('sessionVolume')}
+                />
+            </View>
+            {session && newestSet ? (
+                <>
+                    <NewestSetCard set={newestSet} session={session} />
+                    <CoachNote key={session.id} sessionId={session.id} />
+                </>
+            ) : (
+                <StateMessage
+                    icon={Footprints}
+                    title={t(isActive ? 'waiting.title' : 'noSets')}
+                    description={isActive ? t('waiting.description') : undefined}
+                />
+            )}
+            {session ? <EarlierSets sets={session.sets.slice(0, -1)} /> : null}
+            {sessions
+                .filter((otherSession) => otherSession !== session)
+                .map(({ id, mode, sets }) => (
+                    <EarlierSets key={id} mode={mode} sets={sets} />
+                ))}
+        </ScrollContent>
+    );
+};

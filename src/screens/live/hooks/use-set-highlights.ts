@@ -1,0 +1,83 @@
+import {
+    findMainDifference,
+    findReferenceSet,
+    findRepChange,
+    type Flag,
+    getShareValue,
+    type SessionSet,
+    type ShareMetric,
+    type TrainingSession,
+    ZONE_NAMES,
+    type ZoneName,
+} from '@solemap/core';
+import { useTranslation } from 'react-i18next';
+
+import { useFormat } from '@/hooks/use-format';
+import { joinFacts } from '@/locale/join-facts';
+import { splitBalance } from '@/locale/set-formatters';
+import { useEarlierSets } from '@/queries/history';
+import { useSet } from '@/queries/sets';
+
+const FLAG_ZONES: Partial<Record<Flag, ZoneName>> = {
+    forefootDominant: 'toe',
+    heelDominant: 'heel',
+    innerCollapse: 'inner',
+    outerRoll: 'outer',
+};
+
+/** The zone that the headline names, or else the one with the largest share. */
+const getLeadingZone = ({ flags, meanShares }: SessionSet): ZoneName =>
+    FLAG_ZONES[flags[0]] ??
+    ZONE_NAMES.reduce((leader, zone) => (meanShares[zone] > meanShares[leader] ? zone : leader));
+
+interface SetHighlights {
+    /** A zone's share and the balance. The main difference also quotes the reference set. */
+    metrics: { value: string; label: string }[];
+    repChangeText: string | undefined;
+}
+
+export const useSetHighlights = (set: SessionSet, session: TrainingSession): SetHighlights => {
+    const { t } = useTranslation(['live', 'common']);
+    const { formatNumber, formatPercent, formatRecency, formatRepChange } = useFormat();
+    const analysis = useSet(set.id).data?.analysis;
+    const referenceSet = findReferenceSet(set, [
+        ...session.sets,
+        ...useEarlierSets(set.recordedAt),
+    ]);
+    const difference = referenceSet && findMainDifference(set, referenceSet);
+    const repChange = analysis && findRepChange(analysis);
+
+    const formatBalance = (leftShare: number | null): string => {
+        const { left, right } = splitBalance(leftShare);
+        if (left === null || right === null) return formatNumber(null);
+        return t('card.balanceValue', {
+            left: formatNumber(left * 100),
+            right: formatNumber(right * 100),
+        });
+    };
+
+    const formatReference = ({ id, index, recordedAt }: SessionSet, value: string): string =>
+        session.sets.some((sessionSet) => sessionSet.id === id)
+            ? t('card.referenceSet', { index, value })
+            : t('card.referenceDate', { date: formatRecency(recordedAt), value });
+
+    const createMetric = (metric: ShareMetric): SetHighlights['metrics'][number] => {
+        const formatValue = metric === 'leftShare' ? formatBalance : formatPercent;
+        return {
+            value: formatValue(getShareValue(set, metric)),
+            label: joinFacts(
+                metric === 'leftShare' ? t('card.balance') : t(`common:share.${metric}`),
+                referenceSet &&
+                    difference?.metric === metric &&
+                    formatReference(referenceSet, formatValue(difference.referenceValue)),
+            ),
+        };
+    };
+
+    const zone =
+        difference && difference.metric !== 'leftShare' ? difference.metric : getLeadingZone(set);
+    return {
+        metrics: [createMetric(zone), createMetric('leftShare')],
+        repChangeText: repChange ? formatRepChange(repChange) : undefined,
+    };
+};

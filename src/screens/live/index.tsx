@@ -1,0 +1,36 @@
+import { useIsFocused } from 'expo-router';
+import type { FC } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { OfflineBanner } from '@/components/feedback/offline-banner';
+import { Screen } from '@/components/layout/screen';
+import { UnlinkedScreen } from '@/components/pairing/unlinked-screen';
+import { findNewestSet, useWorkout } from '@/queries/workout';
+
+import { KeepAwake } from './components/keep-awake';
+import { LiveFooter } from './components/live-footer';
+import { LiveHeader } from './components/live-header';
+import { LoadError } from './components/load-error';
+import { WorkoutSets } from './components/workout-sets';
+import { useNewSetFeedback } from './hooks/use-new-set-feedback';
+
+export const LiveScreen: FC = () => {
+    const { t } = useTranslation('live');
+    const isFocused = useIsFocused();
+    const { data: workout } = useWorkout();
+    useNewSetFeedback(workout?.sessions);
+
+    if (!workout?.pairing) return <UnlinkedScreen title={t('title')} />;
+    const { pairing, sessions } = workout;
+
+    return (
+        <Screen isFullBleed>
+            {isFocused ? <KeepAwake /> : null}
+            <LiveHeader pairing={pairing} newestSet={findNewestSet(sessions)} />
+            <OfflineBanner />
+            <LoadError pairing={pairing} />
+            <WorkoutSets pairing={pairing} sessions={sessions} />
+            <LiveFooter pairing={pairing} />
+        </Screen>
+    );
+};

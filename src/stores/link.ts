@@ -1,0 +1,71 @@
+import type { Exercise, Mode } from '@solemap/core';
+import { v4 as createUuid } from 'uuid';
+import { create } from 'zustand';
+
+import { subscribeToUserId } from './auth';
+
+export interface ModeChoice {
+    mode: Mode;
+    exercise: Exercise;
+}
+
+export interface LoadRequest {
+    pairingId: string;
+    loadKg: number;
+}
+
+interface ScanRequest {
+    nonce: string;
+    requestId: string;
+}
+
+interface LinkState {
+    /** The nonce of a pair link that was opened while signed out. */
+    deferredNonce: string | null;
+    /** The latest scan, until it is known to have created a pairing. */
+    scanRequest: ScanRequest | null;
+    /** The initial values of Choose mode for a pairing that follows an interrupted one. */
+    setupDraft: (ModeChoice & LoadRequest) | null;
+    /** The load that the user asked for last, until the server has answered. */
+    pendingLoad: LoadRequest | null;
+    failedLoad: LoadRequest | null;
+    /** When this phone first saw the newest set of the workout. */
+    setArrival: { setId: string; timeMs: number } | null;
+}
+
+export const useLinkStore = create<LinkState>(() => ({
+    deferredNonce: null,
+    scanRequest: null,
+    setupDraft: null,
+    pendingLoad: null,
+    failedLoad: null,
+    setArrival: null,
+}));
+
+subscribeToUserId(() =>
+    useLinkStore.setState(({ deferredNonce }) => ({
+        ...useLinkStore.getInitialState(),
+        deferredNonce,
+    })),
+);
+
+/** A nonce keeps its `requestId`, so sending it again after a lost response is not `expired`. */
+export const prepareScanRequest = (nonce: string): ScanRequest => {
+    const previousRequest = useLinkStore.getState().scanRequest;
+    if (previousRequest?.nonce === nonce) return previousRequest;
+
+    const scanRequest = { nonce, requestId: createUuid() };
+    useLinkStore.setState({ scanRequest });
+    return scanRequest;
+};
+
+export const deferNonce = (deferredNonce: string): void => useLinkStore.setState({ deferredNonce });
+
+export const takeDeferredNonce = (): string | null => {
+    const { deferredNonce } = useLinkStore.getState();
+    useLinkStore.setState({ deferredNonce: null });
+    return deferredNonce;
+};
+
+export const recordSetArrival = (setId: string): void =>
+    useLinkStore.setState({ setArrival: { setId, timeMs: Date.now() } });
