@@ -49,16 +49,21 @@ export interface HistoryResult {
     data: TrainingSession[] | undefined;
     /** The same for the months that are loaded so far. */
     partialData: TrainingSession[];
+    /** The months that are not loaded, newest first. */
+    missingMonthKeys: MonthKey[];
     error: Error | null;
     refetch: () => void;
 }
 
-const combineMonths = (months: UseQueryResult<TrainingSession[]>[]): HistoryResult => {
+type MonthResult = UseQueryResult<TrainingSession[]>;
+
+const combineMonths = (months: MonthResult[], monthKeys: MonthKey[]): HistoryResult => {
     const partialData = months.flatMap((month) => month.data ?? []);
     const missingMonths = months.filter((month) => month.data === undefined);
     return {
         data: missingMonths.length === 0 ? partialData : undefined,
         partialData,
+        missingMonthKeys: monthKeys.filter((_, index) => missingMonths.includes(months[index])),
         error: missingMonths.find((month) => month.error)?.error ?? null,
         refetch: () => missingMonths.forEach((month) => void month.refetch()),
     };
@@ -67,22 +72,21 @@ const combineMonths = (months: UseQueryResult<TrainingSession[]>[]): HistoryResu
 /** Reads a span of days from the month queries, the one cache behind Home, History and Reports. */
 export const useHistory = ({ firstDay, lastDay }: DaySpan): HistoryResult => {
     // While `select` keeps its identity, a month's sets are read again only when that month changes.
-    const queries = useMemo(
-        () =>
-            listMonthKeys(firstDay, lastDay)
-                .reverse()
-                .map((monthKey) => createMonthQuery(monthKey, { firstDay, lastDay })),
-        [firstDay, lastDay],
-    );
-    return useQueries({ queries, combine: combineMonths });
+    const options = useMemo(() => {
+        const monthKeys = listMonthKeys(firstDay, lastDay).reverse();
+        return {
+            queries: monthKeys.map((monthKey) => createMonthQuery(monthKey, { firstDay, lastDay })),
+            combine: (months: MonthResult[]) => combineMonths(months, monthKeys),
+        };
+    }, [firstDay, lastDay]);
+    return useQueries(options);
 };
 
 const EARLIER_MONTH_COUNT = 3;
 
-/** The loaded sets of the 3 months up to `recordedAt`, for a set's reference and usual range. */
-export const useEarlierSets = (recordedAt: string): SessionSet[] => {
-    const { partialData } = useHistory(
-        getTrailingMonths(getDayKey(recordedAt), EARLIER_MONTH_COUNT),
-    );
-    return listSessionSets(partialData);
-};
+/** The 3 months up to `recordedAt`, where a set's reference and usual range come from. */
+export const useEarlierHistory = (recordedAt: string): HistoryResult =>
+    useHistory(getTrailingMonths(getDayKey(recordedAt), EARLIER_MONTH_COUNT));
+
+export const useEarlierSets = (recordedAt: string): SessionSet[] =>
+    listSessionSets(useEarlierHistory(recordedAt).partialData);

@@ -1,0 +1,54 @@
+import { planDemoSessions } from '../../dev/demo/training-plan';
+import { captureScreen, expect, test } from '../support';
+
+test('history', async ({ account, app, clock, network, page }) => {
+    await account.seedSessions([
+        ...planDemoSessions(clock.now()).slice(-5),
+        { sets: [{ recordedAt: '2027-01-07T07:10:00Z', loadKg: 0, reps: 12 }] },
+        {
+            mode: 'deadlift',
+            sets: [
+                { recordedAt: '2027-01-07T17:40:00Z', loadKg: 100 },
+                { recordedAt: '2027-01-07T17:44:00Z', loadKg: 102.5, pattern: 'heel' },
+            ],
+        },
+    ]);
+    await app.launchSignedIn(account, '/history');
+    const deleteButton = page.getByRole('button', { name: /^Delete session/ }).first();
+    await expect(deleteButton).toBeVisible();
+    await captureScreen(page, 'history');
+
+    await deleteButton.click();
+    await captureScreen(page, 'history-delete');
+    await page.getByRole('button', { name: 'Cancel' }).click();
+
+    await page.getByRole('button', { name: /^Sunday, January 10/ }).click();
+    await captureScreen(page, 'history-empty-day');
+
+    await network.goOffline();
+    await page.getByRole('button', { name: 'Previous month' }).click();
+    await expect(page.getByText('This month is not saved on this phone')).toBeVisible();
+    await captureScreen(page, 'history-not-saved');
+});
+
+test('session', async ({ account, app, network, page }) => {
+    const [session] = await account.seedSessions([
+        {
+            mode: 'pt',
+            coachNote: 'Keep the heels down out of the bottom. Try 65 kg next time.',
+            sets: [
+                { recordedAt: '2027-01-07T17:30:00Z', loadKg: 40, reps: 8, isWarmup: true },
+                { recordedAt: '2027-01-07T17:34:00Z', loadKg: 60, pattern: 'forefoot' },
+                { recordedAt: '2027-01-07T17:38:00Z', loadKg: 62.5 },
+            ],
+        },
+    ]);
+    await app.launchSignedIn(account, `/sessions/${session.id}`);
+    const noteField = page.getByRole('textbox', { name: /^Coach note/ });
+    await expect(noteField).toBeVisible();
+    await captureScreen(page, 'session');
+
+    await noteField.fill('Heels down. '.repeat(42));
+    await network.goOffline();
+    await captureScreen(page, 'session-offline-long-note');
+});

@@ -1,0 +1,111 @@
+import { sumTotals, type TrainingSession } from '@solemap/core';
+import { router } from 'expo-router';
+import Trash from 'lucide-react-native/icons/trash';
+import { type FC, type ReactNode, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { StyleSheet } from 'react-native-unistyles';
+
+import { IconButton } from '@/components/buttons/icon-button';
+import { SolePair } from '@/components/charts/sole-pair';
+import { ListRow } from '@/components/layout/list-row';
+import { Icon } from '@/components/primitives/icon';
+import { useAppTheme } from '@/hooks/use-app-theme';
+import { useFormat } from '@/hooks/use-format';
+import { joinFacts } from '@/locale/join-facts';
+
+const SOLE_HEIGHT = 56;
+
+const styles = StyleSheet.create((theme) => ({
+    card: {
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: theme.space(2),
+        padding: theme.space(2),
+        paddingLeft: theme.space(4),
+        backgroundColor: theme.colors.card,
+    },
+    row: { flex: 1 },
+    swipeAction: {
+        width: theme.space(22),
+        alignItems: 'center',
+        justifyContent: 'center',
+        backgroundColor: theme.colors.danger,
+    },
+}));
+
+const renderSwipeAction = (): ReactNode => (
+    <View style={styles.swipeAction}>
+        <Icon source={Trash} size={24} tone="inverse" />
+    </View>
+);
+
+interface SessionRowProps {
+    session: TrainingSession;
+    canDelete: boolean;
+    onDelete: () => void;
+}
+
+/** Opens its session. A swipe, the button and a screen reader's action each call `onDelete`. */
+export const SessionRow: FC<SessionRowProps> = ({ session, canDelete, onDelete }) => {
+    const { t } = useTranslation(['common', 'history']);
+    const theme = useAppTheme();
+    const { formatMass, formatTime } = useFormat();
+    const swipeableRef = useRef<SwipeableMethods>(null);
+    // In a browser, the end of a swipe is also a press on the row.
+    const isSwipingRef = useRef(false);
+
+    const { setCount, repCount, volumeKg } = sumTotals(session.sets);
+    const mode = t(`mode.${session.mode}`);
+    const time = formatTime(session.startedAt);
+    const totals = joinFacts(
+        t('count.sets', { count: setCount }),
+        volumeKg > 0 ? formatMass(volumeKg) : t('count.reps', { count: repCount }),
+    );
+
+    return (
+        <Swipeable
+            ref={swipeableRef}
+            enabled={canDelete}
+            overshootRight={false}
+            containerStyle={{ borderRadius: theme.radius.card }}
+            renderRightActions={renderSwipeAction}
+            onSwipeableOpenStartDrag={() => (isSwipingRef.current = true)}
+            onSwipeableWillOpen={onDelete}
+            onSwipeableOpen={() => swipeableRef.current?.close()}
+            onSwipeableClose={() => (isSwipingRef.current = false)}
+        >
+            <View style={styles.card}>
+                <View style={styles.row}>
+                    <ListRow
+                        aria-label={joinFacts(mode, totals, time, session.kioskName)}
+                        accessibilityActions={
+                            canDelete
+                                ? [{ name: 'delete', label: t('history:deletion.action') }]
+                                : []
+                        }
+                        overline={joinFacts(time, session.kioskName)}
+                        title={mode}
+                        description={totals}
+                        leading={
+                            <SolePair shares={session.sets[setCount - 1]} height={SOLE_HEIGHT} />
+                        }
+                        onAccessibilityAction={({ nativeEvent }) => {
+                            if (nativeEvent.actionName === 'delete') onDelete();
+                        }}
+                        onPress={() => {
+                            if (!isSwipingRef.current) router.navigate(`/sessions/${session.id}`);
+                        }}
+                    />
+                </View>
+                <IconButton
+                    icon={Trash}
+                    label={t('history:deletion.rowAction', { session: joinFacts(mode, time) })}
+                    disabled={!canDelete}
+                    onPress={onDelete}
+                />
+            </View>
+        </Swipeable>
+    );
+};
