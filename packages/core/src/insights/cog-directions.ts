@@ -1,6 +1,7 @@
 import type { Point } from '../analysis/cog';
 import type { Phase } from '../analysis/phases';
 import type { Analysis } from '../contract';
+import { listRepShifts } from '../playback/phase-summary';
 import { reachesThreshold } from './thresholds';
 
 /** In platform units. A smaller shift is within sensor noise and has no direction. */
@@ -13,17 +14,9 @@ export interface CogDirectionCounts extends Record<CogDirection, number> {
     repCount: number;
 }
 
-const listPhaseShifts = (analysis: Analysis, phase: Phase): Point[] => {
-    const shifts =
-        phase === 'descent'
-            ? analysis.perRep.map((rep) => [rep.mlShift, rep.apShift])
-            : analysis.metrics.perRep.map((rep) => [rep.ascentMlShift, rep.ascentApShift]);
-    return shifts.flatMap(([x, y]) => (x === null || y === null ? [] : { x, y }));
-};
-
 /** Counts the reps whose COG moved in each direction. A rep counts at most once on each axis. */
 export const countCogDirections = (analysis: Analysis, phase: Phase): CogDirectionCounts => {
-    const shifts = listPhaseShifts(analysis, phase);
+    const shifts = listRepShifts(analysis, phase).filter((shift) => shift !== null);
     const countShifts = (axis: keyof Point, sign: 1 | -1): number =>
         shifts.filter(
             (shift) =>

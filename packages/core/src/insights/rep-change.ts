@@ -1,12 +1,11 @@
 import type { Analysis } from '../contract';
 import { fitLine, getMean } from '../statistics';
-import { getMinShareDifference, reachesThreshold } from './thresholds';
+import { getMinShareDifference, MAX_P_VALUE, reachesThreshold } from './thresholds';
 
 export const REP_METRICS = ['leftShare', 'heelShare', 'durationMs'] as const;
 export type RepMetric = (typeof REP_METRICS)[number];
 
 const MIN_REP_COUNT = 4;
-const MAX_P_VALUE = 0.02;
 const MIN_DURATION_CHANGE_RATIO = 0.2;
 
 export interface RepValue {

@@ -2,7 +2,7 @@ import { expect, it } from 'vitest';
 
 import { createZones, EMPTY_ZONES, EVEN_ZONES } from '../testing/frames';
 import { createSet } from '../testing/records';
-import { findMainDifference, subtractShares } from './set-comparison';
+import { findMainDifference, getZonePointChanges } from './set-comparison';
 
 const reference = createSet('2027-01-04T10:00:00Z');
 
@@ -28,9 +28,15 @@ it('names no difference from an empty platform', () => {
     expect(findMainDifference(reference, emptySet)).toBeNull();
 });
 
-it('subtracts shares by zone, unless a foot was off', () => {
-    expect(subtractShares(createZones(0.75, 0.25), EVEN_ZONES)).toEqual(
-        createZones(0.5, 0, -0.25, -0.25),
-    );
-    expect(subtractShares(EVEN_ZONES, null)).toBeNull();
+it('subtracts the displayed percentages of each zone, unless a foot was off', () => {
+    const shares = { toe: 0.604, heel: 0.196, inner: 0.1, outer: 0.1 };
+    const referenceShares = { toe: 0.436, heel: 0.364, inner: 0.1, outer: 0.1 };
+
+    expect(getZonePointChanges(shares, referenceShares)).toEqual({
+        toe: 16,
+        heel: -16,
+        inner: 0,
+        outer: 0,
+    });
+    expect(getZonePointChanges(shares, null)).toBeNull();
 });

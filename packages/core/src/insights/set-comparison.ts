@@ -12,9 +12,17 @@ export interface ShareDifference {
     difference: number;
 }
 
-/** Returns `shares` minus `referenceShares` by zone, or `null` if either foot has no sample. */
-export const subtractShares = (shares: Zones | null, referenceShares: Zones | null): Zones | null =>
-    shares && referenceShares && mapZones((zone) => shares[zone] - referenceShares[zone]);
+/**
+ * Returns `shares` minus `referenceShares` by zone, in points, or `null` if either has no sample.
+ * Each share is rounded first, so that the result matches the percentages on screen.
+ */
+export const getZonePointChanges = (
+    shares: Zones | null,
+    referenceShares: Zones | null,
+): Zones | null =>
+    shares &&
+    referenceShares &&
+    mapZones((zone) => Math.round(shares[zone] * 100) - Math.round(referenceShares[zone] * 100));
 
 const getThresholdRatio = ({ metric, difference }: ShareDifference): number =>
     Math.abs(difference) / getMinShareDifference(metric);

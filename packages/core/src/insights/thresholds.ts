@@ -1,6 +1,9 @@
 import { THRESHOLD_TOLERANCE } from '../analysis/flags';
 import type { ShareMetric } from '../analysis/share-metrics';
 
+/** A fitted slope is put into words only below this two-sided p-value. */
+export const MAX_P_VALUE = 0.02;
+
 const MIN_LEFT_SHARE_DIFFERENCE = 0.03;
 const MIN_ZONE_SHARE_DIFFERENCE = 0.08;
 

@@ -1,0 +1,3 @@
+export * from './sessions';
+export * from './sets';
+export * from './totals';

@@ -1,0 +1,5 @@
+export * from './cog-path';
+export * from './downsample-series';
+export * from './phase-summary';
+export * from './position';
+export * from './share-series';
