@@ -12,6 +12,8 @@ export interface NumberFormatters {
     formatMassValue: (kg: number) => string;
     formatMass: (kg: number) => string;
     formatSeconds: (milliseconds: number | null, decimalCount?: number) => string;
+    /** A difference with its sign, such as "+5 kg" or "−3". */
+    formatChange: (difference: number, formatMagnitude: (magnitude: number) => string) => string;
 }
 
 export const createNumberFormatters = (
@@ -53,5 +55,9 @@ export const createNumberFormatters = (
             milliseconds === null
                 ? NO_VALUE
                 : t('format.seconds', { value: formatNumber(milliseconds / 1000, decimalCount) }),
+        formatChange: (difference, formatMagnitude) => {
+            const sign = difference > 0 ? '+' : difference < 0 ? '−' : '';
+            return `${sign}${formatMagnitude(Math.abs(difference))}`;
+        },
     };
 };

@@ -20,8 +20,8 @@ const styles = StyleSheet.create((theme) => ({
 
 interface SetRowProps {
     set: SessionSet;
-    /** `session` numbers the set; `mixed` names its exercise and day, for a list across sessions. */
-    listKind: 'session' | 'mixed';
+    /** `session` numbers the set, `day` names its exercise, and `mixed` names its day too. */
+    listKind: 'session' | 'day' | 'mixed';
     /** Replaces opening the set. */
     onPress?: () => void;
 }
@@ -33,7 +33,7 @@ export const SetRow: FC<SetRowProps> = ({ set, listKind, onPress }) => {
 
     const title = joinFacts(!isInSession && t(`mode.${set.exercise}`), formatSetTitle(set));
     const description = joinFacts(
-        isInSession ? formatTime(set.recordedAt) : formatRecency(set.recordedAt),
+        listKind === 'mixed' ? formatRecency(set.recordedAt) : formatTime(set.recordedAt),
         set.isWarmup ? t('set.warmup') : formatSetHeadline(set),
     );
 

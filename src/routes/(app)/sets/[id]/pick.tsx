@@ -1,0 +1,1 @@
+export { PickSetScreen as default } from '@/screens/pick-set';

@@ -1,0 +1,105 @@
+import {
+    type Analysis,
+    convertToKg,
+    getPhaseMeans,
+    getSetVolumeKg,
+    getShareValue,
+    PHASES,
+    roundMassForDisplay,
+    type SessionSet,
+    SHARE_METRICS,
+} from '@solemap/core';
+import type { TFunction } from 'i18next';
+
+import type { Formatters } from '@/locale/formatters';
+import { NO_VALUE } from '@/locale/number-formatters';
+
+import { PAIR_ORDER, type SetPair } from './set-pair';
+
+export interface NumberRow extends SetPair<string> {
+    label: string;
+    /** `null` when both sets show the same value. */
+    change: string | null;
+}
+
+interface Quantity {
+    /** Rounds to the displayed precision, so that the change is that of the numbers on screen. */
+    roundValue: (value: number) => number;
+    formatValue: (value: number) => string;
+    formatMagnitude?: (value: number) => string;
+}
+
+const roundToHundredths = (value: number): number => Math.round(value * 100) / 100;
+
+/** The rows that need `analyses` are left out until both sets' details are loaded. */
+export const listNumberRows = (
+    t: TFunction<['compare', 'common']>,
+    format: Formatters,
+    sets: SetPair,
+    analyses: SetPair<Analysis> | undefined,
+): NumberRow[] => {
+    const mass: Quantity = {
+        roundValue: (kg) => convertToKg(roundMassForDisplay(kg, format.unit), format.unit),
+        formatValue: format.formatMass,
+    };
+    const count: Quantity = { roundValue: Math.round, formatValue: format.formatNumber };
+    const share: Quantity = {
+        roundValue: roundToHundredths,
+        formatValue: format.formatPercent,
+        formatMagnitude: (value) => t('numbers.points', { count: Math.round(value * 100) }),
+    };
+    const time: Quantity = {
+        roundValue: (timeMs) => Math.round(timeMs / 100) * 100,
+        formatValue: format.formatSeconds,
+    };
+    const distance: Quantity = {
+        roundValue: roundToHundredths,
+        formatValue: (value) => format.formatNumber(value, 2),
+    };
+
+    const createRow = <Source>(
+        label: string,
+        { roundValue, formatValue, formatMagnitude = formatValue }: Quantity,
+        sources: SetPair<Source>,
+        getValue: (source: Source) => number | null,
+    ): NumberRow => {
+        const [earlier, later] = PAIR_ORDER.map((position) => {
+            const value = getValue(sources[position]);
+            return value === null ? null : roundValue(value);
+        });
+        const row = {
+            label,
+            earlier: earlier === null ? NO_VALUE : formatValue(earlier),
+            later: later === null ? NO_VALUE : formatValue(later),
+        };
+        if (earlier === null || later === null) return { ...row, change: NO_VALUE };
+        if (earlier === later) return { ...row, change: null };
+        return { ...row, change: format.formatChange(later - earlier, formatMagnitude) };
+    };
+
+    const rows = [
+        ...SHARE_METRICS.map((metric) =>
+            createRow(t(`common:share.${metric}`), share, sets, (set) =>
+                getShareValue(set, metric),
+            ),
+        ),
+        createRow(t('common:mass.load'), mass, sets, (set) => set.loadKg),
+        createRow(t('common:total.reps'), count, sets, (set) => set.reps),
+        createRow<SessionSet>(t('common:total.volume'), mass, sets, getSetVolumeKg),
+    ];
+    if (!analyses) return rows;
+    return [
+        ...rows,
+        ...PHASES.map((phase) =>
+            createRow(
+                t(`numbers.${phase}Time`),
+                time,
+                analyses,
+                (analysis) => getPhaseMeans(analysis, phase).durationMs,
+            ),
+        ),
+        ...(['cogRangeY', 'cogRangeX'] as const).map((key) =>
+            createRow(t(`numbers.${key}`), distance, analyses, ({ metrics }) => metrics[key]),
+        ),
+    ];
+};

@@ -1,0 +1,80 @@
+import { FlashList } from '@shopify/flash-list';
+import {
+    compareSetOrder,
+    type DayKey,
+    type DaySpan,
+    groupSetsByDay,
+    listSessionSets,
+    type SessionSet,
+} from '@solemap/core';
+import CalendarSearch from 'lucide-react-native/icons/calendar-search';
+import type { FC } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { StyleSheet } from 'react-native-unistyles';
+
+import { QueryFallback } from '@/components/feedback/query-fallback';
+import { StateMessage } from '@/components/feedback/state-message';
+import { ScrollContent } from '@/components/layout/scroll-content';
+import { Heading } from '@/components/primitives/heading';
+import { SetRow } from '@/components/sets/set-row';
+import { useAppTheme } from '@/hooks/use-app-theme';
+import { useFormat } from '@/hooks/use-format';
+import { useHistory } from '@/queries/history';
+
+const styles = StyleSheet.create((theme) => ({
+    day: { paddingTop: theme.space(4), paddingBottom: theme.space(1) },
+}));
+
+interface MonthSetListProps {
+    month: DaySpan;
+    excludedSetId: string;
+    onSelect: (setId: string) => void;
+}
+
+export const MonthSetList: FC<MonthSetListProps> = ({ month, excludedSetId, onSelect }) => {
+    const { t } = useTranslation('compare');
+    const theme = useAppTheme();
+    const { bottom } = useSafeAreaInsets();
+    const { formatDay } = useFormat();
+    const history = useHistory(month);
+    const sets = listSessionSets(history.data ?? [])
+        .filter((set) => set.id !== excludedSetId)
+        .sort((first, second) => compareSetOrder(second, first));
+
+    if (sets.length === 0) {
+        return (
+            <ScrollContent hasBottomInset>
+                {history.data ? (
+                    <StateMessage
+                        icon={CalendarSearch}
+                        title={t('picker.empty')}
+                        description={t('picker.emptyHint')}
+                    />
+                ) : (
+                    <QueryFallback query={history} offlineTitle={t('picker.offline')} />
+                )}
+            </ScrollContent>
+        );
+    }
+
+    const items: (DayKey | SessionSet)[] = [...groupSetsByDay(sets)].flat(2);
+    return (
+        <FlashList
+            data={items}
+            getItemType={(item) => typeof item}
+            keyExtractor={(item) => (typeof item === 'string' ? item : item.id)}
+            contentContainerStyle={{
+                paddingHorizontal: theme.size.screenPadding,
+                paddingBottom: bottom + theme.space(4),
+            }}
+            renderItem={({ item }) =>
+                typeof item === 'string' ? (
+                    <Heading style={styles.day}>{formatDay(item, 'full')}</Heading>
+                ) : (
+                    <SetRow set={item} listKind="day" onPress={() => onSelect(item.id)} />
+                )
+            }
+        />
+    );
+};

@@ -1,0 +1,101 @@
+import { type Exercise, EXERCISES, getTrailingMonths, listSessionSets } from '@solemap/core';
+import ChartScatter from 'lucide-react-native/icons/chart-scatter';
+import { type FC, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+
+import { SegmentedControl } from '@/components/buttons/segmented-control';
+import { QueryFallback } from '@/components/feedback/query-fallback';
+import { StateMessage } from '@/components/feedback/state-message';
+import { Card } from '@/components/primitives/card';
+import { Heading } from '@/components/primitives/heading';
+import { Text } from '@/components/primitives/text';
+import { useIsOnline } from '@/hooks/use-is-online';
+import { useToday } from '@/hooks/use-today';
+import { useHistory } from '@/queries/history';
+import { useRecentSets } from '@/queries/sets';
+
+import { ChartPicker } from './components/chart-picker';
+import { TrendExplorer } from './components/trend-explorer';
+import { createTrendSeries, TREND_CHARTS, type TrendChart } from './trend-series';
+
+const MONTH_COUNTS = [1, 3, 12];
+const DEFAULT_MONTH_COUNT = 3;
+
+const styles = StyleSheet.create((theme) => ({
+    section: { gap: theme.space(3), marginTop: theme.space(2) },
+    header: {
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        alignItems: 'center',
+        justifyContent: 'space-between',
+        gap: theme.space(2),
+    },
+    // About the height of a chart, so that the page does not jump while a longer range loads.
+    card: (isLoading: boolean) => ({ minHeight: isLoading ? theme.space(135) : 0 }),
+}));
+
+export const Trends: FC = () => {
+    const { t } = useTranslation(['trends', 'common']);
+    const isOnline = useIsOnline();
+    const [monthCount, setMonthCount] = useState(DEFAULT_MONTH_COUNT);
+    const [chart, setChart] = useState<TrendChart>(TREND_CHARTS[0]);
+    const [chosenExercise, setChosenExercise] = useState<Exercise>();
+    const latestExercise = useRecentSets().data?.[0]?.exercise;
+    const exercise = chosenExercise ?? latestExercise ?? EXERCISES[0];
+
+    const span = getTrailingMonths(useToday(), monthCount);
+    const history = useHistory(span);
+    // Offline, the saved months are all there is. Online, a finding waits for the whole range.
+    const sets = listSessionSets(history.data ?? (isOnline ? [] : history.partialData));
+    const series = createTrendSeries(chart, sets, exercise);
+    const hasPoints = series.points.length > 0;
+
+    return (
+        <View role="region" aria-label={t('title')} style={styles.section}>
+            <View style={styles.header}>
+                <Heading>{t('title')}</Heading>
+                <SegmentedControl
+                    label={t('range.label')}
+                    options={MONTH_COUNTS.map((count) => ({
+                        value: count,
+                        label: t('range.months', { count }),
+                    }))}
+                    value={monthCount}
+                    onChange={setMonthCount}
+                />
+            </View>
+            <SegmentedControl
+                label={t('common:exercise')}
+                options={EXERCISES.map((value) => ({ value, label: t(`common:mode.${value}`) }))}
+                value={exercise}
+                onChange={setChosenExercise}
+            />
+            <Card style={styles.card(isOnline && !history.data && !history.error)}>
+                <ChartPicker sets={sets} exercise={exercise} value={chart} onChange={setChart} />
+                {hasPoints ? (
+                    <TrendExplorer
+                        series={series}
+                        span={span}
+                        missingMonthKeys={history.missingMonthKeys}
+                        sets={sets}
+                    />
+                ) : history.data ? (
+                    <StateMessage
+                        icon={ChartScatter}
+                        title={t(`empty.${exercise}`)}
+                        description={t('empty.hint')}
+                    />
+                ) : (
+                    <QueryFallback query={history} offlineTitle={t('offline')} />
+                )}
+            </Card>
+            {hasPoints ? (
+                <Text isCentered variant="caption" tone="muted">
+                    {t('hint')}
+                </Text>
+            ) : null}
+        </View>
+    );
+};
