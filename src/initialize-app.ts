@@ -1,21 +1,25 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { addNetworkStateListener } from 'expo-network';
+import * as SplashScreen from 'expo-splash-screen';
 import { AppState } from 'react-native';
 
 import { restoreAuthSession } from '@/api/auth-session';
 import { probeServer } from '@/api/connectivity';
+import { resetFailureReports } from '@/api/failure-reports';
 import { queryClient } from '@/queries/client';
 import { type AppServices, injectServices } from '@/services';
-import { applyPreferences } from '@/shell/apply-preferences';
+import { watchPreferences } from '@/shell/watch-preferences';
 import { subscribeToUserId } from '@/stores/auth';
-import { restorePreferences, usePreferenceStore } from '@/stores/preferences';
+import { restorePreferences } from '@/stores/preferences';
+
+const SPLASH_FADE_MS = 200;
 
 const watchAppState = (): void =>
     focusManager.setEventListener((setFocused) => {
         const subscription = AppState.addEventListener('change', (status) => {
             setFocused(status !== 'background');
-            // Android keeps an app running when the user changes the phone's language.
-            if (status === 'active') applyPreferences();
+            // Suspension breaks the calls in flight, which leaves the app offline on its return.
+            if (status === 'active' && !onlineManager.isOnline()) void probeServer();
         });
         return () => subscription.remove();
     });
@@ -34,14 +38,18 @@ export const initializeApp = (services: AppServices): (() => void) => {
     watchAppState();
     watchNetworkState();
 
-    const unsubscribeFromPreferences = usePreferenceStore.subscribe(applyPreferences);
+    restorePreferences();
+    const unsubscribeFromPreferences = watchPreferences();
+
     const unsubscribeFromUserId = subscribeToUserId((userId) => {
         queryClient.clear();
+        resetFailureReports();
         services.crashReporter.setUserId(userId);
     });
-
-    restorePreferences();
     restoreAuthSession();
+
+    // The router hides the splash screen after its first frame, which needs nothing asynchronous.
+    SplashScreen.setOptions({ fade: true, duration: SPLASH_FADE_MS });
 
     return () => {
         unsubscribeFromPreferences();

@@ -1,4 +1,5 @@
 import type { AuthResponse } from '@solemap/core';
+import { onlineManager } from '@tanstack/react-query';
 import { type AxiosInstance, CanceledError } from 'axios';
 
 import { getServices } from '@/services';
@@ -11,12 +12,15 @@ import {
 } from '@/stores/auth';
 
 import { createAuthorizedClient } from './authorized-client';
-import { waitUntilOnline } from './connectivity';
-import { hasErrorCode } from './errors';
+import { waitUntilReconnected } from './connectivity';
+import { isTransientError } from './errors';
 import { publicClient } from './http-client';
 import { TokenSession } from './token-session';
 
+const LOGOUT_RETRY_DELAY_MS = 10_000;
+
 let current: { session: TokenSession; client: AxiosInstance } | null = null;
+let pendingDiscard = Promise.resolve();
 
 const closeTokenSession = (): void => {
     current?.session.close();
@@ -25,7 +29,7 @@ const closeTokenSession = (): void => {
 
 const openTokenSession = (): void => {
     closeTokenSession();
-    const session = new TokenSession(() => void signOut({ kind: 'sessionEnded' }));
+    const session = new TokenSession(() => signOut({ kind: 'sessionEnded' }));
     current = { session, client: createAuthorizedClient(session) };
 };
 
@@ -34,40 +38,44 @@ export const getAuthorizedClient = (): AxiosInstance => {
     return current.client;
 };
 
-/** Also ends the kiosk link, so it is sent again when the network returns. */
+/** Also ends the kiosk link, so it is sent again until the server has answered. */
 const revokeRefreshToken = async (refreshToken: string): Promise<void> => {
     try {
         await publicClient.post('/auth/logout', { refreshToken });
     } catch (error) {
-        if (!hasErrorCode(error, 'network')) return;
-        await waitUntilOnline();
+        if (!isTransientError(error)) return;
+        if (!onlineManager.isOnline()) await waitUntilReconnected();
+        else await new Promise((resolve) => setTimeout(resolve, LOGOUT_RETRY_DELAY_MS));
         await revokeRefreshToken(refreshToken);
     }
 };
 
 const discardStoredTokens = async (): Promise<void> => {
-    const { tokenStore } = getServices();
+    const { tokenStore, crashReporter } = getServices();
     const tokens = await tokenStore.loadTokens().catch(() => null);
-    await tokenStore.clearTokens();
     if (tokens) void revokeRefreshToken(tokens.refreshToken);
+    // Tokens that a failure leaves behind sign no one in, and the next launch discards them.
+    await tokenStore.clearTokens().catch((error) => crashReporter.recordError(error));
 };
 
 export const restoreAuthSession = (): void => {
     restoreAuthState();
     if (useAuthStore.getState().userId) openTokenSession();
     // The iOS keychain keeps the tokens of an earlier installation.
-    else void discardStoredTokens();
+    else pendingDiscard = discardStoredTokens();
 };
 
 export const startAuthSession = async ({ user, ...tokens }: AuthResponse): Promise<void> => {
+    // A slow discard would otherwise remove, or revoke, the new tokens.
+    await pendingDiscard;
     await getServices().tokenStore.saveTokens(tokens);
     openTokenSession();
     setSignedIn(user.id);
 };
 
 /** Takes effect synchronously and never waits for the network. */
-export const signOut = async (notice: SignOutNotice | null = null): Promise<void> => {
+export const signOut = (notice: SignOutNotice | null = null): void => {
     closeTokenSession();
     setSignedOut(notice);
-    await discardStoredTokens();
+    pendingDiscard = discardStoredTokens();
 };

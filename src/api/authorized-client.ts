@@ -28,13 +28,18 @@ export const createAuthorizedClient = (session: TokenSession): AxiosInstance => 
         return publicClient.request(config);
     });
 
+    // A late outcome must reach neither the caches nor the crash reports of the next account.
+    client.interceptors.response.use(
+        (response) => {
+            session.throwIfClosed();
+            return response;
+        },
+        (error: unknown) => {
+            session.throwIfClosed();
+            throw error;
+        },
+    );
+
     addOutcomeInterceptor(client);
-
-    // A late response must not reach the caches of the next account.
-    client.interceptors.response.use((response) => {
-        session.throwIfClosed();
-        return response;
-    });
-
     return client;
 };

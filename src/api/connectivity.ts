@@ -7,7 +7,8 @@ export const probeServer = async (): Promise<void> => {
     await publicClient.get('/health').catch(() => undefined);
 };
 
-export const waitUntilOnline = (): Promise<void> =>
+/** Resolves the next time that the app goes from offline to online. */
+export const waitUntilReconnected = (): Promise<void> =>
     new Promise((resolve) => {
         const unsubscribe = onlineManager.subscribe((isOnline) => {
             if (!isOnline) return;

@@ -1,7 +1,8 @@
 import { type ErrorCode, errorResponseSchema } from '@solemap/core';
 import type { AxiosError } from 'axios';
 
-const UUID_PATTERN = /[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}/gi;
+/** Matches by position, since an id from a deep link can be any text. */
+const RECORD_ID_PATTERN = /^(\/(?:sets|sessions|pairings))\/(?!active\/)[^/]+/;
 
 /** `network`: no answer came from the API, whether or not a proxy answered in its stead. */
 export type ApiErrorCode = ErrorCode | 'network';
@@ -15,7 +16,7 @@ export class ApiError extends Error {
 
     constructor({ config, response }: AxiosError) {
         const code = parseErrorCode(response?.data);
-        const route = `${config?.method?.toUpperCase()} ${config?.url?.replace(UUID_PATTERN, ':id')}`;
+        const route = `${config?.method?.toUpperCase()} ${config?.url?.replace(RECORD_ID_PATTERN, '$1/:id')}`;
         super(`${route} failed: code=${code} status=${response?.status ?? 'none'}`);
         this.code = code;
         this.status = response?.status;

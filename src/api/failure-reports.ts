@@ -2,18 +2,28 @@ import { getServices } from '@/services';
 
 import { type ApiError, isTransientError } from './errors';
 
-let isOutageReported = false;
+/** Failures this close together are one outage, even if other calls succeed between them. */
+const OUTAGE_GAP_MS = 60_000;
+
+let outage: { lastFailureAt: number; hasRecovered: boolean } | null = null;
 const reportedRefusals = new Set<string>();
 
-export const recordCallSuccess = (): void => {
-    isOutageReported = false;
+export const resetFailureReports = (): void => {
+    outage = null;
+    reportedRefusals.clear();
 };
 
-/** Reports an outage once, however many calls fail in it, and each kind of refusal once a launch. */
+export const recordCallSuccess = (): void => {
+    if (outage) outage.hasRecovered = true;
+};
+
+/** Reports an outage once, however many calls fail in it, and each kind of refusal once. */
 export const reportCallFailure = (error: ApiError): void => {
     if (isTransientError(error)) {
-        if (isOutageReported) return;
-        isOutageReported = true;
+        const isSameOutage =
+            outage && (!outage.hasRecovered || Date.now() - outage.lastFailureAt < OUTAGE_GAP_MS);
+        outage = { lastFailureAt: Date.now(), hasRecovered: false };
+        if (isSameOutage) return;
     } else {
         // An expired access token is routine: the call is replayed after a refresh.
         if (error.code === 'unauthorized' || reportedRefusals.has(error.message)) return;

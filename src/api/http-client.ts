@@ -1,5 +1,12 @@
 import { onlineManager } from '@tanstack/react-query';
-import { type AxiosInstance, create, isAxiosError, isCancel } from 'axios';
+import {
+    AxiosError,
+    type AxiosInstance,
+    type AxiosResponse,
+    create,
+    isAxiosError,
+    isCancel,
+} from 'axios';
 
 import { i18n } from '@/locale/i18n';
 import { getServices } from '@/services';
@@ -10,7 +17,10 @@ import { recordCallSuccess, reportCallFailure } from './failure-reports';
 const REQUEST_TIMEOUT_MS = 10_000;
 
 export const createHttpClient = (): AxiosInstance => {
-    const client = create({ timeout: REQUEST_TIMEOUT_MS });
+    const client = create({
+        timeout: REQUEST_TIMEOUT_MS,
+        transitional: { clarifyTimeoutError: true },
+    });
     client.interceptors.request.use((config) => {
         config.baseURL = getServices().apiUrl;
         config.headers.set('Accept-Language', i18n.language);
@@ -19,19 +29,45 @@ export const createHttpClient = (): AxiosInstance => {
     return client;
 };
 
+/** A proxy's maintenance or login page can have status 200, and must not be stored as data. */
+const rejectHtmlPage = (response: AxiosResponse): AxiosResponse => {
+    if (!String(response.headers['content-type']).startsWith('text/html')) return response;
+    const { config, request } = response;
+    throw new AxiosError(
+        'The body is HTML',
+        AxiosError.ERR_BAD_RESPONSE,
+        config,
+        request,
+        response,
+    );
+};
+
+let lastAnswerAt = -Infinity;
+
+const recordServerAnswer = (): void => {
+    lastAnswerAt = performance.now();
+    onlineManager.setOnline(true);
+};
+
+/** A call that was sent during an outage can time out after the server has answered a later one. */
+const isStaleTimeout = ({ code }: AxiosError): boolean =>
+    code === AxiosError.ETIMEDOUT && performance.now() - lastAnswerAt < REQUEST_TIMEOUT_MS;
+
 /** Makes `client` reject with `ApiError`, report its failures and update the online status. */
 export const addOutcomeInterceptor = (client: AxiosInstance): void => {
+    client.interceptors.response.use(rejectHtmlPage);
     client.interceptors.response.use(
         (response) => {
             recordCallSuccess();
-            onlineManager.setOnline(true);
+            recordServerAnswer();
             return response;
         },
         (cause: unknown) => {
             if (isCancel(cause) || !isAxiosError(cause)) throw cause;
             const error = new ApiError(cause);
             reportCallFailure(error);
-            onlineManager.setOnline(error.code !== 'network');
+            if (error.code !== 'network') recordServerAnswer();
+            else if (!isStaleTimeout(cause)) onlineManager.setOnline(false);
             throw error;
         },
     );

@@ -4,9 +4,11 @@ import { accountStorage, readJson, writeJson } from '@/storage';
 
 import { queryKeys } from './keys';
 
+const KEY_PREFIX = 'query:';
+
 // Each query is its own entry and is read when a screen first asks for it. Launch time therefore
 // does not grow with the history, and saved data is on screen in the first frame.
-const getStorageKey = (queryKey: QueryKey): string => `query:${queryKey.join(':')}`;
+const getStorageKey = (queryKey: QueryKey): string => KEY_PREFIX + queryKey.join(':');
 
 export const readPersistedData = <Data>(queryKey: QueryKey): Data | undefined =>
     readJson<Data>(accountStorage, getStorageKey(queryKey));
@@ -14,6 +16,12 @@ export const readPersistedData = <Data>(queryKey: QueryKey): Data | undefined =>
 export const removePersistedData = (queryKey: QueryKey): void => {
     accountStorage.remove(getStorageKey(queryKey));
 };
+
+export const clearPersistedData = (): void =>
+    accountStorage
+        .getAllKeys()
+        .filter((key) => key.startsWith(KEY_PREFIX))
+        .forEach((key) => accountStorage.remove(key));
 
 /** Saves the data of every query when it changes. Frames have their own, bounded cache. */
 export const persistQueries = (queryCache: QueryCache): (() => void) => {

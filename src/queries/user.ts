@@ -18,5 +18,7 @@ export const useUser = (): UseQueryResult<User> => useQuery(userQuery);
 export const useUpdateUser = (): UseMutationResult<User, Error, UpdateUserRequest> =>
     useMutation({
         mutationFn: updateUser,
+        // Each response is the whole user, so two that crossed would undo the later change.
+        scope: { id: 'user' },
         onSuccess: (user) => setCachedData(queryKeys.user, user),
     });

@@ -10,18 +10,29 @@ export type SignOutNotice = { kind: 'sessionEnded' } | { kind: 'deletion'; erasu
 interface AuthState {
     userId: string | null;
     signOutNotice: SignOutNotice | null;
+    /** The typed e-mail address, which the signed-out screens share. It is never saved. */
+    emailDraft: string;
 }
 
-export const useAuthStore = create<AuthState>(() => ({ userId: null, signOutNotice: null }));
+const INITIAL_STATE: AuthState = { userId: null, signOutNotice: null, emailDraft: '' };
+
+export const useAuthStore = create<AuthState>(() => INITIAL_STATE);
+
+export const getEmailDraft = (): string => useAuthStore.getState().emailDraft;
+
+export const setEmailDraft = (emailDraft: string): void => useAuthStore.setState({ emailDraft });
 
 /** Synchronous, so that a relaunch opens Home without waiting for the keychain or the network. */
 export const restoreAuthState = (): void =>
-    useAuthStore.setState({ userId: accountStorage.getString(USER_ID_KEY) ?? null });
+    useAuthStore.setState({
+        ...INITIAL_STATE,
+        userId: accountStorage.getString(USER_ID_KEY) ?? null,
+    });
 
 export const setSignedIn = (userId: string): void => {
     clearUserStorage();
     accountStorage.set(USER_ID_KEY, userId);
-    useAuthStore.setState({ userId, signOutNotice: null });
+    useAuthStore.setState({ ...INITIAL_STATE, userId });
 };
 
 export const setSignedOut = (signOutNotice: SignOutNotice | null): void => {

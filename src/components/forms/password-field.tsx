@@ -1,3 +1,4 @@
+import { PASSWORD_LENGTH_RANGE } from '@solemap/core';
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import { type ReactNode, useState } from 'react';
@@ -21,9 +22,11 @@ export const PasswordField = <Values extends FieldValues, Output>(
 ): ReactNode => {
     const { t } = useTranslation('auth');
     const [isVisible, setIsVisible] = useState(false);
+    const isNew = props.autoComplete === 'new-password';
     return (
         <TextField
             secureTextEntry={!isVisible}
+            hint={isNew ? t('password.hint', PASSWORD_LENGTH_RANGE) : undefined}
             autoCapitalize="none"
             autoCorrect={false}
             accessory={

@@ -57,7 +57,8 @@ export const TextInput: FC<TextInputProps> = ({
                     accessibilityLabel={label}
                     accessibilityHint={errorMessage ?? hint}
                     error={Boolean(errorMessage)}
-                    keyboardAppearance={theme.isDark ? 'dark' : 'light'}
+                    // The keyboard stays open while the focus moves to the next field.
+                    submitBehavior={props.enterKeyHint === 'next' ? 'submit' : undefined}
                     maxFontSizeMultiplier={MAX_FONT_SCALES.body}
                     outlineStyle={{ borderRadius: theme.radius.field }}
                     style={{ backgroundColor: theme.colors.card }}

@@ -10,9 +10,12 @@ import { ScrollContent } from '@/components/layout/scroll-content';
 import { Heading } from '@/components/primitives/heading';
 import { getServices } from '@/services';
 
+import { useAppRestart } from './hooks/use-app-restart';
+
 /** The root error boundary. It renders outside the app's providers. */
-export const CrashScreen: FC<ErrorBoundaryProps> = ({ error, retry }) => {
+export const CrashScreen: FC<ErrorBoundaryProps> = ({ error }) => {
     const { t } = useTranslation();
+    const restartApp = useAppRestart();
 
     useEffect(() => getServices().crashReporter.recordError(error), [error]);
 
@@ -27,7 +30,7 @@ export const CrashScreen: FC<ErrorBoundaryProps> = ({ error, retry }) => {
                     title={t('crash.title')}
                     description={t('crash.description')}
                 >
-                    <Button label={t('action.goHome')} onPress={retry} />
+                    <Button label={t('action.goHome')} onPress={restartApp} />
                 </StateMessage>
             </ScrollContent>
         </Screen>

@@ -1,50 +1,92 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { loginRequestSchema } from '@solemap/core';
 import type { FC } from 'react';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+import * as z from 'zod';
 
+import { hasErrorCode } from '@/api/errors';
 import { Button } from '@/components/buttons/button';
 import { InlineError } from '@/components/feedback/inline-error';
+import { EmailField } from '@/components/forms/email-field';
 import { PasswordField } from '@/components/forms/password-field';
-import { TextField } from '@/components/forms/text-field';
+import { useAccountSchemas } from '@/components/forms/use-account-schemas';
+import { useMutationForm } from '@/components/forms/use-mutation-form';
 import { FormScreen } from '@/components/layout/form-screen';
 import { Heading } from '@/components/primitives/heading';
-import { describeError } from '@/locale/describe-error';
+import { Text } from '@/components/primitives/text';
 import { useSignIn } from '@/queries/auth';
+import { getEmailDraft, useAuthStore } from '@/stores/auth';
+
+import { RestoreAccountDialog } from './components/restore-account-dialog';
+import { SignOutNoticeCard } from './components/sign-out-notice-card';
+import { StanceArtwork } from './components/stance-artwork';
+import { TextLink } from './components/text-link';
+
+const styles = StyleSheet.create((theme) => ({
+    titles: { padding: theme.space(1) },
+    links: {
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        justifyContent: 'space-between',
+        columnGap: theme.space(2),
+    },
+}));
 
 export const SignInScreen: FC = () => {
     const { t } = useTranslation(['auth', 'common']);
+    const notice = useAuthStore((state) => state.signOutNotice);
+    const schemas = useAccountSchemas();
     const signIn = useSignIn();
-    const { control, handleSubmit } = useForm({
-        resolver: zodResolver(loginRequestSchema),
-        defaultValues: { email: '', password: '' },
+    const { control, errorMessage, setFocus, submitForm } = useMutationForm({
+        schema: z.object({ email: schemas.email, password: schemas.currentPassword }),
+        defaultValues: { email: getEmailDraft(), password: '' },
+        mutation: signIn,
     });
-    const submitForm = handleSubmit((credentials) => signIn.mutate(credentials));
+    const isDeletionPending = hasErrorCode(signIn.error, 'deletion_pending');
 
     return (
         <FormScreen
             footer={
-                <Button label={t('signIn')} isLoading={signIn.isPending} onPress={submitForm} />
+                <>
+                    <InlineError message={isDeletionPending ? undefined : errorMessage} />
+                    <Button
+                        label={t('signIn.submit')}
+                        isLoading={signIn.isPending}
+                        onPress={submitForm}
+                    />
+                </>
             }
         >
-            <Heading level={1} variant="title">
-                {t('common:appName')}
-            </Heading>
-            <TextField
+            {notice ? <SignOutNoticeCard notice={notice} /> : null}
+            <StanceArtwork />
+            <View style={styles.titles}>
+                <Heading level={1} variant="title">
+                    {t('common:appName')}
+                </Heading>
+                <Text tone="muted">{t('signIn.tagline')}</Text>
+            </View>
+            <EmailField
                 control={control}
                 name="email"
-                label={t('email.label')}
-                inputMode="email"
-                autoCapitalize="none"
+                enterKeyHint="next"
+                onSubmitEditing={() => setFocus('password')}
             />
             <PasswordField
                 control={control}
                 name="password"
                 label={t('password.label')}
                 autoComplete="current-password"
+                enterKeyHint="go"
+                onSubmitEditing={submitForm}
             />
-            <InlineError message={describeError(signIn.error)} />
+            <View style={styles.links}>
+                <TextLink label={t('signUp.title')} href="/sign-up" />
+                <TextLink label={t('signIn.forgotPassword')} href="/forgot-password" />
+            </View>
+            <RestoreAccountDialog
+                credentials={isDeletionPending ? signIn.variables : undefined}
+                onClose={signIn.reset}
+            />
         </FormScreen>
     );
 };

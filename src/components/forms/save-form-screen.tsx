@@ -1,0 +1,59 @@
+import { type FC, type PropsWithChildren, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/buttons/button';
+import { InlineError } from '@/components/feedback/inline-error';
+import { FormScreen } from '@/components/layout/form-screen';
+import { ScreenHeader } from '@/components/layout/screen-header';
+import { Text } from '@/components/primitives/text';
+import { useIsOnline } from '@/hooks/use-is-online';
+import { navigateBack } from '@/navigation/navigate-back';
+
+import { DiscardGuard } from './discard-guard';
+
+interface SaveFormScreenProps extends PropsWithChildren {
+    title: string;
+    form: { isDirty: boolean; errorMessage: string | undefined; submitForm: () => void };
+    mutation: { isPending: boolean; isSuccess: boolean };
+}
+
+/** A form with a Save button. It closes once saved, and asks before it closes unsaved. */
+export const SaveFormScreen: FC<SaveFormScreenProps> = ({
+    title,
+    form,
+    mutation: { isPending, isSuccess },
+    children,
+}) => {
+    const { t } = useTranslation();
+    const isOnline = useIsOnline();
+
+    // In an effect, so that the guard is already off.
+    useEffect(() => {
+        if (isSuccess) navigateBack();
+    }, [isSuccess]);
+
+    return (
+        <FormScreen
+            header={<ScreenHeader title={title} />}
+            footer={
+                <>
+                    <InlineError message={form.errorMessage} />
+                    {isOnline || form.errorMessage ? null : (
+                        <Text isCentered role="status" variant="caption" tone="muted">
+                            {t('offline.needsNetwork')}
+                        </Text>
+                    )}
+                    <Button
+                        label={t('action.save')}
+                        isLoading={isPending}
+                        disabled={!isOnline}
+                        onPress={form.submitForm}
+                    />
+                </>
+            }
+        >
+            {children}
+            <DiscardGuard hasUnsavedInput={form.isDirty && !isSuccess} />
+        </FormScreen>
+    );
+};

@@ -1,0 +1,81 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { MutateOptions, UseMutationResult } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import {
+    type DefaultValues,
+    type FieldPath,
+    type FieldValues,
+    useForm,
+    type UseFormReturn,
+} from 'react-hook-form';
+import type * as z from 'zod';
+
+import { type ApiErrorCode, hasErrorCode } from '@/api/errors';
+import { describeError } from '@/locale/describe-error';
+
+interface MutationFormOptions<Values extends FieldValues, Body, Data> extends Pick<
+    MutateOptions<Data, Error, Body>,
+    'onSuccess'
+> {
+    schema: z.ZodType<Body, Values>;
+    defaultValues: NoInfer<DefaultValues<Values>>;
+    mutation: UseMutationResult<Data, Error, Body>;
+    /** A refusal that is about one field, and so is shown at that field. */
+    fieldRefusal?: { code: ApiErrorCode; name: NoInfer<FieldPath<Values>>; message?: string };
+}
+
+interface MutationForm<Values extends FieldValues, Body> extends Pick<
+    UseFormReturn<Values, unknown, Body>,
+    'control' | 'handleSubmit' | 'setFocus'
+> {
+    isDirty: boolean;
+    /** Why the last submit failed, until the user edits a field. */
+    errorMessage: string | undefined;
+    submitForm: () => void;
+}
+
+/** A form whose parsed values are the variables of `mutation`. */
+export const useMutationForm = <Values extends FieldValues, Body, Data>({
+    schema,
+    defaultValues,
+    mutation: { mutate, reset, error, isPending },
+    fieldRefusal,
+    onSuccess,
+}: MutationFormOptions<Values, Body, Data>): MutationForm<Values, Body> => {
+    const {
+        control,
+        handleSubmit,
+        setError,
+        setFocus,
+        subscribe,
+        formState: { isDirty },
+    } = useForm<Values, unknown, Body>({ resolver: zodResolver(schema), defaultValues });
+
+    useEffect(() => {
+        if (!error) return;
+        return subscribe({
+            formState: { values: true },
+            callback: ({ type }) => type === 'change' && reset(),
+        });
+    }, [error, reset, subscribe]);
+
+    const showFieldRefusal = (cause: Error): void => {
+        if (!fieldRefusal || !hasErrorCode(cause, fieldRefusal.code)) return;
+        const { name, message = describeError(cause) } = fieldRefusal;
+        setError(name, { message }, { shouldFocus: true });
+    };
+
+    const submitValues = handleSubmit((body) => {
+        if (!isPending) mutate(body, { onSuccess, onError: showFieldRefusal });
+    });
+
+    const isShownAtField = fieldRefusal && hasErrorCode(error, fieldRefusal.code);
+    return {
+        control,
+        handleSubmit,
+        setFocus,
+        isDirty,
+        errorMessage: isShownAtField ? undefined : describeError(error),
+        submitForm: () => void submitValues(),
+    };
+};

@@ -1,0 +1,55 @@
+import KeyRound from 'lucide-react-native/icons/key-round';
+import type { FC } from 'react';
+import { useTranslation } from 'react-i18next';
+import { toast } from 'sonner-native';
+import * as z from 'zod';
+
+import { FormIntro } from '@/components/forms/form-intro';
+import { PasswordField } from '@/components/forms/password-field';
+import { SaveFormScreen } from '@/components/forms/save-form-screen';
+import { useAccountSchemas } from '@/components/forms/use-account-schemas';
+import { useMutationForm } from '@/components/forms/use-mutation-form';
+import { useChangePassword } from '@/queries/auth';
+
+export const ChangePasswordScreen: FC = () => {
+    const { t } = useTranslation(['settings', 'auth']);
+    const schemas = useAccountSchemas();
+    const changePassword = useChangePassword();
+    const form = useMutationForm({
+        schema: z.object({
+            currentPassword: schemas.currentPassword,
+            password: schemas.newPassword,
+        }),
+        defaultValues: { currentPassword: '', password: '' },
+        mutation: changePassword,
+        fieldRefusal: {
+            code: 'invalid_credentials',
+            name: 'currentPassword',
+            message: t('password.wrongCurrent'),
+        },
+        onSuccess: () => toast.success(t('auth:password.changed')),
+    });
+
+    return (
+        <SaveFormScreen title={t('password.title')} form={form} mutation={changePassword}>
+            <FormIntro icon={KeyRound} text={t('password.intro')} />
+            <PasswordField
+                autoFocus
+                control={form.control}
+                name="currentPassword"
+                label={t('password.currentLabel')}
+                autoComplete="current-password"
+                enterKeyHint="next"
+                onSubmitEditing={() => form.setFocus('password')}
+            />
+            <PasswordField
+                control={form.control}
+                name="password"
+                label={t('auth:password.newLabel')}
+                autoComplete="new-password"
+                enterKeyHint="done"
+                onSubmitEditing={form.submitForm}
+            />
+        </SaveFormScreen>
+    );
+};

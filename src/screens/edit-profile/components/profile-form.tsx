@@ -1,0 +1,51 @@
+import type { User } from '@solemap/core';
+import { useLocalSearchParams } from 'expo-router';
+import type { FC } from 'react';
+import { useTranslation } from 'react-i18next';
+import { toast } from 'sonner-native';
+import * as z from 'zod';
+
+import { MassField } from '@/components/forms/mass-field';
+import { NameField } from '@/components/forms/name-field';
+import { SaveFormScreen } from '@/components/forms/save-form-screen';
+import { useAccountSchemas } from '@/components/forms/use-account-schemas';
+import { useMassSchemas } from '@/components/forms/use-mass-schemas';
+import { useMutationForm } from '@/components/forms/use-mutation-form';
+import { useUpdateUser } from '@/queries/user';
+
+export const ProfileForm: FC<{ user: User }> = ({ user }) => {
+    const { t } = useTranslation('settings');
+    const { focus } = useLocalSearchParams<{ focus?: 'name' | 'bodyWeight' }>();
+    const schemas = useAccountSchemas();
+    const { bodyWeightSchema } = useMassSchemas();
+    const updateUser = useUpdateUser();
+    const form = useMutationForm({
+        schema: z.object({ displayName: schemas.displayName, bodyWeightKg: bodyWeightSchema }),
+        defaultValues: {
+            displayName: user.displayName ?? '',
+            bodyWeightKg: { kg: user.bodyWeightKg },
+        },
+        mutation: updateUser,
+        onSuccess: () => toast.success(t('profile.saved')),
+    });
+
+    return (
+        <SaveFormScreen title={t('profile.title')} form={form} mutation={updateUser}>
+            <NameField
+                control={form.control}
+                name="displayName"
+                autoFocus={focus === 'name'}
+                enterKeyHint="next"
+                onSubmitEditing={() => form.setFocus('bodyWeightKg')}
+            />
+            <MassField
+                control={form.control}
+                name="bodyWeightKg"
+                kind="bodyWeight"
+                hint={t('profile.bodyWeightHint')}
+                autoFocus={focus === 'bodyWeight'}
+                onSubmitEditing={form.submitForm}
+            />
+        </SaveFormScreen>
+    );
+};

@@ -1,0 +1,60 @@
+import { router } from 'expo-router';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import type { FC } from 'react';
+import { useTranslation } from 'react-i18next';
+import * as z from 'zod';
+
+import { Button } from '@/components/buttons/button';
+import { InlineError } from '@/components/feedback/inline-error';
+import { EmailField } from '@/components/forms/email-field';
+import { FormIntro } from '@/components/forms/form-intro';
+import { useAccountSchemas } from '@/components/forms/use-account-schemas';
+import { useMutationForm } from '@/components/forms/use-mutation-form';
+import { FormScreen } from '@/components/layout/form-screen';
+import { ScreenHeader } from '@/components/layout/screen-header';
+import { useRequestPasswordReset } from '@/queries/auth';
+import { getEmailDraft } from '@/stores/auth';
+
+const openCodeStep = (): void => router.navigate('/reset-password');
+
+export const ForgotPasswordScreen: FC = () => {
+    const { t } = useTranslation('auth');
+    const schemas = useAccountSchemas();
+    const requestReset = useRequestPasswordReset();
+    const { control, errorMessage, handleSubmit, submitForm } = useMutationForm({
+        schema: z.object({ email: schemas.email }),
+        defaultValues: { email: getEmailDraft() },
+        mutation: requestReset,
+        onSuccess: openCodeStep,
+    });
+
+    return (
+        <FormScreen
+            header={<ScreenHeader title={t('forgotPassword.title')} />}
+            footer={
+                <>
+                    <InlineError message={errorMessage} />
+                    <Button
+                        label={t('forgotPassword.submit')}
+                        isLoading={requestReset.isPending}
+                        onPress={submitForm}
+                    />
+                </>
+            }
+        >
+            <FormIntro icon={KeyRound} text={t('forgotPassword.intro')} />
+            <EmailField
+                autoFocus
+                control={control}
+                name="email"
+                enterKeyHint="send"
+                onSubmitEditing={submitForm}
+            />
+            <Button
+                variant="plain"
+                label={t('forgotPassword.haveCode')}
+                onPress={handleSubmit(openCodeStep)}
+            />
+        </FormScreen>
+    );
+};

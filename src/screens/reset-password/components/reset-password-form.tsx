@@ -1,0 +1,91 @@
+import { router } from 'expo-router';
+import MailCheck from 'lucide-react-native/icons/mail-check';
+import type { FC } from 'react';
+import { useTranslation } from 'react-i18next';
+import { toast } from 'sonner-native';
+import * as z from 'zod';
+
+import { Button } from '@/components/buttons/button';
+import { InlineError } from '@/components/feedback/inline-error';
+import { FormIntro } from '@/components/forms/form-intro';
+import { PasswordField } from '@/components/forms/password-field';
+import { TextField } from '@/components/forms/text-field';
+import { useAccountSchemas } from '@/components/forms/use-account-schemas';
+import { useMutationForm } from '@/components/forms/use-mutation-form';
+import { FormScreen } from '@/components/layout/form-screen';
+import { ScreenHeader } from '@/components/layout/screen-header';
+import { describeError } from '@/locale/describe-error';
+import { useConfirmPasswordReset, useRequestPasswordReset, useSignIn } from '@/queries/auth';
+
+export const ResetPasswordForm: FC<{ email: string }> = ({ email }) => {
+    const { t } = useTranslation('auth');
+    const schemas = useAccountSchemas();
+    const requestReset = useRequestPasswordReset();
+    const confirmReset = useConfirmPasswordReset();
+    const signIn = useSignIn();
+
+    const { control, errorMessage, setFocus, submitForm } = useMutationForm({
+        schema: z.object({
+            email: schemas.email,
+            resetCode: schemas.resetCode,
+            password: schemas.newPassword,
+        }),
+        defaultValues: { email, resetCode: '', password: '' },
+        mutation: confirmReset,
+        fieldRefusal: { code: 'invalid_reset_code', name: 'resetCode' },
+        onSuccess: (_, { password }) => {
+            toast.success(t('password.changed'));
+            // The code is spent, so a failed login is retried on Sign-in.
+            signIn.mutate({ email, password }, { onError: () => router.dismissTo('/sign-in') });
+        },
+    });
+
+    const resendCode = (): void =>
+        requestReset.mutate(
+            { email },
+            { onSuccess: () => toast.success(t('resetPassword.resent')) },
+        );
+
+    return (
+        <FormScreen
+            header={<ScreenHeader title={t('resetPassword.title')} />}
+            footer={
+                <>
+                    <InlineError message={errorMessage} />
+                    <Button
+                        label={t('resetPassword.submit')}
+                        isLoading={confirmReset.isPending || signIn.isPending}
+                        onPress={submitForm}
+                    />
+                </>
+            }
+        >
+            <FormIntro icon={MailCheck} text={t('resetPassword.intro', { email })} />
+            <TextField
+                control={control}
+                name="resetCode"
+                label={t('resetPassword.code')}
+                autoComplete="one-time-code"
+                autoCapitalize="characters"
+                autoCorrect={false}
+                enterKeyHint="next"
+                onSubmitEditing={() => setFocus('password')}
+            />
+            <PasswordField
+                control={control}
+                name="password"
+                label={t('password.newLabel')}
+                autoComplete="new-password"
+                enterKeyHint="go"
+                onSubmitEditing={submitForm}
+            />
+            <Button
+                variant="plain"
+                label={t('resetPassword.resend')}
+                isLoading={requestReset.isPending}
+                onPress={resendCode}
+            />
+            <InlineError message={describeError(requestReset.error)} />
+        </FormScreen>
+    );
+};

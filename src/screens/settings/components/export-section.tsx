@@ -1,0 +1,49 @@
+import { EXPORT_FORMATS } from '@solemap/core';
+import Download from 'lucide-react-native/icons/download';
+import FileBraces from 'lucide-react-native/icons/file-braces';
+import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
+import type { FC } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator } from 'react-native';
+
+import { InlineError } from '@/components/feedback/inline-error';
+import { Icon } from '@/components/primitives/icon';
+import { useAppTheme } from '@/hooks/use-app-theme';
+import { describeError } from '@/locale/describe-error';
+
+import { useExport } from '../hooks/use-export';
+import { ActionRow } from './action-row';
+import { Section } from './section';
+
+const FORMAT_ICONS = { csv: FileSpreadsheet, json: FileBraces };
+
+export const ExportSection: FC = () => {
+    const { t } = useTranslation('settings');
+    const theme = useAppTheme();
+    const { mutate, isPending, variables, error } = useExport();
+
+    return (
+        <Section title={t('export.title')}>
+            {EXPORT_FORMATS.map((format) => (
+                <ActionRow
+                    key={format}
+                    needsNetwork
+                    icon={FORMAT_ICONS[format]}
+                    title={t(`export.${format}.title`)}
+                    description={t(`export.${format}.description`)}
+                    trailing={
+                        isPending && variables === format ? (
+                            <ActivityIndicator aria-hidden color={theme.colors.mutedText} />
+                        ) : (
+                            <Icon source={Download} tone="muted" />
+                        )
+                    }
+                    onPress={() => {
+                        if (!isPending) mutate(format);
+                    }}
+                />
+            ))}
+            <InlineError message={describeError(error)} />
+        </Section>
+    );
+};

@@ -1,0 +1,30 @@
+import type { LoginRequest } from '@solemap/core';
+import type { FC } from 'react';
+import { useTranslation } from 'react-i18next';
+import { toast } from 'sonner-native';
+
+import { ConfirmDialog } from '@/components/overlays/confirm-dialog';
+import { useSignIn } from '@/queries/auth';
+
+interface RestoreAccountDialogProps {
+    /** The login that was refused with `deletion_pending`. The dialog is open while it is set. */
+    credentials: LoginRequest | undefined;
+    onClose: () => void;
+}
+
+export const RestoreAccountDialog: FC<RestoreAccountDialogProps> = ({ credentials, onClose }) => {
+    const { t } = useTranslation('auth');
+    const signIn = useSignIn(() => toast.success(t('restore.done')));
+
+    return (
+        <ConfirmDialog
+            isOpen={credentials !== undefined}
+            title={t('restore.title')}
+            message={t('restore.message')}
+            confirmLabel={t('restore.confirm')}
+            mutation={signIn}
+            onConfirm={() => credentials && signIn.mutate({ ...credentials, cancelDeletion: true })}
+            onClose={onClose}
+        />
+    );
+};

@@ -1,0 +1,56 @@
+import { getLocales } from 'expo-localization';
+import { Appearance, AppState, Platform } from 'react-native';
+import { UnistylesRuntime } from 'react-native-unistyles';
+
+import { DEFAULT_LANGUAGE, i18n, type Language, LANGUAGES } from '@/locale/i18n';
+import { usePreferenceStore } from '@/stores/preferences';
+
+/** The first of the phone's preferred languages that the app speaks. */
+const getSystemLanguage = (): Language =>
+    getLocales().flatMap(({ languageCode }) =>
+        LANGUAGES.filter((language) => language === languageCode),
+    )[0] ?? DEFAULT_LANGUAGE;
+
+const applyLanguage = (): void => {
+    const { language } = usePreferenceStore.getState();
+    const resolvedLanguage = language === 'system' ? getSystemLanguage() : language;
+    if (resolvedLanguage !== i18n.language) void i18n.changeLanguage(resolvedLanguage);
+};
+
+const applyTheme = (): void => {
+    const { theme } = usePreferenceStore.getState();
+    const colorScheme = theme === 'system' ? Appearance.getColorScheme() : theme;
+    UnistylesRuntime.setTheme(colorScheme === 'dark' ? 'dark' : 'light');
+};
+
+/** Reaches what the system draws: the keyboard, permission prompts and text menus. */
+const overrideColorScheme = (): void => {
+    const { theme } = usePreferenceStore.getState();
+    // react-native-web has no setColorScheme.
+    if (Platform.OS !== 'web')
+        Appearance.setColorScheme(theme === 'system' ? 'unspecified' : theme);
+};
+
+const applyPreferences = (): void => {
+    applyLanguage();
+    overrideColorScheme();
+    applyTheme();
+};
+
+/** Applies the preferences now and on each change. Returns the function that stops it. */
+export const watchPreferences = (): (() => void) => {
+    // On Android, Unistyles listens to a system broadcast that an app's own override does not send,
+    // so the theme follows `Appearance` instead.
+    UnistylesRuntime.setAdaptiveThemes(false);
+    applyPreferences();
+
+    const unsubscribe = usePreferenceStore.subscribe(applyPreferences);
+    const appearanceSubscription = Appearance.addChangeListener(applyTheme);
+    // Android keeps an app running when the user changes the phone's language.
+    const appStateSubscription = AppState.addEventListener('change', applyLanguage);
+    return () => {
+        unsubscribe();
+        appearanceSubscription.remove();
+        appStateSubscription.remove();
+    };
+};
