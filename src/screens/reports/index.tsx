@@ -7,6 +7,7 @@ import { TabScreen } from '@/components/layout/tab-screen';
 import { PeriodCard } from './components/period-card';
 import { RecentAnalyses } from './components/recent-analyses';
 import { useReportPeriod } from './hooks/use-report-period';
+import { Trends } from './trends';
 
 export const ReportsScreen: FC = () => {
     const { t } = useTranslation(['reports', 'common']);
@@ -25,6 +26,7 @@ export const ReportsScreen: FC = () => {
             />
             <PeriodCard period={period} onPeriodChange={selectPeriod} />
             <RecentAnalyses />
+            <Trends />
         </TabScreen>
     );
 };

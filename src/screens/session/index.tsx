@@ -1,8 +1,7 @@
-import { useIsFocused, useLocalSearchParams } from 'expo-router';
-import { type FC, useEffect } from 'react';
+import { useLocalSearchParams } from 'expo-router';
+import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { hasErrorCode } from '@/api/errors';
 import { OfflineBanner } from '@/components/feedback/offline-banner';
 import { QueryFallback } from '@/components/feedback/query-fallback';
 import { Screen } from '@/components/layout/screen';
@@ -10,10 +9,10 @@ import { ScreenHeader } from '@/components/layout/screen-header';
 import { StackScreen } from '@/components/layout/stack-screen';
 import { useFormat } from '@/hooks/use-format';
 import { joinFacts } from '@/locale/join-facts';
-import { navigateBack } from '@/navigation/navigate-back';
 import { useSession } from '@/queries/sessions';
 
 import { SessionContent } from './components/session-content';
+import { useCloseWhenDeleted } from './hooks/use-close-when-deleted';
 
 export const SessionScreen: FC = () => {
     const { t } = useTranslation(['common', 'history']);
@@ -21,15 +20,9 @@ export const SessionScreen: FC = () => {
     const { id } = useLocalSearchParams<{ id: string }>();
     const query = useSession(id);
     const session = query.data;
+    useCloseWhenDeleted(session, query.error);
 
-    // The session can also go with its last set, on a screen above this one.
-    const isDeleted = session?.sets.length === 0;
-    const isFocused = useIsFocused();
-    useEffect(() => {
-        if (isDeleted && isFocused) navigateBack();
-    }, [isDeleted, isFocused]);
-
-    if (!session || hasErrorCode(query.error, 'not_found')) {
+    if (!session) {
         return (
             <StackScreen title={t('history:session.title')}>
                 <QueryFallback query={query} />
@@ -44,7 +37,7 @@ export const SessionScreen: FC = () => {
                 subtitle={joinFacts(formatDayAndTime(session.startedAt), session.kioskName)}
             />
             <OfflineBanner />
-            {isDeleted ? null : <SessionContent session={session} />}
+            {session.sets.length > 0 ? <SessionContent session={session} /> : null}
         </Screen>
     );
 };

@@ -7,10 +7,10 @@ import { View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { StyleSheet } from 'react-native-unistyles';
 
-import { IconButton } from '@/components/buttons/icon-button';
 import { SolePair } from '@/components/charts/sole-pair';
 import { ListRow } from '@/components/layout/list-row';
 import { Icon } from '@/components/primitives/icon';
+import { Pressable } from '@/components/primitives/pressable';
 import { useAppTheme } from '@/hooks/use-app-theme';
 import { useFormat } from '@/hooks/use-format';
 import { joinFacts } from '@/locale/join-facts';
@@ -27,6 +27,12 @@ const styles = StyleSheet.create((theme) => ({
         backgroundColor: theme.colors.card,
     },
     row: { flex: 1 },
+    deleteButton: {
+        width: theme.size.touchTarget,
+        height: theme.size.touchTarget,
+        alignItems: 'center',
+        justifyContent: 'center',
+    },
     swipeAction: {
         width: theme.space(22),
         alignItems: 'center',
@@ -99,12 +105,14 @@ export const SessionRow: FC<SessionRowProps> = ({ session, canDelete, onDelete }
                         }}
                     />
                 </View>
-                <IconButton
-                    icon={Trash}
-                    label={t('history:deletion.rowAction', { session: joinFacts(mode, time) })}
+                <Pressable
+                    aria-label={t('history:deletion.rowAction', { session: joinFacts(mode, time) })}
                     disabled={!canDelete}
+                    style={styles.deleteButton}
                     onPress={onDelete}
-                />
+                >
+                    <Icon source={Trash} size={18} tone="muted" />
+                </Pressable>
             </View>
         </Swipeable>
     );
