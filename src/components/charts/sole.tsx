@@ -9,6 +9,7 @@ import { ChartLabel } from './axes';
 import { getHeatColor, getHeatLabelColor } from './heat-scale';
 import { getZoneCenter } from './sole-geometry';
 import { SoleShape } from './sole-shape';
+import { ZoneLabel } from './zone-label';
 
 const FootOffLabel: FC<{ foot: Foot }> = ({ foot }) => {
     const { t } = useTranslation();
@@ -18,30 +19,6 @@ const FootOffLabel: FC<{ foot: Foot }> = ({ foot }) => {
         <ChartLabel x={x} y={y + 14} fill={theme.colors.text} fontSize={13} fontWeight="600">
             {t('foot.off')}
         </ChartLabel>
-    );
-};
-
-const ZoneLabel: FC<{ foot: Foot; zone: ZoneName; share: number }> = ({ foot, zone, share }) => {
-    const { t } = useTranslation();
-    const { formatPercent } = useFormat();
-    const { x, y } = getZoneCenter(foot, zone);
-    const isEdge = zone === 'inner' || zone === 'outer';
-    const textProps = { x, fill: getHeatLabelColor(share) };
-
-    return (
-        <>
-            <ChartLabel {...textProps} y={y} fontSize={isEdge ? 13 : 20} fontWeight="700">
-                {formatPercent(share)}
-            </ChartLabel>
-            <ChartLabel
-                {...textProps}
-                y={y + (isEdge ? 12 : 14)}
-                fontSize={isEdge ? 9 : 10}
-                fontWeight="500"
-            >
-                {t(`zone.${zone}`)}
-            </ChartLabel>
-        </>
     );
 };
 
@@ -55,6 +32,7 @@ interface SoleProps {
 
 /** One sole colored by each zone's share. It is decorative: its parent speaks the numbers. */
 export const Sole: FC<SoleProps> = ({ foot, shares, height, hasLabels = false }) => {
+    const { formatPercent } = useFormat();
     const theme = useAppTheme();
     return (
         <SoleShape
@@ -64,7 +42,13 @@ export const Sole: FC<SoleProps> = ({ foot, shares, height, hasLabels = false })
         >
             {hasLabels && shares
                 ? ZONE_NAMES.map((zone) => (
-                      <ZoneLabel key={zone} foot={foot} zone={zone} share={shares[zone]} />
+                      <ZoneLabel
+                          key={zone}
+                          foot={foot}
+                          zone={zone}
+                          text={formatPercent(shares[zone])}
+                          color={getHeatLabelColor(shares[zone])}
+                      />
                   ))
                 : null}
             {hasLabels && !shares ? <FootOffLabel foot={foot} /> : null}

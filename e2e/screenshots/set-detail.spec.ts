@@ -1,0 +1,62 @@
+import { planDemoSessions } from '../../dev/demo/training-plan';
+import { test } from '../set-detail-fixtures';
+import { captureScreen, expect } from '../support';
+
+test.beforeEach(({ app }) => app.writeStorage({ 'device\\hasSeenSetGuide': 'true' }));
+
+test('set detail', async ({ account, clock, openSet, page }) => {
+    await account.seedSessions(planDemoSessions(clock.now()).slice(-10, -1));
+    await openSet({ pattern: 'forefoot' });
+    await expect(page.getByText('Compare with an earlier set')).toBeVisible();
+    await captureScreen(page, 'set-detail');
+
+    await page.getByRole('radio', { name: 'Rep 3' }).click();
+    await captureScreen(page, 'set-detail-rep');
+});
+
+test('set detail, help', async ({ openSet, page }) => {
+    await openSet({ pattern: 'drift' });
+    await page.getByRole('button', { name: 'How to read a set' }).click();
+    await captureScreen(page, 'set-detail-guide');
+
+    await page.getByRole('button', { name: '95% ellipse' }).click();
+    await captureScreen(page, 'set-detail-explanation');
+});
+
+test('set detail, coached deadlift', async ({ openSet, page }) => {
+    await openSet(
+        { exercise: 'deadlift', loadKg: 102.5, pattern: 'heel' },
+        { mode: 'pt', coachNote: 'Push the floor away, and keep the bar close.' },
+    );
+    await expect(page.getByRole('textbox')).toBeVisible();
+    await captureScreen(page, 'set-detail-deadlift');
+});
+
+for (const [name, set] of Object.entries({
+    '200-reps': { loadKg: 0, reps: 200, durationMs: 600_000 },
+    'one-foot': { reps: 1, pattern: 'oneFootOff' },
+    'empty-platform': { pattern: 'emptyPlatform' },
+} as const)) {
+    test(`set detail, ${name}`, async ({ openSet, page }) => {
+        await openSet(set);
+        await expect(page.getByRole('slider')).toBeVisible();
+        await captureScreen(page, `set-detail-${name}`);
+    });
+}
+
+test('set detail, offline', async ({ network, openSet, page }) => {
+    await page.route('**/sets/*/frames', () => {});
+    await openSet();
+    await network.goOffline();
+    await expect(page.getByText('Playback is not saved on this phone')).toBeVisible();
+    await captureScreen(page, 'set-detail-offline');
+});
+
+test('set detail, deleted', async ({ account, app, monitor, openSet, page }) => {
+    const { id } = await openSet();
+    monitor.allowFailures(404);
+    await account.api.delete(`/sets/${id}`);
+    await app.launch(`/sets/${id}`);
+    await expect(page.getByText('This set was deleted')).toBeVisible();
+    await captureScreen(page, 'set-detail-deleted');
+});

@@ -1,0 +1,127 @@
+import type { Locator, Page } from '@playwright/test';
+
+import { test } from './set-detail-fixtures';
+import { expect, expectNoAxeViolations } from './support';
+
+const SLIDER_THUMB_SIZE = 20;
+const FOOT_OFF_COLOR = '#bdbdbd';
+
+const getCenter = async (locator: Locator) => {
+    const { x, y, width, height } = (await locator.boundingBox())!;
+    return { x: x + width / 2, y: y + height / 2 };
+};
+
+/** Returns the page coordinates of the point at `fraction` of an SVG path's length. */
+const getPathPoint = (locator: Locator, fraction: number) =>
+    locator.evaluate((path: SVGPathElement, lengthFraction) => {
+        const point = path.getPointAtLength(path.getTotalLength() * lengthFraction);
+        const { x, y } = point.matrixTransform(path.getScreenCTM()!);
+        return { x, y };
+    }, fraction);
+
+const seekToFraction = async (page: Page, fraction: number) => {
+    const slider = page.getByRole('slider', { name: 'Playback position' });
+    const { width, height } = (await slider.boundingBox())!;
+    const x = SLIDER_THUMB_SIZE / 2 + (width - SLIDER_THUMB_SIZE) * fraction;
+    await slider.click({ position: { x, y: height / 2 } });
+};
+
+test('the slider moves heatmap, cursor, dot and table row together', async ({ openSet, page }) => {
+    const { repBoundaries } = await openSet({ durationMs: 18_000 });
+    const leftSole = page.getByRole('img', { name: /^Left foot/ });
+    const meanLabel = (await leftSole.getAttribute('aria-label'))!;
+    await expect(page.getByTestId('graph-cursor')).toHaveCSS('opacity', '0');
+
+    await seekToFraction(page, (repBoundaries[1].startT + 200) / 18_000);
+    await expect(page.getByTestId('playback-position')).toHaveText('Rep 2 · Descent');
+    await expect(page.getByTestId('current-rep-row')).toHaveAccessibleName(/^Rep 2:/);
+    await expect(leftSole).not.toHaveAccessibleName(meanLabel);
+    await expect(page.getByTestId('cog-dot')).toHaveCSS('opacity', '1');
+    const cursorCenter = await getCenter(page.getByTestId('graph-cursor'));
+    const dotCenter = await getCenter(page.getByTestId('cog-dot'));
+
+    await seekToFraction(page, (repBoundaries[3].bottomT + 200) / 18_000);
+    await expect(page.getByTestId('playback-position')).toHaveText('Rep 4 · Ascent');
+    await expect(page.getByTestId('current-rep-row')).toHaveAccessibleName(/^Rep 4:/);
+    await expect
+        .poll(async () => (await getCenter(page.getByTestId('graph-cursor'))).x)
+        .toBeGreaterThan(cursorCenter.x + 50);
+    await expect.poll(() => getCenter(page.getByTestId('cog-dot'))).not.toEqual(dotCenter);
+    await expectNoAxeViolations(page);
+
+    await page.getByRole('button', { name: 'Show the average' }).click();
+    await expect(leftSole).toHaveAccessibleName(meanLabel);
+});
+
+test('a selected rep rests where its descent color meets its ascent color', async ({
+    openSet,
+    page,
+}) => {
+    await openSet({ pattern: 'forefoot' });
+    await page.getByRole('radio', { name: 'Rep 3' }).click();
+
+    await expect(page.getByTestId('playback-position')).toHaveText('Rep 3 · Bottom');
+    await expect(page.getByTestId('cog-descent')).toHaveAttribute('stroke', '#60a5fa');
+    await expect(page.getByTestId('cog-ascent')).toHaveAttribute('stroke', '#fb923c');
+    await expect(page.getByTestId('cog-descent')).toHaveAttribute('d', /^M[^M]+$/);
+    await expect(page.getByTestId('cog-background-descent')).toHaveAttribute('d', /^(M[^M]+){4}$/);
+    await expect(page.getByTestId('zone-background-toe')).toBeVisible();
+
+    const bottom = await getPathPoint(page.getByTestId('cog-descent'), 1);
+    const expectedPoint = { x: expect.closeTo(bottom.x, 0), y: expect.closeTo(bottom.y, 0) };
+    expect(await getPathPoint(page.getByTestId('cog-ascent'), 0)).toEqual(expectedPoint);
+    await expect.poll(() => getCenter(page.getByTestId('cog-dot'))).toEqual(expectedPoint);
+
+    await page.getByRole('button', { name: 'Play', exact: true }).click();
+    await expect(page.getByText('Average of rep 3')).toBeVisible();
+});
+
+test('playback pauses on request and when another screen opens', async ({ openSet, page }) => {
+    await openSet({ reps: 40, durationMs: 120_000 });
+    const playButton = page.getByRole('button', { name: 'Play', exact: true });
+    await page.getByRole('button', { name: 'Playback speed: 1×' }).click();
+    await expect(page.getByRole('button', { name: 'Playback speed: 0.5×' })).toBeVisible();
+
+    await playButton.click();
+    await expect(page.getByTestId('playback-clock')).not.toHaveText(/^0\.0/);
+    await page.getByRole('button', { name: 'Pause' }).click();
+    await playButton.click();
+
+    await page.getByRole('button', { name: 'Set actions' }).click();
+    await page.getByRole('button', { name: /^Edit/ }).click();
+    await expect(page).toHaveURL(/\/edit$/);
+    await page.goBack();
+    await expect(playButton).toBeVisible();
+    await expect(page.getByTestId('playback-clock')).not.toHaveText(/^0\.0/);
+});
+
+test('only the lifted foot turns gray, and only while it is off', async ({ openSet, page }) => {
+    const { repBoundaries } = await openSet({ pattern: 'liftedFoot', durationMs: 18_000 });
+    await expect(page.getByTestId('soles-card').getByTestId('sole-right-heel')).not.toHaveAttribute(
+        'fill',
+        FOOT_OFF_COLOR,
+    );
+
+    await seekToFraction(page, repBoundaries[2].endT / 18_000);
+
+    const soles = page.getByTestId('soles-card');
+    await expect(soles.getByRole('img', { name: 'Right foot: Foot off' })).toBeVisible();
+    await expect(soles.getByTestId('sole-right-heel')).toHaveAttribute('fill', FOOT_OFF_COLOR);
+    await expect(soles.getByTestId('sole-left-heel')).not.toHaveAttribute('fill', FOOT_OFF_COLOR);
+});
+
+test('the table and the selector reach any of 200 reps', async ({ openSet, page }) => {
+    await openSet({ reps: 200, durationMs: 600_000 });
+    await expect(page.getByText('Reps 1–12 of 200')).toBeVisible();
+
+    await seekToFraction(page, 0.97);
+    await page.getByRole('button', { name: 'Play', exact: true }).click();
+    await page.getByRole('button', { name: /^Rep 200:/ }).click();
+
+    await expect(page.getByTestId('playback-position')).toHaveText('Rep 200 · Bottom');
+    await expect(page.getByRole('radio', { name: 'Rep 200', checked: true })).toBeInViewport();
+    await page.getByRole('button', { name: 'Earlier reps' }).click();
+    await expect(page.getByText('Reps 181–192 of 200')).toBeVisible();
+
+    await expect(page.getByRole('radio', { name: 'All reps' })).toBeInViewport();
+});

@@ -1,0 +1,32 @@
+import { expect, it } from 'vitest';
+
+import { analyzeFrames, createFrames, createReps, EMPTY_ZONES } from '../testing/frames';
+import { getPhaseMeans, listRepShifts } from './phase-summary';
+
+const frames = createFrames([
+    { right: EMPTY_ZONES },
+    { right: EMPTY_ZONES, cogY: 0.25 },
+    {},
+    {},
+    { cogX: 0.5 },
+    {},
+]);
+const analysis = analyzeFrames({ frames, repBoundaries: createReps([0, 0, 20], [40, 80, 100]) });
+
+it('averages a phase over only the reps that have it', () => {
+    expect(getPhaseMeans(analysis, 'descent')).toEqual({ durationMs: 40, leftShare: 0.5 });
+    expect(getPhaseMeans(analysis, 'ascent')).toEqual({ durationMs: 20, leftShare: 0.75 });
+});
+
+it('has no means for a phase that no rep has', () => {
+    const pullAnalysis = analyzeFrames({ frames, repBoundaries: createReps([0, 0, 20]) });
+    expect(getPhaseMeans(pullAnalysis, 'descent')).toEqual({ durationMs: null, leftShare: null });
+});
+
+it('lists one shift for each rep, null where the phase is missing', () => {
+    expect(listRepShifts(analysis, 'descent')).toEqual([null, { x: 0.5, y: 0 }]);
+    expect(listRepShifts(analysis, 'ascent')).toEqual([
+        { x: 0, y: 0.25 },
+        { x: -0.5, y: 0 },
+    ]);
+});

@@ -1,0 +1,1 @@
+export { SetDetailScreen as default } from '@/screens/set-detail';

@@ -1,0 +1,123 @@
+import {
+    type CogSegment,
+    type FrameChannels,
+    getCogAt,
+    getCogSegments,
+    getCogZoomStep,
+    type Point,
+    PHASE_ORDERS,
+    type SetSummary,
+} from '@solemap/core';
+import { type FC, useMemo } from 'react';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+import { useTranslation } from 'react-i18next';
+
+import { CogPlot, type CogTrace, createCogProjection } from '@/components/charts/cog-plot';
+import { Text } from '@/components/primitives/text';
+import { useAppTheme } from '@/hooks/use-app-theme';
+import { useFormat } from '@/hooks/use-format';
+
+import { usePlayback } from '../playback/playback-context';
+import { PlaybackMarker } from '../playback/playback-marker';
+
+const PLOT_SIZE = 248;
+const DOT_SIZE = 14;
+/** In platform units per frame of the set: a longer set is thinned more, which bounds its path. */
+const MIN_POINT_DISTANCE_PER_FRAME = 2e-6;
+/** In platform units: closer points would lie within the width of the line. */
+const MIN_POINT_DISTANCE = 0.005;
+
+const styles = StyleSheet.create((theme) => ({
+    container: { alignItems: 'center', gap: theme.space(1) },
+    dot: {
+        width: DOT_SIZE,
+        height: DOT_SIZE,
+        borderWidth: 2,
+        borderRadius: theme.radius.pill,
+        borderColor: theme.colors.card,
+        backgroundColor: theme.colors.text,
+    },
+}));
+
+const listPolylines = (segments: CogSegment[], phase: CogSegment['phase']): Point[][] =>
+    segments.filter((segment) => segment.phase === phase).map((segment) => segment.points);
+
+interface CogPathProps {
+    set: SetSummary;
+    channels: FrameChannels;
+    summary: string;
+}
+
+export const CogPath: FC<CogPathProps> = ({
+    set: { exercise, repBoundaries },
+    channels,
+    summary,
+}) => {
+    const { t } = useTranslation('setDetail');
+    const { colors } = useAppTheme();
+    const { formatNumber } = useFormat();
+    const selectedRep = usePlayback((state) => state.selectedRep);
+
+    // This reads every frame, so selecting a rep must not repeat it.
+    const allSegments = useMemo(
+        () =>
+            getCogSegments(
+                channels,
+                repBoundaries,
+                Math.max(MIN_POINT_DISTANCE, channels.frameCount * MIN_POINT_DISTANCE_PER_FRAME),
+            ),
+        [channels, repBoundaries],
+    );
+    const segments = selectedRep
+        ? getCogSegments(channels, [selectedRep], MIN_POINT_DISTANCE)
+        : allSegments;
+    const backgroundSegments = selectedRep
+        ? allSegments.filter(({ repIndex }) => repIndex !== selectedRep.repIndex)
+        : [];
+
+    // The exercise's leading phase is drawn last, on top.
+    const phases = [...PHASE_ORDERS[exercise]].reverse();
+    const traces: CogTrace[] = [
+        {
+            id: 'rest',
+            polylines: listPolylines(allSegments, 'rest'),
+            color: colors.outline,
+            strokeWidth: 1,
+            opacity: 0.5,
+        },
+        ...phases.map((phase) => ({
+            id: `background-${phase}`,
+            polylines: listPolylines(backgroundSegments, phase),
+            color: colors.phase[phase],
+            strokeWidth: 1,
+            opacity: 0.3,
+        })),
+        ...phases.map((phase) => ({
+            id: phase,
+            polylines: listPolylines(segments, phase),
+            color: colors.phase[phase],
+            strokeWidth: selectedRep ? 2.5 : 1.5,
+        })),
+    ];
+
+    const zoomStep = Math.max(getCogZoomStep(allSegments), getCogZoomStep(segments));
+    const projectPoint = createCogProjection(PLOT_SIZE, zoomStep);
+    const getDotPosition = (timeMs: number): Point => {
+        const { x, y } = projectPoint(getCogAt(channels, timeMs));
+        return { x: x - DOT_SIZE / 2, y: y - DOT_SIZE / 2 };
+    };
+
+    return (
+        <View style={styles.container}>
+            <CogPlot size={PLOT_SIZE} zoomStep={zoomStep} traces={traces} summary={summary}>
+                <PlaybackMarker testID="cog-dot" getPosition={getDotPosition}>
+                    <View style={styles.dot} />
+                </PlaybackMarker>
+            </CogPlot>
+            <Text isCentered variant="caption" tone="muted">
+                {t('cog.scale', { radius: formatNumber(zoomStep, 2) })}
+            </Text>
+        </View>
+    );
+};

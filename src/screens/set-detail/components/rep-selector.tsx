@@ -1,0 +1,136 @@
+import type { RepSpan } from '@solemap/core';
+import { type FC, useEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, useWindowDimensions, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+import { StyleSheet } from 'react-native-unistyles';
+
+import { Pressable } from '@/components/primitives/pressable';
+import { Text } from '@/components/primitives/text';
+import { useAppTheme } from '@/hooks/use-app-theme';
+import { useFormat } from '@/hooks/use-format';
+
+import { COMPACT_MAX_FONT_SCALE } from '../layout';
+import { usePlayback, usePlaybackActions } from '../playback/playback-context';
+
+const styles = StyleSheet.create((theme) => ({
+    track: {
+        flexDirection: 'row',
+        height: theme.size.touchTarget,
+        marginHorizontal: theme.size.screenPadding,
+        marginVertical: theme.space(1),
+        overflow: 'hidden',
+        borderRadius: theme.radius.pill,
+        backgroundColor: theme.colors.card,
+    },
+    segment: (width: number) => ({
+        width,
+        height: theme.size.touchTarget,
+        padding: theme.space(1),
+    }),
+    thumb: (isSelected: boolean) => ({
+        flex: 1,
+        justifyContent: 'center',
+        borderRadius: theme.radius.pill,
+        backgroundColor: isSelected ? theme.colors.text : theme.colors.card,
+    }),
+}));
+
+/** Segments that overflow are sized so that the last visible one is cut, which shows that they scroll. */
+const getSegmentWidth = (trackWidth: number, segmentCount: number, minWidth: number): number => {
+    const capacity = trackWidth / minWidth;
+    return (
+        trackWidth / (segmentCount <= capacity ? segmentCount : Math.floor(capacity - 0.6) + 0.6)
+    );
+};
+
+interface RepSegmentProps {
+    /** `null` stands for all reps. */
+    rep: RepSpan | null;
+    width: number;
+    isSelected: boolean;
+    disabled?: boolean;
+}
+
+const RepSegment: FC<RepSegmentProps> = ({ rep, width, isSelected, disabled }) => {
+    const { t } = useTranslation('setDetail');
+    const { formatNumber } = useFormat();
+    const { selectRep } = usePlaybackActions();
+
+    return (
+        <Pressable
+            role="radio"
+            aria-checked={isSelected}
+            aria-label={rep ? t('rep', { index: rep.repIndex }) : t('repSelector.allLabel')}
+            disabled={disabled}
+            style={styles.segment(width)}
+            onPress={() => selectRep(rep)}
+        >
+            <View style={styles.thumb(isSelected)}>
+                <Text
+                    isCentered
+                    adjustsFontSizeToFit
+                    numberOfLines={1}
+                    variant="label"
+                    tone={isSelected ? 'inverse' : 'muted'}
+                    maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+                >
+                    {rep ? formatNumber(rep.repIndex) : t('repSelector.all')}
+                </Text>
+            </View>
+        </Pressable>
+    );
+};
+
+interface RepSelectorProps {
+    repBoundaries: RepSpan[];
+    disabled: boolean;
+}
+
+/** "All" stays in place while the reps scroll beside it. */
+export const RepSelector: FC<RepSelectorProps> = ({ repBoundaries, disabled }) => {
+    const { t } = useTranslation('setDetail');
+    const { size } = useAppTheme();
+    const isMotionReduced = useReducedMotion();
+    const listRef = useRef<FlatList<RepSpan>>(null);
+    const selectedRepIndex = usePlayback((state) => state.selectedRep?.repIndex ?? null);
+    const trackWidth = useWindowDimensions().width - 2 * size.screenPadding;
+    const segmentWidth = getSegmentWidth(trackWidth, repBoundaries.length + 1, size.touchTarget);
+
+    useEffect(() => {
+        if (selectedRepIndex === null) return;
+        listRef.current?.scrollToIndex({
+            index: selectedRepIndex - 1,
+            viewPosition: 0.5,
+            animated: !isMotionReduced,
+        });
+    }, [selectedRepIndex, isMotionReduced]);
+
+    return (
+        <View role="radiogroup" aria-label={t('repSelector.label')} style={styles.track}>
+            <RepSegment rep={null} width={segmentWidth} isSelected={selectedRepIndex === null} />
+            <FlatList
+                ref={listRef}
+                horizontal
+                showsHorizontalScrollIndicator={false}
+                alwaysBounceHorizontal={false}
+                windowSize={5}
+                data={repBoundaries}
+                keyExtractor={(rep) => String(rep.repIndex)}
+                getItemLayout={(_, index) => ({
+                    index,
+                    length: segmentWidth,
+                    offset: index * segmentWidth,
+                })}
+                renderItem={({ item: rep }) => (
+                    <RepSegment
+                        rep={rep}
+                        width={segmentWidth}
+                        isSelected={rep.repIndex === selectedRepIndex}
+                        disabled={disabled}
+                    />
+                )}
+            />
+        </View>
+    );
+};

@@ -1,0 +1,108 @@
+import {
+    type FootSelection,
+    type FrameChannels,
+    getShareSeries,
+    type RepSpan,
+    ZONE_NAMES,
+} from '@solemap/core';
+import { type FC, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+
+import { SegmentedControl } from '@/components/buttons/segmented-control';
+import { ChartFrame } from '@/components/charts/chart-frame';
+import { LineSwatch } from '@/components/charts/line-swatch';
+import { Text } from '@/components/primitives/text';
+import { useAppTheme } from '@/hooks/use-app-theme';
+import { useFormat } from '@/hooks/use-format';
+
+import { usePlayback } from '../playback/playback-context';
+import { SectionCard } from './section-card';
+import { ZONE_DASH_ARRAYS, ZONE_GRAPH_HEIGHT, ZoneGraph } from './zone-graph';
+import { getZoneGraphData } from './zone-graph-data';
+
+const styles = StyleSheet.create((theme) => ({
+    legend: {
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        justifyContent: 'space-between',
+        columnGap: theme.space(1.5),
+    },
+    legendItem: { flexDirection: 'row', alignItems: 'center', gap: theme.space(1) },
+    emptyGraph: { minHeight: ZONE_GRAPH_HEIGHT, justifyContent: 'center' },
+}));
+
+const ZoneLegend: FC = () => {
+    const { t } = useTranslation();
+    const theme = useAppTheme();
+    return (
+        <View aria-hidden style={styles.legend}>
+            {ZONE_NAMES.map((zone) => (
+                <View key={zone} style={styles.legendItem}>
+                    <LineSwatch
+                        color={theme.colors.zone[zone]}
+                        dashArray={ZONE_DASH_ARRAYS[zone]}
+                    />
+                    <Text variant="caption">{t(`zone.${zone}`)}</Text>
+                </View>
+            ))}
+        </View>
+    );
+};
+
+interface ZoneGraphCardProps {
+    channels: FrameChannels;
+    repBoundaries: RepSpan[];
+}
+
+export const ZoneGraphCard: FC<ZoneGraphCardProps> = ({ channels, repBoundaries }) => {
+    const { t } = useTranslation(['setDetail', 'common']);
+    const { formatPercent, formatSeconds } = useFormat();
+    const selectedRep = usePlayback((state) => state.selectedRep);
+    const [feet, setFeet] = useState<FootSelection>('both');
+
+    // This reads every frame, so selecting a rep must not repeat it.
+    const series = useMemo(() => getShareSeries(channels, feet), [channels, feet]);
+    const data = getZoneGraphData(channels, series, repBoundaries, selectedRep);
+
+    const rangeTexts = ZONE_NAMES.flatMap((zone) => {
+        const { shareRange } = data.lines[zone];
+        if (!shareRange) return [];
+        const [min, max] = shareRange.map(formatPercent);
+        return t('graph.zoneRange', { zone: t(`common:zone.${zone}`), min, max });
+    });
+    const summary = t('graph.summary', {
+        duration: formatSeconds(data.span.endT - data.span.startT),
+        feet: feet === 'both' ? t('graph.bothFeet') : t(`common:foot.${feet}`),
+        ranges: rangeTexts.join(', '),
+    });
+
+    return (
+        <SectionCard followsSelection title={t('graph.title')} testID="zone-graph-card">
+            <ZoneLegend />
+            {rangeTexts.length > 0 ? (
+                <ChartFrame summary={summary} height={ZONE_GRAPH_HEIGHT}>
+                    {(width) => <ZoneGraph data={data} width={width} />}
+                </ChartFrame>
+            ) : (
+                <View style={styles.emptyGraph}>
+                    <Text isCentered tone="muted">
+                        {t('common:set.noLoad')}
+                    </Text>
+                </View>
+            )}
+            <SegmentedControl
+                isOnCard
+                label={t('graph.feet')}
+                options={[
+                    { value: 'left', label: t('common:side.left') },
+                    { value: 'both', label: t('graph.both') },
+                    { value: 'right', label: t('common:side.right') },
+                ]}
+                value={feet}
+                onChange={setFeet}
+            />
+        </SectionCard>
+    );
+};

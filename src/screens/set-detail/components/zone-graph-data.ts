@@ -1,0 +1,78 @@
+import {
+    downsampleSeries,
+    type FrameChannels,
+    getSetSpan,
+    mapZones,
+    type Point,
+    type RepSpan,
+    type ShareSeries,
+    type TimeSpan,
+    type ZoneName,
+} from '@solemap/core';
+
+import type { Interval } from '@/components/charts/scale';
+
+/** About one column per two points of the plot, which is the width of a line. */
+const COLUMN_COUNT = 160;
+const BACKGROUND_COLUMN_COUNT = 30;
+/** On each side of the selected rep. More faint lines than this merge into a fill. */
+const MAX_BACKGROUND_REP_DISTANCE = 10;
+
+/** In each polyline, `x` is milliseconds since the start of the set and `y` is a share. */
+interface ZoneLine {
+    polylines: Point[][];
+    /** The other reps, moved in time so that all bottom positions coincide. */
+    backgroundPolylines: Point[][];
+    /** `null` if no selected foot was on the platform. */
+    shareRange: Interval | null;
+}
+
+export interface ZoneGraphData {
+    span: TimeSpan;
+    reps: RepSpan[];
+    lines: Record<ZoneName, ZoneLine>;
+}
+
+const alignRep = (
+    channels: FrameChannels,
+    shares: Float32Array,
+    rep: RepSpan,
+    selectedRep: RepSpan,
+): Point[][] => {
+    const offsetMs = rep.bottomT - selectedRep.bottomT;
+    const visibleSpan = {
+        startT: Math.max(rep.startT, selectedRep.startT + offsetMs),
+        endT: Math.min(rep.endT, selectedRep.endT + offsetMs),
+    };
+    return downsampleSeries(channels, shares, visibleSpan, BACKGROUND_COLUMN_COUNT).map((points) =>
+        points.map(({ x, y }) => ({ x: x - offsetMs, y })),
+    );
+};
+
+const isBackgroundRep = (rep: RepSpan, selectedRep: RepSpan): boolean => {
+    const distance = Math.abs(rep.repIndex - selectedRep.repIndex);
+    return distance > 0 && distance <= MAX_BACKGROUND_REP_DISTANCE;
+};
+
+export const getZoneGraphData = (
+    channels: FrameChannels,
+    series: ShareSeries,
+    repBoundaries: RepSpan[],
+    selectedRep: RepSpan | null,
+): ZoneGraphData => {
+    const span = selectedRep ?? getSetSpan(channels);
+    const lines = mapZones((zone): ZoneLine => {
+        const polylines = downsampleSeries(channels, series[zone], span, COLUMN_COUNT);
+        const shares = polylines.flat().map((point) => point.y);
+        return {
+            polylines,
+            backgroundPolylines: repBoundaries.flatMap((rep) =>
+                selectedRep && isBackgroundRep(rep, selectedRep)
+                    ? alignRep(channels, series[zone], rep, selectedRep)
+                    : [],
+            ),
+            shareRange: shares.length === 0 ? null : [Math.min(...shares), Math.max(...shares)],
+        };
+    });
+    return { span, reps: selectedRep ? [selectedRep] : repBoundaries, lines };
+};

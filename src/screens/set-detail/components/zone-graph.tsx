@@ -1,0 +1,117 @@
+import {
+    getPhaseSpan,
+    type Phase,
+    PHASES,
+    type Point,
+    ZONE_NAMES,
+    type ZoneName,
+} from '@solemap/core';
+import type { FC } from 'react';
+import { View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+import { StyleSheet } from 'react-native-unistyles';
+
+import { XAxis, YAxis } from '@/components/charts/axes';
+import { ChartLine } from '@/components/charts/chart-line';
+import { toPathData } from '@/components/charts/path-data';
+import { createLinearScale, listTicks } from '@/components/charts/scale';
+import { useAppTheme } from '@/hooks/use-app-theme';
+import { useFormat } from '@/hooks/use-format';
+
+import { PlaybackMarker } from '../playback/playback-marker';
+import type { ZoneGraphData } from './zone-graph-data';
+
+export const ZONE_GRAPH_HEIGHT = 172;
+
+export const ZONE_DASH_ARRAYS: Record<ZoneName, number[] | undefined> = {
+    toe: undefined,
+    heel: [7, 5],
+    inner: [0.5, 4],
+    outer: [7, 4, 0.5, 4],
+};
+
+const PLOT = { left: 38, rightMargin: 12, top: 8, bottom: 138 };
+const PHASE_STRIP = { top: 143, bottom: 152 };
+const SHARE_AXIS_STEP = 0.2;
+const MAX_TIME_STEP_COUNT = 5;
+const CURSOR_WIDTH = 2;
+
+const styles = StyleSheet.create((theme) => ({
+    cursor: { width: CURSOR_WIDTH, height: PHASE_STRIP.bottom, backgroundColor: theme.colors.text },
+}));
+
+export const ZoneGraph: FC<{ data: ZoneGraphData; width: number }> = ({ data, width }) => {
+    const theme = useAppTheme();
+    const { formatPercent, formatSeconds } = useFormat();
+    const { span, reps, lines } = data;
+
+    const peakShare = Math.max(...ZONE_NAMES.map((zone) => lines[zone].shareRange?.[1] ?? 0));
+    const maxShare = Math.ceil(peakShare / SHARE_AXIS_STEP) * SHARE_AXIS_STEP;
+    const xRange = [PLOT.left, width - PLOT.rightMargin] as const;
+    const scaleX = createLinearScale([span.startT, span.endT], xRange);
+    const scaleY = createLinearScale([0, maxShare], [PLOT.bottom, PLOT.top]);
+    const projectPoint = ({ x, y }: Point): Point => ({ x: scaleX(x), y: scaleY(y) });
+    const timeTicks = listTicks([0, span.endT - span.startT], MAX_TIME_STEP_COUNT);
+    const timeDecimalCount = timeTicks.some((tick) => tick % 1000 !== 0) ? 1 : 0;
+
+    // A descent slopes down and an ascent slopes up, which tells them apart without color.
+    const listPhaseWedges = (phase: Phase): Point[][] =>
+        reps
+            .flatMap((rep) => getPhaseSpan(rep, phase) ?? [])
+            .map(({ startT, endT }) => [
+                { x: startT, y: PHASE_STRIP.bottom },
+                { x: phase === 'descent' ? startT : endT, y: PHASE_STRIP.top },
+                { x: endT, y: PHASE_STRIP.bottom },
+            ]);
+
+    return (
+        <>
+            <Svg width={width} height={ZONE_GRAPH_HEIGHT}>
+                <YAxis
+                    scale={scaleY}
+                    ticks={[0, maxShare / 2, maxShare]}
+                    formatTick={formatPercent}
+                    xRange={xRange}
+                />
+                <XAxis
+                    scale={(elapsedMs) => scaleX(span.startT + elapsedMs)}
+                    ticks={timeTicks}
+                    formatTick={(elapsedMs) => formatSeconds(elapsedMs, timeDecimalCount)}
+                    y={ZONE_GRAPH_HEIGHT - theme.space(1)}
+                />
+                {PHASES.map((phase) => (
+                    <Path
+                        key={phase}
+                        d={toPathData(listPhaseWedges(phase), ({ x, y }) => ({ x: scaleX(x), y }))}
+                        fill={theme.colors.phase[phase]}
+                    />
+                ))}
+                {ZONE_NAMES.map((zone) => (
+                    <ChartLine
+                        key={zone}
+                        testID={`zone-background-${zone}`}
+                        pathData={toPathData(lines[zone].backgroundPolylines, projectPoint)}
+                        color={theme.colors.zone[zone]}
+                        strokeWidth={1}
+                        opacity={0.2}
+                    />
+                ))}
+                {ZONE_NAMES.map((zone) => (
+                    <ChartLine
+                        key={zone}
+                        testID={`zone-line-${zone}`}
+                        pathData={toPathData(lines[zone].polylines, projectPoint)}
+                        color={theme.colors.zone[zone]}
+                        dashArray={ZONE_DASH_ARRAYS[zone]}
+                    />
+                ))}
+            </Svg>
+            <PlaybackMarker
+                testID="graph-cursor"
+                getPosition={(timeMs) => ({ x: scaleX(timeMs) - CURSOR_WIDTH / 2, y: 0 })}
+            >
+                <View style={styles.cursor} />
+            </PlaybackMarker>
+        </>
+    );
+};

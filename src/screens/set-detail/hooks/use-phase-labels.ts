@@ -1,0 +1,11 @@
+import type { Exercise, Phase } from '@solemap/core';
+import { useTranslation } from 'react-i18next';
+
+/** Lifters call the ascent of a deadlift the pull. */
+export const usePhaseLabels = (exercise: Exercise): Record<Phase, string> => {
+    const { t } = useTranslation(['setDetail', 'common']);
+    return {
+        descent: t('common:phase.descent'),
+        ascent: exercise === 'deadlift' ? t('pull') : t('common:phase.ascent'),
+    };
+};

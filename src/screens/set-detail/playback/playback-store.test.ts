@@ -1,0 +1,73 @@
+import { createPlaybackStore, getRepPosition } from './playback-store';
+
+const SPAN = { startT: 100, endT: 5000 };
+const REPS = [
+    { repIndex: 1, startT: 1000, bottomT: 1500, endT: 2000 },
+    { repIndex: 2, startT: 2000, bottomT: 2500, endT: 3000 },
+];
+
+const createPlayer = () => {
+    let frameCallback: ((timestamp: number) => void) | undefined;
+    jest.spyOn(globalThis, 'requestAnimationFrame').mockImplementation((callback) => {
+        frameCallback = callback;
+        return 1;
+    });
+    jest.spyOn(globalThis, 'cancelAnimationFrame').mockImplementation(() => {
+        frameCallback = undefined;
+    });
+    const { getState } = createPlaybackStore();
+    const runFrames = (...timestamps: number[]) =>
+        timestamps.forEach((timestamp) => frameCallback?.(timestamp));
+    return { ...getState().actions, getState, runFrames };
+};
+
+afterEach(() => jest.restoreAllMocks());
+
+test('advances by elapsed time at the chosen speed, and ends on the means', () => {
+    const player = createPlayer();
+    player.startPlayback(SPAN);
+    player.runFrames(7000, 7016, 7400);
+    expect(player.getState().timeMs).toBe(500);
+
+    player.cycleSpeed();
+    player.runFrames(7800);
+    expect(player.getState()).toMatchObject({ speed: 0.5, timeMs: 700 });
+
+    player.runFrames(20_000);
+    expect(player.getState()).toMatchObject({ isPlaying: false, timeMs: null });
+});
+
+test('resumes where it paused, without the time in between', () => {
+    const player = createPlayer();
+    player.startPlayback(SPAN);
+    player.runFrames(0, 200);
+    player.pausePlayback();
+    player.runFrames(1000);
+    player.startPlayback(SPAN);
+    player.runFrames(9000, 9050);
+    expect(player.getState().timeMs).toBe(350);
+});
+
+test('restarts after a seek to the end', () => {
+    const player = createPlayer();
+    player.seekTo(SPAN.endT);
+    player.startPlayback(SPAN);
+    expect(player.getState().timeMs).toBe(SPAN.startT);
+});
+
+test('shows a selected rep at its bottom position, and plays it from its start', () => {
+    const player = createPlayer();
+    player.startPlayback(SPAN);
+    player.selectRep(REPS[1]);
+    expect(player.getState()).toMatchObject({ isPlaying: false, timeMs: 2500 });
+
+    player.startPlayback(REPS[1]);
+    expect(player.getState().timeMs).toBe(2000);
+});
+
+test('keeps the last instant of a selected rep that touches the next one', () => {
+    const player = createPlayer();
+    player.selectRep(REPS[0]);
+    player.seekTo(2000);
+    expect(getRepPosition(player.getState(), REPS)).toEqual({ repIndex: 1, phase: 'ascent' });
+});
