@@ -22,3 +22,4 @@ jest.mock('expo-localization', () => {
     const getLocales = jest.fn(() => [{ languageCode: 'en', languageTag: 'en-GB' }]);
     return { getLocales, useLocales: getLocales, useCalendars: () => [{ uses24hourClock: true }] };
 });
+jest.mock('expo-splash-screen', () => ({ setOptions: jest.fn() }));
