@@ -2,7 +2,7 @@ import { planDemoSessions } from '../../dev/demo/training-plan';
 import { captureScreen, expect, test } from '../support';
 
 test('reports', async ({ account, app, clock, page }) => {
-    await account.seedSessions(planDemoSessions(clock.now()));
+    await account.seedSessions(planDemoSessions(clock.now()).slice(-18));
     await app.launchSignedIn(account, '/reports');
     const chart = page.getByRole('img', { name: /^Volume per day/ });
     await expect(chart).toBeVisible();

@@ -30,6 +30,8 @@ export interface DateFormatters {
 
 const formatDayNumber = (dayKey: DayKey): string => String(Number(dayKey.slice(-2)));
 
+const preventLineBreaks = (text: string): string => text.replace(/ /g, '\u00a0');
+
 /** Writes the words that both dates start or end with once. Hermes has no `formatRange`. */
 const removeRepeatedWords = (firstDate: string, lastDate: string): string[] => {
     const [firstWords, lastWords] = [firstDate.split(' '), lastDate.split(' ')];
@@ -64,7 +66,7 @@ export const createDateFormatters = (
     const formatTime = (instant: string): string => {
         const date = new Date(instant);
         const localMs = date.getTime() - date.getTimezoneOffset() * MINUTE_MS;
-        return formatUtcDate(new Date(localMs), timeOptions);
+        return preventLineBreaks(formatUtcDate(new Date(localMs), timeOptions));
     };
 
     const isInCurrentYear = (dayKey: DayKey): boolean => dayKey.slice(0, 4) === today.slice(0, 4);
@@ -90,7 +92,8 @@ export const createDateFormatters = (
     const formatRelativeDay = (instant: string): string => {
         const dayKey = getDayKey(instant);
         if (dayKey === today) return t('day.today');
-        return dayKey === yesterday ? t('day.yesterday') : formatDay(dayKey, 'short');
+        if (dayKey === yesterday) return t('day.yesterday');
+        return preventLineBreaks(formatDay(dayKey, 'short'));
     };
 
     return {

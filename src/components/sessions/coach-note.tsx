@@ -19,8 +19,8 @@ import {
     writeCoachNoteDraft,
 } from '@/queries/sessions-drafts';
 
-/** A longer note scrolls inside the field, which keeps Save above the keyboard. */
-const INPUT_STYLE = { minHeight: 96, maxHeight: 160, paddingTop: 14, paddingBottom: 14 };
+/** The field grows with its text: by itself on a phone, and through `fieldSizing` in a browser. */
+const INPUT_STYLE = { minHeight: 96, paddingTop: 14, paddingBottom: 14, fieldSizing: 'content' };
 
 const styles = StyleSheet.create((theme) => ({
     footer: { flexDirection: 'row', alignItems: 'center', gap: theme.space(3) },
@@ -67,11 +67,7 @@ const CoachNoteEditor: FC<CoachNoteProps & { savedText: string }> = ({ sessionId
                 placeholder={t('placeholder')}
                 value={text}
                 hint={isOnline ? undefined : t('offline')}
-                errorMessage={
-                    isTooLong
-                        ? t('tooLong', { ...lengths, count: length - MAX_COACH_NOTE_LENGTH })
-                        : describeError(mutation.error)
-                }
+                errorMessage={isTooLong ? t('tooLong', lengths) : describeError(mutation.error)}
                 contentStyle={INPUT_STYLE}
                 onChangeText={handleChangeText}
             />

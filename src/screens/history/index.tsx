@@ -7,12 +7,14 @@ import { StyleSheet } from 'react-native-unistyles';
 import { Button } from '@/components/buttons/button';
 import { DayGrid } from '@/components/calendar/day-grid';
 import { PeriodPager } from '@/components/calendar/period-pager';
+import { LoadingState } from '@/components/feedback/loading-state';
 import { QueryFallback } from '@/components/feedback/query-fallback';
 import { TabScreen } from '@/components/layout/tab-screen';
 import { Card } from '@/components/primitives/card';
 import { Heading } from '@/components/primitives/heading';
 import { DeleteSessionDialog } from '@/components/sessions/delete-session-dialog';
 import { useFormat } from '@/hooks/use-format';
+import { useIsOnline } from '@/hooks/use-is-online';
 import { useToday } from '@/hooks/use-today';
 import { findCachedSession } from '@/queries/record-cache';
 
@@ -37,9 +39,13 @@ export const HistoryScreen: FC = () => {
     const { t } = useTranslation(['common', 'history']);
     const { formatDay } = useFormat();
     const today = useToday();
+    const isOnline = useIsOnline();
     const { month, history, selectedDay, selectDay, selectMonth } = useHistorySelection();
     // The session outlives `isOpen`, since the dialog still shows it while fading out.
     const [deletion, setDeletion] = useState<{ session: TrainingSession; isOpen: boolean }>();
+
+    // A month that could not load shows no grid, which would look like a month without workouts.
+    const isLoading = isOnline && !history.data && !history.error;
 
     const requestDeletion = (session: TrainingSession): void => {
         // Otherwise another day's session could take the position of the deleted one.
@@ -51,15 +57,22 @@ export const HistoryScreen: FC = () => {
         <TabScreen title={t('tab.history')}>
             <Card style={styles.calendar}>
                 <PeriodPager period={month} onChange={selectMonth} />
-                <View style={styles.grid}>
-                    <DayGrid
-                        label={formatDay(month.firstDay, 'monthYear')}
-                        weeks={getMonthGrid(getMonthKey(month.firstDay))}
-                        history={history}
-                        selectedDay={selectedDay}
-                        onDayPress={selectDay}
+                {history.data || isLoading ? (
+                    <View style={styles.grid}>
+                        <DayGrid
+                            label={formatDay(month.firstDay, 'monthYear')}
+                            weeks={getMonthGrid(getMonthKey(month.firstDay))}
+                            history={history}
+                            selectedDay={selectedDay}
+                            onDayPress={selectDay}
+                        />
+                    </View>
+                ) : (
+                    <QueryFallback
+                        query={history}
+                        offlineTitle={t('history:calendar.notSaved.month')}
                     />
-                </View>
+                )}
             </Card>
             <View style={styles.dayHeader}>
                 {selectedDay ? (
@@ -79,12 +92,8 @@ export const HistoryScreen: FC = () => {
                     dayKey={selectedDay}
                     onDelete={requestDeletion}
                 />
-            ) : (
-                <QueryFallback
-                    query={history}
-                    offlineTitle={t('history:calendar.notSaved.month')}
-                />
-            )}
+            ) : null}
+            {isLoading ? <LoadingState /> : null}
             {deletion ? (
                 <DeleteSessionDialog
                     key={deletion.session.id}

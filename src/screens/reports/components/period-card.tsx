@@ -15,8 +15,9 @@ import { PeriodTotals } from './period-totals';
 
 const styles = StyleSheet.create((theme) => ({
     pager: { marginTop: -theme.space(2), marginHorizontal: -theme.space(2) },
+    measure: { alignSelf: 'center', maxWidth: '100%', marginBottom: -theme.space(1) },
     // About as high as the loaded content, so that the page below does not jump.
-    fallback: { minHeight: theme.space(82) },
+    fallback: { minHeight: theme.space(85) },
 }));
 
 interface PeriodCardProps {
@@ -43,16 +44,18 @@ export const PeriodCard: FC<PeriodCardProps> = ({ period, onPeriodChange }) => {
                 <>
                     <PeriodTotals period={period} totals={totals} />
                     <DailyBarChart period={period} sets={sets} measure={measure} />
-                    <SegmentedControl
-                        isOnCard
-                        label={t('chart.measure')}
-                        options={[
-                            { value: 'volume', label: t('common:total.volume') },
-                            { value: 'reps', label: t('common:total.reps') },
-                        ]}
-                        value={measure}
-                        onChange={setChosenMeasure}
-                    />
+                    <View style={styles.measure}>
+                        <SegmentedControl
+                            isOnCard
+                            label={t('chart.measure')}
+                            options={[
+                                { value: 'volume', label: t('common:total.volume') },
+                                { value: 'reps', label: t('common:total.reps') },
+                            ]}
+                            value={measure}
+                            onChange={setChosenMeasure}
+                        />
+                    </View>
                 </>
             ) : (
                 <View style={styles.fallback}>

@@ -5,7 +5,7 @@ import {
     sumTotals,
     type Totals,
 } from '@solemap/core';
-import type { FC } from 'react';
+import type { FC, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
@@ -19,14 +19,17 @@ import { NO_VALUE } from '@/locale/number-formatters';
 import { type HistoryResult, useHistory } from '@/queries/history';
 
 const styles = StyleSheet.create((theme) => ({
-    totals: { gap: theme.space(1) },
-    row: {
+    totals: { gap: theme.space(2), marginBottom: theme.space(2) },
+    row: { flexDirection: 'row', flexWrap: 'wrap', gap: theme.space(3) },
+    volume: { flexGrow: 1, maxWidth: '100%' },
+    // Both counts move to the next line together when the volume is too wide.
+    counts: {
+        flexGrow: 1,
         flexDirection: 'row',
-        flexWrap: 'wrap',
         justifyContent: 'space-between',
         gap: theme.space(3),
     },
-    column: { maxWidth: '100%', gap: theme.space(1) },
+    total: { gap: theme.space(1.5) },
 }));
 
 const getCaptionKey = (
@@ -47,25 +50,27 @@ export const PeriodTotals: FC<{ period: Period; totals: Totals }> = ({ period, t
     const previousTotals = previousHistory.data && sumTotals(listSessionSets(previousHistory.data));
     const days = formatDaySpan(previousPeriod);
 
-    const columns = [
-        { key: 'volumeKg', label: t('common:total.volume'), formatValue: formatMass },
-        { key: 'setCount', label: t('common:total.sets'), formatValue: formatNumber },
-        { key: 'repCount', label: t('common:total.reps'), formatValue: formatNumber },
-    ] as const;
+    const renderTotal = (key: keyof Totals, label: string): ReactNode => {
+        const formatValue = key === 'volumeKg' ? formatMass : formatNumber;
+        const previousValue = previousTotals ? formatValue(previousTotals[key]) : NO_VALUE;
+        return (
+            <View style={styles.total}>
+                <Metric label={label} value={formatValue(totals[key])} />
+                <Text variant="caption">{t('comparison.value', { value: previousValue })}</Text>
+            </View>
+        );
+    };
 
     return (
         <View style={styles.totals}>
             <View style={styles.row}>
-                {columns.map(({ key, label, formatValue }) => (
-                    <View key={key} style={styles.column}>
-                        <Metric label={label} value={formatValue(totals[key])} />
-                        <Text isTabular variant="caption">
-                            {t('comparison.value', {
-                                value: previousTotals ? formatValue(previousTotals[key]) : NO_VALUE,
-                            })}
-                        </Text>
-                    </View>
-                ))}
+                <View style={styles.volume}>
+                    {renderTotal('volumeKg', t('common:total.volume'))}
+                </View>
+                <View style={styles.counts}>
+                    {renderTotal('setCount', t('common:total.sets'))}
+                    {renderTotal('repCount', t('common:total.reps'))}
+                </View>
             </View>
             <Text variant="caption" tone="muted">
                 {t(`comparison.${getCaptionKey(previousHistory, isOnline)}`, { days })}

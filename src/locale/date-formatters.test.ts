@@ -1,0 +1,41 @@
+import { createDateFormatters } from './date-formatters';
+import { i18n } from './i18n';
+
+const createFormatters = (locale: string, uses24hourClock: boolean | null = null) =>
+    createDateFormatters(i18n.t, locale, '2027-01-07', uses24hourClock);
+
+test.each([
+    ['en-GB', '2027-01-04', '2027-01-10', '4 – 10 January'],
+    ['en-US', '2027-01-04', '2027-01-10', 'January 4 – 10'],
+    ['de-DE', '2027-01-04', '2027-01-10', '4. – 10. Januar'],
+    ['es-ES', '2027-01-04', '2027-01-10', '4 – 10 de enero'],
+    ['ko-KR', '2027-01-04', '2027-01-10', '1월 4일 – 10일'],
+    ['en-US', '2026-12-21', '2026-12-27', 'Dec 21 – 27, 2026'],
+    ['en-US', '2026-11-30', '2026-12-06', 'Nov 30 – Dec 6, 2026'],
+    ['ko-KR', '2026-11-30', '2026-12-06', '2026년 11월 30일 – 12월 6일'],
+    ['en-GB', '2026-12-28', '2027-01-03', '28 Dec 2026 – 3 Jan'],
+    ['en-GB', '2027-01-01', '2027-02-01', '1 Jan – 1 Feb'],
+    ['en-GB', '2027-01-04', '2027-01-04', '4 January'],
+])('%s writes the span from %s to %s as "%s"', (locale, firstDay, lastDay, expected) => {
+    expect(createFormatters(locale).formatDaySpan({ firstDay, lastDay })).toBe(expected);
+});
+
+test("follows the phone's 24-hour setting over the locale's", () => {
+    const instant = new Date(2027, 0, 6, 18, 42).toISOString();
+
+    expect(createFormatters('en-US', true).formatDayAndTime(instant)).toBe('Yesterday, 18:42');
+    expect(createFormatters('en-GB', false).formatTime(instant)).toMatch(/^6:42\spm$/);
+});
+
+test('follows a change of time zone while the app runs', () => {
+    const { formatTime } = createFormatters('en-GB');
+    const getOffset = jest.spyOn(Date.prototype, 'getTimezoneOffset');
+
+    const times = [-60, 480].map((offsetMinutes) => {
+        getOffset.mockReturnValue(offsetMinutes);
+        return formatTime('2027-01-07T18:30:00Z');
+    });
+    getOffset.mockRestore();
+
+    expect(times).toEqual(['19:30', '10:30']);
+});

@@ -1,0 +1,23 @@
+import { createTestApp } from '@solemap/dev/app/testing';
+import { fireEventAsync, screen, userEvent } from '@testing-library/react-native';
+
+test("deletes a session through a screen reader's action and the confirm step", async () => {
+    const app = await createTestApp();
+    await app.account.seedSessions([
+        { sets: [{ recordedAt: new Date(2026, 5, 10, 18), loadKg: 60 }] },
+    ]);
+    await app.launchSignedIn('/history?day=2026-06-01');
+
+    await userEvent.press(await screen.findByRole('button', { name: /10 June 2026 · 1 set$/ }));
+    expect(
+        await screen.findByRole('button', { name: /10 June/, selected: true }),
+    ).toBeOnTheScreen();
+    const row = screen.getByRole('button', { name: /^Squat · 1 set · 300\skg · 18:00/ });
+    expect(row).toHaveProp('accessibilityActions', [{ name: 'delete', label: 'Delete session' }]);
+
+    await fireEventAsync(row, 'accessibilityAction', { nativeEvent: { actionName: 'delete' } });
+    await userEvent.press(await screen.findByRole('button', { name: 'Delete' }));
+
+    expect(await screen.findByText('No workouts in this month')).toBeOnTheScreen();
+    expect((await app.account.api.get('/sets')).data.sets).toHaveLength(0);
+});
