@@ -1,5 +1,6 @@
 import { useScrollToTop } from 'expo-router';
-import { type FC, type PropsWithChildren, useRef } from 'react';
+import { type FC, type PropsWithChildren, type ReactNode, useRef } from 'react';
+import { View } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { StyleSheet } from 'react-native-unistyles';
 
@@ -10,10 +11,23 @@ import { Screen } from './screen';
 import { ScrollContent } from './scroll-content';
 
 const styles = StyleSheet.create((theme) => ({
-    title: { marginTop: theme.space(3) },
+    titleRow: {
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        alignItems: 'center',
+        justifyContent: 'space-between',
+        minHeight: theme.size.touchTarget,
+        marginTop: theme.space(3),
+    },
 }));
 
-export const TabScreen: FC<PropsWithChildren<{ title: string }>> = ({ title, children }) => {
+interface TabScreenProps extends PropsWithChildren {
+    title: string;
+    /** A control beside the title. */
+    trailing?: ReactNode;
+}
+
+export const TabScreen: FC<TabScreenProps> = ({ title, trailing, children }) => {
     const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
     useScrollToTop(scrollRef);
 
@@ -21,9 +35,12 @@ export const TabScreen: FC<PropsWithChildren<{ title: string }>> = ({ title, chi
         <Screen>
             <OfflineBanner />
             <ScrollContent ref={scrollRef} isRefreshable>
-                <Heading level={1} variant="title" style={styles.title}>
-                    {title}
-                </Heading>
+                <View style={styles.titleRow}>
+                    <Heading level={1} variant="title">
+                        {title}
+                    </Heading>
+                    {trailing}
+                </View>
                 {children}
             </ScrollContent>
         </Screen>
