@@ -20,8 +20,13 @@ const createProject = (platform) => ({
         `/node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')}))`,
         '/node_modules/@react-native/babel-preset/',
     ],
-    // Jest has no XMLHttpRequest, so axios uses its Node adapter to reach the test server.
-    moduleNameMapper: { '^axios$': 'axios/dist/node/axios.cjs' },
+    moduleNameMapper: {
+        // Jest has no XMLHttpRequest, so axios uses its Node adapter to reach the test server.
+        '^axios$': 'axios/dist/node/axios.cjs',
+        // The entry that Metro resolves. Babel cannot workletize all of the CommonJS build.
+        '^react-native-gesture-handler/ReanimatedSwipeable$':
+            'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+    },
 });
 
 module.exports = { testTimeout: 120_000, projects: ['ios', 'android'].map(createProject) };
