@@ -60,7 +60,14 @@ export const Sheet: FC<SheetProps> = ({ isOpen, title, onClose, children }) => {
     const [isMounted, setIsMounted] = useState(isOpen);
     if (isOpen && !isMounted) setIsMounted(true);
 
+    // The library reports a close after its animation, through the callback of an earlier render.
+    const isOpenRef = useRef(isOpen);
+    const handleDismissal = (): void => {
+        if (isOpenRef.current) onClose();
+    };
+
     useEffect(() => {
+        isOpenRef.current = isOpen;
         if (isOpen) return sheetRef.current?.expand();
         sheetRef.current?.close();
         const timer = setTimeout(() => setIsMounted(false), ANIMATION.duration);
@@ -94,7 +101,7 @@ export const Sheet: FC<SheetProps> = ({ isOpen, title, onClose, children }) => {
                     borderTopRightRadius: theme.radius.card,
                     backgroundColor: theme.colors.card,
                 }}
-                onClose={isOpen ? onClose : undefined}
+                onClose={handleDismissal}
             >
                 <BottomSheetScrollView>
                     <View
