@@ -16,10 +16,10 @@ export const SetActionsButton: FC<SetActionsButtonProps> = ({
     onDeleted,
 }) => {
     const { t } = useTranslation('setActions');
-    const [overlay, setOverlay] = useState<'sheet' | 'deletion' | null>(null);
+    const [isSheetOpen, setIsSheetOpen] = useState(false);
+    const [isDialogOpen, setIsDialogOpen] = useState(false);
     // On Live, `set` changes when a new set arrives. An open overlay keeps its original target.
     const [target, setTarget] = useState<Omit<SetActionProps, 'onDeleted'> | null>(null);
-    const closeOverlay = (): void => setOverlay(null);
 
     return (
         <>
@@ -29,25 +29,28 @@ export const SetActionsButton: FC<SetActionsButtonProps> = ({
                 variant={variant}
                 onPress={() => {
                     setTarget({ set, sessionId });
-                    setOverlay('sheet');
+                    setIsSheetOpen(true);
                 }}
             />
             {target ? (
                 <>
                     <SetActionsSheet
                         set={target.set}
-                        isOpen={overlay === 'sheet'}
-                        onDelete={() => setOverlay('deletion')}
-                        onClose={closeOverlay}
+                        isOpen={isSheetOpen}
+                        onDelete={() => {
+                            setIsSheetOpen(false);
+                            setIsDialogOpen(true);
+                        }}
+                        onClose={() => setIsSheetOpen(false)}
                     />
                     <DeleteSetDialog
                         {...target}
-                        isOpen={overlay === 'deletion'}
+                        isOpen={isDialogOpen}
                         onDeleted={() => {
                             setTarget(null);
                             onDeleted?.();
                         }}
-                        onClose={closeOverlay}
+                        onClose={() => setIsDialogOpen(false)}
                     />
                 </>
             ) : null}

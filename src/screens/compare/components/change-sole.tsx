@@ -5,12 +5,11 @@ import {
     type ZoneName,
     type Zones,
 } from '@solemap/core';
-import { type FC, Fragment } from 'react';
-import { useTranslation } from 'react-i18next';
+import type { FC } from 'react';
 
-import { ChartLabel } from '@/components/charts/axes';
-import { getZoneCenter, SOLE_HEIGHT } from '@/components/charts/sole-geometry';
+import { SOLE_HEIGHT } from '@/components/charts/sole-geometry';
 import { SoleShape } from '@/components/charts/sole-shape';
+import { ZoneLabel } from '@/components/charts/zone-label';
 import { useAppTheme } from '@/hooks/use-app-theme';
 import { useFormat } from '@/hooks/use-format';
 
@@ -22,7 +21,6 @@ interface ChangeSoleProps {
 
 /** Only a change that is large enough to be put into words fills its zone. */
 export const ChangeSole: FC<ChangeSoleProps> = ({ foot, changes }) => {
-    const { t } = useTranslation();
     const { colors } = useAppTheme();
     const { formatChange, formatNumber } = useFormat();
 
@@ -45,27 +43,15 @@ export const ChangeSole: FC<ChangeSoleProps> = ({ foot, changes }) => {
             height={SOLE_HEIGHT}
             getZoneFill={(zone) => getZoneColors(zone).fill}
         >
-            {ZONE_NAMES.map((zone) => {
-                const { x, y } = getZoneCenter(foot, zone);
-                const isEdge = zone === 'inner' || zone === 'outer';
-                const fill = getZoneColors(zone).label;
-                return (
-                    <Fragment key={zone}>
-                        <ChartLabel
-                            x={x}
-                            y={y}
-                            fill={fill}
-                            fontSize={isEdge ? 14 : 22}
-                            fontWeight="700"
-                        >
-                            {formatChange(changes[zone], formatNumber)}
-                        </ChartLabel>
-                        <ChartLabel x={x} y={y + 13} fill={fill} fontSize={10} fontWeight="500">
-                            {t(`zone.${zone}`)}
-                        </ChartLabel>
-                    </Fragment>
-                );
-            })}
+            {ZONE_NAMES.map((zone) => (
+                <ZoneLabel
+                    key={zone}
+                    foot={foot}
+                    zone={zone}
+                    text={formatChange(changes[zone], formatNumber)}
+                    color={getZoneColors(zone).label}
+                />
+            ))}
         </SoleShape>
     );
 };

@@ -14,8 +14,8 @@ import { useCardWidth } from '../hooks/use-card-width';
 import { PAIR_ORDER, type SetPair } from '../set-pair';
 
 const MAX_PLOT_SIZE = 340;
-/** In platform units: about one point on screen at the usual zoom. */
-const MIN_POINT_DISTANCE = 0.004;
+/** In platform units. Sensor jitter below it would fill the gaps of the dotted line. */
+const MIN_POINT_DISTANCE = 0.015;
 
 const styles = StyleSheet.create((theme) => ({
     overlay: { alignItems: 'center', gap: theme.space(3) },

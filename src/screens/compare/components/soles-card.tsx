@@ -1,4 +1,4 @@
-import { FEET } from '@solemap/core';
+import { FEET, type SessionSet } from '@solemap/core';
 import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -8,87 +8,76 @@ import { HeatLegend } from '@/components/charts/heat-legend';
 import { SOLE_HEIGHT, SOLE_WIDTH } from '@/components/charts/sole-geometry';
 import { SolePair } from '@/components/charts/sole-pair';
 import { Card } from '@/components/primitives/card';
-import { Text } from '@/components/primitives/text';
+import { Text, type TextProps } from '@/components/primitives/text';
 import { useFormat } from '@/hooks/use-format';
 import { joinFacts } from '@/locale/join-facts';
 
 import { useCardWidth } from '../hooks/use-card-width';
-import { PAIR_ORDER, type SetPair } from '../set-pair';
+import { PAIR_ORDER, type PairPosition, type SetPair } from '../set-pair';
 
 const COLUMN_GAP = 24;
 const MAX_SOLE_HEIGHT = 190;
+/** A column is half a card wide, and a mass cannot wrap. */
+const MAX_FONT_SCALE = 1.4;
 
 const styles = StyleSheet.create((theme) => ({
     columns: { flexDirection: 'row', gap: COLUMN_GAP },
-    column: { flex: 1, alignItems: 'center' },
-    soles: { marginVertical: theme.space(2) },
-    text: { alignSelf: 'stretch' },
+    column: { flex: 1 },
+    soles: { alignSelf: 'center', marginVertical: theme.space(2) },
 }));
 
-export const SolesCard: FC<{ sets: SetPair }> = ({ sets }) => {
+const ColumnText: FC<TextProps> = (props) => (
+    <Text
+        isCentered
+        variant="caption"
+        tone="muted"
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        {...props}
+    />
+);
+
+const SetColumn: FC<{ set: SessionSet; position: PairPosition }> = ({ set, position }) => {
     const { t } = useTranslation(['compare', 'common']);
     const { formatSetTitle, formatDayAndTime, formatSoleSummary } = useFormat();
     const soleWidth = (useCardWidth() - COLUMN_GAP) / (PAIR_ORDER.length * FEET.length);
     const soleHeight = Math.min((soleWidth * SOLE_HEIGHT) / SOLE_WIDTH, MAX_SOLE_HEIGHT);
 
+    const order = t(`order.${position}`);
+    const title = formatSetTitle(set);
+    const kind = joinFacts(
+        t(`common:mode.${set.exercise}`),
+        set.isWarmup ? t('common:set.warmup') : t('common:set.number', { index: set.index }),
+    );
+    const time = formatDayAndTime(set.recordedAt);
+    const soleSummaries = FEET.map((foot) => formatSoleSummary(foot, set[`${foot}MeanShares`]));
+
     return (
-        <Card>
-            <View style={styles.columns}>
-                {PAIR_ORDER.map((position) => {
-                    const set = sets[position];
-                    const title = formatSetTitle(set);
-                    const time = formatDayAndTime(set.recordedAt);
-                    const kind = joinFacts(
-                        t(`common:mode.${set.exercise}`),
-                        set.isWarmup
-                            ? t('common:set.warmup')
-                            : t('common:set.number', { index: set.index }),
-                    );
-                    const summary = joinFacts(
-                        t(`order.${position}`),
-                        title,
-                        kind,
-                        time,
-                        ...FEET.map((foot) => formatSoleSummary(foot, set[`${foot}MeanShares`])),
-                    );
-                    return (
-                        <View
-                            key={position}
-                            accessible
-                            role="img"
-                            aria-label={summary}
-                            style={styles.column}
-                        >
-                            <Text isCentered variant="label" tone="muted" style={styles.text}>
-                                {t(`order.${position}`)}
-                            </Text>
-                            <View style={styles.soles}>
-                                <SolePair shares={set} height={soleHeight} />
-                            </View>
-                            <Text
-                                isCentered
-                                variant="strong"
-                                maxFontSizeMultiplier={1.5}
-                                style={styles.text}
-                            >
-                                {title}
-                            </Text>
-                            {[kind, time].map((caption) => (
-                                <Text
-                                    key={caption}
-                                    isCentered
-                                    variant="caption"
-                                    tone="muted"
-                                    style={styles.text}
-                                >
-                                    {caption}
-                                </Text>
-                            ))}
-                        </View>
-                    );
-                })}
+        <View
+            accessible
+            role="img"
+            aria-label={joinFacts(order, title, kind, time, ...soleSummaries)}
+            style={styles.column}
+        >
+            <ColumnText variant="label">{order}</ColumnText>
+            <View style={styles.soles}>
+                <SolePair shares={set} height={soleHeight} />
             </View>
-            <HeatLegend />
-        </Card>
+            <ColumnText variant="strong" tone="default">
+                {title}
+            </ColumnText>
+            <ColumnText>{kind}</ColumnText>
+            <ColumnText>{time}</ColumnText>
+        </View>
     );
 };
+
+export const SolesCard: FC<{ sets: SetPair }> = ({ sets }) => (
+    <Card>
+        <View style={styles.columns}>
+            {PAIR_ORDER.map((position) => (
+                <SetColumn key={position} set={sets[position]} position={position} />
+            ))}
+        </View>
+        <HeatLegend />
+    </Card>
+);

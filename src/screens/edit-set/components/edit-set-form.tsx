@@ -1,56 +1,67 @@
-import { EXERCISES, type SessionSet } from '@solemap/core';
-import type { FC } from 'react';
-import { Controller } from 'react-hook-form';
+import {
+    EXERCISES,
+    getSetVolumeKg,
+    roundMassForDisplay,
+    type SessionSet,
+    type UpdateSetRequest,
+    updateSetRequestSchema,
+} from '@solemap/core';
+import { type FC, useState } from 'react';
+import { Controller, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { toast } from 'sonner-native';
 
-import { Button } from '@/components/buttons/button';
-import { InlineError } from '@/components/feedback/inline-error';
-import { OfflineBanner } from '@/components/feedback/offline-banner';
-import { DiscardGuard } from '@/components/forms/discard-guard';
 import { MassField } from '@/components/forms/mass-field';
-import { FormScreen } from '@/components/layout/form-screen';
-import { ScreenHeader } from '@/components/layout/screen-header';
+import { SaveFormScreen } from '@/components/forms/save-form-screen';
+import { useMassSchemas } from '@/components/forms/use-mass-schemas';
+import { useMutationForm } from '@/components/forms/use-mutation-form';
 import { Card } from '@/components/primitives/card';
-import { Text } from '@/components/primitives/text';
 import { SetPreview } from '@/components/sets/set-preview';
 import { useFormat } from '@/hooks/use-format';
-import { useIsOnline } from '@/hooks/use-is-online';
-import { describeError } from '@/locale/describe-error';
+import { useUpdateSet } from '@/queries/sets';
 
-import { useEditSetForm } from '../hooks/use-edit-set-form';
 import { ChoiceField } from './choice-field';
 
 export const EditSetForm: FC<{ set: SessionSet }> = ({ set }) => {
     const { t } = useTranslation(['setActions', 'common']);
-    const { formatMass } = useFormat();
-    const isOnline = useIsOnline();
-    const { control, volumeKg, hasUnsavedInput, isSaving, error, submitForm } = useEditSetForm(set);
+    const { unit, formatMass } = useFormat();
+    const { loadSchema } = useMassSchemas();
+    const mutation = useUpdateSet(set.id);
+    const [initialSet] = useState(set);
+
+    // Loads are compared as displayed: retyping 132.3 lb must leave a stored 60 kg as it is.
+    const roundLoad = (kg: number): number => roundMassForDisplay(kg, unit);
+    const pickChanges = ({
+        loadKg,
+        exercise,
+        isWarmup,
+    }: Required<UpdateSetRequest>): UpdateSetRequest => ({
+        ...(roundLoad(loadKg) !== roundLoad(initialSet.loadKg) && { loadKg }),
+        ...(exercise !== initialSet.exercise && { exercise }),
+        ...(isWarmup !== initialSet.isWarmup && { isWarmup }),
+    });
+
+    const form = useMutationForm({
+        schema: updateSetRequestSchema
+            .required()
+            .extend({ loadKg: loadSchema })
+            .transform(pickChanges),
+        defaultValues: {
+            loadKg: { kg: initialSet.loadKg },
+            exercise: initialSet.exercise,
+            isWarmup: initialSet.isWarmup,
+        },
+        mutation,
+        onSuccess: (_, changes) => {
+            if (Object.keys(changes).length > 0) toast.success(t('edit.saved'));
+        },
+    });
+    const { control } = form;
+    const { data: loadKg } = loadSchema.safeParse(useWatch({ control, name: 'loadKg' }));
+    const volumeKg = loadKg === undefined ? null : getSetVolumeKg({ loadKg, reps: set.reps });
 
     return (
-        <FormScreen
-            header={
-                <>
-                    <ScreenHeader title={t('edit.title')} />
-                    <OfflineBanner />
-                </>
-            }
-            footer={
-                <>
-                    <InlineError message={describeError(error)} />
-                    {isOnline || error ? null : (
-                        <Text isCentered variant="caption" tone="muted">
-                            {t('common:offline.needsNetwork')}
-                        </Text>
-                    )}
-                    <Button
-                        label={t('common:action.save')}
-                        isLoading={isSaving}
-                        disabled={!isOnline}
-                        onPress={submitForm}
-                    />
-                </>
-            }
-        >
+        <SaveFormScreen title={t('edit.title')} form={form} mutation={mutation}>
             <Card>
                 <SetPreview set={set} />
             </Card>
@@ -95,7 +106,6 @@ export const EditSetForm: FC<{ set: SessionSet }> = ({ set }) => {
                     />
                 )}
             />
-            <DiscardGuard hasUnsavedInput={hasUnsavedInput} />
-        </FormScreen>
+        </SaveFormScreen>
     );
 };

@@ -26,7 +26,7 @@ import {
 } from '../plot-layout';
 import type { TrendSeries } from '../trend-series';
 
-export const POINT_OPACITY = 0.6;
+export const CHANGE_DASH_ARRAY = [2, 5];
 /** From this count on, points are drawn smaller. */
 const DENSE_POINT_COUNT = 150;
 const LABEL_BASELINE = PLOT_HEIGHT - 4;
@@ -91,17 +91,16 @@ export const TrendCanvas: FC<TrendCanvasProps & { layout: PlotLayout; width: num
                     pathData={`M${xRange[0]} ${yScale(change.meanBefore)}H${xScale(change.splitAt)}V${yScale(change.meanAfter)}H${xRange[1]}`}
                     color={colors.text}
                     strokeWidth={1.5}
-                    dashArray={[2, 5]}
+                    dashArray={CHANGE_DASH_ARRAY}
                 />
             ) : null}
             <ChartLine
                 testID="trend-points"
                 pathData={getPathData(dropOverlappingPositions(positions).map((point) => [point]))}
-                color={color}
-                opacity={isTopLoad ? 1 : POINT_OPACITY}
+                color={isTopLoad ? color : colors.outline}
                 strokeWidth={positions.length < DENSE_POINT_COUNT ? 5 : 3}
             />
-            <ChartLine pathData={getPathData([meanPositions])} color={color} />
+            <ChartLine pathData={getPathData([meanPositions])} color={color} strokeWidth={2.5} />
         </Svg>
     );
 };

@@ -67,7 +67,7 @@ export const TrendExplorer: FC<TrendCanvasProps & { sets: SessionSet[] }> = ({
                 selectedIndex={selectedIndex}
                 onPointPress={handlePointPress}
             />
-            <TrendLegend chart={chart} hasMissingMonths={missingMonthKeys.length > 0} />
+            <TrendLegend series={series} hasMissingMonths={missingMonthKeys.length > 0} />
             <View style={styles.selection}>
                 <PointStepper
                     index={selectedIndex}

@@ -5,10 +5,11 @@ import { StyleSheet } from 'react-native-unistyles';
 
 import { LineSwatch } from '@/components/charts/line-swatch';
 import { Text } from '@/components/primitives/text';
+import { useAppTheme } from '@/hooks/use-app-theme';
 
 import { useChartColor } from '../hooks/use-chart-color';
-import type { TrendChart } from '../trend-series';
-import { POINT_OPACITY } from './trend-canvas';
+import type { TrendSeries } from '../trend-series';
+import { CHANGE_DASH_ARRAY } from './trend-canvas';
 
 const styles = StyleSheet.create((theme) => ({
     legend: {
@@ -19,13 +20,12 @@ const styles = StyleSheet.create((theme) => ({
     },
     item: { flexDirection: 'row', alignItems: 'center', gap: theme.space(1.5), maxWidth: '100%' },
     label: { flexShrink: 1 },
-    point: (color: string) => ({
+    point: {
         width: theme.space(1.5),
         height: theme.space(1.5),
         borderRadius: theme.radius.pill,
-        opacity: POINT_OPACITY,
-        backgroundColor: color,
-    }),
+        backgroundColor: theme.colors.outline,
+    },
     band: {
         width: theme.space(3),
         height: theme.space(3),
@@ -44,11 +44,12 @@ const LegendItem: FC<PropsWithChildren<{ label: string }>> = ({ label, children 
     </View>
 );
 
-export const TrendLegend: FC<{ chart: TrendChart; hasMissingMonths: boolean }> = ({
-    chart,
+export const TrendLegend: FC<{ series: TrendSeries; hasMissingMonths: boolean }> = ({
+    series: { chart, change },
     hasMissingMonths,
 }) => {
     const { t } = useTranslation('trends');
+    const { colors } = useAppTheme();
     const color = useChartColor(chart);
     const isTopLoad = chart.metric === 'topLoad';
 
@@ -56,12 +57,17 @@ export const TrendLegend: FC<{ chart: TrendChart; hasMissingMonths: boolean }> =
         <View aria-hidden style={styles.legend}>
             {isTopLoad ? null : (
                 <LegendItem label={t('legend.point')}>
-                    <View style={styles.point(color)} />
+                    <View style={styles.point} />
                 </LegendItem>
             )}
             <LegendItem label={t(`legend.${isTopLoad ? 'topLoad' : chart.axis}`)}>
                 <LineSwatch color={color} />
             </LegendItem>
+            {change ? (
+                <LegendItem label={t('legend.change')}>
+                    <LineSwatch color={colors.text} dashArray={CHANGE_DASH_ARRAY} />
+                </LegendItem>
+            ) : null}
             {hasMissingMonths && chart.axis === 'timeMs' ? (
                 <LegendItem label={t('legend.unsaved')}>
                     <View style={styles.band} />

@@ -20,7 +20,7 @@ interface TrendText {
 export const useTrendText = (): TrendText => {
     const { t } = useTranslation(['trends', 'common']);
     const { formatDay, formatMass, formatNumber, formatPercent } = useFormat();
-    const formatDate = (timeMs: number): string => formatDay(getDayKey(timeMs), 'long');
+    const formatDate = (timeMs: number): string => formatDay(getDayKey(timeMs), 'short');
 
     const describeSeries = ({ chart, points, change }: TrendSeries): TrendFinding => {
         if (chart.metric === 'topLoad') {
