@@ -63,7 +63,7 @@ const combineMonths = (months: MonthResult[], monthKeys: MonthKey[]): HistoryRes
     return {
         data: missingMonths.length === 0 ? partialData : undefined,
         partialData,
-        missingMonthKeys: monthKeys.filter((_, index) => missingMonths.includes(months[index])),
+        missingMonthKeys: monthKeys.filter((_, index) => !months[index]?.data),
         error: missingMonths.find((month) => month.error)?.error ?? null,
         refetch: () => missingMonths.forEach((month) => void month.refetch()),
     };
