@@ -1,0 +1,52 @@
+import { createTestApp } from '@solemap/dev/app/testing';
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
+
+import { queryKeys } from '@/queries/keys';
+import { readPersistedData } from '@/queries/persistence';
+import { hasCachedFrames } from '@/storage/frame-cache';
+
+const launchLive = async () => {
+    const app = await createTestApp();
+    await app.kiosk.linkAccount(app.account);
+    const { setId } = await app.kiosk.postSet();
+    await app.launchSignedIn('/live');
+    const getSavedParts = () => ({
+        hasFrames: hasCachedFrames(setId),
+        hasSummary: readPersistedData(queryKeys.set(setId)) !== undefined,
+    });
+    await waitFor(() => expect(getSavedParts()).toEqual({ hasFrames: true, hasSummary: true }));
+    return { app, setId, getSavedParts };
+};
+
+const pressButton = async (name: string | RegExp) =>
+    userEvent.press(await screen.findByRole('button', { name }));
+
+test('marks a set as a warm-up, then deletes it with its session', async () => {
+    const { app, setId, getSavedParts } = await launchLive();
+
+    await pressButton('Set actions');
+    await pressButton(/Mark as warm-up/);
+    expect(await screen.findByText('Marked as warm-up')).toBeOnTheScreen();
+    expect((await app.account.api.get('/sets')).data.sets).toMatchObject([
+        { id: setId, isWarmup: true },
+    ]);
+
+    await pressButton('Set actions');
+    await pressButton('Delete set');
+    expect(await screen.findByText(/so the session will be deleted too/)).toBeOnTheScreen();
+    await pressButton('Delete');
+
+    expect(await screen.findByText('Set and session deleted')).toBeOnTheScreen();
+    expect((await app.account.api.get('/sets')).data.sets).toEqual([]);
+    expect(getSavedParts()).toEqual({ hasFrames: false, hasSummary: false });
+});
+
+test('drops the saved copy of a set that another phone deleted', async () => {
+    const { app, setId, getSavedParts } = await launchLive();
+    await app.account.api.delete(`/sets/${setId}`);
+
+    await app.launch(`/sets/${setId}/edit`);
+
+    expect(await screen.findByText('Not found')).toBeOnTheScreen();
+    expect(getSavedParts()).toEqual({ hasFrames: false, hasSummary: false });
+});

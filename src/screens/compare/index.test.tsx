@@ -1,0 +1,38 @@
+import { createTestApp } from '@solemap/dev/app/testing';
+import { screen, userEvent } from '@testing-library/react-native';
+
+const createLinkedApp = async () => {
+    const app = await createTestApp();
+    await app.kiosk.linkAccount(app.account);
+    return app;
+};
+
+test('reads forward in time when a later set is chosen', async () => {
+    const app = await createLinkedApp();
+    const { setId } = await app.kiosk.postSet({ pattern: 'forefoot' });
+    await app.kiosk.postSet({ pattern: 'even', loadKg: 62.5 });
+    await app.launchSignedIn(`/sets/${setId}/compare`);
+    expect(await screen.findByText('No earlier set to compare with')).toBeOnTheScreen();
+
+    await userEvent.press(screen.getByRole('button', { name: 'Choose a set' }));
+    await userEvent.press(await screen.findByRole('button', { name: /62\.5 kg × 5/ }));
+
+    expect(await screen.findByRole('heading', { name: /^Toe share fell/ })).toBeOnTheScreen();
+    expect(screen.getByRole('img', { name: /^Left foot: Toe −\d+, Heel \+\d+/ })).toBeOnTheScreen();
+    expect(screen.getByLabelText('Volume: from 300 kg to 312.5 kg, +12.5 kg')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Reps: from 5 to 5, Same')).toBeOnTheScreen();
+    expect(await screen.findByRole('img', { name: /^Center of gravity paths/ })).toBeOnTheScreen();
+});
+
+test('shows dashes for a set on an empty platform', async () => {
+    const app = await createLinkedApp();
+    await app.kiosk.postSet({ pattern: 'emptyPlatform', reps: 1 });
+    const { setId } = await app.kiosk.postSet({ pattern: 'oneFootOff' });
+    await app.launchSignedIn(`/sets/${setId}/compare`);
+    await screen.findByRole('img', { name: /^Center of gravity paths/ });
+
+    expect(screen.getByText('One of these sets recorded no load')).toBeOnTheScreen();
+    expect(screen.getByLabelText(/^Toe share: from – to \d+%, –$/)).toBeOnTheScreen();
+    expect(screen.getAllByRole('img', { name: /foot: Off in one set$/ })).toHaveLength(2);
+    expect(screen.queryByText(/NaN/)).toBeNull();
+});

@@ -1,0 +1,59 @@
+import { createTestApp } from '@solemap/dev/app/testing';
+import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+
+const launchEditSet = async (unit = 'kg') => {
+    const app = await createTestApp();
+    await app.account.api.patch('/me', { unit });
+    await app.kiosk.linkAccount(app.account);
+    const { setId } = await app.kiosk.postSet();
+    await app.launchSignedIn(`/sets/${setId}/edit`);
+    await screen.findByText(new RegExp(`^Volume of this set: .* ${unit}`));
+    const fetchSet = async () => (await app.account.api.get(`/sets/${setId}?frames=false`)).data;
+    return { app, setId, fetchSet };
+};
+
+const typeLoad = (text: string) => fireEvent.changeText(screen.getByLabelText('Load'), text);
+const pressSave = () => userEvent.press(screen.getByRole('button', { name: 'Save' }));
+
+test('saves the load, exercise and warm-up, and the totals follow', async () => {
+    const { fetchSet } = await launchEditSet();
+
+    typeLoad('501');
+    await pressSave();
+    expect(await screen.findByText('Enter a value from 0 to 500 kg.')).toBeOnTheScreen();
+
+    typeLoad('62,5');
+    await userEvent.press(screen.getByRole('radio', { name: 'Deadlift' }));
+    await userEvent.press(screen.getByRole('radio', { name: 'Warm-up' }));
+    await pressSave();
+
+    expect(await screen.findByLabelText('Volume: 312.5 kg')).toBeOnTheScreen();
+    expect(await fetchSet()).toMatchObject({ loadKg: 62.5, exercise: 'deadlift', isWarmup: true });
+});
+
+test.each([
+    ['left as it is', undefined],
+    ['typed again', '132.3'],
+])('keeps exactly 60 kg when its value in pounds is %s', async (_, text) => {
+    const { fetchSet } = await launchEditSet('lb');
+    expect(screen.getByLabelText('Load')).toHaveDisplayValue('132.3');
+
+    if (text) typeLoad(text);
+    await pressSave();
+
+    expect(await screen.findByRole('heading', { name: 'Home' })).toBeOnTheScreen();
+    expect((await fetchSet()).loadKg).toBe(60);
+});
+
+test('keeps the typed load after a failed save, and asks before discarding it', async () => {
+    const { app, setId } = await launchEditSet();
+    typeLoad('70');
+    await app.account.api.delete(`/sets/${setId}`);
+
+    await pressSave();
+
+    expect(await screen.findByText('It may have been deleted.')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Load')).toHaveDisplayValue('70');
+    await userEvent.press(screen.getByRole('button', { name: 'Back' }));
+    expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+});
