@@ -155,6 +155,7 @@ CREATE INDEX "pairings_workout_index" ON "pairings" USING btree ("workout_id","s
 CREATE UNIQUE INDEX "sessions_workout_mode_unique" ON "sessions" USING btree ("workout_id","mode");--> statement-breakpoint
 CREATE INDEX "sessions_user_index" ON "sessions" USING btree ("user_id","sequence");--> statement-breakpoint
 CREATE INDEX "sets_user_index" ON "sets" USING btree ("user_id","recorded_at","sequence");--> statement-breakpoint
+CREATE INDEX "sets_user_exercise_index" ON "sets" USING btree ("user_id","exercise","recorded_at","sequence");--> statement-breakpoint
 CREATE INDEX "sets_session_index" ON "sets" USING btree ("session_id","recorded_at","sequence");--> statement-breakpoint
 CREATE INDEX "token_families_user_index" ON "token_families" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "token_pairs_family_index" ON "token_pairs" USING btree ("family_id");--> statement-breakpoint

@@ -7,6 +7,7 @@ import { MAX_BODY_BYTES } from '@solemap/core';
 import { apiPlugin } from './api';
 import type { Dependencies } from './dependencies';
 import { scheduleCleanup } from './modules/maintenance/schedule';
+import { addDraining } from './plugins/drain';
 import { sendError } from './plugins/errors';
 import { addJsonBodyParser } from './plugins/json-body';
 import { addRequestLogging, getLoggerOptions, type LogOptions } from './plugins/logging';
@@ -39,13 +40,10 @@ export const createApp = (
     const services = createServices(dependencies);
 
     app.setErrorHandler(sendError);
+    addDraining(app);
     addJsonBodyParser(app);
     addRequestLogging(app);
     scheduleCleanup(app, services.maintenance);
-    app.addHook('preClose', async () => {
-        // A connection that is busy now would otherwise stay open, idle, after its response.
-        app.server.keepAliveTimeout = 1;
-    });
     app.register(apiPlugin, { services, publicUrl: options.publicUrl });
     return app;
 };

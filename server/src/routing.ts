@@ -19,7 +19,7 @@ interface DownloadResponse {
 
 export const idParamsSchema = z.object({ id: idSchema.toLowerCase() });
 
-export const emptyResponseSchema = z.void().describe('No body');
+export const emptyResponseSchema = z.void().meta({ type: 'null', description: 'No body' });
 
 export const describeError = (code: ErrorCode): typeof errorResponseSchema =>
     errorResponseSchema.describe(`The error code \`${code}\``);

@@ -32,6 +32,9 @@ export const sendError = (
     const { statusCode, code, message, fields, retryAfterSeconds } = toApiError(error);
     if (statusCode >= 500) request.log.error({ err: error }, 'Request failed');
     if (retryAfterSeconds) reply.header('retry-after', retryAfterSeconds);
+    // Closing would reset a client that is still sending, which it would take for a network error.
+    // A compressed body does close the connection, as that stops its inflation.
+    if (!request.headers['content-encoding']) reply.removeHeader('connection');
     if (code === 'unauthorized') reply.header('www-authenticate', 'Bearer');
     reply
         .code(statusCode)

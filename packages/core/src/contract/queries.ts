@@ -10,23 +10,35 @@ import { exerciseSchema, instantSchema } from './primitives';
 
 const MAX_SESSION_RANGE_MS = MAX_SESSION_RANGE_DAYS * 24 * 60 * 60 * 1000;
 
+const hasNoIssues = ({ issues }: z.core.ParsePayload): boolean => issues.length === 0;
+
 export const workoutPollQuerySchema = z.object({
     since: z.string().optional().describe('The cursor of the last snapshot'),
     timeoutMs: z.coerce.number().int().min(0).max(MAX_POLL_TIMEOUT_MS).default(0),
 });
 export type WorkoutPollQuery = z.infer<typeof workoutPollQuerySchema>;
 
-export const sessionRangeQuerySchema = z.object({ from: instantSchema, to: instantSchema }).refine(
-    ({ from, to }) => {
-        const rangeMs = Date.parse(to) - Date.parse(from);
-        return rangeMs >= 0 && rangeMs <= MAX_SESSION_RANGE_MS;
+const rangeBoundSchema = instantSchema.refine(
+    (instant) => {
+        const year = new Date(instant).getUTCFullYear();
+        return year >= 1 && year <= 9999;
     },
-    {
-        path: ['to'],
-        error: `Must be 0 to ${MAX_SESSION_RANGE_DAYS} days after from`,
-        when: ({ issues }) => issues.length === 0,
-    },
+    { error: 'Must be in the years 1 to 9999 in UTC', when: hasNoIssues },
 );
+
+export const sessionRangeQuerySchema = z
+    .object({ from: rangeBoundSchema, to: rangeBoundSchema })
+    .refine(
+        ({ from, to }) => {
+            const rangeMs = Date.parse(to) - Date.parse(from);
+            return rangeMs >= 0 && rangeMs <= MAX_SESSION_RANGE_MS;
+        },
+        {
+            path: ['to'],
+            error: `Must be 0 to ${MAX_SESSION_RANGE_DAYS} days after from`,
+            when: hasNoIssues,
+        },
+    );
 export type SessionRangeQuery = z.infer<typeof sessionRangeQuerySchema>;
 
 export const setListQuerySchema = z.object({

@@ -37,6 +37,12 @@ export const sets = pgTable(
     },
     (table) => [
         index('sets_user_index').on(table.userId, table.recordedAt, table.sequence),
+        index('sets_user_exercise_index').on(
+            table.userId,
+            table.exercise,
+            table.recordedAt,
+            table.sequence,
+        ),
         index('sets_session_index').on(table.sessionId, table.recordedAt, table.sequence),
     ],
 );

@@ -15,9 +15,6 @@ import { createResetMail } from './reset-mail';
 export const authRoutes: RoutePlugin = async (app, { services }) => {
     const { accounts, tokens, passwords, mailer } = services;
 
-    const pendingDeliveries = new Set<Promise<unknown>>();
-    app.addHook('onClose', () => Promise.all(pendingDeliveries));
-
     app.post(
         '/auth/signup',
         {
@@ -89,9 +86,8 @@ export const authRoutes: RoutePlugin = async (app, { services }) => {
                     // The message of an SMTP error quotes the recipient.
                     .catch(({ code, responseCode }) =>
                         log.error({ code, responseCode }, 'Reset mail delivery failed'),
-                    )
-                    .finally(() => pendingDeliveries.delete(delivery));
-                pendingDeliveries.add(delivery);
+                    );
+                void app.trackTask(delivery);
             }
             return reply.code(202).send();
         },

@@ -6,20 +6,16 @@ import type { MaintenanceService } from './service';
 /** Runs the cleanup before `app` serves its first request, then hourly until it closes. */
 export const scheduleCleanup = (app: FastifyInstance, maintenance: MaintenanceService): void => {
     let timer: NodeJS.Timeout | undefined;
-    let latestRun: Promise<void> | undefined;
 
-    const startRun = (): Promise<void> =>
-        (latestRun = maintenance.runCleanup().then(
+    const runCleanup = (): Promise<void> =>
+        app.trackTask(maintenance.runCleanup()).then(
             (result) => app.log.info(result, 'Cleanup completed'),
             (error: unknown) => app.log.error({ err: error }, 'Cleanup failed'),
-        ));
+        );
 
     app.addHook('onReady', async () => {
-        timer = setInterval(startRun, HOUR_MS).unref();
-        await startRun();
+        timer = setInterval(runCleanup, HOUR_MS).unref();
+        await runCleanup();
     });
-    app.addHook('onClose', async () => {
-        clearInterval(timer);
-        await latestRun;
-    });
+    app.addHook('preClose', async () => clearInterval(timer));
 };

@@ -99,7 +99,7 @@ export const createSessionRepository = (db: Database): SessionRepository => {
             gte(sets.recordedAt, sql.placeholder('from')),
             lt(sets.recordedAt, sql.placeholder('to')),
         );
-        return hasIdIn(db.select({ id: sets.sessionId }).from(sets).where(isInRange));
+        return hasIdIn(db.selectDistinct({ id: sets.sessionId }).from(sets).where(isInRange));
     });
     const getPageStatement = prepareSelect('list_session_page', () => {
         const isAfterCursor = and(

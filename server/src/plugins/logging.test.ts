@@ -1,0 +1,74 @@
+import { DrizzleQueryError } from 'drizzle-orm';
+import { describe, expect, it, vi } from 'vitest';
+
+import { getResetCode } from '../../../dev/mailbox/mailbox';
+import { getOutcome, setUpServer } from '../../testing';
+import { createRouteRequests } from '../../testing/route-table';
+
+describe('logging', () => {
+    const startServer = setUpServer('in-memory');
+
+    const startLoggingServer = async (options) => {
+        const lines = [];
+        const logStream = { write: (line) => lines.push(JSON.parse(line)) };
+        return { ...(await startServer({ logLevel: 'trace', logStream, ...options })), lines };
+    };
+
+    it('writes one line per request, with the id that the client receives', async () => {
+        const { user, lines } = await startLoggingServer({ logLevel: 'info' });
+        lines.length = 0;
+
+        const { headers } = await user.get('/sets?limit=1');
+        await user.pollWorkout();
+
+        expect(lines).toMatchObject([
+            {
+                reqId: headers['x-request-id'],
+                req: { method: 'GET', route: '/sets' },
+                statusCode: 200,
+            },
+        ]);
+    });
+
+    it('holds no secret, e-mail or note after a request to every route', async () => {
+        const sendMail = vi.fn(async ({ to }) => {
+            throw new Error(`550 <${to}> was rejected`);
+        });
+        const server = await startLoggingServer({ mailer: { sendMail } });
+        const { user, kiosk, lines } = server;
+        const exportPath = await user.createExportPath('json');
+        await user.get(exportPath);
+        await user.get(`${exportPath}/unknown`);
+        await user.get(`${exportPath}%zz`);
+        await user.post('/auth/login', Buffer.from(`{"password":"${user.password}`));
+        const requests = await createRouteRequests(server);
+        for (const { request, isKioskRoute } of requests.reverse()) {
+            await (isKioskRoute ? kiosk : user).send(request);
+        }
+
+        const log = JSON.stringify(lines);
+        expect(log).toContain('Reset mail delivery failed');
+        for (const text of [
+            user.email,
+            user.password,
+            ...Object.values(user.tokens),
+            kiosk.key,
+            exportPath,
+            getResetCode(sendMail.mock.calls[0][0]),
+            'Knees out',
+        ]) {
+            expect(log).not.toContain(text);
+        }
+    });
+
+    it('logs the cause of a failed query without its parameters', async () => {
+        const { user, storage, lines } = await startLoggingServer();
+        vi.spyOn(storage.repositories.users, 'findUser').mockRejectedValue(
+            new DrizzleQueryError('select $1', [user.email], new Error('read ECONNRESET')),
+        );
+
+        expect(await getOutcome(user.get('/me'))).toBe('503 unavailable');
+        expect(JSON.stringify(lines)).toContain('read ECONNRESET');
+        expect(JSON.stringify(lines)).not.toContain(user.email);
+    });
+});

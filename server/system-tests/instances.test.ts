@@ -1,0 +1,101 @@
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
+
+import { getDatabaseUrl } from '../../dev/database/database-url';
+import { runQuery } from '../../dev/database/run-query';
+import journal from '../drizzle/meta/_journal.json';
+import { createPostgresStorage } from '../src/db/storage';
+import { createClient, getOutcome } from '../testing';
+import { setUpDeployment } from '../testing/deployment';
+
+const WAIT_TIMEOUT_MS = 20_000;
+
+/** Refusing connections also terminates the open ones, of this database only. */
+const setConnectionsAllowed = async (databaseUrl, isAllowed) => {
+    const name = new URL(databaseUrl).pathname.slice(1);
+    await runQuery(getDatabaseUrl(), `alter database ${name} allow_connections ${isAllowed}`);
+    if (isAllowed) return;
+    await runQuery(
+        getDatabaseUrl(),
+        'select pg_terminate_backend(pid, 10000) from pg_stat_activity where datname = $1',
+        [name],
+    );
+};
+
+describe('several instances on one database', () => {
+    const { createEnvironment, startInstance, startService } = setUpDeployment();
+
+    it('migrates once when they first start together', async () => {
+        const environment = await createEnvironment();
+
+        const instances = await Promise.all([1, 2, 3, 4].map(() => startInstance(environment)));
+
+        for (const { transport } of instances) {
+            expect(await getOutcome(createClient(transport).get('/health'))).toBe('200');
+        }
+        const migrations = await runQuery(
+            environment.DATABASE_URL,
+            'select * from drizzle.__drizzle_migrations',
+        );
+        expect(migrations).toHaveLength(journal.entries.length);
+    });
+
+    it('shares changes, rate limits and revocations', async () => {
+        const { environment, user, kiosk } = await startService();
+        const second = createClient(
+            (await startInstance(environment)).transport,
+            () => user.tokens.accessToken,
+        );
+        const pairing = await user.scanKiosk(kiosk);
+        const { cursor } = await user.pollWorkout();
+
+        const poll = second.get(`/pairings/active/sets?since=${cursor}&timeoutMs=3000`);
+        await second.get(`/pairings/active/sets?since=${cursor}&timeoutMs=100`);
+        const { setId } = await kiosk.storeSet(pairing.id);
+        expect((await poll).body.sessions).toMatchObject([{ sets: [{ id: setId }] }]);
+
+        for (let count = 0; count < 10; count++) await user.post('/pairings', { nonce: '' });
+        expect(await getOutcome(second.post('/pairings', { nonce: '' }))).toBe('429 rate_limited');
+
+        await user.post('/auth/logout', user.tokens);
+        expect(await getOutcome(second.get('/me'))).toBe('401 unauthorized');
+    });
+
+    it('answers 503 while the database is away, and recovers', async () => {
+        const { environment, user, kiosk } = await startService();
+        const pairing = await user.scanKiosk(kiosk);
+        const sendRequests = () =>
+            Promise.all(
+                [
+                    user.get('/health'),
+                    user.get('/me'),
+                    user.post('/auth/refresh', user.tokens),
+                    user.post('/auth/login', user),
+                    kiosk.postSet(pairing.id),
+                ].map(getOutcome),
+            );
+
+        await setConnectionsAllowed(environment.DATABASE_URL, false);
+        expect(await sendRequests()).toEqual(Array(5).fill('503 unavailable'));
+
+        await setConnectionsAllowed(environment.DATABASE_URL, true);
+        expect(await sendRequests()).toEqual(['200', '200', '200', '200', '201']);
+    });
+
+    it('wakes every subscriber when the listener reconnects, and then hears the others', async () => {
+        const { DATABASE_URL } = await createEnvironment();
+        const [publisher, subscriber] = await Promise.all(
+            [1, 2].map(() => createPostgresStorage(DATABASE_URL)),
+        );
+        onTestFinished(publisher.close);
+        onTestFinished(subscriber.close);
+        await setConnectionsAllowed(DATABASE_URL, false);
+        const listener = vi.fn();
+        subscriber.changeNotifier.subscribeToChanges('user', listener);
+
+        await setConnectionsAllowed(DATABASE_URL, true);
+        await vi.waitFor(() => expect(listener).toHaveBeenCalledTimes(1), WAIT_TIMEOUT_MS);
+
+        publisher.changeNotifier.publishChange('user');
+        await vi.waitFor(() => expect(listener).toHaveBeenCalledTimes(2), WAIT_TIMEOUT_MS);
+    });
+});

@@ -1,0 +1,99 @@
+import { once } from 'node:events';
+import { request } from 'node:http';
+import { gzipSync } from 'node:zlib';
+
+import { describe, expect, it } from 'vitest';
+
+import { MAX_FRAME_COUNT, MAX_REP_COUNT, MAX_UPLOAD_BYTES } from '@solemap/core';
+
+import { createKioskActor, createMeasurement, createUpload, getOutcome } from '../testing';
+import { setUpDeployment } from '../testing/deployment';
+
+const GZIP = { headers: { 'content-encoding': 'gzip' } };
+
+/** Sends the headers of a largest upload, and none of its body. */
+const startStalledUpload = (instance, key) =>
+    request(`${instance.url}/kiosk/sets`, {
+        method: 'POST',
+        headers: {
+            authorization: `Bearer ${key}`,
+            'content-length': MAX_UPLOAD_BYTES,
+            expect: '100-continue',
+        },
+    }).on('error', () => {});
+
+describe('an instance with its heap capped at 256 MB', () => {
+    const { createKiosk, startService } = setUpDeployment();
+
+    it('refuses an oversized body, compressed or not, and stays up', async () => {
+        const { kiosk } = await startService();
+        const gzipOfOneGibibyte = Buffer.concat(
+            Array(64).fill(gzipSync(Buffer.alloc(MAX_UPLOAD_BYTES, ' '))),
+        );
+        const fiveMillionFrames = Buffer.from(`{"frames":[${'{},'.repeat(5_000_000)}{}]}`);
+
+        for (const [body, options] of [
+            [Buffer.alloc(MAX_UPLOAD_BYTES + 1, ' ')],
+            [gzipOfOneGibibyte, GZIP],
+            [fiveMillionFrames],
+        ]) {
+            expect(await getOutcome(kiosk.post('/kiosk/sets', body, options))).toBe(
+                '413 payload_too_large',
+            );
+        }
+        expect(await getOutcome(kiosk.get('/health'))).toBe('200');
+    });
+
+    it('checks the key before it reads the body', async () => {
+        const { instance } = await startService();
+        const upload = startStalledUpload(instance, 'unknown');
+        const [response] = await once(upload, 'response');
+        expect(response.statusCode).toBe(401);
+        upload.destroy();
+    });
+
+    it('stores 20 concurrent largest sets, or asks for a retry', { timeout: 180_000 }, async () => {
+        const { user, kiosk } = await startService();
+        const pairing = await user.scanKiosk(kiosk);
+        const measurement = createMeasurement(MAX_REP_COUNT);
+        const frames = Array.from({ length: MAX_FRAME_COUNT }, (_, index) => ({
+            ...measurement.frames[0],
+            t: index * 20,
+            cogY: Math.sin(index),
+        }));
+        let bodies = Array.from({ length: 20 }, () =>
+            Buffer.from(
+                JSON.stringify(createUpload(pairing.id, { ...measurement, frames })).padEnd(
+                    MAX_UPLOAD_BYTES,
+                ),
+            ),
+        );
+
+        while (bodies.length > 0) {
+            const responses = await Promise.all(
+                bodies.map((body) => kiosk.post('/kiosk/sets', body)),
+            );
+            for (const { status } of responses) expect([200, 201, 429, 503]).toContain(status);
+            bodies = bodies.filter((_, index) => responses[index].status >= 400);
+        }
+
+        expect((await user.pollWorkout()).sessions[0].setCount).toBe(20);
+    });
+
+    it('limits the bodies that one kiosk has in flight, until they are aborted', async () => {
+        const { environment, instance, kiosk } = await startService();
+        const otherKiosk = createKioskActor(instance.transport, await createKiosk(environment));
+        const postEmptyUpload = (sender) => getOutcome(sender.post('/kiosk/sets', {}));
+        const expectOutcome = (expected) =>
+            expect.poll(() => postEmptyUpload(kiosk), { timeout: 20_000 }).toBe(expected);
+
+        const uploads = Array.from({ length: 17 }, () => startStalledUpload(instance, kiosk.key));
+        const [refusal] = await Promise.any(uploads.map((upload) => once(upload, 'response')));
+
+        expect(refusal.headers['retry-after']).toBe('1');
+        await expectOutcome('429 rate_limited');
+        expect(await postEmptyUpload(otherKiosk)).toBe('400 invalid_request');
+        for (const upload of uploads) upload.destroy();
+        await expectOutcome('400 invalid_request');
+    });
+});
