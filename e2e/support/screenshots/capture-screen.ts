@@ -17,6 +17,11 @@ const DISPLAYS: Record<string, Display> = {
     'large-text': { width: 390, height: 844, fontScale: 2 },
 };
 
+/** The two tightest layouts. More full-length images would make the contact sheet illegible. */
+const FULL_SHEET_LABELS = ['dark-320', 'light-large-text'];
+
+const MAX_EXPANSION_COUNT = 3;
+
 /** The time for `onLayout` handlers and virtualized lists to render again. */
 const LAYOUT_DELAY_MS = 250;
 
@@ -41,6 +46,21 @@ const applyDisplay = async (page: Page, { fontScale, ...viewport }: Display): Pr
     await waitForLayout(page);
 };
 
+/** Repeats, because content grows with the window when it is virtualized or sized by its height. */
+const expandToContent = async (page: Page, display: Display): Promise<Display> => {
+    const fullDisplay = { ...display };
+    let previousOverflow = 0;
+    for (let expansionIndex = 0; expansionIndex < MAX_EXPANSION_COUNT; expansionIndex++) {
+        const overflow = await page.evaluate(getScrollOverflow);
+        // A scroll view of fixed height overflows by the same amount in any window.
+        if (overflow === 0 || overflow === previousOverflow) break;
+        previousOverflow = overflow;
+        fullDisplay.height += overflow;
+        await applyDisplay(page, fullDisplay);
+    }
+    return fullDisplay;
+};
+
 /**
  * Writes the current state to artifacts/screenshots/<name>/ for each theme and display, with a
  * "-full" image where content scrolls, and a contact sheet to artifacts/screenshots/<name>.png.
@@ -52,7 +72,6 @@ export const captureScreen = async (page: Page, name: string): Promise<void> => 
     const wasDark = await page.evaluate(() => matchMedia('(prefers-color-scheme: dark)').matches);
 
     const takeScreenshot = async (label: string, display: Display): Promise<Screenshot> => {
-        await applyDisplay(page, display);
         const path = join(outputDirectory, `${label}.png`);
         return { ...display, label, png: await page.screenshot({ path, scale: 'css' }) };
     };
@@ -63,14 +82,13 @@ export const captureScreen = async (page: Page, name: string): Promise<void> => 
         await page.emulateMedia({ colorScheme });
         for (const [displayName, display] of Object.entries(DISPLAYS)) {
             const label = `${colorScheme}-${displayName}`;
+            await applyDisplay(page, display);
             viewportScreenshots.push(await takeScreenshot(label, display));
 
-            const height = display.height + (await page.evaluate(getScrollOverflow));
-            if (height === display.height) continue;
-            const screenshot = await takeScreenshot(`${label}-full`, { ...display, height });
-            // The themes share one layout, so the sheet shows each display in full only once.
-            const sheetColorScheme = display.fontScale === 1 ? 'dark' : 'light';
-            if (colorScheme === sheetColorScheme) fullScreenshots.push(screenshot);
+            const fullDisplay = await expandToContent(page, display);
+            if (fullDisplay.height === display.height) continue;
+            const screenshot = await takeScreenshot(`${label}-full`, fullDisplay);
+            if (FULL_SHEET_LABELS.includes(label)) fullScreenshots.push(screenshot);
         }
     }
 
