@@ -3,6 +3,7 @@ import fc from 'fast-check';
 import { getHeatColor, getHeatLabelColor } from './heat-scale';
 import { toPathData } from './path-data';
 import { createLinearScale, listTicks } from './scale';
+import { spreadLabels } from './spread-labels';
 
 const getLuminance = (color: string) => {
     const [red, green, blue] = color.match(/\d+/g)!.map((channel) => {
@@ -63,4 +64,8 @@ test('path data keeps polylines apart, and gives a single point a length', () =>
         [{ x: 3, y: 3 }],
     ];
     expect(toPathData(polylines, ({ x, y }) => ({ x: 2 * x, y }))).toBe('M0 1L2 2M6 3h0.1');
+});
+
+test('overlapping labels move apart in their order and stay inside the bounds', () => {
+    expect(spreadLabels([99, 20, 95, 22], 10, [0, 100])).toEqual([100, 20, 90, 30]);
 });

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import { StyleSheet } from 'react-native-unistyles';
 
-import { Text } from '@/components/primitives/text';
+import { MAX_FONT_SCALES, Text } from '@/components/primitives/text';
 import { useFormat } from '@/hooks/use-format';
 
 import { HEAT_GRADIENT, MAX_HEAT_SHARE } from './heat-scale';
@@ -25,7 +25,7 @@ export const HeatLegend: FC = () => {
 
     return (
         <View accessible role="img" aria-label={t('legend.summary', range)} style={styles.legend}>
-            <Text variant="caption" tone="muted">
+            <Text variant="caption" tone="muted" maxFontSizeMultiplier={MAX_FONT_SCALES.tick}>
                 {range.min}
             </Text>
             <View style={styles.bar}>
@@ -45,7 +45,12 @@ export const HeatLegend: FC = () => {
                     />
                 </Svg>
             </View>
-            <Text variant="caption" tone="muted" style={styles.maxLabel}>
+            <Text
+                variant="caption"
+                tone="muted"
+                maxFontSizeMultiplier={MAX_FONT_SCALES.tick}
+                style={styles.maxLabel}
+            >
                 {t('legend.max', range)}
             </Text>
         </View>

@@ -5,33 +5,48 @@ import { useTranslation } from 'react-i18next';
 import { ChartLabel } from './axes';
 import { getZoneCenter } from './sole-geometry';
 
-interface ZoneLabelProps {
+const WIDE_LAYOUT = { valueFontSize: 20, nameFontSize: 11, nameOffset: 14 };
+const NARROW_LAYOUT = { valueFontSize: 13, nameFontSize: 9, nameOffset: 12 };
+const ZONE_LAYOUTS = {
+    toe: WIDE_LAYOUT,
+    heel: WIDE_LAYOUT,
+    inner: NARROW_LAYOUT,
+    outer: NARROW_LAYOUT,
+};
+
+interface ZoneNameLabelProps {
     foot: Foot;
     zone: ZoneName;
-    text: string;
     color: string;
 }
 
-/** `text` above the zone's name, as a child of `SoleShape`. */
-export const ZoneLabel: FC<ZoneLabelProps> = ({ foot, zone, text, color }) => {
+const ZoneNameLabel: FC<ZoneNameLabelProps> = ({ foot, zone, color }) => {
     const { t } = useTranslation();
     const { x, y } = getZoneCenter(foot, zone);
-    const isEdge = zone === 'inner' || zone === 'outer';
-
+    const { nameFontSize, nameOffset } = ZONE_LAYOUTS[zone];
     return (
-        <>
-            <ChartLabel x={x} y={y} fill={color} fontSize={isEdge ? 13 : 20} fontWeight="700">
-                {text}
-            </ChartLabel>
-            <ChartLabel
-                x={x}
-                y={y + (isEdge ? 12 : 14)}
-                fill={color}
-                fontSize={isEdge ? 9.5 : 11}
-                fontWeight="500"
-            >
-                {t(`zone.${zone}`)}
-            </ChartLabel>
-        </>
+        <ChartLabel x={x} y={y + nameOffset} fill={color} fontSize={nameFontSize} fontWeight="500">
+            {t(`zone.${zone}`)}
+        </ChartLabel>
     );
 };
+
+/** `text` above the zone's name, as a child of `SoleShape`. */
+export const ZoneLabel: FC<ZoneNameLabelProps & { text: string }> = ({
+    foot,
+    zone,
+    text,
+    color,
+}) => (
+    <>
+        <ChartLabel
+            {...getZoneCenter(foot, zone)}
+            fill={color}
+            fontSize={ZONE_LAYOUTS[zone].valueFontSize}
+            fontWeight="700"
+        >
+            {text}
+        </ChartLabel>
+        <ZoneNameLabel foot={foot} zone={zone} color={color} />
+    </>
+);

@@ -21,9 +21,13 @@ test('draws a set, narrows it to a rep, seeks by screen reader and plays', async
     await userEvent.press(screen.getByRole('radio', { name: 'Rep 2' }));
     expect(await screen.findByText('Rep 2 · Bottom')).toBeOnTheScreen();
 
-    fireEvent(screen.getByLabelText('Playback position'), 'accessibilityAction', {
-        nativeEvent: { actionName: 'increment' },
-    });
+    fireEvent(
+        screen.getByRole('adjustable', { name: 'Playback position' }),
+        'accessibilityAction',
+        {
+            nativeEvent: { actionName: 'increment' },
+        },
+    );
     expect(await screen.findByText('Rep 2 · Ascent')).toBeOnTheScreen();
 
     await userEvent.press(screen.getByRole('button', { name: 'Play' }));

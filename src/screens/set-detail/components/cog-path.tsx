@@ -9,7 +9,7 @@ import {
     type SetSummary,
 } from '@solemap/core';
 import { type FC, useMemo } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { useTranslation } from 'react-i18next';
 
@@ -21,12 +21,12 @@ import { useFormat } from '@/hooks/use-format';
 import { usePlayback } from '../playback/playback-context';
 import { PlaybackMarker } from '../playback/playback-marker';
 
-const PLOT_SIZE = 248;
+const PLOT_SIZE = { max: 320, windowWidthRatio: 0.77 };
 const DOT_SIZE = 14;
 /** In platform units per frame of the set: a longer set is thinned more, which bounds its path. */
 const MIN_POINT_DISTANCE_PER_FRAME = 2e-6;
 /** In platform units: closer points would lie within the width of the line. */
-const MIN_POINT_DISTANCE = 0.005;
+const MIN_POINT_DISTANCE = 0.01;
 
 const styles = StyleSheet.create((theme) => ({
     container: { alignItems: 'center', gap: theme.space(1) },
@@ -57,6 +57,8 @@ export const CogPath: FC<CogPathProps> = ({
     const { t } = useTranslation('setDetail');
     const { colors } = useAppTheme();
     const { formatNumber } = useFormat();
+    const { width } = useWindowDimensions();
+    const size = Math.round(Math.min(width * PLOT_SIZE.windowWidthRatio, PLOT_SIZE.max));
     const selectedRep = usePlayback((state) => state.selectedRep);
 
     // This reads every frame, so selecting a rep must not repeat it.
@@ -102,7 +104,7 @@ export const CogPath: FC<CogPathProps> = ({
     ];
 
     const zoomStep = Math.max(getCogZoomStep(allSegments), getCogZoomStep(segments));
-    const projectPoint = createCogProjection(PLOT_SIZE, zoomStep);
+    const projectPoint = createCogProjection(size, zoomStep);
     const getDotPosition = (timeMs: number): Point => {
         const { x, y } = projectPoint(getCogAt(channels, timeMs));
         return { x: x - DOT_SIZE / 2, y: y - DOT_SIZE / 2 };
@@ -110,7 +112,7 @@ export const CogPath: FC<CogPathProps> = ({
 
     return (
         <View style={styles.container}>
-            <CogPlot size={PLOT_SIZE} zoomStep={zoomStep} traces={traces} summary={summary}>
+            <CogPlot size={size} zoomStep={zoomStep} traces={traces} summary={summary}>
                 <PlaybackMarker testID="cog-dot" getPosition={getDotPosition}>
                     <View style={styles.dot} />
                 </PlaybackMarker>

@@ -7,7 +7,7 @@ import {
 } from '@solemap/core';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { type FC, useDeferredValue, useState } from 'react';
+import { type FC, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
@@ -16,9 +16,9 @@ import { IconButton } from '@/components/buttons/icon-button';
 import { SegmentedControl } from '@/components/buttons/segmented-control';
 import { Text } from '@/components/primitives/text';
 
+import { useCurrentRepIndex } from '../hooks/use-current-rep-index';
 import { usePhaseLabels } from '../hooks/use-phase-labels';
-import { usePlayback, usePlaybackActions } from '../playback/playback-context';
-import { getRepPosition } from '../playback/playback-store';
+import { usePlaybackActions } from '../playback/playback-context';
 import { RepTableHeader, RepTableRow } from './rep-table-rows';
 import { SectionCard } from './section-card';
 
@@ -108,13 +108,7 @@ export const RepTableCard: FC<RepTableCardProps> = ({ set, isSelectable }) => {
     const phaseLabels = usePhaseLabels(set.exercise);
     const phases = PHASE_ORDERS[set.exercise];
     const [phase, setPhase] = useState(phases[0]);
-    // Deferred, so that rendering a page of rows never holds up a frame of playback.
-    const currentRepIndex = useDeferredValue(
-        usePlayback(
-            (state) =>
-                (state.selectedRep ?? getRepPosition(state, set.repBoundaries))?.repIndex ?? null,
-        ),
-    );
+    const currentRepIndex = useCurrentRepIndex(set.repBoundaries);
     const selectRepIndex = (repIndex: number): void => selectRep(set.repBoundaries[repIndex - 1]);
 
     return (

@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native-unistyles';
 
 import { Pressable } from '@/components/primitives/pressable';
 import { Text, type TextProps } from '@/components/primitives/text';
+import { useAppTheme } from '@/hooks/use-app-theme';
 import { useFormat } from '@/hooks/use-format';
 import { NO_VALUE } from '@/locale/number-formatters';
 
@@ -26,20 +27,18 @@ const ARROWS: Record<CogDirection, string> = { toes: '↑', heels: '↓', left: 
 const SHIFT_DECIMAL_COUNT = 2;
 
 const styles = StyleSheet.create((theme) => ({
-    row: (isCurrent: boolean) => ({
+    row: {
         flexDirection: 'row',
         alignItems: 'center',
         minHeight: theme.size.touchTarget,
         marginHorizontal: -theme.space(3),
         paddingHorizontal: theme.space(3),
         borderRadius: theme.radius.field,
-        backgroundColor: isCurrent ? theme.colors.background : theme.colors.card,
-    }),
+    },
     cell: (column: Column | 'rep') => ({
         flex: COLUMN_FLEX[column],
         textAlign: column === 'rep' ? 'left' : 'right',
     }),
-    currentCell: { fontWeight: '700' },
     headerButton: (column: Column) => ({
         flex: COLUMN_FLEX[column],
         justifyContent: 'center',
@@ -65,7 +64,7 @@ const CellText: FC<TextProps> = (props) => (
 export const RepTableHeader: FC = () => {
     const { t } = useTranslation('setDetail');
     return (
-        <View style={styles.row(false)}>
+        <View style={styles.row}>
             <CellText tone="muted" style={styles.cell('rep')}>
                 {t('table.rep')}
             </CellText>
@@ -100,6 +99,7 @@ interface RepTableRowProps {
 
 export const RepTableRow: FC<RepTableRowProps> = ({ rep, shift, isCurrent, onSelect }) => {
     const { t } = useTranslation('setDetail');
+    const { colors } = useAppTheme();
     const { formatNumber, formatPercent, formatSeconds } = useFormat();
 
     const createShiftCell = (
@@ -124,10 +124,11 @@ export const RepTableRow: FC<RepTableRowProps> = ({ rep, shift, isCurrent, onSel
         const name = direction ? t(`cog.direction.${direction}`) : t(`table.${column}`);
         return `${name} ${text === NO_VALUE ? t('notMeasured') : text}`;
     });
+    // The highlight is inline: in a browser, a changed Unistyles style rebuilds the whole sheet.
     const rowProps = {
         'aria-label': `${t('rep', { index: rep.repIndex })}: ${spokenCells.join(', ')}`,
         testID: isCurrent ? 'current-rep-row' : 'rep-row',
-        style: styles.row(isCurrent),
+        style: [styles.row, { backgroundColor: isCurrent ? colors.background : colors.card }],
     };
 
     const content = (['rep', ...COLUMNS] as const).map((column) => {
@@ -137,8 +138,10 @@ export const RepTableRow: FC<RepTableRowProps> = ({ rep, shift, isCurrent, onSel
             <CellText
                 key={column}
                 isTabular
-                tone={isCurrent ? 'accent' : 'default'}
-                style={[styles.cell(column), isCurrent && styles.currentCell]}
+                style={[
+                    styles.cell(column),
+                    isCurrent && { color: colors.accentText, fontWeight: '700' },
+                ]}
             >
                 {direction ? `${ARROWS[direction]}\u2009${text}` : text}
             </CellText>

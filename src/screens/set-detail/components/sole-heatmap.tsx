@@ -1,5 +1,4 @@
 import {
-    clampValue,
     FEET,
     type Foot,
     type FrameChannels,
@@ -18,9 +17,10 @@ import { Text } from '@/components/primitives/text';
 import { useFormat } from '@/hooks/use-format';
 import { splitBalance } from '@/locale/set-formatters';
 
+import { COMPACT_MAX_FONT_SCALE } from '../layout';
 import { usePlayback } from '../playback/playback-context';
 
-const SOLE_HEIGHT = { min: 270, max: 350, windowRatio: 0.37 };
+const SOLE_HEIGHT = { max: 340, windowWidthRatio: 0.8 };
 
 const styles = StyleSheet.create((theme) => ({
     feet: { flexDirection: 'row', alignSelf: 'center', width: '100%', maxWidth: theme.space(80) },
@@ -36,8 +36,8 @@ interface FootProps {
 
 /** Rounding to the displayed percentage spares a redraw on the frames that look the same. */
 const PlaybackSole: FC<FootProps & { height: number }> = ({ foot, getDistribution, height }) => {
-    const roundedShares = usePlayback(({ timeMs }) => {
-        const shares = getDistribution(timeMs)[`${foot}MeanShares`];
+    const roundedShares = usePlayback(({ renderTimesMs }) => {
+        const shares = getDistribution(renderTimesMs[foot])[`${foot}MeanShares`];
         return shares && mapZones((zone) => Math.round(shares[zone] * 100) / 100);
     });
     return <Sole hasLabels foot={foot} shares={roundedShares} height={height} />;
@@ -47,7 +47,8 @@ const PlaybackSole: FC<FootProps & { height: number }> = ({ foot, getDistributio
 const SoleSummary: FC<PropsWithChildren<FootProps>> = ({ foot, getDistribution, children }) => {
     const { formatSoleSummary } = useFormat();
     const shares = usePlayback(
-        ({ isPlaying, timeMs }) => getDistribution(isPlaying ? null : timeMs)[`${foot}MeanShares`],
+        ({ isPlaying, renderTimesMs }) =>
+            getDistribution(isPlaying ? null : renderTimesMs[foot])[`${foot}MeanShares`],
     );
     return (
         <View accessible role="img" aria-label={formatSoleSummary(foot, shares)}>
@@ -56,23 +57,13 @@ const SoleSummary: FC<PropsWithChildren<FootProps>> = ({ foot, getDistribution, 
     );
 };
 
-const FootShare: FC<FootProps> = ({ foot, getDistribution }) => {
+const FootShareText: FC<FootProps> = ({ foot, getDistribution }) => {
     const { t } = useTranslation('setDetail');
     const { formatPercent } = useFormat();
     const share = usePlayback(
-        ({ timeMs }) => splitBalance(getDistribution(timeMs).leftShare)[foot],
+        ({ renderTimesMs }) => splitBalance(getDistribution(renderTimesMs[foot]).leftShare)[foot],
     );
-    return (
-        <Text
-            isCentered
-            isTabular
-            variant="strong"
-            maxFontSizeMultiplier={1.5}
-            style={styles.footShare}
-        >
-            {t(`soles.${foot}`, { share: formatPercent(share) })}
-        </Text>
-    );
+    return t(`soles.${foot}`, { share: formatPercent(share) });
 };
 
 interface SoleHeatmapProps {
@@ -81,10 +72,8 @@ interface SoleHeatmapProps {
 }
 
 export const SoleHeatmap: FC<SoleHeatmapProps> = ({ means, channels }) => {
-    const { height: windowHeight } = useWindowDimensions();
-    const height = Math.round(
-        clampValue(windowHeight * SOLE_HEIGHT.windowRatio, SOLE_HEIGHT.min, SOLE_HEIGHT.max),
-    );
+    const { width } = useWindowDimensions();
+    const height = Math.round(Math.min(width * SOLE_HEIGHT.windowWidthRatio, SOLE_HEIGHT.max));
 
     const getDistribution = (timeMs: number | null): LoadDistribution =>
         channels && timeMs !== null
@@ -102,7 +91,15 @@ export const SoleHeatmap: FC<SoleHeatmapProps> = ({ means, channels }) => {
                             height={height}
                         />
                     </SoleSummary>
-                    <FootShare foot={foot} getDistribution={getDistribution} />
+                    <Text
+                        isCentered
+                        isTabular
+                        variant="strong"
+                        maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+                        style={styles.footShare}
+                    >
+                        <FootShareText foot={foot} getDistribution={getDistribution} />
+                    </Text>
                 </View>
             ))}
         </View>

@@ -57,7 +57,7 @@ const Headline: FC<{ analysis: Analysis }> = ({ analysis }) => {
 /** Says that the soles show means, or leads back to them from one frame. */
 const AverageCaption: FC = () => {
     const { t } = useTranslation('setDetail');
-    const { seekTo } = usePlaybackActions();
+    const { showMeans } = usePlaybackActions();
     const rep = usePlayback((state) => state.selectedRep);
     const isShowingMeans = usePlayback((state) => state.timeMs === null);
 
@@ -66,7 +66,7 @@ const AverageCaption: FC = () => {
             {rep ? t('soles.repAverage', { index: rep.repIndex }) : t('soles.setAverage')}
         </Text>
     ) : (
-        <Pressable style={styles.averageButton} onPress={() => seekTo(null)}>
+        <Pressable style={styles.averageButton} onPress={showMeans}>
             <Icon source={RotateCcw} size={14} tone="accent" />
             <Text variant="caption" tone="accent" style={styles.averageLabel}>
                 {t('soles.showAverage')}

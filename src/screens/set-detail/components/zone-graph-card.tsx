@@ -12,44 +12,17 @@ import { StyleSheet } from 'react-native-unistyles';
 
 import { SegmentedControl } from '@/components/buttons/segmented-control';
 import { ChartFrame } from '@/components/charts/chart-frame';
-import { LineSwatch } from '@/components/charts/line-swatch';
 import { Text } from '@/components/primitives/text';
-import { useAppTheme } from '@/hooks/use-app-theme';
 import { useFormat } from '@/hooks/use-format';
 
 import { usePlayback } from '../playback/playback-context';
 import { SectionCard } from './section-card';
-import { ZONE_DASH_ARRAYS, ZONE_GRAPH_HEIGHT, ZoneGraph } from './zone-graph';
+import { ZONE_GRAPH_HEIGHT, ZoneGraph } from './zone-graph';
 import { getZoneGraphData } from './zone-graph-data';
 
-const styles = StyleSheet.create((theme) => ({
-    legend: {
-        flexDirection: 'row',
-        flexWrap: 'wrap',
-        justifyContent: 'space-between',
-        columnGap: theme.space(1.5),
-    },
-    legendItem: { flexDirection: 'row', alignItems: 'center', gap: theme.space(1) },
+const styles = StyleSheet.create({
     emptyGraph: { minHeight: ZONE_GRAPH_HEIGHT, justifyContent: 'center' },
-}));
-
-const ZoneLegend: FC = () => {
-    const { t } = useTranslation();
-    const theme = useAppTheme();
-    return (
-        <View aria-hidden style={styles.legend}>
-            {ZONE_NAMES.map((zone) => (
-                <View key={zone} style={styles.legendItem}>
-                    <LineSwatch
-                        color={theme.colors.zone[zone]}
-                        dashArray={ZONE_DASH_ARRAYS[zone]}
-                    />
-                    <Text variant="caption">{t(`zone.${zone}`)}</Text>
-                </View>
-            ))}
-        </View>
-    );
-};
+});
 
 interface ZoneGraphCardProps {
     channels: FrameChannels;
@@ -80,7 +53,6 @@ export const ZoneGraphCard: FC<ZoneGraphCardProps> = ({ channels, repBoundaries 
 
     return (
         <SectionCard followsSelection title={t('graph.title')} testID="zone-graph-card">
-            <ZoneLegend />
             {rangeTexts.length > 0 ? (
                 <ChartFrame summary={summary} height={ZONE_GRAPH_HEIGHT}>
                     {(width) => <ZoneGraph data={data} width={width} />}

@@ -7,38 +7,72 @@ import {
     type ZoneName,
 } from '@solemap/core';
 import type { FC } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { StyleSheet } from 'react-native-unistyles';
 
-import { XAxis, YAxis } from '@/components/charts/axes';
+import { ChartLabel, XAxis, YAxis } from '@/components/charts/axes';
 import { ChartLine } from '@/components/charts/chart-line';
 import { toPathData } from '@/components/charts/path-data';
-import { createLinearScale, listTicks } from '@/components/charts/scale';
+import { createLinearScale, listTicks, type Scale } from '@/components/charts/scale';
+import { spreadLabels } from '@/components/charts/spread-labels';
 import { useAppTheme } from '@/hooks/use-app-theme';
 import { useFormat } from '@/hooks/use-format';
 
 import { PlaybackMarker } from '../playback/playback-marker';
 import type { ZoneGraphData } from './zone-graph-data';
 
-export const ZONE_GRAPH_HEIGHT = 172;
+export const ZONE_GRAPH_HEIGHT = 196;
 
-export const ZONE_DASH_ARRAYS: Record<ZoneName, number[] | undefined> = {
+const ZONE_DASH_ARRAYS: Record<ZoneName, number[] | undefined> = {
     toe: undefined,
     heel: [7, 5],
     inner: [0.5, 4],
     outer: [7, 4, 0.5, 4],
 };
 
-const PLOT = { left: 38, rightMargin: 12, top: 8, bottom: 138 };
-const PHASE_STRIP = { top: 143, bottom: 152 };
+const PLOT = { left: 36, rightMargin: 36, top: 8, bottom: 162 };
+const PHASE_STRIP = { top: 167, bottom: 176 };
 const SHARE_AXIS_STEP = 0.2;
-const MAX_TIME_STEP_COUNT = 5;
+const MIN_TIME_TICK_SPACING = 40;
+/** A long zone name extends this far into the card's padding. */
+const LABEL_OVERFLOW = 16;
 const CURSOR_WIDTH = 2;
 
 const styles = StyleSheet.create((theme) => ({
     cursor: { width: CURSOR_WIDTH, height: PHASE_STRIP.bottom, backgroundColor: theme.colors.text },
 }));
+
+interface LineLabelsProps {
+    lines: ZoneGraphData['lines'];
+    x: number;
+    scaleY: Scale;
+}
+
+/** Names each line at its end, so that the graph needs no color legend. */
+const LineLabels: FC<LineLabelsProps> = ({ lines, x, scaleY }) => {
+    const { t } = useTranslation();
+    const theme = useAppTheme();
+    const { fontSize, lineHeight } = theme.typography.tick;
+    const positions = spreadLabels(
+        ZONE_NAMES.map((zone) => scaleY(lines[zone].polylines.at(-1)?.at(-1)?.y ?? 0)),
+        lineHeight,
+        [PLOT.top, PLOT.bottom],
+    );
+    return ZONE_NAMES.map((zone, index) => (
+        <ChartLabel
+            key={zone}
+            x={x}
+            y={positions[index] + fontSize / 3}
+            fill={theme.colors.zone[zone]}
+            fontWeight="500"
+            textAnchor="start"
+        >
+            {t(`zone.${zone}`)}
+        </ChartLabel>
+    ));
+};
 
 export const ZoneGraph: FC<{ data: ZoneGraphData; width: number }> = ({ data, width }) => {
     const theme = useAppTheme();
@@ -51,7 +85,10 @@ export const ZoneGraph: FC<{ data: ZoneGraphData; width: number }> = ({ data, wi
     const scaleX = createLinearScale([span.startT, span.endT], xRange);
     const scaleY = createLinearScale([0, maxShare], [PLOT.bottom, PLOT.top]);
     const projectPoint = ({ x, y }: Point): Point => ({ x: scaleX(x), y: scaleY(y) });
-    const timeTicks = listTicks([0, span.endT - span.startT], MAX_TIME_STEP_COUNT);
+    const timeTicks = listTicks(
+        [0, span.endT - span.startT],
+        (xRange[1] - xRange[0]) / MIN_TIME_TICK_SPACING,
+    );
     const timeDecimalCount = timeTicks.some((tick) => tick % 1000 !== 0) ? 1 : 0;
 
     // A descent slopes down and an ascent slopes up, which tells them apart without color.
@@ -66,7 +103,7 @@ export const ZoneGraph: FC<{ data: ZoneGraphData; width: number }> = ({ data, wi
 
     return (
         <>
-            <Svg width={width} height={ZONE_GRAPH_HEIGHT}>
+            <Svg width={width + LABEL_OVERFLOW} height={ZONE_GRAPH_HEIGHT}>
                 <YAxis
                     scale={scaleY}
                     ticks={[0, maxShare / 2, maxShare]}
@@ -105,6 +142,7 @@ export const ZoneGraph: FC<{ data: ZoneGraphData; width: number }> = ({ data, wi
                         dashArray={ZONE_DASH_ARRAYS[zone]}
                     />
                 ))}
+                <LineLabels lines={lines} x={xRange[1] + theme.space(1.5)} scaleY={scaleY} />
             </Svg>
             <PlaybackMarker
                 testID="graph-cursor"

@@ -32,7 +32,7 @@ export const usePlaybackActions = (): PlaybackActions => usePlaybackStore().getS
 
 /**
  * `selector` runs on every animation frame, and the component renders when its result changes
- * shallowly. Select what is displayed, never `timeMs` itself.
+ * shallowly. Select what is displayed, from `renderTimesMs`.
  */
 export const usePlayback = <Value,>(selector: (state: PlaybackState) => Value): Value =>
     useStore(usePlaybackStore(), useShallow(selector));

@@ -26,7 +26,9 @@ export const PlaybackSlider: FC<{ span: TimeSpan }> = ({ span: { startT, endT } 
     const { seekTo, pausePlayback } = usePlaybackActions();
 
     const toStep = createLinearScale([startT, endT], [0, STEP_COUNT]);
-    const step = usePlayback(({ timeMs }) => (timeMs === null ? 0 : Math.round(toStep(timeMs))));
+    const step = usePlayback(({ renderTimesMs: { controls: timeMs } }) =>
+        timeMs === null ? 0 : Math.round(toStep(timeMs)),
+    );
     const stepMs = (endT - startT) / STEP_COUNT;
 
     const seekToStep = (targetStep: number): void =>
@@ -41,7 +43,7 @@ export const PlaybackSlider: FC<{ span: TimeSpan }> = ({ span: { startT, endT } 
     return (
         <View
             accessible
-            role="slider"
+            // On iOS, `role="slider"` sets no adjustable trait, and it overrides this prop.
             accessibilityRole="adjustable"
             aria-label={t('playback.position')}
             aria-valuemin={0}

@@ -1,10 +1,11 @@
-import type { Phase, SetSummary, TimeSpan } from '@solemap/core';
+import type { SetSummary, TimeSpan } from '@solemap/core';
 import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { Text } from '@/components/primitives/text';
+import { useAppTheme } from '@/hooks/use-app-theme';
 import { useFormat } from '@/hooks/use-format';
 
 import { COMPACT_MAX_FONT_SCALE } from '../layout';
@@ -25,16 +26,16 @@ const styles = StyleSheet.create((theme) => ({
         marginBottom: -theme.space(2),
     },
     position: { flex: 1 },
-    phase: (phase: Phase) => ({ color: theme.colors.phaseText[phase] }),
 }));
 
 const PositionLabel: FC<{ set: SetSummary }> = ({ set }) => {
     const { t } = useTranslation('setDetail');
+    const { colors } = useAppTheme();
     const phaseLabels = usePhaseLabels(set.exercise);
     const position = usePlayback((state) => getRepPosition(state, set.repBoundaries));
     const { selectedRep, isStarted, isAtBottom } = usePlayback((state) => ({
         selectedRep: state.selectedRep,
-        isStarted: state.timeMs !== null,
+        isStarted: state.renderTimesMs.controls !== null,
         isAtBottom: !state.isPlaying && state.timeMs === state.selectedRep?.bottomT,
     }));
     const rep = position ?? selectedRep;
@@ -51,7 +52,10 @@ const PositionLabel: FC<{ set: SetSummary }> = ({ set }) => {
             {rep ? t('rep', { index: rep.repIndex }) : t(isStarted ? 'playback.rest' : 'wholeSet')}
             {position ? ' · ' : null}
             {position ? (
-                <Text {...textProps} style={isAtBottom ? undefined : styles.phase(position.phase)}>
+                <Text
+                    {...textProps}
+                    style={{ color: isAtBottom ? colors.text : colors.phaseText[position.phase] }}
+                >
                     {isAtBottom ? t('playback.bottom') : phaseLabels[position.phase]}
                 </Text>
             ) : null}
@@ -59,16 +63,25 @@ const PositionLabel: FC<{ set: SetSummary }> = ({ set }) => {
     );
 };
 
-const Clock: FC<{ span: TimeSpan }> = ({ span: { startT, endT } }) => {
+const ClockText: FC<{ span: TimeSpan }> = ({ span: { startT, endT } }) => {
     const { t } = useTranslation('setDetail');
     const { formatNumber, formatSeconds } = useFormat();
     const { width, fontScale } = useWindowDimensions();
     const elapsedMs = usePlayback(
-        ({ timeMs }) =>
+        ({ renderTimesMs: { controls: timeMs } }) =>
             Math.round(((timeMs ?? startT) - startT) / CLOCK_RESOLUTION_MS) * CLOCK_RESOLUTION_MS,
     );
 
-    return (
+    const duration = formatSeconds(endT - startT);
+
+    return width / fontScale < MIN_FULL_CLOCK_WINDOW_WIDTH
+        ? formatSeconds(elapsedMs)
+        : t('playback.clock', { elapsed: formatNumber(elapsedMs / 1000, 1), duration });
+};
+
+export const PlaybackStatus: FC<{ set: SetSummary; span: TimeSpan }> = ({ set, span }) => (
+    <View style={styles.row}>
+        <PositionLabel set={set} />
         <Text
             isTabular
             variant="caption"
@@ -76,19 +89,7 @@ const Clock: FC<{ span: TimeSpan }> = ({ span: { startT, endT } }) => {
             maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
             testID="playback-clock"
         >
-            {width / fontScale < MIN_FULL_CLOCK_WINDOW_WIDTH
-                ? formatSeconds(elapsedMs)
-                : t('playback.clock', {
-                      elapsed: formatNumber(elapsedMs / 1000, 1),
-                      duration: formatSeconds(endT - startT),
-                  })}
+            <ClockText span={span} />
         </Text>
-    );
-};
-
-export const PlaybackStatus: FC<{ set: SetSummary; span: TimeSpan }> = ({ set, span }) => (
-    <View style={styles.row}>
-        <PositionLabel set={set} />
-        <Clock span={span} />
     </View>
 );

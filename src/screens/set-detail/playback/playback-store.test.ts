@@ -69,5 +69,21 @@ test('keeps the last instant of a selected rep that touches the next one', () =>
     const player = createPlayer();
     player.selectRep(REPS[0]);
     player.seekTo(2000);
+    player.runFrames(0, 16, 32);
     expect(getRepPosition(player.getState(), REPS)).toEqual({ repIndex: 1, phase: 'ascent' });
+});
+
+test('updates one render group per frame after a seek, and all of them on a pause', () => {
+    const player = createPlayer();
+    player.seekTo(300);
+    player.runFrames(0);
+    expect(player.getState().renderTimesMs).toEqual({ left: 300, right: null, controls: null });
+    player.runFrames(16, 32);
+    expect(player.getState().renderTimesMs).toEqual({ left: 300, right: 300, controls: 300 });
+    expect(requestAnimationFrame).toHaveBeenCalledTimes(3);
+
+    player.startPlayback(SPAN);
+    player.runFrames(100, 116);
+    player.pausePlayback();
+    expect(player.getState().renderTimesMs).toEqual({ left: 316, right: 316, controls: 316 });
 });

@@ -3,11 +3,20 @@ import { createStore, type StoreApi } from 'zustand';
 
 const SPEEDS = [1, 0.5, 0.25];
 
+/** The parts of the screen that render to follow playback: each sole, and the controls. */
+const RENDER_GROUPS = ['left', 'right', 'controls'] as const;
+type RenderTimes = Record<(typeof RENDER_GROUPS)[number], number | null>;
+
 export interface PlaybackState {
     /** `null` selects the whole set. */
     selectedRep: RepSpan | null;
     /** `null` while the screen shows means instead of one frame. */
     timeMs: number | null;
+    /**
+     * `timeMs` as each render group shows it. While the time moves, the groups are updated round
+     * robin, one per animation frame, so that no frame has to render all of them.
+     */
+    renderTimesMs: RenderTimes;
     isPlaying: boolean;
     speed: number;
     actions: PlaybackActions;
@@ -18,59 +27,83 @@ export interface PlaybackActions {
     /** Plays to the end of `span`, then returns to the means. */
     startPlayback: (span: TimeSpan) => void;
     pausePlayback: () => void;
-    seekTo: (timeMs: number | null) => void;
+    seekTo: (timeMs: number) => void;
+    showMeans: () => void;
     cycleSpeed: () => void;
 }
 
 /** A selected rep keeps its last instant, even where the next rep starts at the same time. */
 export const getRepPosition = (
-    { selectedRep, timeMs }: PlaybackState,
+    { selectedRep, renderTimesMs: { controls: timeMs } }: PlaybackState,
     repBoundaries: RepSpan[],
 ): RepPosition | null =>
     timeMs === null ? null : getRepPositionAt(selectedRep ? [selectedRep] : repBoundaries, timeMs);
 
+const createRenderTimes = (timeMs: number | null): RenderTimes => ({
+    left: timeMs,
+    right: timeMs,
+    controls: timeMs,
+});
+
 export const createPlaybackStore = (): StoreApi<PlaybackState> =>
     createStore((setState, getState) => {
         let frameRequestId: number | undefined;
+        let previousTimestamp: number | undefined;
+        let endTimeMs = 0;
+        let frameCount = 0;
 
-        const pauseWith = (changes: Partial<PlaybackState>): void => {
+        const pauseAt = (timeMs: number | null, selectedRep = getState().selectedRep): void => {
             if (frameRequestId !== undefined) cancelAnimationFrame(frameRequestId);
-            setState({ isPlaying: false, ...changes });
+            frameRequestId = undefined;
+            setState({
+                isPlaying: false,
+                selectedRep,
+                timeMs,
+                renderTimesMs: createRenderTimes(timeMs),
+            });
+        };
+
+        const handleFrame = (timestamp: number): void => {
+            const { isPlaying, speed, ...state } = getState();
+            const elapsedMs = isPlaying ? timestamp - (previousTimestamp ?? timestamp) : 0;
+            previousTimestamp = timestamp;
+            const timeMs = (state.timeMs ?? 0) + elapsedMs * speed;
+            if (isPlaying && timeMs > endTimeMs) return pauseAt(null);
+
+            const renderGroup = RENDER_GROUPS[frameCount++ % RENDER_GROUPS.length];
+            const renderTimesMs = { ...state.renderTimesMs, [renderGroup]: timeMs };
+            const needsFrame =
+                isPlaying || RENDER_GROUPS.some((group) => renderTimesMs[group] !== timeMs);
+            frameRequestId = needsFrame ? requestAnimationFrame(handleFrame) : undefined;
+            setState({ timeMs, renderTimesMs });
+        };
+
+        const moveTo = (timeMs: number, isPlaying: boolean): void => {
+            previousTimestamp = undefined;
+            frameRequestId ??= requestAnimationFrame(handleFrame);
+            setState({ isPlaying, timeMs });
         };
 
         const startPlayback = ({ startT, endT }: TimeSpan): void => {
-            const { isPlaying, selectedRep, timeMs: pausedTimeMs } = getState();
-            if (isPlaying) return;
-
+            const { selectedRep, timeMs } = getState();
             // A rep that was just selected rests at its bottom position, and plays in full.
-            const canResume =
-                pausedTimeMs !== null &&
-                pausedTimeMs < endT &&
-                pausedTimeMs !== selectedRep?.bottomT;
-            let timeMs = canResume ? pausedTimeMs : startT;
-            let previousTimestamp: number | undefined;
-
-            const advanceTime = (timestamp: number): void => {
-                timeMs += (timestamp - (previousTimestamp ?? timestamp)) * getState().speed;
-                previousTimestamp = timestamp;
-                if (timeMs > endT) return pauseWith({ timeMs: null });
-                frameRequestId = requestAnimationFrame(advanceTime);
-                setState({ timeMs });
-            };
-            frameRequestId = requestAnimationFrame(advanceTime);
-            setState({ isPlaying: true, timeMs });
+            const canResume = timeMs !== null && timeMs < endT && timeMs !== selectedRep?.bottomT;
+            endTimeMs = endT;
+            moveTo(canResume ? timeMs : startT, true);
         };
 
         return {
             selectedRep: null,
             timeMs: null,
+            renderTimesMs: createRenderTimes(null),
             isPlaying: false,
             speed: SPEEDS[0],
             actions: {
-                selectRep: (rep) => pauseWith({ selectedRep: rep, timeMs: rep && rep.bottomT }),
+                selectRep: (rep) => pauseAt(rep && rep.bottomT, rep),
                 startPlayback,
-                pausePlayback: () => pauseWith({}),
-                seekTo: (timeMs) => pauseWith({ timeMs }),
+                pausePlayback: () => pauseAt(getState().timeMs),
+                seekTo: (timeMs) => moveTo(timeMs, false),
+                showMeans: () => pauseAt(null),
                 cycleSpeed: () =>
                     setState(({ speed }) => ({
                         speed: SPEEDS[(SPEEDS.indexOf(speed) + 1) % SPEEDS.length],
