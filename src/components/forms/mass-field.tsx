@@ -8,8 +8,8 @@ import { Text } from '@/components/primitives/text';
 import { useFormat } from '@/hooks/use-format';
 
 import { getMassInputDisplay, type MassInput } from './mass-input';
+import { MassTextInput } from './mass-text-input';
 import type { FieldProps } from './text-field';
-import { TextInput } from './text-input';
 
 const RANGES_KG = { load: LOAD_RANGE_KG, bodyWeight: BODY_WEIGHT_RANGE_KG };
 
@@ -44,11 +44,9 @@ export const MassField = <Values extends FieldValues, Output>({
             decimalScale={MASS_DECIMALS[unit]}
             fixedDecimalScale={unit === 'lb'}
             renderText={(formattedValue) => (
-                <TextInput
+                <MassTextInput
                     ref={ref}
-                    selectTextOnFocus
                     label={t(`mass.${kind}`)}
-                    inputMode="decimal"
                     value={typeof display === 'number' ? formattedValue : display}
                     errorMessage={fieldState.error?.message}
                     accessory={<Text tone="muted">{unit}</Text>}

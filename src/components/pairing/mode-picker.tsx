@@ -24,6 +24,7 @@ const styles = StyleSheet.create((theme) => ({
         backgroundColor: theme.colors[fill],
     }),
     texts: { flex: 1 },
+    label: { paddingTop: theme.space(1), paddingHorizontal: theme.space(1) },
 }));
 
 interface ModePickerProps {
@@ -74,16 +75,21 @@ export const ModePicker: FC<ModePickerProps> = ({ value, onChange, isOnCard = fa
                 })}
             </View>
             {value.mode === 'pt' ? (
-                <SegmentedControl
-                    label={t('common:exercise')}
-                    options={EXERCISES.map((exercise) => ({
-                        value: exercise,
-                        label: t(`common:mode.${exercise}`),
-                    }))}
-                    value={value.exercise}
-                    isOnCard={isOnCard}
-                    onChange={(exercise) => onChange({ mode: 'pt', exercise })}
-                />
+                <>
+                    <Text aria-hidden variant="label" style={styles.label}>
+                        {t('common:exercise')}
+                    </Text>
+                    <SegmentedControl
+                        label={t('common:exercise')}
+                        options={EXERCISES.map((exercise) => ({
+                            value: exercise,
+                            label: t(`common:mode.${exercise}`),
+                        }))}
+                        value={value.exercise}
+                        isOnCard={isOnCard}
+                        onChange={(exercise) => onChange({ mode: 'pt', exercise })}
+                    />
+                </>
             ) : null}
         </View>
     );

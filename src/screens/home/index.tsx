@@ -1,29 +1,56 @@
 import { isPairingOpen } from '@solemap/core';
+import { router } from 'expo-router';
 import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ButtonRow } from '@/components/buttons/button-row';
 import { WeekStrip } from '@/components/calendar/week-strip';
 import { TabScreen } from '@/components/layout/tab-screen';
+import { ScanButton } from '@/components/pairing/scan-button';
 import { useWorkout } from '@/queries/workout';
 
-import { HomeActions } from './components/home-actions';
 import { LatestAnalysis } from './components/latest-analysis';
-import { LinkStatus } from './components/link-status';
+import { LinkedCard } from './components/linked-card';
 import { TodayCard } from './components/today-card';
+import { UnlinkedCard } from './components/unlinked-card';
+
+const SHORTCUT_TABS = ['history', 'reports'] as const;
 
 export const HomeScreen: FC = () => {
     const { t } = useTranslation();
-    const isLinked = isPairingOpen(useWorkout().data?.pairing);
+    const pairing = useWorkout().data?.pairing;
+    const isLinked = pairing && isPairingOpen(pairing);
+
+    const shortcuts = (
+        <ButtonRow
+            buttons={SHORTCUT_TABS.map((tab) => ({
+                variant: 'secondary',
+                label: t(`tab.${tab}`),
+                onPress: () => router.navigate(`/${tab}`),
+            }))}
+        />
+    );
 
     // Without a link, scanning is the main action, and a small phone shows it without scrolling.
     return (
         <TabScreen title={t('tab.home')}>
             <WeekStrip />
-            <LinkStatus />
-            {isLinked ? null : <HomeActions />}
+            {isLinked ? (
+                <LinkedCard pairing={pairing} />
+            ) : (
+                <>
+                    <UnlinkedCard />
+                    {shortcuts}
+                </>
+            )}
             <TodayCard />
             <LatestAnalysis />
-            {isLinked ? <HomeActions /> : null}
+            {isLinked ? (
+                <>
+                    <ScanButton />
+                    {shortcuts}
+                </>
+            ) : null}
         </TabScreen>
     );
 };

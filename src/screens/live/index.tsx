@@ -10,7 +10,6 @@ import { findNewestSet, useWorkout } from '@/queries/workout';
 import { KeepAwake } from './components/keep-awake';
 import { LiveFooter } from './components/live-footer';
 import { LiveHeader } from './components/live-header';
-import { LoadError } from './components/load-error';
 import { WorkoutSets } from './components/workout-sets';
 import { useNewSetFeedback } from './hooks/use-new-set-feedback';
 
@@ -28,7 +27,6 @@ export const LiveScreen: FC = () => {
             {isFocused ? <KeepAwake /> : null}
             <LiveHeader pairing={pairing} newestSet={findNewestSet(sessions)} />
             <OfflineBanner />
-            <LoadError pairing={pairing} />
             <WorkoutSets pairing={pairing} sessions={sessions} />
             <LiveFooter pairing={pairing} />
         </Screen>

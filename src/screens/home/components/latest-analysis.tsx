@@ -8,18 +8,23 @@ import { StyleSheet } from 'react-native-unistyles';
 import { SolePair } from '@/components/charts/sole-pair';
 import { QueryFallback } from '@/components/feedback/query-fallback';
 import { Card, PressableCard } from '@/components/primitives/card';
-import { Chip } from '@/components/primitives/chip';
 import { Heading } from '@/components/primitives/heading';
 import { Text } from '@/components/primitives/text';
 import { useFormat } from '@/hooks/use-format';
-import { joinFacts } from '@/locale/join-facts';
 import { useRecentSets } from '@/queries/sets';
 
-const SOLE_HEIGHT = 112;
+const SOLE_HEIGHT = 116;
 const NO_SHARES = { leftMeanShares: null, rightMeanShares: null };
 
 const styles = StyleSheet.create((theme) => ({
-    card: { flexDirection: 'row', alignItems: 'center', gap: theme.space(4) },
+    header: {
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        alignItems: 'baseline',
+        justifyContent: 'space-between',
+        columnGap: theme.space(3),
+    },
+    body: { flexDirection: 'row', alignItems: 'center', gap: theme.space(4) },
     texts: { flex: 1, gap: theme.space(1) },
 }));
 
@@ -27,39 +32,49 @@ export const LatestAnalysis: FC = () => {
     const { t } = useTranslation(['home', 'common']);
     const { formatSetTitle, formatSetHeadline, formatBalance, formatRecency } = useFormat();
     const recentSets = useRecentSets();
+    const latestSet = recentSets.data?.at(0);
 
-    if (!recentSets.data) {
+    if (!latestSet) {
         return (
             <Card>
                 <Heading>{t('latestAnalysis')}</Heading>
-                <QueryFallback query={recentSets} />
-            </Card>
-        );
-    }
-    if (recentSets.data.length === 0) {
-        return (
-            <Card style={styles.card}>
-                <SolePair shares={NO_SHARES} height={SOLE_HEIGHT} />
-                <Text variant="strong" style={styles.texts}>
-                    {t('empty')}
-                </Text>
+                {recentSets.data ? (
+                    <View style={styles.body}>
+                        <SolePair shares={NO_SHARES} height={SOLE_HEIGHT} />
+                        <Text tone="muted" style={styles.texts}>
+                            {t('noAnalysis')}
+                        </Text>
+                    </View>
+                ) : (
+                    <QueryFallback query={recentSets} />
+                )}
             </Card>
         );
     }
 
-    const set = toSessionSet(recentSets.data[0]);
+    const set = toSessionSet(latestSet);
     return (
-        <PressableCard style={styles.card} onPress={() => router.push(`/sets/${set.id}`)}>
-            <SolePair shares={set} height={SOLE_HEIGHT} />
-            <View style={styles.texts}>
+        <PressableCard onPress={() => router.push(`/sets/${set.id}`)}>
+            <View style={styles.header}>
+                <Text variant="heading">{t('latestAnalysis')}</Text>
                 <Text variant="caption" tone="muted">
-                    {joinFacts(t('latestAnalysis'), formatRecency(set.recordedAt))}
+                    {formatRecency(set.recordedAt)}
                 </Text>
-                <Text variant="heading">
-                    {joinFacts(t(`common:mode.${set.exercise}`), formatSetTitle(set))}
-                </Text>
-                <Text>{formatSetHeadline(set)}</Text>
-                {set.leftShare === null ? null : <Chip label={formatBalance(set.leftShare)} />}
+            </View>
+            <View style={styles.body}>
+                <SolePair shares={set} height={SOLE_HEIGHT} />
+                <View style={styles.texts}>
+                    <Text variant="caption" tone="muted">
+                        {t(`common:mode.${set.exercise}`)}
+                    </Text>
+                    <Text variant="metric" maxFontSizeMultiplier={1.15}>
+                        {formatSetTitle(set)}
+                    </Text>
+                    <Text>{formatSetHeadline(set)}</Text>
+                    <Text variant="caption" tone="muted">
+                        {formatBalance(set.leftShare)}
+                    </Text>
+                </View>
             </View>
         </PressableCard>
     );

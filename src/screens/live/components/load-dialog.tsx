@@ -2,13 +2,18 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { FC } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
 import * as z from 'zod';
 
-import { Button } from '@/components/buttons/button';
+import { ButtonRow } from '@/components/buttons/button-row';
 import { MassField } from '@/components/forms/mass-field';
 import { useMassSchemas } from '@/components/forms/use-mass-schemas';
 import { Dialog } from '@/components/overlays/dialog';
-import { ButtonRow } from '@/components/buttons/button-row';
+
+const styles = StyleSheet.create((theme) => ({
+    actions: { paddingBottom: theme.space(2) },
+}));
 
 interface LoadDialogProps {
     loadKg: number;
@@ -35,16 +40,18 @@ export const LoadDialog: FC<LoadDialogProps> = ({ loadKg, onSubmit, onClose }) =
             title={t('load.label')}
             onClose={onClose}
             actions={
-                <ButtonRow
-                    buttons={[
-                        {
-                            variant: 'secondary',
-                            label: t('common:action.cancel'),
-                            onPress: onClose,
-                        },
-                        { label: t('common:action.save'), onPress: submitForm },
-                    ]}
-                />
+                <View style={styles.actions}>
+                    <ButtonRow
+                        buttons={[
+                            {
+                                variant: 'secondary',
+                                label: t('common:action.cancel'),
+                                onPress: onClose,
+                            },
+                            { label: t('common:action.save'), onPress: submitForm },
+                        ]}
+                    />
+                </View>
             }
         >
             <MassField

@@ -16,8 +16,9 @@ const styles = StyleSheet.create((theme) => ({
     row: {
         flexDirection: 'row',
         alignItems: 'center',
-        paddingTop: theme.space(1),
-        paddingHorizontal: theme.size.screenPadding,
+        padding: theme.space(2),
+        borderRadius: theme.radius.tile,
+        backgroundColor: theme.colors.card,
     },
     message: { flex: 1 },
 }));

@@ -17,39 +17,31 @@ import { getNextLoadKg, useNextLoadKg } from '@/queries/pairing-load';
 import { useChangeLoad } from '../hooks/use-change-load';
 import { useIsLoadDelayed } from '../hooks/use-is-load-delayed';
 import { LoadDialog } from './load-dialog';
+import { LoadValue } from './load-value';
 
 // The stepper never scrolls away, so at large text sizes it must leave room for the sets.
 const MAX_FONT_SCALE = 1.3;
-/** A longer number, such as "1,102.3", takes a smaller size to fit a narrow phone. */
-const MAX_HERO_LENGTH = 5;
 
 const styles = StyleSheet.create((theme) => ({
     stepper: { paddingHorizontal: theme.size.screenPadding, paddingBottom: theme.space(3) },
     row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center' },
     // The width does not follow the number, so the buttons stay under the thumb between taps.
-    valueButton: {
+    value: {
         flex: 1,
         maxWidth: theme.space(50),
         minHeight: theme.typography.hero.lineHeight,
         justifyContent: 'center',
     },
-    value: {
-        flexDirection: 'row',
-        alignItems: 'baseline',
-        justifyContent: 'center',
-        gap: theme.space(1),
-    },
 }));
 
 export const LoadStepper: FC<{ pairingId: string }> = ({ pairingId }) => {
     const { t } = useTranslation('live');
-    const { unit, formatMass, formatMassValue } = useFormat();
+    const { unit, formatMass } = useFormat();
     const isOnline = useIsOnline();
     const loadKg = useNextLoadKg();
     const isDelayed = useIsLoadDelayed();
     const changeLoad = useChangeLoad(pairingId);
     const [isDialogOpen, setIsDialogOpen] = useState(false);
-    const value = formatMassValue(loadKg);
 
     const handleStep = (direction: 1 | -1): void => {
         const nextLoadKg = stepLoad(getNextLoadKg(), unit, direction);
@@ -68,30 +60,21 @@ export const LoadStepper: FC<{ pairingId: string }> = ({ pairingId }) => {
                     disabled={!isOnline || loadKg <= LOAD_RANGE_KG.min}
                     onPress={() => handleStep(-1)}
                 />
-                <Pressable
-                    aria-label={t('load.edit', { load: formatMass(loadKg) })}
-                    accessibilityHint={t('load.editHint')}
-                    disabled={!isOnline}
-                    style={styles.valueButton}
-                    onPress={() => setIsDialogOpen(true)}
-                >
-                    <View style={styles.value}>
-                        <Text
-                            isTabular
-                            variant={value.length > MAX_HERO_LENGTH ? 'title' : 'hero'}
-                            tone="onAccent"
-                        >
-                            {value}
-                        </Text>
-                        <Text
-                            variant="heading"
-                            tone="onAccent"
-                            maxFontSizeMultiplier={MAX_FONT_SCALE}
-                        >
-                            {unit}
-                        </Text>
+                {isOnline ? (
+                    <Pressable
+                        aria-label={t('load.edit', { load: formatMass(loadKg) })}
+                        accessibilityHint={t('load.editHint')}
+                        style={styles.value}
+                        onPress={() => setIsDialogOpen(true)}
+                    >
+                        <LoadValue loadKg={loadKg} />
+                    </Pressable>
+                ) : (
+                    // The kiosk still records this load, so it is not dimmed like a disabled button.
+                    <View accessible style={styles.value}>
+                        <LoadValue loadKg={loadKg} />
                     </View>
-                </Pressable>
+                )}
                 <IconButton
                     icon={Plus}
                     variant="onAccent"

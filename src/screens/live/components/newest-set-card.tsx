@@ -16,8 +16,8 @@ import { joinFacts } from '@/locale/join-facts';
 
 import { useSetHighlights } from '../hooks/use-set-highlights';
 
-/** As a share of the window's height, so that the card fits the first screen of a small phone. */
-const SOLE_HEIGHT_RATIO = 0.22;
+/** Relative to the window's width. It leaves room for the numbers beside the soles at 320 points. */
+const SOLE_HEIGHT_RATIO = 0.43;
 
 const styles = StyleSheet.create((theme) => ({
     titles: { paddingRight: theme.size.touchTarget },
@@ -46,7 +46,7 @@ interface NewestSetCardProps {
 export const NewestSetCard: FC<NewestSetCardProps> = ({ set, session }) => {
     const { t } = useTranslation();
     const { formatSetTitle, formatSetHeadline, formatTime } = useFormat();
-    const { height } = useWindowDimensions();
+    const { width } = useWindowDimensions();
     const { metrics, repChangeText } = useSetHighlights(set, session);
 
     const setNumber = t('set.number', { index: set.index });
@@ -82,7 +82,7 @@ export const NewestSetCard: FC<NewestSetCardProps> = ({ set, session }) => {
                 </View>
                 <View style={styles.body}>
                     <Animated.View key={set.id} entering={FadeIn}>
-                        <SolePair shares={set} height={height * SOLE_HEIGHT_RATIO} />
+                        <SolePair shares={set} height={width * SOLE_HEIGHT_RATIO} />
                     </Animated.View>
                     <View style={styles.facts}>
                         <Text variant="strong">{headline}</Text>

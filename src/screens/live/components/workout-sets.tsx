@@ -13,8 +13,10 @@ import { StateMessage } from '@/components/feedback/state-message';
 import { ScrollContent } from '@/components/layout/scroll-content';
 import { CoachNote } from '@/components/sessions/coach-note';
 import { TotalsRow } from '@/components/sets/totals-row';
+import { useLinkStore } from '@/stores/link';
 
 import { EarlierSets } from './earlier-sets';
+import { LoadError } from './load-error';
 import { NewestSetCard } from './newest-set-card';
 
 const styles = StyleSheet.create((theme) => ({
@@ -35,13 +37,15 @@ export const WorkoutSets: FC<WorkoutSetsProps> = ({ pairing, sessions }) => {
 
     const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
     const newestSetId = newestSet?.id;
+    const failedLoad = useLinkStore((state) => state.failedLoad);
     useEffect(() => {
-        // A trainer who is typing the coach note keeps the field in view.
+        // Both show at the top. A trainer who is typing the coach note keeps the field in view.
         if (!KeyboardController.isVisible()) scrollRef.current?.scrollTo({ y: 0, animated: false });
-    }, [newestSetId]);
+    }, [newestSetId, failedLoad]);
 
     return (
         <ScrollContent ref={scrollRef}>
+            <LoadError pairing={pairing} />
             <View style={styles.totals}>
                 <TotalsRow
                     totals={sumTotals(session?.sets ?? [])}

@@ -1,4 +1,4 @@
-import { formatNonce, normalizeNonce } from '@solemap/core';
+import { normalizeNonce } from '@solemap/core';
 import { type Href, router } from 'expo-router';
 import Link2 from 'lucide-react-native/icons/link-2';
 import type { FC } from 'react';
@@ -10,7 +10,6 @@ import { ScreenFooter } from '@/components/layout/screen';
 import { StackScreen } from '@/components/layout/stack-screen';
 import { AttemptStatus } from '@/components/pairing/attempt-status';
 import { OfflineHint } from '@/components/pairing/offline-hint';
-import { Text } from '@/components/primitives/text';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { usePairingAttempt } from '@/queries/pairing-attempt';
 
@@ -43,16 +42,12 @@ export const LinkPrompt: FC<{ code: string }> = ({ code }) => {
 
     return (
         <StackScreen title={t('pairLink.title')} footer={<ScreenFooter>{actions}</ScreenFooter>}>
-            {nonce && status === 'idle' ? (
+            {status === 'idle' ? (
                 <StateMessage
                     icon={Link2}
                     title={t('pairLink.question')}
                     description={t('pairLink.description')}
-                >
-                    <Text isCentered variant="metric">
-                        {formatNonce(nonce)}
-                    </Text>
-                </StateMessage>
+                />
             ) : (
                 <AttemptStatus attempt={{ ...attempt, status }} />
             )}

@@ -1,0 +1,127 @@
+import { createAccount, expect, expectNoAxeViolations, test } from './support';
+
+/** What a 320 × 568 screen leaves between the status bar and a decimal keypad. */
+const KEYBOARD_VIEWPORT = { width: 320, height: 332 };
+
+test('fills in the last load of each exercise and keeps a typed one', async ({
+    app,
+    account,
+    kiosk,
+    page,
+}) => {
+    await account.seedSessions([
+        { mode: 'deadlift', sets: [{ recordedAt: '2026-11-02T18:00:00Z', loadKg: 140 }] },
+        {
+            sets: [40, 50, 55, 60, 61.25].map((loadKg, index) => ({
+                recordedAt: `2027-01-05T18:0${index}:00Z`,
+                loadKg,
+            })),
+        },
+    ]);
+    await kiosk.linkAccount(account, { mode: undefined });
+    await app.launchSignedIn(account, '/choose-mode');
+    const loadField = page.getByRole('textbox', { name: 'Load' });
+    const exerciseGroup = page.getByRole('radiogroup', { name: 'Exercise' });
+
+    await expect(loadField).toHaveValue('61.25');
+    await page.getByRole('radio', { name: 'Deadlift' }).click();
+    await expect(loadField).toHaveValue('140');
+
+    await loadField.fill('1,000');
+    await page.getByRole('radio', { name: 'PT' }).click();
+    await exerciseGroup.getByRole('radio', { name: 'Squat' }).click();
+    await page.getByRole('textbox', { name: 'Body weight' }).fill('29');
+    await page.getByRole('button', { name: 'Confirm' }).click();
+    await expect(page.getByRole('alert')).toContainText(['read two ways', 'from 30 to 250 kg']);
+    await expectNoAxeViolations(page);
+
+    await page.getByRole('textbox', { name: 'Body weight' }).fill('80');
+    await page.setViewportSize(KEYBOARD_VIEWPORT);
+    await loadField.click();
+    await loadField.fill('62,5');
+    await expect(loadField).toBeInViewport({ ratio: 1 });
+    await expect(page.getByRole('button', { name: 'Confirm' })).toBeInViewport({ ratio: 1 });
+    await page.getByRole('button', { name: 'Confirm' }).click();
+
+    await page.getByRole('button', { name: 'Load for the next set: 62.5 kg' }).click();
+    await expect(loadField).toBeInViewport({ ratio: 1 });
+    await expect(page.getByRole('button', { name: 'Save' })).toBeInViewport({ ratio: 1 });
+    expect((await account.api.get('/me')).data.bodyWeightKg).toBe(80);
+    expect((await account.api.get('/pairings/active')).data.pairing).toMatchObject({
+        state: 'active',
+        mode: 'pt',
+        exercise: 'squat',
+        loadKg: 62.5,
+    });
+});
+
+test('reads pounds back exactly, and survives a failed confirmation', async ({
+    app,
+    account,
+    kiosk,
+    monitor,
+    network,
+    page,
+}) => {
+    await account.api.patch('/me', { bodyWeightKg: 80 });
+    const { id } = await kiosk.linkAccount(account, { mode: undefined });
+    monitor.allowFailures(503);
+    await page.route(
+        `${network.apiUrl}/pairings/${id}`,
+        (route) => route.fulfill({ status: 503, json: { code: 'unavailable', message: '' } }),
+        { times: 1 },
+    );
+    await app.launchSignedIn(account, '/choose-mode');
+
+    await page.getByRole('radio', { name: 'lb' }).click();
+    await expect(page.getByRole('textbox', { name: 'Body weight' })).toHaveValue('176.4');
+    await page.getByRole('textbox', { name: 'Load' }).fill('225');
+    await page.getByRole('button', { name: 'Confirm' }).click();
+    await expect(page.getByRole('alert')).toContainText('Solemap is unavailable');
+    await page.getByRole('button', { name: 'Confirm' }).click();
+
+    await page.getByRole('button', { name: 'Load for the next set: 225.0 lb' }).click();
+    await expect(page.getByRole('textbox', { name: 'Load' })).toHaveValue('225.0');
+    await page.getByRole('button', { name: 'Save' }).click();
+    await kiosk.postSet();
+    await expect(page.getByTestId('newest-set')).toContainText('225.0 lb × 5');
+    await expect(page.getByRole('group', { name: 'Session volume: 1,125.0 lb' })).toBeVisible();
+    expect((await account.api.get('/me')).data.bodyWeightKg).toBe(80);
+});
+
+for (const [endReason, expectedText] of [
+    ['takeover', 'Someone else scanned Rack 2.'],
+    ['timeout', 'The link to Rack 2 timed out'],
+]) {
+    test(`continues the session after a ${endReason}`, async ({
+        app,
+        account,
+        camera,
+        clock,
+        kiosk,
+        page,
+        server,
+    }) => {
+        const { id } = await kiosk.linkAccount(account, { mode: 'pt', loadKg: 100 });
+        await account.api.patch(`/pairings/${id}`, { exercise: 'deadlift' });
+        await kiosk.postSet({ loadKg: 80 });
+        await app.launchSignedIn(account, '/live');
+        await expect(page.getByTestId('newest-set')).toBeVisible();
+
+        if (endReason === 'timeout') clock.serverClock.advanceTime(601_000);
+        else await kiosk.linkAccount(await createAccount(server, 'friend@solemap.test'));
+        await expect(page.getByRole('status')).toContainText(expectedText);
+        await expect(page.getByTestId('newest-set')).toContainText('80 kg × 5');
+        await expect(page.getByText(/rest \d+:\d\d/)).toBeVisible();
+        await expectNoAxeViolations(page);
+
+        camera.showQrCode((await kiosk.createNonce()).qrPayload);
+        await page.getByRole('button', { name: 'Scan again' }).click();
+        await expect(page.getByRole('textbox', { name: 'Load' })).toHaveValue('100');
+        await page.getByRole('button', { name: 'Confirm' }).click();
+        await expect(page.getByText(/^PT · Deadlift · rest/)).toBeVisible();
+
+        await kiosk.postSet();
+        await expect(page.getByRole('group', { name: 'Session volume: 900 kg' })).toBeVisible();
+    });
+}

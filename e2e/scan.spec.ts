@@ -1,0 +1,159 @@
+import { formatNonce } from '@solemap/core';
+
+import { expect, expectNoAxeViolations, test } from './support';
+
+const EXPIRED_TEXT = 'Code expired — refresh the kiosk screen';
+
+test('refuses a foreign code locally and a stale one at once, then links', async ({
+    app,
+    account,
+    camera,
+    clock,
+    kiosk,
+    monitor,
+    network,
+    page,
+}) => {
+    const sentNonces: string[] = [];
+    await page.route(`${network.apiUrl}/pairings`, (route) => {
+        sentNonces.push(route.request().postDataJSON().nonce);
+        return route.continue();
+    });
+    const retryButton = page.getByRole('button', { name: 'Retry' });
+    const viewfinder = page.getByRole('img', { name: 'Camera viewfinder' });
+    const staleCode = await kiosk.createNonce();
+    clock.serverClock.advanceTime(61_000);
+    await app.launchSignedIn(account, '/scan');
+    await expect(viewfinder).toBeVisible();
+    await expectNoAxeViolations(page);
+
+    camera.showQrCode(`otherapp://pair/${staleCode.nonce}`);
+    await expect(page.getByText(EXPIRED_TEXT)).toBeVisible();
+    await expect(page).toHaveURL('/scan');
+    expect(sentNonces).toEqual([]);
+    await expectNoAxeViolations(page);
+
+    monitor.allowFailures(410);
+    camera.showQrCode(null);
+    await retryButton.click();
+    await expect(viewfinder).toBeVisible();
+    camera.showQrCode(staleCode.qrPayload);
+    await expect(page.getByText(EXPIRED_TEXT)).toBeVisible();
+
+    const freshCode = await kiosk.createNonce();
+    camera.showQrCode(freshCode.qrPayload);
+    await retryButton.click();
+    await expect(page.getByRole('heading', { name: 'Choose mode' })).toBeVisible();
+    expect(sentNonces).toEqual([staleCode.nonce, freshCode.nonce]);
+});
+
+test('gives guidance after three retries, and Retry recovers a lost response', async ({
+    app,
+    account,
+    camera,
+    kiosk,
+    monitor,
+    network,
+    page,
+}) => {
+    monitor.allowFailures('network');
+    const requestIds: string[] = [];
+    await page.route(`${network.apiUrl}/pairings`, async (route) => {
+        requestIds.push(route.request().postDataJSON().requestId);
+        const response = await route.fetch();
+        await (requestIds.length > 4 ? route.fulfill({ response }) : route.abort());
+    });
+    await app.launchSignedIn(account, '/scan');
+    camera.showQrCode((await kiosk.createNonce()).qrPayload);
+
+    await expect(page.getByText(/Trying again, \d of 3/)).toBeVisible();
+    await expectNoAxeViolations(page);
+    await expect(page.getByText('Could not link to the kiosk')).toBeVisible();
+    await expect(page.getByText('switch to mobile data')).toBeVisible();
+    expect(requestIds).toHaveLength(4);
+    await expectNoAxeViolations(page);
+
+    await page.getByRole('button', { name: 'Retry' }).click();
+    await expect(page.getByRole('button', { name: 'Confirm' })).toBeVisible();
+    expect(requestIds).toEqual(Array(5).fill(requestIds[0]));
+});
+
+test('links by a typed code without the camera, and keeps the link on Back', async ({
+    app,
+    account,
+    camera,
+    kiosk,
+    monitor,
+    page,
+}) => {
+    const codeField = page.getByRole('textbox', { name: 'Code' });
+    const submitCode = async (code: string) => {
+        await codeField.fill(code);
+        await page.getByRole('button', { name: 'Link kiosk' }).click();
+    };
+    await camera.resetPermission();
+    await app.launchSignedIn(account, '/scan');
+    await expect(page.getByRole('button', { name: 'Open settings' })).toBeVisible();
+    await expectNoAxeViolations(page);
+    await page.getByRole('button', { name: 'Enter code' }).click();
+
+    await submitCode('7KQ2M');
+    await expect(page.getByRole('alert')).toContainText('A code has 10 letters and digits');
+    monitor.allowFailures(410);
+    await submitCode('7KQ2M-7KQ2M');
+    await expect(page.getByRole('alert')).toHaveText(EXPIRED_TEXT);
+    await expect(codeField).toHaveValue('7KQ2M-7KQ2M');
+    await expectNoAxeViolations(page);
+
+    await submitCode(` ${formatNonce((await kiosk.createNonce()).nonce).toLowerCase()} `);
+    await expect(page.getByRole('heading', { name: 'Choose mode' })).toBeVisible();
+    await page.getByRole('button', { name: 'Back' }).click();
+    const pendingCard = page.getByRole('button', { name: 'Rack 2 is waiting for you' });
+    await expect(pendingCard).toBeVisible();
+    await expectNoAxeViolations(page);
+
+    await pendingCard.click();
+    await page.getByRole('button', { name: 'Unlink kiosk' }).click();
+    await expect(page.getByRole('heading', { name: 'Home' })).toBeVisible();
+    await expect(page.getByText('Not linked')).toBeVisible();
+    expect((await account.api.get('/pairings/active')).data.pairing).toBeNull();
+});
+
+test('stops scanning offline and resumes by itself', async ({ app, account, network, page }) => {
+    const viewfinder = page.getByRole('img', { name: 'Camera viewfinder' });
+    network.blockApi();
+    await app.launchSignedIn(account, '/scan');
+
+    await expect(page.getByText('Scanning needs a connection')).toBeVisible();
+    await expect(viewfinder).toBeHidden();
+    await expect(page.getByRole('button', { name: 'Enter code' })).toBeDisabled();
+    await expectNoAxeViolations(page);
+
+    await network.goOnline();
+    await expect(viewfinder).toBeVisible();
+});
+
+test('keeps a pair link through sign-in and links only after a tap', async ({
+    app,
+    account,
+    clock,
+    kiosk,
+    page,
+}) => {
+    const issuedAt = clock.now();
+    await app.launch(`/pair/${(await kiosk.createNonce()).nonce}`);
+    await page.getByRole('textbox', { name: 'E-mail' }).fill(account.email);
+    await page.getByRole('textbox', { name: 'Password' }).fill(account.password);
+    await page.getByRole('button', { name: 'Sign in' }).click();
+
+    await expect(page.getByText('Link to this kiosk?')).toBeVisible();
+    await expectNoAxeViolations(page);
+    expect((await account.api.get('/pairings/active')).data.pairing).toBeNull();
+
+    clock.serverClock.setTime(issuedAt);
+    await page.getByRole('button', { name: 'Link kiosk' }).click();
+    await expect(page.getByRole('textbox', { name: 'Load' })).toHaveValue('0');
+    await page.getByRole('button', { name: 'Confirm' }).click();
+    await page.getByRole('button', { name: 'Leave Live' }).click();
+    await expect(page.getByText('Linked to Rack 2')).toBeVisible();
+});

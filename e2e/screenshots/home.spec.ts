@@ -1,0 +1,34 @@
+import { planDemoSessions } from '../../dev/demo/training-plan';
+import { captureScreen, expect, test } from '../support';
+
+test('home, new account', async ({ app, account, page }) => {
+    await app.launchSignedIn(account);
+    await expect(page.getByText('No workouts yet')).toBeVisible();
+    await captureScreen(page, 'home-empty');
+});
+
+test('home, with history', async ({ app, account, clock, kiosk, network, page }) => {
+    await account.seedSessions(planDemoSessions(clock.now()).slice(-3));
+    await kiosk.linkAccount(account);
+    await kiosk.postSet({ pattern: 'forefoot' });
+    await app.launchSignedIn(account);
+    await expect(page.getByText('More load on the forefoot')).toBeVisible();
+    await captureScreen(page, 'home-linked');
+
+    await kiosk.linkAccount(account, { mode: undefined });
+    await expect(page.getByText('Rack 2 is waiting for you')).toBeVisible();
+    await captureScreen(page, 'home-pending');
+
+    await kiosk.endPairing();
+    await expect(page.getByText('Not linked')).toBeVisible();
+    await network.goOffline();
+    await expect(page.getByText('Offline — showing saved data')).toBeVisible();
+    await captureScreen(page, 'home-offline');
+});
+
+test('home, nothing saved', async ({ app, account, network, page }) => {
+    network.blockApi();
+    await app.launchSignedIn(account);
+    await expect(page.getByText('Link status unavailable')).toBeVisible();
+    await captureScreen(page, 'home-not-saved');
+});

@@ -1,0 +1,58 @@
+import { convertToKg } from '@solemap/core';
+
+import { captureScreen, createAccount, expect, test } from '../support';
+
+const REST_MS = 180_000;
+
+test('live, squat', async ({ app, account, clock, kiosk, page, server }) => {
+    await kiosk.linkAccount(account);
+    await app.launchSignedIn(account, '/live');
+    await expect(page.getByText('Ready when you are')).toBeVisible();
+    await captureScreen(page, 'live-waiting');
+
+    await kiosk.postSet({ loadKg: 40, reps: 8 });
+    await clock.advanceTime(REST_MS);
+    await kiosk.postSet();
+    await clock.advanceTime(REST_MS);
+    await kiosk.postSet({ pattern: 'forefoot' });
+    await expect(page.getByTestId('newest-set')).toContainText('Set 3');
+    await captureScreen(page, 'live');
+
+    await kiosk.linkAccount(await createAccount(server, 'friend@solemap.test'));
+    await expect(page.getByRole('button', { name: 'Scan again' })).toBeVisible();
+    await captureScreen(page, 'live-taken-over');
+});
+
+test('live, overlays', async ({ app, account, kiosk, page }) => {
+    await kiosk.linkAccount(account, { loadKg: 102.5 });
+    await kiosk.postSet();
+    await app.launchSignedIn(account, '/live');
+
+    await page.getByRole('button', { name: 'Load for the next set' }).click();
+    await captureScreen(page, 'live-typed-load');
+    await page.getByRole('button', { name: 'Cancel' }).click();
+
+    await page.getByRole('button', { name: 'Change mode' }).click();
+    await page.getByRole('radio', { name: 'PT' }).click();
+    await captureScreen(page, 'live-change-mode');
+});
+
+test('live, PT in pounds', async ({ app, account, kiosk, network, page }) => {
+    await account.api.patch('/me', { unit: 'lb' });
+    const pairing = await kiosk.linkAccount(account, { loadKg: convertToKg(1097.3, 'lb') });
+    await kiosk.postSet();
+    await account.api.patch(`/pairings/${pairing.id}`, { mode: 'pt', exercise: 'deadlift' });
+    await kiosk.postSet({ reps: 6 });
+    await kiosk.postSet({ reps: 6, pattern: 'drift' });
+    await app.launchSignedIn(account, '/live');
+    await expect(page.getByTestId('newest-set')).toContainText('Set 2');
+    await captureScreen(page, 'live-pt');
+
+    await page.route(`${network.apiUrl}/pairings/${pairing.id}`, (route) => {
+        network.blockApi();
+        return route.abort();
+    });
+    await page.getByRole('button', { name: 'Increase load' }).click();
+    await expect(page.getByText('The load was not changed')).toBeVisible();
+    await captureScreen(page, 'live-offline');
+});

@@ -1,0 +1,61 @@
+import { getDayKey } from '@solemap/core';
+import { router } from 'expo-router';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { FC } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+
+import { IconButton } from '@/components/buttons/icon-button';
+import { ScanButton } from '@/components/pairing/scan-button';
+import { Card } from '@/components/primitives/card';
+import { Heading } from '@/components/primitives/heading';
+import { Text } from '@/components/primitives/text';
+import { useToday } from '@/hooks/use-today';
+import { useRecentSets } from '@/queries/sets';
+import { useWorkout } from '@/queries/workout';
+
+const styles = StyleSheet.create((theme) => ({
+    status: { flexDirection: 'row', alignItems: 'center', gap: theme.space(3) },
+    texts: { flex: 1, gap: theme.space(0.5) },
+}));
+
+/** The link status and the way to a link, while no pairing is known to be open. */
+export const UnlinkedCard: FC = () => {
+    const { t } = useTranslation(['home', 'live']);
+    const today = useToday();
+    const { data: workout, errorUpdateCount } = useWorkout();
+    const hasNoSets = useRecentSets().data?.length === 0;
+
+    const { kioskName, endReason, endedAt } = workout?.pairing ?? {};
+    const wasInterruptedToday =
+        endReason && endReason !== 'user' && endedAt && getDayKey(endedAt) === today;
+    const unknownStatus = t(errorUpdateCount > 0 ? 'link.unknown' : 'link.checking');
+    const hint = t(hasNoSets ? 'empty' : 'live:link.hint');
+
+    return (
+        <Card>
+            <View style={styles.status}>
+                <View style={styles.texts}>
+                    <Heading variant="metric">
+                        {workout ? t('live:link.none') : unknownStatus}
+                    </Heading>
+                    <Text tone="muted">
+                        {wasInterruptedToday
+                            ? t(`live:endReason.${endReason}`, { kioskName })
+                            : hint}
+                    </Text>
+                </View>
+                {wasInterruptedToday ? (
+                    <IconButton
+                        icon={ChevronRight}
+                        variant="onCard"
+                        label={t('link.openLive')}
+                        onPress={() => router.navigate('/live')}
+                    />
+                ) : null}
+            </View>
+            <ScanButton />
+        </Card>
+    );
+};

@@ -1,0 +1,29 @@
+import { getDayKey, parseDayKey, shiftDay } from '@solemap/core';
+import { focusManager } from '@tanstack/react-query';
+import { act, screen } from '@testing-library/react-native';
+
+import { createTestApp } from '@solemap/dev/app/testing';
+
+test('starts Today from zero after a midnight in the background', async () => {
+    const app = await createTestApp();
+    await app.kiosk.linkAccount(app.account);
+    const { setId } = await app.kiosk.postSet({ pattern: 'heel' });
+    const { recordedAt } = (await app.account.api.get(`/sets/${setId}?frames=false`)).data;
+    await app.launchSignedIn();
+    await screen.findByText('More load on the heels');
+    const midnightMs = parseDayKey(shiftDay(getDayKey(recordedAt), 1)).getTime();
+    const getNow = jest.spyOn(Date, 'now');
+    const resumeAppAt = (timeMs: number) => {
+        act(() => focusManager.setFocused(false));
+        getNow.mockReturnValue(timeMs);
+        act(() => focusManager.setFocused(true));
+    };
+
+    resumeAppAt(midnightMs - 60_000);
+    expect(await screen.findByLabelText(/^Volume: 300\skg/)).toBeOnTheScreen();
+
+    resumeAppAt(midnightMs + 60_000);
+    expect(await screen.findByLabelText(/^Volume: 0\skg/)).toBeOnTheScreen();
+    expect(screen.getByText('Yesterday')).toBeOnTheScreen();
+    getNow.mockRestore();
+});

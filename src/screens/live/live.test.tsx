@@ -1,0 +1,92 @@
+import { focusManager } from '@tanstack/react-query';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { notificationAsync } from 'expo-haptics';
+import { StatusBar } from 'expo-status-bar';
+import { AccessibilityInfo } from 'react-native';
+import { toast } from 'sonner-native';
+
+import { createTestApp } from '@solemap/dev/app/testing';
+
+import * as pairingApi from '@/api/pairings';
+import { pressButton } from '@/components/forms/testing/form-actions';
+
+const mockSetAwake = jest.fn();
+
+jest.mock('expo-haptics');
+jest.mock('expo-keep-awake', () => ({
+    useKeepAwake: () =>
+        jest.requireActual('react').useEffect(() => {
+            mockSetAwake(true);
+            return () => mockSetAwake(false);
+        }, []),
+}));
+
+const launchLive = async () => {
+    const app = await createTestApp();
+    await app.kiosk.linkAccount(app.account);
+    await app.kiosk.postSet({ loadKg: 40 });
+    await app.launchSignedIn('/live');
+    await screen.findByTestId('newest-set');
+    return app;
+};
+
+beforeEach(() => jest.mocked(notificationAsync).mockClear());
+
+test('gives one haptic and one announcement for a set that arrives', async () => {
+    const app = await launchLive();
+
+    await app.kiosk.postSet({ pattern: 'forefoot' });
+
+    await waitFor(() =>
+        expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+            expect.stringMatching(/^New set: 60\skg ×\s5\. More load on the forefoot\.$/),
+        ),
+    );
+    expect(jest.mocked(notificationAsync).mock.calls).toEqual([['success']]);
+});
+
+test('holds the display on and the status bar dark only while it is in front', async () => {
+    await launchLive();
+    expect(mockSetAwake).toHaveBeenLastCalledWith(true);
+    expect(screen.UNSAFE_getAllByType(StatusBar)[1].props.style).toBe('dark');
+
+    await userEvent.press(screen.getByTestId('newest-set'));
+
+    await waitFor(() => expect(mockSetAwake).toHaveBeenLastCalledWith(false));
+    expect(screen.UNSAFE_getAllByType(StatusBar)).toHaveLength(1);
+});
+
+test('reports a load that fails after the user has left, and retries it', async () => {
+    const app = await launchLive();
+    const showErrorToast = jest.spyOn(toast, 'error').mockReturnValue('');
+    let rejectRequest: (error: Error) => void = () => {};
+    jest.spyOn(pairingApi, 'updatePairing').mockReturnValueOnce(
+        new Promise((_, reject) => (rejectRequest = reject)),
+    );
+
+    await pressButton('Increase load');
+    await pressButton('Leave Live');
+    expect(await screen.findByText('Squat · 62.5 kg')).toBeOnTheScreen();
+    rejectRequest(new Error('PATCH /pairings/:id failed'));
+    await pressButton(/^Linked to Rack 2 · Squat · 60\skg/);
+    expect(showErrorToast).toHaveBeenCalledWith('The load was not changed to 62.5\u00a0kg.');
+
+    await pressButton('Retry');
+    await waitFor(async () =>
+        expect((await app.account.api.get('/pairings/active')).data.pairing.loadKg).toBe(62.5),
+    );
+});
+
+test('catches up on return from the background, and says that the kiosk unlinked', async () => {
+    const app = await launchLive();
+    act(() => focusManager.setFocused(false));
+    await app.kiosk.postSet();
+    await app.kiosk.endPairing();
+    expect(screen.getByLabelText(/^Session volume: 200\skg/)).toBeOnTheScreen();
+
+    act(() => focusManager.setFocused(true));
+
+    expect(await screen.findByText('The link was ended at Rack 2.')).toBeOnTheScreen();
+    expect(screen.getByLabelText(/^Session volume: 500\skg/)).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Scan again' })).toBeEnabled();
+});

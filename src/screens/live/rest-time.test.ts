@@ -1,0 +1,23 @@
+import { formatRestTime, getRestStartMs } from './rest-time';
+
+const recordedAt = '2027-01-07T18:00:00.000Z';
+const startMs = Date.parse(recordedAt);
+
+test.each([
+    ['the last rep of a set that arrived late', 20_000, 300_000, 20_000],
+    ['the arrival of a set stamped at its upload', 20_000, 100, 100],
+    ['the arrival while the duration is unknown', undefined, 22_000, 22_000],
+])('counts the rest from %s', (_, durationMs, arrivalOffsetMs, expectedOffsetMs) => {
+    const arrivalMs = startMs + arrivalOffsetMs;
+    expect(getRestStartMs({ recordedAt, durationMs, arrivalMs })).toBe(startMs + expectedOffsetMs);
+});
+
+test.each([
+    [-5000, '0:00'],
+    [48_900, '0:48'],
+    [605_000, '10:05'],
+    [3_599_999, '59:59'],
+    [3_600_000, null],
+])('formats a rest of %d ms as %s', (restMs, expectedText) => {
+    expect(formatRestTime(restMs)).toBe(expectedText);
+});

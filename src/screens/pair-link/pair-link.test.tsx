@@ -1,0 +1,34 @@
+import { act, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
+
+import { createTestApp } from '@solemap/dev/app/testing';
+
+import { pressButton } from '@/components/forms/testing/form-actions';
+
+test('links after a tap from inside the app, and leaves a single Home behind Live', async () => {
+    const app = await createTestApp();
+    const { id } = await app.kiosk.linkAccount(app.account, { loadKg: 80 });
+    await app.launchSignedIn('/live');
+    await screen.findByText('Ready when you are');
+
+    const { nonce } = await app.kiosk.createNonce();
+    act(() => router.navigate(`/pair/${nonce}`));
+    await screen.findByText('Link to this kiosk?');
+    expect((await app.account.api.get('/pairings/active')).data.pairing.id).toBe(id);
+
+    await pressButton('Link kiosk');
+    expect(await screen.findByLabelText('Load')).toHaveDisplayValue('80');
+    await pressButton('Confirm');
+    await pressButton('Leave Live');
+
+    expect(await screen.findByText('Linked to Rack 2')).toBeOnTheScreen();
+    expect(router.canGoBack()).toBe(false);
+});
+
+test('calls a malformed link expired without offering to link', async () => {
+    const app = await createTestApp();
+    await app.launchSignedIn('/pair/not-a-nonce');
+
+    expect(await screen.findByText('Code expired — refresh the kiosk screen')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Link kiosk' })).toBeNull();
+});

@@ -1,0 +1,71 @@
+import { focusManager } from '@tanstack/react-query';
+import { act, screen, userEvent } from '@testing-library/react-native';
+
+import { createTestApp } from '@solemap/dev/app/testing';
+
+import { pressButton } from '@/components/forms/testing/form-actions';
+
+const mockGetPermission = jest.fn();
+const mockRequestPermission = jest.fn();
+
+jest.mock('expo-camera', () => {
+    const { createPermissionHook, PermissionStatus } = jest.requireActual('expo');
+    return {
+        PermissionStatus,
+        CameraView: jest.requireActual('react-native').View,
+        useCameraPermissions: createPermissionHook({
+            getMethod: () => mockGetPermission(),
+            requestMethod: () => mockRequestPermission(),
+        }),
+    };
+});
+
+test('leads from Home through one scan and Choose mode to Live, and back', async () => {
+    mockGetPermission.mockResolvedValue({ status: 'undetermined' });
+    mockRequestPermission.mockResolvedValue({ status: 'granted' });
+    const app = await createTestApp();
+    await app.launchSignedIn();
+    await pressButton('Scan kiosk');
+
+    await pressButton('Turn flashlight on');
+    const { enableTorch, onBarcodeScanned } = screen.getByTestId('camera').props;
+    expect(enableTorch).toBe(true);
+    const { qrPayload } = await app.kiosk.createNonce();
+    act(() => [qrPayload, qrPayload, 'another code'].forEach((data) => onBarcodeScanned({ data })));
+
+    await userEvent.press(await screen.findByRole('radio', { name: 'Deadlift' }));
+    expect(screen.queryByTestId('camera', { includeHiddenElements: true })).toBeNull();
+    await userEvent.paste(screen.getByLabelText('Load'), '102,5');
+    await pressButton('Confirm');
+    await pressButton('Leave Live');
+
+    expect(await screen.findByText('Linked to Rack 2')).toBeOnTheScreen();
+    expect((await app.account.api.get('/pairings/active')).data.pairing).toMatchObject({
+        state: 'active',
+        mode: 'deadlift',
+        loadKg: 102.5,
+    });
+});
+
+test('starts the camera on return from the settings, and stops it under Enter code', async () => {
+    mockGetPermission.mockResolvedValue({ status: 'denied' });
+    const app = await createTestApp();
+    await app.launchSignedIn('/scan');
+
+    await pressButton('Open settings');
+    expect(app.services.openSystemSettings).toHaveBeenCalledTimes(1);
+    act(() => focusManager.setFocused(false));
+    mockGetPermission.mockResolvedValue({ status: 'granted' });
+    act(() => focusManager.setFocused(true));
+    expect(await screen.findByTestId('camera')).toBeOnTheScreen();
+
+    await pressButton('Enter code');
+    await userEvent.paste(
+        await screen.findByLabelText('Code'),
+        (await app.kiosk.createNonce()).nonce,
+    );
+    expect(screen.queryByTestId('camera', { includeHiddenElements: true })).toBeNull();
+    await pressButton('Link kiosk');
+
+    expect(await screen.findByRole('heading', { name: 'Choose mode' })).toBeOnTheScreen();
+});
