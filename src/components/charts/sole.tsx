@@ -1,4 +1,4 @@
-import { type Foot, ZONE_NAMES, type ZoneName, type Zones } from '@solemap/core';
+import { type Foot, ZONE_NAMES, type Zones } from '@solemap/core';
 import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
 

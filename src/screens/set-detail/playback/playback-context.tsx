@@ -16,7 +16,7 @@ export const PlaybackProvider: FC<PropsWithChildren> = ({ children }) => {
     const isForeground = useIsForeground();
 
     useEffect(() => {
-        if (isFocused && isForeground) return store.getState().pausePlayback;
+        if (isFocused && isForeground) return store.getState().actions.pausePlayback;
     }, [store, isFocused, isForeground]);
 
     return <PlaybackContext value={store}>{children}</PlaybackContext>;
