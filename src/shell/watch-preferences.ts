@@ -17,6 +17,8 @@ const applyLanguage = (): void => {
     if (resolvedLanguage !== i18n.language) void i18n.changeLanguage(resolvedLanguage);
 };
 
+// Unistyles' adaptive themes are not used: on Android they follow a system broadcast, which an
+// app's own override of the color scheme does not send.
 const applyTheme = (): void => {
     const { theme } = usePreferenceStore.getState();
     const colorScheme = theme === 'system' ? Appearance.getColorScheme() : theme;
@@ -39,9 +41,6 @@ const applyPreferences = (): void => {
 
 /** Applies the preferences now and on each change. Returns the function that stops it. */
 export const watchPreferences = (): (() => void) => {
-    // On Android, Unistyles listens to a system broadcast that an app's own override does not send,
-    // so the theme follows `Appearance` instead.
-    UnistylesRuntime.setAdaptiveThemes(false);
     applyPreferences();
 
     const unsubscribe = usePreferenceStore.subscribe(applyPreferences);

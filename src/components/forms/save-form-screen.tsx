@@ -5,7 +5,7 @@ import { Button } from '@/components/buttons/button';
 import { InlineError } from '@/components/feedback/inline-error';
 import { FormScreen } from '@/components/layout/form-screen';
 import { ScreenHeader } from '@/components/layout/screen-header';
-import { Text } from '@/components/primitives/text';
+import { OfflineHint } from '@/components/pairing/offline-hint';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { navigateBack } from '@/navigation/navigate-back';
 
@@ -38,11 +38,7 @@ export const SaveFormScreen: FC<SaveFormScreenProps> = ({
             footer={
                 <>
                     <InlineError message={form.errorMessage} />
-                    {isOnline || form.errorMessage ? null : (
-                        <Text isCentered role="status" variant="caption" tone="muted">
-                            {t('offline.needsNetwork')}
-                        </Text>
-                    )}
+                    {form.errorMessage ? null : <OfflineHint />}
                     <Button
                         label={t('action.save')}
                         isLoading={isPending}

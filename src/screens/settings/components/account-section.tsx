@@ -6,6 +6,7 @@ import { type FC, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { signOut } from '@/api/auth-session';
+import { useIsOnline } from '@/hooks/use-is-online';
 
 import { ActionRow } from './action-row';
 import { DeletionDialog } from './deletion-dialog';
@@ -13,12 +14,13 @@ import { Section } from './section';
 
 export const AccountSection: FC = () => {
     const { t } = useTranslation('settings');
+    const isOnline = useIsOnline();
     const [isDeletionOpen, setIsDeletionOpen] = useState(false);
 
     return (
-        <Section title={t('account.title')}>
+        <Section title={t('account.title')} footnote={isOnline ? undefined : t('account.offline')}>
             <ActionRow
-                needsNetwork
+                disabled={!isOnline}
                 icon={KeyRound}
                 title={t('password.title')}
                 onPress={() => router.navigate('/account/password')}
@@ -30,7 +32,7 @@ export const AccountSection: FC = () => {
                 onPress={() => signOut()}
             />
             <ActionRow
-                needsNetwork
+                disabled={!isOnline}
                 icon={Trash2}
                 tone="danger"
                 title={t('deletion.title')}

@@ -9,6 +9,7 @@ import { ActivityIndicator } from 'react-native';
 import { InlineError } from '@/components/feedback/inline-error';
 import { Icon } from '@/components/primitives/icon';
 import { useAppTheme } from '@/hooks/use-app-theme';
+import { useIsOnline } from '@/hooks/use-is-online';
 import { describeError } from '@/locale/describe-error';
 
 import { useExport } from '../hooks/use-export';
@@ -20,14 +21,15 @@ const FORMAT_ICONS = { csv: FileSpreadsheet, json: FileBraces };
 export const ExportSection: FC = () => {
     const { t } = useTranslation('settings');
     const theme = useAppTheme();
+    const isOnline = useIsOnline();
     const { mutate, isPending, variables, error } = useExport();
 
     return (
-        <Section title={t('export.title')}>
+        <Section title={t('export.title')} footnote={isOnline ? undefined : t('export.offline')}>
             {EXPORT_FORMATS.map((format) => (
                 <ActionRow
                     key={format}
-                    needsNetwork
+                    disabled={!isOnline}
                     icon={FORMAT_ICONS[format]}
                     title={t(`export.${format}.title`)}
                     description={t(`export.${format}.description`)}

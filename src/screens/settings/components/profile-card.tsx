@@ -14,6 +14,9 @@ import { useUser } from '@/queries/user';
 import { ActionRow } from './action-row';
 import { Section } from './section';
 
+// An address has no space to wrap at, so a larger scale would split most of them.
+const MAX_EMAIL_FONT_SCALE = 1.5;
+
 const styles = StyleSheet.create((theme) => ({
     header: {
         flexDirection: 'row',
@@ -63,7 +66,9 @@ export const ProfileCard: FC = () => {
                     <Text variant="caption" tone="muted">
                         {t('profile.signedIn')}
                     </Text>
-                    <Text variant="strong">{email}</Text>
+                    <Text variant="strong" maxFontSizeMultiplier={MAX_EMAIL_FONT_SCALE}>
+                        {email}
+                    </Text>
                 </View>
             </View>
             <ActionRow

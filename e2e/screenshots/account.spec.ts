@@ -1,0 +1,101 @@
+import type { Page } from '@playwright/test';
+
+import {
+    expectScreen,
+    getField,
+    getOfflineBanner,
+    pressButton,
+    submitSignIn,
+} from '../account/actions';
+import { captureScreen, expect, expectNoAxeViolations, test } from '../support';
+
+const checkScreen = async (page: Page, name: string) => {
+    await captureScreen(page, name);
+    await expectNoAxeViolations(page);
+};
+
+test('sign-in and sign-up', async ({ app, network, page }) => {
+    await app.launch();
+    await expect(page.getByRole('heading', { name: 'Solemap' })).toBeVisible();
+    await checkScreen(page, 'sign-in');
+
+    await getField(page, 'E-mail').fill('lifter@solemap.test');
+    await getField(page, 'Password').fill('test-password');
+    network.blockApi();
+    await pressButton(page, 'Sign in');
+    await expect(page.getByRole('alert')).toBeVisible();
+    await checkScreen(page, 'sign-in-offline');
+
+    await pressButton(page, 'Create account');
+    await expect(page.getByRole('heading', { name: 'Create account' })).toBeVisible();
+    await pressButton(page, 'Create account');
+    await expect(page.getByText('Use at least 8 characters.')).toBeVisible();
+    await checkScreen(page, 'sign-up');
+});
+
+test('password reset', async ({ app, page }) => {
+    await app.launch('/forgot-password');
+    await getField(page, 'E-mail').fill('lifter@solemap.test');
+    await checkScreen(page, 'forgot-password');
+
+    await pressButton(page, 'Send code');
+    await expect(getField(page, 'Code')).toBeVisible();
+    await checkScreen(page, 'reset-password');
+});
+
+test('settings', async ({ account, app, network, page }) => {
+    await account.api.patch('/me', { displayName: 'Demo Lifter', bodyWeightKg: 80 });
+    await app.launchSignedIn(account, '/settings');
+    await expect(page.getByText(account.email)).toBeVisible();
+    await checkScreen(page, 'settings');
+
+    await network.goOffline();
+    await expect(getOfflineBanner(page)).toBeVisible();
+    await checkScreen(page, 'settings-offline');
+
+    await pressButton(page, 'Language');
+    await expect(page.getByRole('radio', { name: 'English' })).toBeInViewport();
+    await checkScreen(page, 'settings-language');
+});
+
+test('profile and password forms', async ({ account, app, network, page }) => {
+    await app.launchSignedIn(account, '/settings');
+    await pressButton(page, 'Change password');
+    await expect(getField(page, 'Current password')).toBeVisible();
+    await checkScreen(page, 'change-password');
+
+    await pressButton(page, 'Back');
+    await pressButton(page, 'Body weight');
+    await network.goOffline();
+    await expect(page.getByRole('button', { name: 'Save' })).toBeDisabled();
+    await checkScreen(page, 'profile-offline');
+});
+
+test('account deletion', async ({ account, app, monitor, page }) => {
+    monitor.allowFailures(403);
+    await app.launchSignedIn(account, '/settings');
+    await pressButton(page, 'Request data deletion');
+    await expect(page.getByRole('dialog')).toBeVisible();
+    await checkScreen(page, 'deletion-confirm');
+
+    await pressButton(page, 'Delete account');
+    await expect(page.getByText('Deletion requested')).toBeVisible();
+    await checkScreen(page, 'deletion-notice');
+
+    await submitSignIn(page, account);
+    await expect(page.getByRole('dialog')).toBeVisible();
+    await checkScreen(page, 'deletion-cancel');
+});
+
+test('crash', async ({ account, app, monitor, network, page }) => {
+    network.blockApi();
+    await app.writeStorage({ 'account\\query:user': '{}' });
+    await app.launchSignedIn(account, '/settings');
+    await expect(page.getByText('Something went wrong')).toBeVisible();
+    await checkScreen(page, 'crash');
+
+    await pressButton(page, 'Go to Home');
+    await expectScreen(page, 'Home');
+    // React logs the error that the boundary caught.
+    expect(monitor.errors.splice(0)).toEqual([expect.stringContaining('TypeError')]);
+});

@@ -1,0 +1,33 @@
+import { screen } from '@testing-library/react-native';
+
+import { createTestApp } from '@solemap/dev/app/testing';
+
+import { startFakeGateway } from '@/api/testing/fake-gateway';
+import { fillFields, pressButton } from '@/components/forms/testing/form-actions';
+
+test('sets a new password with the mailed code, and signs in', async () => {
+    const { account, server, launch } = await createTestApp();
+    await launch('/forgot-password');
+
+    await fillFields({ 'E-mail': account.email });
+    await pressButton('Send code');
+    const [resetCode] = (await server.mailbox.takeMail(account.email)).text.match(/\w{5}-\w{5}/)!;
+    await fillFields({ Code: resetCode, 'New password': 'another-password' });
+    await pressButton('Set password');
+
+    expect(await screen.findByRole('heading', { name: 'Home' })).toBeOnTheScreen();
+});
+
+test('says that reset is unavailable when the server cannot send mail', async () => {
+    const { account, services, launch } = await createTestApp();
+    const gateway = await startFakeGateway(services);
+    gateway.injectFault((response) =>
+        response.writeHead(503).end('{"code":"mail_unavailable","message":""}'),
+    );
+    await launch('/forgot-password');
+
+    await fillFields({ 'E-mail': account.email });
+    await pressButton('Send code');
+
+    expect(await screen.findByText(/^Password reset is unavailable/)).toBeOnTheScreen();
+});

@@ -1,0 +1,80 @@
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+
+import { createTestApp } from '@solemap/dev/app/testing';
+
+import { fillFields, pressButton } from '@/components/forms/testing/form-actions';
+
+jest.mock('expo-application', () => ({
+    nativeApplicationVersion: '1.2.3',
+    nativeBuildVersion: '45',
+}));
+
+const openSettings = async () => {
+    const app = await createTestApp();
+    await app.launchSignedIn('/settings');
+    await screen.findByText(app.account.email);
+    return { ...app, fetchUser: async () => (await app.account.api.get('/me')).data };
+};
+
+test('shows the disclaimer and the installed version, and signs out', async () => {
+    await openSettings();
+    expect(screen.getByText(/^General exercise information only/)).toBeOnTheScreen();
+    expect(screen.getByText('Version 1.2.3 (45)')).toBeOnTheScreen();
+
+    await pressButton('Sign out');
+
+    expect(await screen.findByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
+});
+
+test('saves the name, the body weight and the unit', async () => {
+    const { fetchUser } = await openSettings();
+
+    await pressButton(/^Name/);
+    await fillFields({ Name: ' Lifter ', 'Body weight': '80,5' });
+    await pressButton('Save');
+    await userEvent.press(await screen.findByRole('radio', { name: 'lb' }));
+
+    expect(await screen.findByText('177.5 lb')).toBeOnTheScreen();
+    await waitFor(async () =>
+        expect(await fetchUser()).toMatchObject({
+            displayName: 'Lifter',
+            bodyWeightKg: 80.5,
+            unit: 'lb',
+        }),
+    );
+});
+
+test('changes the password', async () => {
+    const { account } = await openSettings();
+
+    await pressButton('Change password');
+    await fillFields({ 'Current password': account.password, 'New password': 'another-password' });
+    await pressButton('Save');
+
+    expect(await screen.findByRole('heading', { name: 'Settings' })).toBeOnTheScreen();
+    await expect(account.createTokens()).rejects.toThrow('invalid_credentials');
+});
+
+test('opens an export in the system browser, and says when that fails', async () => {
+    const { account, services } = await openSettings();
+    const openUrl = jest.mocked(Linking.openURL);
+    openUrl.mockImplementationOnce((url) => Promise.reject(new Error(`Cannot open ${url}`)));
+
+    await pressButton(/^Export JSON/);
+
+    expect(await screen.findByText(/^Something went wrong on this phone/)).toBeOnTheScreen();
+    expect((await account.api.get(openUrl.mock.lastCall![0])).data.user).toEqual(account.user);
+    // The URL is a credential.
+    expect(services.crashReporter.recordError).not.toHaveBeenCalled();
+});
+
+test('requests deletion after a confirm step', async () => {
+    const { account } = await openSettings();
+
+    await pressButton('Request data deletion');
+    await pressButton('Delete account');
+
+    expect(await screen.findByText('Deletion requested')).toBeOnTheScreen();
+    await expect(account.createTokens()).rejects.toThrow('deletion_pending');
+});

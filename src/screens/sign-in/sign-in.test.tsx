@@ -1,0 +1,22 @@
+import { screen } from '@testing-library/react-native';
+
+import { createTestApp } from '@solemap/dev/app/testing';
+
+import { fillFields, pressButton } from '@/components/forms/testing/form-actions';
+
+test('signs in after a wrong password, and gives password managers their hints', async () => {
+    const app = await createTestApp();
+    await app.launch();
+
+    await fillFields({ 'E-mail': 'Lifter@solemap.test ', Password: 'wrong-password' });
+    await pressButton('Sign in');
+    expect(await screen.findByText('Wrong e-mail or password.')).toBeOnTheScreen();
+    expect(screen.getByLabelText('E-mail')).toHaveProp('autoComplete', 'username');
+    expect(screen.getByLabelText('Password')).toHaveProp('autoComplete', 'current-password');
+
+    await fillFields({ Password: app.account.password });
+    await pressButton('Sign in');
+
+    expect(await screen.findByRole('heading', { name: 'Home' })).toBeOnTheScreen();
+    expect(app.services.crashReporter.setUserId).toHaveBeenLastCalledWith(app.account.user.id);
+});

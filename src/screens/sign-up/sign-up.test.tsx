@@ -1,0 +1,24 @@
+import { screen } from '@testing-library/react-native';
+
+import { createTestApp } from '@solemap/dev/app/testing';
+
+import { fillFields, pressButton } from '@/components/forms/testing/form-actions';
+
+test('names what is wrong with each field, then creates the account', async () => {
+    const app = await createTestApp();
+    await app.launch('/sign-up');
+
+    await fillFields({ Name: 'n'.repeat(101), 'E-mail': 'new@', Password: '🏋'.repeat(7) });
+    await pressButton('Create account');
+    expect(await screen.findByText('Use at most 100 characters.')).toBeOnTheScreen();
+    expect(screen.getByText(/^Enter an e-mail address/)).toBeOnTheScreen();
+    expect(screen.getByText('Use at least 8 characters.')).toBeOnTheScreen();
+
+    await fillFields({ Password: 'p'.repeat(129) });
+    expect(await screen.findByText('Use at most 128 characters.')).toBeOnTheScreen();
+
+    await fillFields({ Name: '', 'E-mail': 'new@solemap.test', Password: '🏋'.repeat(8) });
+    await pressButton('Create account');
+
+    expect(await screen.findByRole('heading', { name: 'Home' })).toBeOnTheScreen();
+});
