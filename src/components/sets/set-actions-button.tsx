@@ -16,10 +16,10 @@ export const SetActionsButton: FC<SetActionsButtonProps> = ({
     onDeleted,
 }) => {
     const { t } = useTranslation('setActions');
-    const [isSheetOpen, setIsSheetOpen] = useState(false);
-    const [isDialogOpen, setIsDialogOpen] = useState(false);
+    const [overlay, setOverlay] = useState<'sheet' | 'deletion' | null>(null);
     // On Live, `set` changes when a new set arrives. An open overlay keeps its original target.
     const [target, setTarget] = useState<Omit<SetActionProps, 'onDeleted'> | null>(null);
+    const closeOverlay = (): void => setOverlay(null);
 
     return (
         <>
@@ -29,28 +29,25 @@ export const SetActionsButton: FC<SetActionsButtonProps> = ({
                 variant={variant}
                 onPress={() => {
                     setTarget({ set, sessionId });
-                    setIsSheetOpen(true);
+                    setOverlay('sheet');
                 }}
             />
             {target ? (
                 <>
                     <SetActionsSheet
                         set={target.set}
-                        isOpen={isSheetOpen}
-                        onDelete={() => {
-                            setIsSheetOpen(false);
-                            setIsDialogOpen(true);
-                        }}
-                        onClose={() => setIsSheetOpen(false)}
+                        isOpen={overlay === 'sheet'}
+                        onDelete={() => setOverlay('deletion')}
+                        onClose={closeOverlay}
                     />
                     <DeleteSetDialog
                         {...target}
-                        isOpen={isDialogOpen}
+                        isOpen={overlay === 'deletion'}
                         onDeleted={() => {
                             setTarget(null);
                             onDeleted?.();
                         }}
-                        onClose={() => setIsDialogOpen(false)}
+                        onClose={closeOverlay}
                     />
                 </>
             ) : null}

@@ -31,3 +31,14 @@ it('averages by day and by load', () => {
         { loadKg: 80, value: 0.75 },
     ]);
 });
+
+it('pools nearby loads into one mean', () => {
+    const listMeanLoads = (loadsKg: number[]) => {
+        const loadSets = loadsKg.map((loadKg) => createSet('2027-01-04T10:00:00Z', { loadKg }));
+        return getMeansByLoad(getShareTrend(loadSets, 'squat', 'toe')).map((mean) => mean.loadKg);
+    };
+
+    expect(listMeanLoads([100, 20, 60, 65, 95])).toEqual([20, 62.5, 97.5]);
+    expect(listMeanLoads([60, 60])).toEqual([60]);
+    expect(listMeanLoads([])).toEqual([]);
+});

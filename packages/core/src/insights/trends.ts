@@ -3,7 +3,8 @@ import type { Exercise, SessionSet } from '../contract';
 import { groupItems } from '../group-items';
 import { compareSetOrder, groupSetsByDay } from '../history/sets';
 import { getMean } from '../statistics';
-import { getLoadKey } from '../units/mass';
+
+const LOAD_BAND_COUNT = 8;
 
 /** One set in a trend. `value` is a share from 0 to 1, or kilograms for the top load. */
 export interface TrendPoint {
@@ -56,8 +57,18 @@ export const getTopLoadTrend = (sets: readonly SessionSet[], exercise: Exercise)
 export const getMeansByDay = (points: readonly TrendPoint[]): TrendMean[] =>
     Array.from(groupSetsByDay(points).values(), toTrendMean);
 
-/** Returns one mean for each load, lightest first. */
-export const getMeansByLoad = (points: readonly TrendPoint[]): TrendMean[] =>
-    Array.from(groupItems(points, (point) => getLoadKey(point.loadKg)).values(), toTrendMean).sort(
-        (first, second) => first.loadKg - second.loadKg,
-    );
+/**
+ * Returns one mean for each eighth of the range of loads that has a point, lightest first. A mean
+ * for every single load would rest on one or two days, and the line would follow their scatter.
+ */
+export const getMeansByLoad = (points: readonly TrendPoint[]): TrendMean[] => {
+    if (points.length === 0) return [];
+    const sortedPoints = [...points].sort((first, second) => first.loadKg - second.loadKg);
+    const minKg = sortedPoints[0].loadKg;
+    const bandWidthKg = (sortedPoints[points.length - 1].loadKg - minKg) / LOAD_BAND_COUNT;
+    const getBandIndex = ({ loadKg }: TrendPoint): number =>
+        loadKg === minKg
+            ? 0
+            : Math.min(Math.floor((loadKg - minKg) / bandWidthKg), LOAD_BAND_COUNT - 1);
+    return Array.from(groupItems(sortedPoints, getBandIndex).values(), toTrendMean);
+};

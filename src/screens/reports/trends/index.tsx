@@ -31,6 +31,7 @@ const styles = StyleSheet.create((theme) => ({
         alignItems: 'center',
         justifyContent: 'space-between',
         gap: theme.space(2),
+        paddingLeft: theme.space(1),
     },
     // About the height of a chart, so that the page does not jump while a longer range loads.
     card: (isLoading: boolean) => ({ minHeight: isLoading ? theme.space(135) : 0 }),

@@ -39,7 +39,8 @@ export const createTrendSeries = (
 ): TrendSeries => {
     if (chart.metric === 'topLoad') {
         const points = getTopLoadTrend(sets, exercise);
-        return { chart, points, means: points, change: null };
+        // A body-weight day keeps its point, but the line does not drop to 0 for it.
+        return { chart, points, means: points.filter((point) => point.value > 0), change: null };
     }
     const { metric, axis } = chart;
     const points = getShareTrend(sets, exercise, metric).sort(

@@ -1,0 +1,31 @@
+import { planDemoSessions } from '../../dev/demo/training-plan';
+import { captureScreen, expect, expectNoAxeViolations, test } from '../support';
+
+test.beforeEach(async ({ account, app, clock, page }) => {
+    await account.seedSessions(planDemoSessions(clock.now()));
+    await app.launchSignedIn(account, '/reports');
+    await page.getByTestId('trend-marker').scrollIntoViewIfNeeded();
+});
+
+test('trends', async ({ page }) => {
+    await captureScreen(page, 'trends');
+    await expectNoAxeViolations(page);
+
+    await page.getByRole('button', { name: 'Choose another chart' }).click();
+    await captureScreen(page, 'trends-charts');
+    await expectNoAxeViolations(page);
+
+    await page.getByRole('radio', { name: 'Toe share by load' }).click();
+    await expect(page.getByRole('dialog')).toBeHidden();
+    await captureScreen(page, 'trends-by-load');
+});
+
+test('trends offline', async ({ network, page }) => {
+    await network.goOffline();
+    await page.getByRole('radio', { name: '12 mo' }).click();
+    await page.getByRole('button', { name: 'Choose another chart' }).click();
+    await page.getByRole('radio', { name: 'Top load over time' }).click();
+    await expect(page.getByRole('dialog')).toBeHidden();
+    await captureScreen(page, 'trends-offline');
+    await expectNoAxeViolations(page);
+});

@@ -1,0 +1,87 @@
+import type { Page } from '@playwright/test';
+
+import { expect, test } from './support';
+
+const chooseSetAction = async (page: Page, name: string) => {
+    await page.getByRole('button', { name: 'Set actions' }).click();
+    await page.getByRole('dialog').getByRole('button', { name }).click();
+};
+
+for (const { unit, typedLoad, load, volume } of [
+    { unit: 'lb', typedLoad: '225', load: '225.0', volume: '1,125.0 lb' },
+    { unit: 'kg', typedLoad: '61,25', load: '61.25', volume: '306.25 kg' },
+]) {
+    test(`reads ${typedLoad} ${unit} back as ${load}, and the volume follows`, async ({
+        account,
+        app,
+        kiosk,
+        page,
+    }) => {
+        await account.api.patch('/me', { unit });
+        await kiosk.linkAccount(account);
+        const { setId } = await kiosk.postSet();
+        await app.launchSignedIn(account, '/live');
+        await expect(page.getByTestId('newest-set')).toContainText(unit);
+        const loadField = page.getByRole('textbox', { name: 'Load' });
+
+        await chooseSetAction(page, 'Edit set');
+        await loadField.fill(typedLoad);
+        await page.getByRole('button', { name: 'Save' }).click();
+
+        await expect(page.getByRole('group', { name: `Session volume: ${volume}` })).toBeVisible();
+        await expect(page.getByTestId('newest-set')).toContainText(`${load} ${unit} × 5`);
+        await page.getByRole('button', { name: 'Leave Live' }).click();
+        await expect(
+            page.getByRole('group', { name: `Volume: ${volume}`, exact: true }),
+        ).toBeVisible();
+
+        await app.launch(`/sets/${setId}/edit`);
+        await expect(loadField).toHaveValue(load);
+    });
+}
+
+test('keeps a warm-up in the volume and out of the trend', async ({ account, app, page }) => {
+    await account.seedSessions([{ sets: [{ recordedAt: '2027-01-07T10:00:00Z', loadKg: 60 }] }]);
+    await app.launchSignedIn(account, '/reports');
+    const trends = page.getByRole('region', { name: 'Trends' });
+    await trends.getByRole('button', { name: '60 kg × 5' }).click();
+
+    await chooseSetAction(page, 'Mark as warm-up');
+    await page.getByRole('button', { name: 'Back', exact: true }).click();
+
+    await expect(trends).toContainText('No squats in this range');
+    await expect(page.getByRole('group', { name: 'Volume: 300 kg' })).toBeVisible();
+});
+
+test('opens a set from Live offline after a relaunch, with corrections disabled', async ({
+    account,
+    app,
+    kiosk,
+    network,
+    page,
+}) => {
+    await kiosk.linkAccount(account);
+    await app.launchSignedIn(account, '/live');
+    await expect(page.getByText('Ready when you are')).toBeVisible();
+    const { setId } = await kiosk.postSet({ pattern: 'forefoot' });
+    await expect
+        .poll(() => page.evaluate(() => Object.keys(localStorage)))
+        .toEqual(expect.arrayContaining([`frames\\${setId}`, `account\\query:set:${setId}`]));
+
+    await network.goOffline();
+    await app.launch('/live');
+    await page.getByTestId('newest-set').click();
+
+    await expect(page.getByTestId('soles-card')).toContainText('More load on the forefoot');
+    await expect(page.getByRole('slider', { name: 'Playback position' })).toBeVisible();
+    await page.getByRole('button', { name: 'Set actions' }).click();
+    const disabledActions = page.getByRole('dialog').getByRole('button', { disabled: true });
+    await expect(disabledActions).toHaveText([
+        /Edit set.*back online/,
+        /Mark as warm-up.*back online/,
+        /Delete set.*back online/,
+    ]);
+
+    await network.goOnline();
+    await expect(disabledActions).toHaveCount(0);
+});

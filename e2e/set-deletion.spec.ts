@@ -1,0 +1,95 @@
+import type { Page } from '@playwright/test';
+
+import { expect, test } from './support';
+
+const openDeletionDialog = async (page: Page) => {
+    await page.getByRole('button', { name: 'Set actions' }).click();
+    await page.getByRole('dialog').getByRole('button', { name: 'Delete set' }).click();
+    return page.getByRole('dialog', { name: 'Delete this set?' });
+};
+
+const listStorageKeysWith = (page: Page, text: string) =>
+    page.evaluate(
+        (searchText) =>
+            Object.entries(localStorage)
+                .filter((entry) => entry.join().includes(searchText))
+                .map(([key]) => key),
+        text,
+    );
+
+test('removes a set from Live, Home, History, Reports and the offline cache', async ({
+    account,
+    app,
+    kiosk,
+    network,
+    page,
+}) => {
+    await kiosk.linkAccount(account);
+    await kiosk.postSet({ loadKg: 40 });
+    const { setId } = await kiosk.postSet({ loadKg: 60 });
+    await app.launchSignedIn(account, '/reports');
+    await expect(page.getByRole('group', { name: 'Volume: 500 kg' })).toBeVisible();
+    await page.getByRole('tab', { name: 'Home' }).click();
+    await page.getByRole('button', { name: /Linked to Rack 2/ }).click();
+    await expect.poll(() => listStorageKeysWith(page, setId)).toContain(`frames\\${setId}`);
+
+    const dialog = await openDeletionDialog(page);
+    // No read gets an answer from here on, so only the app's own edits can update its caches.
+    await page.route(`${network.apiUrl}/{sets,sessions}?*`, () => {});
+    await dialog.getByRole('button', { name: 'Delete' }).click();
+
+    await expect(page.getByRole('group', { name: 'Session volume: 200 kg' })).toBeVisible();
+    expect(await listStorageKeysWith(page, setId)).toEqual([]);
+
+    await network.goOffline();
+    await app.launch();
+    await expect(page.getByRole('group', { name: 'Volume: 200 kg' })).toBeVisible();
+    await expect(page.getByRole('button', { name: /Latest analysis.*40\skg/ })).toBeVisible();
+    await page.getByRole('tab', { name: 'History' }).click();
+    await expect(page.getByRole('button', { name: /^Squat · 1\sset · 200\skg/ })).toBeVisible();
+    await page.getByRole('tab', { name: 'Reports' }).click();
+    await expect(page.getByRole('img', { name: /^Toe share over time: 1 set/ })).toBeVisible();
+    await expect(page.getByRole('group', { name: 'Volume: 200 kg' })).toBeVisible();
+    await expect(page.getByText('60 kg × 5')).toHaveCount(0);
+});
+
+test('says that the last set takes its session and note along', async ({ account, app, page }) => {
+    await account.seedSessions([
+        {
+            mode: 'pt',
+            coachNote: 'Sit between the heels.',
+            sets: [{ recordedAt: '2027-01-07T10:00:00Z', loadKg: 60 }],
+        },
+    ]);
+    await app.launchSignedIn(account, '/history');
+    const sessionRow = page.getByRole('button', { name: /^PT · 1\sset/ });
+    await sessionRow.click();
+    await page.getByRole('button', { name: /^Set\s1/ }).click();
+
+    const dialog = await openDeletionDialog(page);
+    await expect(dialog).toContainText('the session and its coach note will be deleted too');
+    await dialog.getByRole('button', { name: 'Delete' }).click();
+
+    await expect(page.getByRole('heading', { name: 'History' })).toBeVisible();
+    await expect(sessionRow).toHaveCount(0);
+    expect(await listStorageKeysWith(page, 'Sit between the heels.')).toEqual([]);
+});
+
+test('deletes the confirmed set when a newer one arrives meanwhile', async ({
+    account,
+    app,
+    kiosk,
+    page,
+}) => {
+    await kiosk.linkAccount(account);
+    await kiosk.postSet({ loadKg: 40 });
+    await app.launchSignedIn(account, '/live');
+    const dialog = await openDeletionDialog(page);
+
+    await kiosk.postSet({ loadKg: 60 });
+    await expect(page.getByTestId('newest-set')).toContainText('60 kg × 5');
+    await expect(dialog).toContainText('40 kg × 5');
+    await dialog.getByRole('button', { name: 'Delete' }).click();
+
+    await expect(page.getByRole('group', { name: 'Session volume: 300 kg' })).toBeVisible();
+});
