@@ -5,10 +5,13 @@ import { AppThemeProvider } from '@/hooks/use-app-theme';
 import { RootNavigator } from '@/navigation/root-navigator';
 import { CrashScreen } from '@/screens/crash';
 import { AppProviders } from '@/shell/app-providers';
+import { CrashProviders } from '@/shell/crash-providers';
 
 export const ErrorBoundary: FC<ErrorBoundaryProps> = (props) => (
     <AppThemeProvider>
-        <CrashScreen {...props} />
+        <CrashProviders>
+            <CrashScreen {...props} />
+        </CrashProviders>
     </AppThemeProvider>
 );
 

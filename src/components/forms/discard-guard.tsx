@@ -2,6 +2,7 @@ import { useNavigation } from 'expo-router';
 import { type NavigationAction, usePreventRemove } from 'expo-router/react-navigation';
 import { type FC, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 
 import { ConfirmDialog } from '@/components/overlays/confirm-dialog';
 
@@ -10,7 +11,10 @@ export const DiscardGuard: FC<{ hasUnsavedInput: boolean }> = ({ hasUnsavedInput
     const { t } = useTranslation();
     const navigation = useNavigation();
     const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
-    usePreventRemove(hasUnsavedInput, ({ data }) => setBlockedAction(data.action));
+    usePreventRemove(hasUnsavedInput, ({ data }) => {
+        Keyboard.dismiss();
+        setBlockedAction(data.action);
+    });
 
     return (
         <ConfirmDialog

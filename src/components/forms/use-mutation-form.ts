@@ -17,7 +17,7 @@ interface MutationFormOptions<Values extends FieldValues, Body, Data> extends Pi
     MutateOptions<Data, Error, Body>,
     'onSuccess'
 > {
-    schema: z.ZodType<Body, Values>;
+    schema: z.ZodType<NoInfer<Body>, Values>;
     defaultValues: NoInfer<DefaultValues<Values>>;
     mutation: UseMutationResult<Data, Error, Body>;
     /** A refusal that is about one field, and so is shown at that field. */

@@ -12,7 +12,7 @@ import { getServices } from '@/services';
 
 import { useAppRestart } from './hooks/use-app-restart';
 
-/** The root error boundary. It renders outside the app's providers. */
+/** The root error boundary. It has no access to queries or formatters. */
 export const CrashScreen: FC<ErrorBoundaryProps> = ({ error }) => {
     const { t } = useTranslation();
     const restartApp = useAppRestart();

@@ -1,6 +1,6 @@
 import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import * as z from 'zod';
 
@@ -22,6 +22,9 @@ import { SignOutNoticeCard } from './components/sign-out-notice-card';
 import { StanceArtwork } from './components/stance-artwork';
 import { TextLink } from './components/text-link';
 
+/** In points at the default text size. A shorter window has room for a notice or the artwork. */
+const MIN_TALL_WINDOW_HEIGHT = 700;
+
 const styles = StyleSheet.create((theme) => ({
     titles: { padding: theme.space(1) },
     links: {
@@ -35,6 +38,8 @@ const styles = StyleSheet.create((theme) => ({
 export const SignInScreen: FC = () => {
     const { t } = useTranslation(['auth', 'common']);
     const notice = useAuthStore((state) => state.signOutNotice);
+    const { height, fontScale } = useWindowDimensions();
+    const hasArtwork = !notice || height / fontScale >= MIN_TALL_WINDOW_HEIGHT;
     const schemas = useAccountSchemas();
     const signIn = useSignIn();
     const { control, errorMessage, setFocus, submitForm } = useMutationForm({
@@ -58,7 +63,7 @@ export const SignInScreen: FC = () => {
             }
         >
             {notice ? <SignOutNoticeCard notice={notice} /> : null}
-            <StanceArtwork />
+            {hasArtwork ? <StanceArtwork /> : null}
             <View style={styles.titles}>
                 <Heading level={1} variant="title">
                     {t('common:appName')}

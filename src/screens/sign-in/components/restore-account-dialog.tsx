@@ -1,6 +1,7 @@
 import type { LoginRequest } from '@solemap/core';
-import type { FC } from 'react';
+import { type FC, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import { toast } from 'sonner-native';
 
 import { ConfirmDialog } from '@/components/overlays/confirm-dialog';
@@ -15,6 +16,10 @@ interface RestoreAccountDialogProps {
 export const RestoreAccountDialog: FC<RestoreAccountDialogProps> = ({ credentials, onClose }) => {
     const { t } = useTranslation('auth');
     const signIn = useSignIn(() => toast.success(t('restore.done')));
+
+    useEffect(() => {
+        if (credentials) Keyboard.dismiss();
+    }, [credentials]);
 
     return (
         <ConfirmDialog
