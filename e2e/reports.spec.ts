@@ -16,9 +16,11 @@ const SESSIONS = [
     planSession('2027-01-07', 80),
 ];
 
-const getButton = (page: Page, name: string | RegExp) => page.getByRole('button', { name });
+const getButton = (page: Page, name: string) => page.getByRole('button', { name });
 const getTotal = (page: Page, name: string) => page.getByRole('group', { name, exact: true });
 const getOption = (page: Page, name: string) => page.getByRole('radio', { name, exact: true });
+const getAnalysisRows = (page: Page) =>
+    page.getByRole('region', { name: 'Last 5 analyses' }).getByRole('button');
 
 test('totals are compared with the same part of the previous period', async ({
     account,
@@ -67,7 +69,7 @@ test('the last 5 analyses are listed newest first and open their set', async ({
 }) => {
     const sessions = await account.seedSessions(SESSIONS);
     await app.launchSignedIn(account, '/reports');
-    const rows = getButton(page, /^Squat · \d+\skg/);
+    const rows = getAnalysisRows(page);
 
     await expect(rows).toContainText(['80 kg', '70 kg', '60 kg', '55 kg', '50 kg']);
     await expect(rows).toHaveCount(5);
@@ -119,7 +121,7 @@ test('offline after a relaunch, a period that is not saved shows no total', asyn
     page,
 }) => {
     await account.seedSessions([planSession('2026-06-10', 30), ...SESSIONS]);
-    const latestRow = getButton(page, 'Squat · 80 kg × 5');
+    const latestRow = getAnalysisRows(page).filter({ hasText: '80 kg × 5' });
     await app.launchSignedIn(account, '/reports');
     await expect(page.getByText('vs 250 kg')).toBeVisible();
     await expect(latestRow).toBeVisible();

@@ -14,12 +14,18 @@ import { queryKeys } from './keys';
 import { applySessionUpdate, applySetsDeletion, findCachedSession } from './record-cache';
 import { readCoachNoteDraft, removeCoachNoteDraft } from './sessions-drafts';
 
+const SESSION_STALE_TIME_MS = 30_000;
+
+/** A session that is deleted while it is on screen remains in `data`, with no sets. */
 export const useSession = (sessionId: string): UseQueryResult<TrainingSession> =>
     useQuery({
         ...createPersistedQuery(queryKeys.session(sessionId), ({ signal }) =>
             fetchSession(sessionId, signal),
         ),
         initialData: () => findCachedSession(sessionId),
+        // The workout's change invalidates a deleted session, which must not be requested again.
+        staleTime: ({ state }) =>
+            state.data?.sets.length === 0 ? 'static' : SESSION_STALE_TIME_MS,
     });
 
 /** A blank `text` removes the note. What was typed during the request remains a draft. */

@@ -1,7 +1,7 @@
-import { type DayKey, type DaySpan, getPeriodRange, listPeriodDays } from '../calendar/days';
+import { type DayKey, type DaySpan, listPeriodDays } from '../calendar/days';
 import type { SessionSet } from '../contract';
 import { sumValues } from '../statistics';
-import { filterSetsByRange, groupSetsByDay } from './sets';
+import { groupSetsByDay } from './sets';
 
 type LoadedSet = Pick<SessionSet, 'loadKg' | 'reps'>;
 
@@ -22,9 +22,6 @@ export const sumTotals = (sets: readonly LoadedSet[]): Totals => ({
     repCount: sumValues(sets.map((set) => set.reps)),
     volumeKg: sumValues(sets.map(getSetVolumeKg)),
 });
-
-export const sumPeriodTotals = (sets: readonly SessionSet[], period: DaySpan): Totals =>
-    sumTotals(filterSetsByRange(sets, getPeriodRange(period)));
 
 /** Returns one entry for every day of `period`, with zeros for a day without sets. */
 export const getDailyTotals = (sets: readonly SessionSet[], period: DaySpan): DayTotals[] => {

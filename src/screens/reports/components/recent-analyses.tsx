@@ -20,7 +20,7 @@ export const RecentAnalyses: FC = () => {
     const query = useRecentSets();
 
     return (
-        <View style={styles.section}>
+        <View role="region" aria-label={t('recent.title')} style={styles.section}>
             <Heading style={styles.heading}>{t('recent.title')}</Heading>
             {query.data ? (
                 query.data.map((set) => (
