@@ -65,6 +65,7 @@ test('reports a load that fails after the user has left, and retries it', async 
     );
 
     await pressButton('Increase load');
+    await screen.findByText('Sending to the kiosk…');
     await pressButton('Leave Live');
     expect(await screen.findByText('Squat · 62.5 kg')).toBeOnTheScreen();
     rejectRequest(new Error('PATCH /pairings/:id failed'));

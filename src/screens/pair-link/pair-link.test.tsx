@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 
 import { createTestApp } from '@solemap/dev/app/testing';
 
-import { pressButton } from '@/components/forms/testing/form-actions';
+import { fillFields, pressButton } from '@/components/forms/testing/form-actions';
 
 test('links after a tap from inside the app, and leaves a single Home behind Live', async () => {
     const app = await createTestApp();
@@ -31,4 +31,18 @@ test('calls a malformed link expired without offering to link', async () => {
 
     expect(await screen.findByText('Code expired — refresh the kiosk screen')).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Link kiosk' })).toBeNull();
+});
+
+test('keeps a link that arrives on Sign-in, and Back from it leads to Home', async () => {
+    const { account, kiosk, launch } = await createTestApp();
+    await launch();
+    await fillFields({ 'E-mail': account.email, Password: account.password });
+
+    const { nonce } = await kiosk.createNonce();
+    await act(async () => router.navigate(`/pair/${nonce}`));
+    await pressButton('Sign in');
+    await screen.findByText('Link to this kiosk?');
+    await pressButton('Back');
+
+    expect(await screen.findByText('Not linked')).toBeOnTheScreen();
 });

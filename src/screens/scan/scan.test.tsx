@@ -1,5 +1,5 @@
 import { focusManager } from '@tanstack/react-query';
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
 
 import { createTestApp } from '@solemap/dev/app/testing';
 
@@ -68,4 +68,16 @@ test('starts the camera on return from the settings, and stops it under Enter co
     await pressButton('Link kiosk');
 
     expect(await screen.findByRole('heading', { name: 'Choose mode' })).toBeOnTheScreen();
+});
+
+test('offers Retry when the camera does not start', async () => {
+    mockGetPermission.mockResolvedValue({ status: 'granted' });
+    const app = await createTestApp();
+    await app.launchSignedIn('/scan');
+
+    fireEvent(await screen.findByTestId('camera'), 'mountError');
+    await screen.findByText('The camera did not start');
+    await pressButton('Retry');
+
+    expect(await screen.findByTestId('camera')).toBeOnTheScreen();
 });
