@@ -90,7 +90,7 @@ test('playback pauses on request and when another screen opens', async ({ openSe
     await page.getByRole('button', { name: 'Set actions' }).click();
     await page.getByRole('button', { name: /^Edit/ }).click();
     await expect(page).toHaveURL(/\/edit$/);
-    await page.goBack();
+    await page.getByRole('button', { name: 'Back', exact: true }).click();
     await expect(playButton).toBeVisible();
     await expect(page.getByTestId('playback-clock')).not.toHaveText(/^0\.0/);
 });
@@ -112,6 +112,7 @@ test('only the lifted foot turns gray, and only while it is off', async ({ openS
 
 test('the table and the selector reach any of 200 reps', async ({ openSet, page }) => {
     await openSet({ reps: 200, durationMs: 600_000 });
+    await expect(page.getByText('Lines are averages')).toBeVisible();
     await expect(page.getByText('Reps 1–12 of 200')).toBeVisible();
 
     await seekToFraction(page, 0.97);

@@ -5,7 +5,7 @@ import { CHANNEL_SCALE, type FrameChannels } from '../frames/channels';
 import { getFrameRange, type TimeSpan } from '../frames/frame-ranges';
 
 /** Half the side of the plotted square, in platform units. */
-const COG_ZOOM_STEPS = [0.25, 0.5, 0.75, 1];
+const COG_ZOOM_STEPS = [0.15, 0.2, 0.25, 0.3, 0.4, 0.5, 0.6, 0.75, 1];
 
 export interface CogSegment {
     phase: Phase | 'rest';

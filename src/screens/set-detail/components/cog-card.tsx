@@ -6,9 +6,10 @@ import {
     type Phase,
     PHASE_ORDERS,
     type SetSummary,
+    smoothCog,
 } from '@solemap/core';
 import type { TFunction } from 'i18next';
-import type { FC } from 'react';
+import { type FC, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
@@ -63,6 +64,8 @@ export const CogCard: FC<CogCardProps> = ({ set, selectionAnalysis, channels }) 
     const { t } = useTranslation('setDetail');
     const theme = useAppTheme();
     const phaseLabels = usePhaseLabels(set.exercise);
+    // This reads every frame, so selecting a rep must not repeat it.
+    const smoothedChannels = useMemo(() => smoothCog(channels), [channels]);
     const descriptions = PHASE_ORDERS[set.exercise].map((phase) => ({
         phase,
         lines: describeDirections(t, selectionAnalysis, phase),
@@ -73,7 +76,11 @@ export const CogCard: FC<CogCardProps> = ({ set, selectionAnalysis, channels }) 
 
     return (
         <SectionCard followsSelection title={t('cog.title')} testID="cog-card">
-            <CogPath set={set} channels={channels} summary={t('cog.summary', { directions })} />
+            <CogPath
+                set={set}
+                channels={smoothedChannels}
+                summary={t('cog.summary', { directions })}
+            />
             {descriptions.map(({ phase, lines }) => (
                 <View key={phase} accessible testID={`directions-${phase}`}>
                     <View style={styles.phaseHeader}>

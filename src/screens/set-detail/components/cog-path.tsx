@@ -18,15 +18,17 @@ import { Text } from '@/components/primitives/text';
 import { useAppTheme } from '@/hooks/use-app-theme';
 import { useFormat } from '@/hooks/use-format';
 
+import { MAX_DISTINCT_REP_COUNT } from '../layout';
 import { usePlayback } from '../playback/playback-context';
 import { PlaybackMarker } from '../playback/playback-marker';
 
-const PLOT_SIZE = { max: 320, windowWidthRatio: 0.77 };
+const MAX_PLOT_SIZE = 360;
 const DOT_SIZE = 14;
+const STROKE_WIDTHS = { rep: 2.5, set: 1.5, longSet: 0.5 };
 /** In platform units per frame of the set: a longer set is thinned more, which bounds its path. */
 const MIN_POINT_DISTANCE_PER_FRAME = 2e-6;
 /** In platform units: closer points would lie within the width of the line. */
-const MIN_POINT_DISTANCE = 0.01;
+const MIN_POINT_DISTANCE = 0.004;
 
 const styles = StyleSheet.create((theme) => ({
     container: { alignItems: 'center', gap: theme.space(1) },
@@ -55,10 +57,10 @@ export const CogPath: FC<CogPathProps> = ({
     summary,
 }) => {
     const { t } = useTranslation('setDetail');
-    const { colors } = useAppTheme();
+    const theme = useAppTheme();
     const { formatNumber } = useFormat();
     const { width } = useWindowDimensions();
-    const size = Math.round(Math.min(width * PLOT_SIZE.windowWidthRatio, PLOT_SIZE.max));
+    const size = Math.min(width - 2 * (theme.size.screenPadding + theme.space(5)), MAX_PLOT_SIZE);
     const selectedRep = usePlayback((state) => state.selectedRep);
 
     // This reads every frame, so selecting a rep must not repeat it.
@@ -78,28 +80,30 @@ export const CogPath: FC<CogPathProps> = ({
         ? allSegments.filter(({ repIndex }) => repIndex !== selectedRep.repIndex)
         : [];
 
+    const setStrokeWidth =
+        repBoundaries.length > MAX_DISTINCT_REP_COUNT ? STROKE_WIDTHS.longSet : STROKE_WIDTHS.set;
     // The exercise's leading phase is drawn last, on top.
     const phases = [...PHASE_ORDERS[exercise]].reverse();
     const traces: CogTrace[] = [
         {
             id: 'rest',
             polylines: listPolylines(allSegments, 'rest'),
-            color: colors.outline,
+            color: theme.colors.outline,
             strokeWidth: 1,
             opacity: 0.5,
         },
         ...phases.map((phase) => ({
             id: `background-${phase}`,
             polylines: listPolylines(backgroundSegments, phase),
-            color: colors.phase[phase],
+            color: theme.colors.phase[phase],
             strokeWidth: 1,
             opacity: 0.3,
         })),
         ...phases.map((phase) => ({
             id: phase,
             polylines: listPolylines(segments, phase),
-            color: colors.phase[phase],
-            strokeWidth: selectedRep ? 2.5 : 1.5,
+            color: theme.colors.phase[phase],
+            strokeWidth: selectedRep ? STROKE_WIDTHS.rep : setStrokeWidth,
         })),
     ];
 

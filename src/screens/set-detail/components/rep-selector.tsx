@@ -32,7 +32,7 @@ const styles = StyleSheet.create((theme) => ({
         flex: 1,
         justifyContent: 'center',
         borderRadius: theme.radius.pill,
-        backgroundColor: isSelected ? theme.colors.text : theme.colors.card,
+        backgroundColor: isSelected ? theme.colors.text : 'transparent',
     }),
 }));
 

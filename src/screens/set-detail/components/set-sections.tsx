@@ -52,12 +52,12 @@ export const SetSections: FC<SetSectionsProps> = ({ set, channels, framesFallbac
                 framesFallback
             )}
             <RepTableCard key={set.exercise} set={set} isSelectable={channels !== undefined} />
+            <ReferenceNotesCard analysis={set.analysis} />
+            <CoachNote sessionId={set.sessionId} />
             <RepChangesCard analysis={set.analysis} />
             <CompareCard set={sessionSet} earlierSets={earlierSets} />
             <MeasurementsCard exercise={set.exercise} selectionAnalysis={selectionAnalysis} />
             <UsualRangeCard set={sessionSet} earlierSets={earlierSets} />
-            <ReferenceNotesCard analysis={set.analysis} />
-            <CoachNote sessionId={set.sessionId} />
             <DeleteSetButton set={sessionSet} sessionId={set.sessionId} onDeleted={navigateBack} />
         </>
     );

@@ -2,7 +2,9 @@ import {
     type FootSelection,
     type FrameChannels,
     getShareSeries,
+    mapZones,
     type RepSpan,
+    smoothSeries,
     ZONE_NAMES,
 } from '@solemap/core';
 import { type FC, useMemo, useState } from 'react';
@@ -36,7 +38,10 @@ export const ZoneGraphCard: FC<ZoneGraphCardProps> = ({ channels, repBoundaries 
     const [feet, setFeet] = useState<FootSelection>('both');
 
     // This reads every frame, so selecting a rep must not repeat it.
-    const series = useMemo(() => getShareSeries(channels, feet), [channels, feet]);
+    const series = useMemo(() => {
+        const shares = getShareSeries(channels, feet);
+        return mapZones((zone) => smoothSeries(channels, shares[zone]));
+    }, [channels, feet]);
     const data = getZoneGraphData(channels, series, repBoundaries, selectedRep);
 
     const rangeTexts = ZONE_NAMES.flatMap((zone) => {
@@ -64,6 +69,11 @@ export const ZoneGraphCard: FC<ZoneGraphCardProps> = ({ channels, repBoundaries 
                     </Text>
                 </View>
             )}
+            {data.isAveraged && rangeTexts.length > 0 ? (
+                <Text isCentered variant="caption" tone="muted">
+                    {t('graph.averaged')}
+                </Text>
+            ) : null}
             <SegmentedControl
                 isOnCard
                 label={t('graph.feet')}

@@ -1,4 +1,5 @@
 import {
+    averageSeries,
     downsampleSeries,
     type FrameChannels,
     getSetSpan,
@@ -12,16 +13,17 @@ import {
 
 import type { Interval } from '@/components/charts/scale';
 
+import { MAX_DISTINCT_REP_COUNT } from '../layout';
+
 /** About one column per two points of the plot, which is the width of a line. */
 const COLUMN_COUNT = 160;
 const BACKGROUND_COLUMN_COUNT = 30;
-/** On each side of the selected rep. More faint lines than this merge into a fill. */
-const MAX_BACKGROUND_REP_DISTANCE = 10;
+const MAX_MEAN_COUNT = 25;
 
 /** In each polyline, `x` is milliseconds since the start of the set and `y` is a share. */
 interface ZoneLine {
     polylines: Point[][];
-    /** The other reps, moved in time so that all bottom positions coincide. */
+    /** Drawn faintly: the nearest other reps, aligned at the bottom, or the peaks behind means. */
     backgroundPolylines: Point[][];
     /** `null` if no selected foot was on the platform. */
     shareRange: Interval | null;
@@ -31,6 +33,8 @@ export interface ZoneGraphData {
     span: TimeSpan;
     reps: RepSpan[];
     lines: Record<ZoneName, ZoneLine>;
+    /** The lines are means, because the set has too many reps to tell apart. */
+    isAveraged: boolean;
 }
 
 const alignRep = (
@@ -51,7 +55,7 @@ const alignRep = (
 
 const isBackgroundRep = (rep: RepSpan, selectedRep: RepSpan): boolean => {
     const distance = Math.abs(rep.repIndex - selectedRep.repIndex);
-    return distance > 0 && distance <= MAX_BACKGROUND_REP_DISTANCE;
+    return distance > 0 && distance <= MAX_DISTINCT_REP_COUNT / 2;
 };
 
 export const getZoneGraphData = (
@@ -61,18 +65,23 @@ export const getZoneGraphData = (
     selectedRep: RepSpan | null,
 ): ZoneGraphData => {
     const span = selectedRep ?? getSetSpan(channels);
+    const isAveraged = !selectedRep && repBoundaries.length > MAX_DISTINCT_REP_COUNT;
+
     const lines = mapZones((zone): ZoneLine => {
         const polylines = downsampleSeries(channels, series[zone], span, COLUMN_COUNT);
         const shares = polylines.flat().map((point) => point.y);
-        return {
-            polylines,
-            backgroundPolylines: repBoundaries.flatMap((rep) =>
-                selectedRep && isBackgroundRep(rep, selectedRep)
-                    ? alignRep(channels, series[zone], rep, selectedRep)
-                    : [],
-            ),
-            shareRange: shares.length === 0 ? null : [Math.min(...shares), Math.max(...shares)],
-        };
+        const shareRange: Interval | null =
+            shares.length === 0 ? null : [Math.min(...shares), Math.max(...shares)];
+        if (isAveraged) {
+            const means = averageSeries(channels, series[zone], repBoundaries, MAX_MEAN_COUNT);
+            return { polylines: [means], backgroundPolylines: polylines, shareRange };
+        }
+        const backgroundPolylines = repBoundaries.flatMap((rep) =>
+            selectedRep && isBackgroundRep(rep, selectedRep)
+                ? alignRep(channels, series[zone], rep, selectedRep)
+                : [],
+        );
+        return { polylines, backgroundPolylines, shareRange };
     });
-    return { span, reps: selectedRep ? [selectedRep] : repBoundaries, lines };
+    return { span, reps: selectedRep ? [selectedRep] : repBoundaries, lines, isAveraged };
 };
