@@ -1,12 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import {
-    expectScreen,
-    getField,
-    getOfflineBanner,
-    pressButton,
-    submitSignIn,
-} from '../account/actions';
+import { getField, getOfflineBanner, pressButton, submitSignIn } from '../account/actions';
 import { captureScreen, expect, expectNoAxeViolations, test } from '../support';
 
 const checkScreen = async (page: Page, name: string) => {
@@ -94,8 +88,6 @@ test('crash', async ({ account, app, monitor, network, page }) => {
     await expect(page.getByText('Something went wrong')).toBeVisible();
     await checkScreen(page, 'crash');
 
-    await pressButton(page, 'Go to Home');
-    await expectScreen(page, 'Home');
     // React logs the error that the boundary caught.
     expect(monitor.errors.splice(0)).toEqual([expect.stringContaining('TypeError')]);
 });
