@@ -4,7 +4,10 @@ import { expect, test } from './support';
 
 const openDeletionDialog = async (page: Page) => {
     await page.getByRole('button', { name: 'Set actions' }).click();
-    await page.getByRole('dialog').getByRole('button', { name: 'Delete set' }).click();
+    const sheet = page.getByRole('dialog', { name: /^Set/ });
+    await sheet.getByRole('button', { name: 'Delete set' }).click();
+    // The dialog must stay open when the sheet's closing animation ends.
+    await expect(sheet).toBeHidden();
     return page.getByRole('dialog', { name: 'Delete this set?' });
 };
 

@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
 
-import { createZones, EMPTY_ZONES, EVEN_ZONES } from '../testing/frames';
+import { createZones, EMPTY_ZONES } from '../testing/frames';
 import { createSet } from '../testing/records';
 import { findMainDifference, getZonePointChanges } from './set-comparison';
 

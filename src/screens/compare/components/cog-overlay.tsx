@@ -61,12 +61,13 @@ export const CogOverlay: FC<CogOverlayProps> = ({ sets, channels }) => {
                     earlierX: formatNumber(earlier.cogRangeX, 2),
                     laterX: formatNumber(later.cogRangeX, 2),
                 })}
+                // The dotted path is on top, since the solid one would hide it where they overlap.
                 traces={PAIR_ORDER.map((position, index) => ({
                     id: position,
                     polylines: segmentLists[index].map((segment) => segment.points),
                     strokeWidth: 1.5,
                     ...lineStyles[position],
-                }))}
+                })).reverse()}
             />
             <View aria-hidden style={styles.legend}>
                 {PAIR_ORDER.map((position) => (
