@@ -1,4 +1,10 @@
-import { type FrameChannels, getCogSegments, getCogZoomStep, type SetSummary } from '@solemap/core';
+import {
+    type FrameChannels,
+    getCogSegments,
+    getCogZoomStep,
+    type SetSummary,
+    smoothCog,
+} from '@solemap/core';
 import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -14,8 +20,8 @@ import { useCardWidth } from '../hooks/use-card-width';
 import { PAIR_ORDER, type SetPair } from '../set-pair';
 
 const MAX_PLOT_SIZE = 340;
-/** In platform units. Sensor jitter below it would fill the gaps of the dotted line. */
-const MIN_POINT_DISTANCE = 0.015;
+/** In platform units: one or two points on screen. */
+const MIN_POINT_DISTANCE = 0.005;
 
 const styles = StyleSheet.create((theme) => ({
     overlay: { alignItems: 'center', gap: theme.space(3) },
@@ -44,9 +50,11 @@ export const CogOverlay: FC<CogOverlayProps> = ({ sets, channels }) => {
     };
 
     const segmentLists = PAIR_ORDER.map((position) =>
-        getCogSegments(channels[position], sets[position].repBoundaries, MIN_POINT_DISTANCE).filter(
-            (segment) => segment.phase !== 'rest',
-        ),
+        getCogSegments(
+            smoothCog(channels[position]),
+            sets[position].repBoundaries,
+            MIN_POINT_DISTANCE,
+        ).filter((segment) => segment.phase !== 'rest'),
     );
     const [earlier, later] = PAIR_ORDER.map((position) => sets[position].analysis.metrics);
 
