@@ -1,9 +1,13 @@
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
-import { en } from './resources/en';
+import * as de from './resources/de';
+import * as en from './resources/en';
+import * as es from './resources/es';
+import * as ko from './resources/ko';
 
-const resources = { en };
+/** In the order in which Settings lists the languages. */
+const resources = { en, de, es, ko };
 
 export type Language = keyof typeof resources;
 export const LANGUAGES = Object.keys(resources) as Language[];

@@ -1,31 +1,14 @@
-import auth from './auth.json';
-import chooseMode from './choose-mode.json';
-import coachNote from './coach-note.json';
-import common from './common.json';
-import compare from './compare.json';
-import history from './history.json';
-import home from './home.json';
-import live from './live.json';
-import reports from './reports.json';
-import scan from './scan.json';
-import setActions from './set-actions.json';
-import setDetail from './set-detail.json';
-import settings from './settings.json';
-import trends from './trends.json';
-
-export const en = {
-    auth,
-    chooseMode,
-    coachNote,
-    common,
-    compare,
-    history,
-    home,
-    live,
-    reports,
-    scan,
-    setActions,
-    setDetail,
-    settings,
-    trends,
-};
+export { default as auth } from './auth.json';
+export { default as chooseMode } from './choose-mode.json';
+export { default as coachNote } from './coach-note.json';
+export { default as common } from './common.json';
+export { default as compare } from './compare.json';
+export { default as history } from './history.json';
+export { default as home } from './home.json';
+export { default as live } from './live.json';
+export { default as reports } from './reports.json';
+export { default as scan } from './scan.json';
+export { default as setActions } from './set-actions.json';
+export { default as setDetail } from './set-detail.json';
+export { default as settings } from './settings.json';
+export { default as trends } from './trends.json';
