@@ -7,7 +7,7 @@ import { MAX_BODY_BYTES } from '@solemap/core';
 import { apiPlugin } from './api';
 import type { Dependencies } from './dependencies';
 import { scheduleCleanup } from './modules/maintenance/schedule';
-import { addDraining } from './plugins/drain';
+import { drainOnClose } from './plugins/drain';
 import { sendError } from './plugins/errors';
 import { addJsonBodyParser } from './plugins/json-body';
 import { addRequestLogging, getLoggerOptions, type LogOptions } from './plugins/logging';
@@ -37,10 +37,9 @@ export const createApp = (
         return503OnClosing: false,
         frameworkErrors: sendError,
     });
-    const services = createServices(dependencies);
+    const services = drainOnClose(app, createServices(dependencies));
 
     app.setErrorHandler(sendError);
-    addDraining(app);
     addJsonBodyParser(app);
     addRequestLogging(app);
     scheduleCleanup(app, services.maintenance);

@@ -10,5 +10,7 @@ export interface Mailer {
     sendMail(mail: Mail): Promise<unknown>;
 }
 
-export const createSmtpMailer = (smtpUrl: string, from: string): Mailer =>
-    createTransport(smtpUrl, { from });
+export const createSmtpMailer = (smtpUrl: string, from: string): Mailer => {
+    const transport = createTransport(smtpUrl);
+    return { sendMail: (mail) => transport.sendMail({ ...mail, from }) };
+};

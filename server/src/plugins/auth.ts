@@ -30,7 +30,7 @@ export const requireUser = (scope: FastifyInstance, { tokens }: Services): void 
     documentSecurity(scope, 'accessToken');
     scope.decorateRequest('principal');
     scope.addHook('onRequest', async (request) => {
-        request.principal = await scope.trackTask(tokens.authenticateUser(getBearerToken(request)));
+        request.principal = await tokens.authenticateUser(getBearerToken(request));
     });
 };
 
@@ -39,6 +39,6 @@ export const requireKiosk = (scope: FastifyInstance, { kiosks }: Services): void
     documentSecurity(scope, 'kioskKey');
     scope.decorateRequest('kioskId');
     scope.addHook('onRequest', async (request) => {
-        request.kioskId = await scope.trackTask(kiosks.authenticateKiosk(getBearerToken(request)));
+        request.kioskId = await kiosks.authenticateKiosk(getBearerToken(request));
     });
 };

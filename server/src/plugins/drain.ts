@@ -2,43 +2,46 @@ import { setImmediate } from 'node:timers/promises';
 
 import type { FastifyInstance } from 'fastify';
 
-declare module 'fastify' {
-    interface FastifyInstance {
-        /** Makes `close` wait for `task`, and returns it. */
-        trackTask<Result>(task: Promise<Result>): Promise<Result>;
-    }
-}
+import type { Services } from '../services';
+
+type Method = (...parameters: unknown[]) => unknown;
 
 /**
- * Makes `close` wait for running handlers. Fastify waits only for open connections, so the
- * handler of a client that disconnected would find the database pool closed.
+ * Returns `services` with calls that `app.close` waits for. Fastify waits only for open
+ * connections, so the request of a client that disconnected would find the database pool closed.
  */
-export const addDraining = (app: FastifyInstance): void => {
-    const pendingTasks = new Set<Promise<unknown>>();
+export const drainOnClose = (app: FastifyInstance, services: Services): Services => {
+    const pendingCalls = new Set<Promise<unknown>>();
 
-    app.decorate('trackTask', <Result>(task: Promise<Result>): Promise<Result> => {
-        const removeTask = (): boolean => pendingTasks.delete(task);
-        pendingTasks.add(task);
-        task.then(removeTask, removeTask);
-        return task;
-    });
-    app.addHook('onRoute', (route) => {
-        const { handler } = route;
-        route.handler = (request, reply) => {
-            const result = handler.call(request.server, request, reply);
-            return result instanceof Promise ? app.trackTask(result) : result;
+    const trackMethod =
+        (method: Method): Method =>
+        (...parameters) => {
+            const result = method(...parameters);
+            if (result instanceof Promise) {
+                const removeCall = (): boolean => pendingCalls.delete(result);
+                pendingCalls.add(result);
+                result.then(removeCall, removeCall);
+            }
+            return result;
         };
-    });
+    const trackService = (service: Record<string, Method>): Record<string, Method> =>
+        Object.fromEntries(
+            Object.entries(service).map(([name, method]) => [name, trackMethod(method)]),
+        );
 
     app.addHook('preClose', async () => {
         // A connection that is busy now would otherwise stay open, idle, after its response.
         app.server.keepAliveTimeout = 1;
     });
     app.addHook('onClose', async () => {
-        while (pendingTasks.size > 0) {
-            await Promise.allSettled(pendingTasks);
-            // Lets a request whose authentication just ended start its handler.
+        while (pendingCalls.size > 0) {
+            await Promise.allSettled(pendingCalls);
+            // Lets each request make its next call.
             await setImmediate();
         }
     });
+
+    return Object.fromEntries(
+        Object.entries(services).map(([name, service]) => [name, service && trackService(service)]),
+    ) as Services;
 };

@@ -35,6 +35,8 @@ export const sendError = (
     // Closing would reset a client that is still sending, which it would take for a network error.
     // A compressed body does close the connection, as that stops its inflation.
     if (!request.headers['content-encoding']) reply.removeHeader('connection');
+    // A download may fail after it has set these.
+    reply.removeHeader('content-disposition').removeHeader('content-encoding');
     if (code === 'unauthorized') reply.header('www-authenticate', 'Bearer');
     reply
         .code(statusCode)

@@ -81,13 +81,12 @@ export const authRoutes: RoutePlugin = async (app, { services }) => {
             const resetCode = await passwords.createResetCode(email, ip);
             if (resetCode) {
                 // Not awaited: SMTP's delay or failure would reveal that the account exists.
-                const delivery = mailer
+                mailer
                     .sendMail(createResetMail(email, resetCode, headers['accept-language']))
                     // The message of an SMTP error quotes the recipient.
                     .catch(({ code, responseCode }) =>
                         log.error({ code, responseCode }, 'Reset mail delivery failed'),
                     );
-                void app.trackTask(delivery);
             }
             return reply.code(202).send();
         },

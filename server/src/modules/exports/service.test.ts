@@ -1,5 +1,6 @@
 import { PassThrough } from 'node:stream';
 
+import { DrizzleQueryError } from 'drizzle-orm';
 import { afterEach, describe, expect, it, vi } from 'vitest';
 
 import {
@@ -110,6 +111,37 @@ describe.each(STORAGE_KINDS)('exports on %s storage', (kind) => {
         // One set is in the destination, and one in the stream's buffer.
         expect(findFrames).toHaveBeenCalledTimes(2);
         stream.destroy();
+    });
+
+    it.each(['csv', 'json'])('aborts a %s download whose query fails midway', async (format) => {
+        const { app, user, storage } = await startServer({ logLevel: 'silent' });
+        const url =
+            (await app.listen({ host: '127.0.0.1', port: 0 })) +
+            (await user.createExportPath(format));
+        let rejectQuery;
+        const query = new Promise((_, reject) => (rejectQuery = reject));
+        const listSetPage = vi
+            .spyOn(storage.repositories.exports, 'listSetPage')
+            .mockReturnValue(query);
+
+        const response = await fetch(url, { headers: { 'accept-encoding': 'identity' } });
+        await vi.waitFor(() => expect(listSetPage).toHaveBeenCalled(), 10_000);
+        rejectQuery(new Error('read ECONNRESET'));
+
+        await expect(response.text()).rejects.toThrow('terminated');
+    });
+
+    it('answers 503 if a query fails before the first compressed byte is sent', async () => {
+        const { app, user, storage } = await startServer({ logLevel: 'silent' });
+        const origin = await app.listen({ host: '127.0.0.1', port: 0 });
+        vi.spyOn(storage.repositories.exports, 'listSetPage').mockRejectedValue(
+            new DrizzleQueryError('select', [], new Error('read ECONNRESET')),
+        );
+
+        const response = await fetch(origin + (await user.createExportPath('json')));
+
+        expect(response.headers.get('content-disposition')).toBeNull();
+        expect(await response.json()).toMatchObject({ code: 'unavailable' });
     });
 
     it('answers 404 after 5 minutes, and once the token family is revoked', async () => {

@@ -8,7 +8,7 @@ export const scheduleCleanup = (app: FastifyInstance, maintenance: MaintenanceSe
     let timer: NodeJS.Timeout | undefined;
 
     const runCleanup = (): Promise<void> =>
-        app.trackTask(maintenance.runCleanup()).then(
+        maintenance.runCleanup().then(
             (result) => app.log.info(result, 'Cleanup completed'),
             (error: unknown) => app.log.error({ err: error }, 'Cleanup failed'),
         );

@@ -117,6 +117,23 @@ describe.each(STORAGE_KINDS)('the workout poll on %s storage', (kind) => {
         expect((await sendPoll(3000)).body.sessions[0].setCount).toBe(2);
     });
 
+    it('answers 204 without its timer when the server closes', async () => {
+        const { app, storage, sendPoll } = await startWorkout();
+        const isSubscribed = new Promise((resolve) =>
+            vi.spyOn(storage.changeNotifier, 'subscribeToChanges').mockImplementation(() => {
+                vi.spyOn(globalThis, 'setTimeout').mockImplementationOnce(() => undefined);
+                resolve(true);
+                return () => {};
+            }),
+        );
+        const poll = sendPoll(3000);
+        await isSubscribed;
+
+        await app.close();
+
+        expect(await getOutcome(poll)).toBe('204');
+    });
+
     it('refuses a timeoutMs over 3000', async () => {
         const { sendPoll } = await startWorkout();
         expect((await sendPoll(3001)).body.fields).toMatchObject([{ path: 'timeoutMs' }]);

@@ -9,6 +9,8 @@ import type { LatestPairingRecord } from './repository';
 interface PollService {
     /** Returns `null` if the snapshot still has the cursor `since` after `timeoutMs`. */
     pollWorkout(userId: string, query: WorkoutPollQuery): Promise<WorkoutSnapshot | null>;
+    /** Makes every waiting and later poll time out at once. */
+    stopWaiting(): void;
 }
 
 /** Covers every value of a snapshot that can change, without reading a session. */
@@ -45,19 +47,29 @@ export const createPollService = ({
         };
     };
 
+    const timeoutHandlers = new Set<() => void>();
+    let isStopped = false;
+
     return {
+        stopWaiting: () => {
+            isStopped = true;
+            for (const handleTimeout of timeoutHandlers) handleTimeout();
+        },
+
         pollWorkout: async (userId, { since, timeoutMs }) => {
-            if (timeoutMs === 0) return readChangedSnapshot(userId, since);
+            if (timeoutMs === 0 || isStopped) return readChangedSnapshot(userId, since);
 
             let resolveSignal: (isChange: boolean) => void = () => {};
             let isTimedOut = false;
             const unsubscribe = changeNotifier.subscribeToChanges(userId, () =>
                 resolveSignal(true),
             );
-            const timer = setTimeout(() => {
+            const handleTimeout = (): void => {
                 isTimedOut = true;
                 resolveSignal(false);
-            }, timeoutMs);
+            };
+            const timer = setTimeout(handleTimeout, timeoutMs);
+            timeoutHandlers.add(handleTimeout);
 
             try {
                 while (true) {
@@ -68,6 +80,7 @@ export const createPollService = ({
                 }
             } finally {
                 clearTimeout(timer);
+                timeoutHandlers.delete(handleTimeout);
                 unsubscribe();
             }
         },

@@ -15,6 +15,8 @@ import {
 } from '../../routing';
 
 export const pairingRoutes: RoutePlugin = async (app, { services: { pairings, polls } }) => {
+    app.addHook('preClose', async () => polls.stopWaiting());
+
     app.post(
         '/pairings',
         {
