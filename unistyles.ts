@@ -52,7 +52,9 @@ const lightColors: typeof darkColors = {
     line: '#d9d9d9',
     outline: '#8a8a8a',
     backdrop: 'rgba(0, 0, 0, 0.45)',
-    text: '#0a0a0a',
+    // Differs from `onAccent`. Unistyles restyles views without React, which after a change of
+    // theme would otherwise see no difference between the two and skip the update.
+    text: '#0b0b0b',
     mutedText: '#5f5f5f',
     accentText: '#0f766e',
     danger: '#b91c1c',

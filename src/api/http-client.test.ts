@@ -1,6 +1,7 @@
 import { inspect } from 'node:util';
 
 import { onlineManager } from '@tanstack/react-query';
+import { type AxiosAdapter, getAdapter } from 'axios';
 
 import { changePassword, createAccount, updateUser } from './accounts';
 import { signOut } from './auth-session';
@@ -31,16 +32,19 @@ describe('online status', () => {
     test('is false after a timeout, unless the server has answered a later call', async () => {
         const { gateway } = await startHeadlessApp();
         gateway.injectFault(FAULTS.silence, 'GET /health');
-        const expectTimeout = () =>
-            expect(publicClient.get('/health', { timeout: 1 })).rejects.toThrow('code=network');
+        const expectTimeout = (config = {}) =>
+            expect(publicClient.get('/health', { timeout: 1, ...config })).rejects.toThrow(
+                'code=network',
+            );
+        const answerLaterCallFirst: AxiosAdapter = async (config) => {
+            await updateUser({});
+            return getAdapter('http')(config);
+        };
 
-        await updateUser({});
-        await expectTimeout();
+        await expectTimeout({ adapter: answerLaterCallFirst });
         expect(onlineManager.isOnline()).toBe(true);
 
-        const nowSpy = jest.spyOn(performance, 'now').mockReturnValue(Infinity);
         await expectTimeout();
-        nowSpy.mockRestore();
         expect(onlineManager.isOnline()).toBe(false);
     });
 });

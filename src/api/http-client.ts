@@ -14,14 +14,19 @@ import { getServices } from '@/services';
 import { ApiError } from './errors';
 import { recordCallSuccess, reportCallFailure } from './failure-reports';
 
+declare module 'axios' {
+    interface AxiosRequestConfig {
+        /** On the clock of `performance.now`. */
+        sentAt?: number;
+    }
+}
+
 const REQUEST_TIMEOUT_MS = 10_000;
 
 export const createHttpClient = (): AxiosInstance => {
-    const client = create({
-        timeout: REQUEST_TIMEOUT_MS,
-        transitional: { clarifyTimeoutError: true },
-    });
+    const client = create({ timeout: REQUEST_TIMEOUT_MS });
     client.interceptors.request.use((config) => {
+        config.sentAt = performance.now();
         config.baseURL = getServices().apiUrl;
         config.headers.set('Accept-Language', i18n.language);
         return config;
@@ -49,9 +54,9 @@ const recordServerAnswer = (): void => {
     onlineManager.setOnline(true);
 };
 
-/** A call that was sent during an outage can time out after the server has answered a later one. */
-const isStaleTimeout = ({ code }: AxiosError): boolean =>
-    code === AxiosError.ETIMEDOUT && performance.now() - lastAnswerAt < REQUEST_TIMEOUT_MS;
+/** A call that was sent during an outage can fail after the server has answered a later one. */
+const isStaleFailure = ({ config }: AxiosError): boolean =>
+    (config?.sentAt ?? Infinity) < lastAnswerAt;
 
 /** Makes `client` reject with `ApiError`, report its failures and update the online status. */
 export const addOutcomeInterceptor = (client: AxiosInstance): void => {
@@ -67,7 +72,7 @@ export const addOutcomeInterceptor = (client: AxiosInstance): void => {
             const error = new ApiError(cause);
             reportCallFailure(error);
             if (error.code !== 'network') recordServerAnswer();
-            else if (!isStaleTimeout(cause)) onlineManager.setOnline(false);
+            else if (!isStaleFailure(cause)) onlineManager.setOnline(false);
             throw error;
         },
     );

@@ -5,7 +5,7 @@ import House from 'lucide-react-native/icons/house';
 import Settings2 from 'lucide-react-native/icons/settings-2';
 import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { Icon } from '@/components/primitives/icon';
@@ -18,6 +18,9 @@ const TABS = [
     { routeName: 'reports', labelKey: 'reports', icon: ChartNoAxesColumn },
     { routeName: 'settings', labelKey: 'settings', icon: Settings2 },
 ] as const;
+
+// iOS has no accessibility trait for a tab.
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 const styles = StyleSheet.create((theme) => ({
     bar: (bottomInset: number) => ({
@@ -59,7 +62,7 @@ export const TabBar: FC<BottomTabBarProps> = ({ state, navigation, insets }) => 
                     return (
                         <Pressable
                             key={routeName}
-                            role="tab"
+                            role={TAB_ROLE}
                             aria-selected={isSelected}
                             style={styles.tab}
                             onPress={() => handlePress(routeName)}

@@ -50,6 +50,8 @@ export const AppProviders: FC<PropsWithChildren> = ({ children }) => {
             </KeyboardProvider>
             <Toaster
                 theme={isDark ? 'dark' : 'light'}
+                // The overlay window would take VoiceOver's focus for as long as a toast shows.
+                fullWindowOverlay={false}
                 duration={2500}
                 visibleToasts={1}
                 toastOptions={{

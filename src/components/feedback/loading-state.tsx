@@ -16,7 +16,7 @@ export const LoadingState: FC = () => {
         <View style={styles.container}>
             <ActivityIndicator
                 accessible
-                aria-label={t('state.loading')}
+                accessibilityLabel={t('state.loading')}
                 color={theme.colors.mutedText}
             />
         </View>

@@ -25,10 +25,8 @@ const styles = StyleSheet.create((theme) => ({
     label: { flexShrink: 1 },
 }));
 
-export const OfflineBanner: FC = () => {
+const OfflineNotice: FC = () => {
     const { t } = useTranslation();
-    if (useIsOnline()) return null;
-
     return (
         <View role="status" style={styles.banner}>
             <Icon source={WifiOff} size={16} />
@@ -38,3 +36,6 @@ export const OfflineBanner: FC = () => {
         </View>
     );
 };
+
+/** The notice is its own component so that it reads the current theme each time it mounts. */
+export const OfflineBanner: FC = () => (useIsOnline() ? null : <OfflineNotice />);

@@ -16,7 +16,8 @@ export const FormScreen: FC<FormScreenProps> = ({ header, footer, children }) =>
     return (
         <Screen>
             {header}
-            <ScrollContent>{children}</ScrollContent>
+            {/* Android ignores a drag when only the keyboard's inset makes a short form scroll. */}
+            <ScrollContent mode="layout">{children}</ScrollContent>
             <KeyboardStickyView offset={{ opened: bottom }}>
                 <ScreenFooter>{footer}</ScreenFooter>
             </KeyboardStickyView>

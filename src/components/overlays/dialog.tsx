@@ -45,7 +45,12 @@ export const Dialog: FC<DialogProps> = ({ isOpen, title, actions, onClose, child
                 visible={isOpen}
                 overlayAccessibilityLabel={t('action.close')}
                 style={{ paddingBottom: keyboardHeight }}
-                contentContainerStyle={{ flexShrink: 1, shadowColor: 'transparent' }}
+                // On iOS, Paper's surface is two views, and `flexShrink` reaches only the outer.
+                contentContainerStyle={{
+                    flexShrink: 1,
+                    maxHeight: '100%',
+                    shadowColor: 'transparent',
+                }}
                 onDismiss={onClose}
             >
                 <View role="dialog" aria-modal aria-label={title} style={styles.dialog}>

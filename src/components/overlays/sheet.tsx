@@ -6,7 +6,7 @@ import BottomSheet, {
 import X from 'lucide-react-native/icons/x';
 import { type FC, type PropsWithChildren, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Platform, View } from 'react-native';
+import { BackHandler, Keyboard, Platform, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { StyleSheet } from 'react-native-unistyles';
@@ -68,7 +68,11 @@ export const Sheet: FC<SheetProps> = ({ isOpen, title, onClose, children }) => {
 
     useEffect(() => {
         isOpenRef.current = isOpen;
-        if (isOpen) return sheetRef.current?.expand();
+        if (isOpen) {
+            Keyboard.dismiss();
+            sheetRef.current?.expand();
+            return;
+        }
         sheetRef.current?.close();
         const timer = setTimeout(() => setIsMounted(false), ANIMATION.duration);
         return () => clearTimeout(timer);
@@ -105,6 +109,7 @@ export const Sheet: FC<SheetProps> = ({ isOpen, title, onClose, children }) => {
             >
                 <BottomSheetScrollView>
                     <View
+                        collapsable={false}
                         role="dialog"
                         aria-modal
                         aria-label={title}

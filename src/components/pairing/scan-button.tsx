@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/buttons/button';
 import { useIsOnline } from '@/hooks/use-is-online';
 
-import { OfflineHint } from './offline-hint';
+import { OfflineHint } from '@/components/feedback/offline-hint';
 
 export const ScanButton: FC<{ isRescan?: boolean }> = ({ isRescan = false }) => {
     const { t } = useTranslation(['scan', 'common']);

@@ -1,9 +1,9 @@
 import { router, useNavigation } from 'expo-router';
 import type { FC } from 'react';
-import { toast } from 'sonner-native';
 
 import { Button, type ButtonProps } from '@/components/buttons/button';
 import { InlineError } from '@/components/feedback/inline-error';
+import { showToast } from '@/components/feedback/show-toast';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { describeError } from '@/locale/describe-error';
 import { useEndPairing } from '@/queries/pairing';
@@ -18,7 +18,7 @@ export const UnlinkButton: FC<UnlinkButtonProps> = ({ pairingId, successMessage,
     const navigation = useNavigation();
     const isOnline = useIsOnline();
     const { mutate, isPending, error } = useEndPairing(() => {
-        toast.success(successMessage);
+        showToast(successMessage);
         if (navigation.isFocused()) router.dismissTo('/');
     });
 

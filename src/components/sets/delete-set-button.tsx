@@ -3,13 +3,13 @@ import { type FC, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/buttons/button';
-import { Text } from '@/components/primitives/text';
+import { OfflineHint } from '@/components/feedback/offline-hint';
 import { useIsOnline } from '@/hooks/use-is-online';
 
 import { DeleteSetDialog, type SetActionProps } from './delete-set-dialog';
 
 export const DeleteSetButton: FC<SetActionProps> = (props) => {
-    const { t } = useTranslation(['setActions', 'common']);
+    const { t } = useTranslation('setActions');
     const isOnline = useIsOnline();
     const [isDialogOpen, setIsDialogOpen] = useState(false);
 
@@ -22,11 +22,7 @@ export const DeleteSetButton: FC<SetActionProps> = (props) => {
                 disabled={!isOnline}
                 onPress={() => setIsDialogOpen(true)}
             />
-            {isOnline ? null : (
-                <Text isCentered variant="caption" tone="muted">
-                    {t('common:offline.needsNetwork')}
-                </Text>
-            )}
+            <OfflineHint />
             <DeleteSetDialog
                 {...props}
                 isOpen={isDialogOpen}

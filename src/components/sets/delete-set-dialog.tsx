@@ -1,8 +1,8 @@
 import type { SessionSet } from '@solemap/core';
 import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
-import { toast } from 'sonner-native';
 
+import { showToast } from '@/components/feedback/show-toast';
 import { ConfirmDialog } from '@/components/overlays/confirm-dialog';
 import { Text } from '@/components/primitives/text';
 import { useSession } from '@/queries/sessions';
@@ -33,7 +33,7 @@ export const DeleteSetDialog: FC<DeleteSetDialogProps> = ({
     const { data: session } = useSession(sessionId);
     const isLastSet = session?.sets.every(({ id }) => id === set.id);
     const deletion = useDeleteSet(() => {
-        toast.success(t(isLastSet ? 'delete.deletedWithSession' : 'delete.deleted'));
+        showToast(t(isLastSet ? 'delete.deletedWithSession' : 'delete.deleted'));
         onClose();
         onDeleted?.();
     });

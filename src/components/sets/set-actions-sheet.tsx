@@ -7,9 +7,9 @@ import Trash from 'lucide-react-native/icons/trash';
 import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { toast } from 'sonner-native';
 
 import { InlineError } from '@/components/feedback/inline-error';
+import { showToast } from '@/components/feedback/show-toast';
 import { ListRow } from '@/components/layout/list-row';
 import { Sheet } from '@/components/overlays/sheet';
 import { Icon } from '@/components/primitives/icon';
@@ -48,7 +48,7 @@ export const SetActionsSheet: FC<SetActionsSheetProps> = ({ set, isOpen, onDelet
             { isWarmup: !set.isWarmup },
             {
                 onSuccess: ({ isWarmup }) => {
-                    toast.success(t(isWarmup ? 'warmup.marked' : 'warmup.unmarked'));
+                    showToast(t(isWarmup ? 'warmup.marked' : 'warmup.unmarked'));
                     onClose();
                 },
             },

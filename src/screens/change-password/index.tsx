@@ -1,9 +1,9 @@
 import KeyRound from 'lucide-react-native/icons/key-round';
 import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
-import { toast } from 'sonner-native';
 import * as z from 'zod';
 
+import { showToast } from '@/components/feedback/show-toast';
 import { FormIntro } from '@/components/forms/form-intro';
 import { PasswordField } from '@/components/forms/password-field';
 import { SaveFormScreen } from '@/components/forms/save-form-screen';
@@ -27,7 +27,7 @@ export const ChangePasswordScreen: FC = () => {
             name: 'currentPassword',
             message: t('password.wrongCurrent'),
         },
-        onSuccess: () => toast.success(t('auth:password.changed')),
+        onSuccess: () => showToast(t('auth:password.changed')),
     });
 
     return (

@@ -11,7 +11,7 @@ import { OfflineBanner } from '@/components/feedback/offline-banner';
 import { TextField } from '@/components/forms/text-field';
 import { FormScreen } from '@/components/layout/form-screen';
 import { ScreenHeader } from '@/components/layout/screen-header';
-import { OfflineHint } from '@/components/pairing/offline-hint';
+import { OfflineHint } from '@/components/feedback/offline-hint';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { describeError } from '@/locale/describe-error';
 import { openChooseMode } from '@/navigation/open-choose-mode';

@@ -1,5 +1,6 @@
 import { focusManager } from '@tanstack/react-query';
 import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 import { createTestApp } from '@solemap/dev/app/testing';
 
@@ -80,4 +81,16 @@ test('offers Retry when the camera does not start', async () => {
     await pressButton('Retry');
 
     expect(await screen.findByTestId('camera')).toBeOnTheScreen();
+});
+
+test('offers a new prompt beside the settings link where Android allows one', async () => {
+    mockGetPermission.mockResolvedValue({ status: 'denied', canAskAgain: true });
+    const app = await createTestApp();
+    await app.launchSignedIn('/scan');
+
+    await screen.findByRole('button', { name: 'Open settings' });
+
+    expect(screen.queryAllByRole('button', { name: 'Allow camera' })).toHaveLength(
+        Platform.OS === 'android' ? 1 : 0,
+    );
 });

@@ -10,7 +10,7 @@ import { MassField } from '@/components/forms/mass-field';
 import { FormScreen } from '@/components/layout/form-screen';
 import { ScreenHeader } from '@/components/layout/screen-header';
 import { ModePicker } from '@/components/pairing/mode-picker';
-import { OfflineHint } from '@/components/pairing/offline-hint';
+import { OfflineHint } from '@/components/feedback/offline-hint';
 import { UnlinkButton } from '@/components/pairing/unlink-button';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { describeError } from '@/locale/describe-error';

@@ -2,9 +2,9 @@ import type { User } from '@solemap/core';
 import { useLocalSearchParams } from 'expo-router';
 import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
-import { toast } from 'sonner-native';
 import * as z from 'zod';
 
+import { showToast } from '@/components/feedback/show-toast';
 import { MassField } from '@/components/forms/mass-field';
 import { NameField } from '@/components/forms/name-field';
 import { SaveFormScreen } from '@/components/forms/save-form-screen';
@@ -26,7 +26,7 @@ export const ProfileForm: FC<{ user: User }> = ({ user }) => {
             bodyWeightKg: { kg: user.bodyWeightKg },
         },
         mutation: updateUser,
-        onSuccess: () => toast.success(t('profile.saved')),
+        onSuccess: () => showToast(t('profile.saved')),
     });
 
     return (

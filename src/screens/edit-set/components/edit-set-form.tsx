@@ -9,8 +9,8 @@ import {
 import { type FC, useState } from 'react';
 import { Controller, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { toast } from 'sonner-native';
 
+import { showToast } from '@/components/feedback/show-toast';
 import { MassField } from '@/components/forms/mass-field';
 import { SaveFormScreen } from '@/components/forms/save-form-screen';
 import { useMassSchemas } from '@/components/forms/use-mass-schemas';
@@ -53,7 +53,7 @@ export const EditSetForm: FC<{ set: SessionSet }> = ({ set }) => {
         },
         mutation,
         onSuccess: (_, changes) => {
-            if (Object.keys(changes).length > 0) toast.success(t('edit.saved'));
+            if (Object.keys(changes).length > 0) showToast(t('edit.saved'));
         },
     });
     const { control } = form;

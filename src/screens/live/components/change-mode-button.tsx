@@ -7,7 +7,7 @@ import { IconButton } from '@/components/buttons/icon-button';
 import { InlineError } from '@/components/feedback/inline-error';
 import { Sheet } from '@/components/overlays/sheet';
 import { ModePicker } from '@/components/pairing/mode-picker';
-import { OfflineHint } from '@/components/pairing/offline-hint';
+import { OfflineHint } from '@/components/feedback/offline-hint';
 import { Text } from '@/components/primitives/text';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { describeError } from '@/locale/describe-error';

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/buttons/button';
 import { ScreenFooter } from '@/components/layout/screen';
-import { OfflineHint } from '@/components/pairing/offline-hint';
+import { OfflineHint } from '@/components/feedback/offline-hint';
 import { ScanButton } from '@/components/pairing/scan-button';
 import { UnlinkButton } from '@/components/pairing/unlink-button';
 

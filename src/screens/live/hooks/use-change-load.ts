@@ -1,8 +1,8 @@
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { useNavigation } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { toast } from 'sonner-native';
 
+import { showToast } from '@/components/feedback/show-toast';
 import { useFormat } from '@/hooks/use-format';
 import { requestLoad } from '@/queries/pairing-load';
 
@@ -14,7 +14,8 @@ export const useChangeLoad = (pairingId: string): ((loadKg: number) => void) => 
     // Live shows the failure inline, so the toast is for a user who has left it.
     const reportFailure = (loadKg: number): void => {
         void notificationAsync(NotificationFeedbackType.Error);
-        if (!navigation.isFocused()) toast.error(t('load.failed', { load: formatMass(loadKg) }));
+        if (!navigation.isFocused())
+            showToast(t('load.failed', { load: formatMass(loadKg) }), 'error');
     };
 
     return (loadKg) => requestLoad({ pairingId, loadKg }, reportFailure);

@@ -9,7 +9,7 @@ import { StateMessage } from '@/components/feedback/state-message';
 import { ScreenFooter } from '@/components/layout/screen';
 import { StackScreen } from '@/components/layout/stack-screen';
 import { AttemptStatus } from '@/components/pairing/attempt-status';
-import { OfflineHint } from '@/components/pairing/offline-hint';
+import { OfflineHint } from '@/components/feedback/offline-hint';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { usePairingAttempt } from '@/queries/pairing-attempt';
 

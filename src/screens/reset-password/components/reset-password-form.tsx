@@ -2,11 +2,11 @@ import { router } from 'expo-router';
 import MailCheck from 'lucide-react-native/icons/mail-check';
 import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
-import { toast } from 'sonner-native';
 import * as z from 'zod';
 
 import { Button } from '@/components/buttons/button';
 import { InlineError } from '@/components/feedback/inline-error';
+import { showToast } from '@/components/feedback/show-toast';
 import { FormIntro } from '@/components/forms/form-intro';
 import { PasswordField } from '@/components/forms/password-field';
 import { TextField } from '@/components/forms/text-field';
@@ -34,17 +34,14 @@ export const ResetPasswordForm: FC<{ email: string }> = ({ email }) => {
         mutation: confirmReset,
         fieldRefusal: { code: 'invalid_reset_code', name: 'resetCode' },
         onSuccess: (_, { password }) => {
-            toast.success(t('password.changed'));
+            showToast(t('password.changed'));
             // The code is spent, so a failed login is retried on Sign-in.
             signIn.mutate({ email, password }, { onError: () => router.dismissTo('/sign-in') });
         },
     });
 
     const resendCode = (): void =>
-        requestReset.mutate(
-            { email },
-            { onSuccess: () => toast.success(t('resetPassword.resent')) },
-        );
+        requestReset.mutate({ email }, { onSuccess: () => showToast(t('resetPassword.resent')) });
 
     return (
         <FormScreen

@@ -17,7 +17,7 @@ import { Viewfinder } from './viewfinder';
 export const Scanner: FC<{ onScan: (payload: string) => void }> = ({ onScan }) => {
     const { t } = useTranslation(['scan', 'common']);
     const isFocused = useIsFocused();
-    const { status, requestPermission } = useCameraAccess();
+    const { status, canPromptAgain, requestPermission } = useCameraAccess();
     const [hasCameraFailed, setHasCameraFailed] = useState(false);
 
     if (!status) return <LoadingState />;
@@ -39,7 +39,11 @@ export const Scanner: FC<{ onScan: (payload: string) => void }> = ({ onScan }) =
                 title={t('denied.title')}
                 description={t('denied.description')}
             >
+                {canPromptAgain ? (
+                    <Button label={t('denied.allow')} onPress={requestPermission} />
+                ) : null}
                 <Button
+                    variant={canPromptAgain ? 'secondary' : 'primary'}
                     label={t('denied.action')}
                     onPress={() => void getServices().openSystemSettings()}
                 />

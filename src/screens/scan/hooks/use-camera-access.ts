@@ -1,11 +1,14 @@
 import { PermissionStatus, useCameraPermissions } from 'expo-camera';
 import { useEffect } from 'react';
+import { Platform } from 'react-native';
 
 import { useIsForeground } from '@/hooks/use-is-foreground';
 
 interface CameraAccess {
     /** `undefined` until the system has reported it. */
     status: PermissionStatus | undefined;
+    /** Android reports a dismissed prompt and a lapsed one-time grant as denied, yet asks again. */
+    canPromptAgain: boolean;
     requestPermission: () => unknown;
 }
 
@@ -23,5 +26,6 @@ export const useCameraAccess = (): CameraAccess => {
         if (status === PermissionStatus.UNDETERMINED) void requestPermission();
     }, [status, requestPermission]);
 
-    return { status, requestPermission };
+    const canPromptAgain = Platform.OS === 'android' && permission?.canAskAgain === true;
+    return { status, canPromptAgain, requestPermission };
 };

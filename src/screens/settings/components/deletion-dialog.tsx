@@ -17,6 +17,16 @@ const styles = StyleSheet.create((theme) => ({
     }),
 }));
 
+const DeletionStep: FC<{ step: (typeof STEPS)[number] }> = ({ step }) => {
+    const { t } = useTranslation('settings');
+    return (
+        <View accessible style={styles.step(step === 'erasure')}>
+            <Text variant="strong">{t(`deletion.${step}.title`)}</Text>
+            <Text tone="muted">{t(`deletion.${step}.description`)}</Text>
+        </View>
+    );
+};
+
 export const DeletionDialog: FC<{ isOpen: boolean; onClose: () => void }> = (props) => {
     const { t } = useTranslation('settings');
     const requestDeletion = useRequestDeletion();
@@ -31,10 +41,7 @@ export const DeletionDialog: FC<{ isOpen: boolean; onClose: () => void }> = (pro
             onConfirm={() => requestDeletion.mutate()}
         >
             {STEPS.map((step) => (
-                <View key={step} accessible style={styles.step(step === 'erasure')}>
-                    <Text variant="strong">{t(`deletion.${step}.title`)}</Text>
-                    <Text tone="muted">{t(`deletion.${step}.description`)}</Text>
-                </View>
+                <DeletionStep key={step} step={step} />
             ))}
         </ConfirmDialog>
     );

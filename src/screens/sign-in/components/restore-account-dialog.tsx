@@ -2,8 +2,8 @@ import type { LoginRequest } from '@solemap/core';
 import { type FC, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
-import { toast } from 'sonner-native';
 
+import { showToast } from '@/components/feedback/show-toast';
 import { ConfirmDialog } from '@/components/overlays/confirm-dialog';
 import { useSignIn } from '@/queries/auth';
 
@@ -15,7 +15,7 @@ interface RestoreAccountDialogProps {
 
 export const RestoreAccountDialog: FC<RestoreAccountDialogProps> = ({ credentials, onClose }) => {
     const { t } = useTranslation('auth');
-    const signIn = useSignIn(() => toast.success(t('restore.done')));
+    const signIn = useSignIn(() => showToast(t('restore.done')));
 
     useEffect(() => {
         if (credentials) Keyboard.dismiss();
