@@ -31,6 +31,20 @@ test('history', async ({ account, app, clock, network, page }) => {
     await captureScreen(page, 'history-not-saved');
 });
 
+test('history without data', async ({ account, app, monitor, page }) => {
+    await app.launchSignedIn(account, '/history');
+    await expect(page.getByText('No workouts in this month')).toBeVisible();
+    await captureScreen(page, 'history-empty');
+
+    monitor.allowFailures(429);
+    await page.route(/\/sessions\?/, (route) =>
+        route.fulfill({ status: 429, json: { code: 'rate_limited', message: 'Rate limited' } }),
+    );
+    await page.getByRole('button', { name: 'Previous month' }).click();
+    await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
+    await captureScreen(page, 'history-error');
+});
+
 test('session', async ({ account, app, network, page }) => {
     const [session] = await account.seedSessions([
         {

@@ -79,7 +79,10 @@ export const SessionRow: FC<SessionRowProps> = ({ session, canDelete, onDelete }
             renderRightActions={renderSwipeAction}
             onSwipeableOpenStartDrag={() => (isSwipingRef.current = true)}
             onSwipeableWillOpen={onDelete}
-            onSwipeableOpen={() => swipeableRef.current?.close()}
+            onSwipeableOpen={() => {
+                isSwipingRef.current = false;
+                swipeableRef.current?.close();
+            }}
             onSwipeableClose={() => (isSwipingRef.current = false)}
         >
             <View style={styles.card}>
