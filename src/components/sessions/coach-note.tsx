@@ -3,9 +3,9 @@ import { type FC, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type TextInput as NativeTextInput, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
-import { toast } from 'sonner-native';
 
 import { Button } from '@/components/buttons/button';
+import { showToast } from '@/components/feedback/show-toast';
 import { TextInput } from '@/components/forms/text-input';
 import { Card } from '@/components/primitives/card';
 import { Text } from '@/components/primitives/text';
@@ -54,7 +54,7 @@ const CoachNoteEditor: FC<CoachNoteProps & { savedText: string }> = ({ sessionId
         if (isTooLong) return inputRef.current?.focus();
         inputRef.current?.blur();
         mutation.mutate(text, {
-            onSuccess: ({ coachNote }) => toast.success(t(coachNote ? 'saved' : 'removed')),
+            onSuccess: ({ coachNote }) => showToast(t(coachNote ? 'saved' : 'removed')),
         });
     };
 

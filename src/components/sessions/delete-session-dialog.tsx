@@ -1,8 +1,8 @@
 import { groupSetsByDay, sumTotals, type TrainingSession } from '@solemap/core';
 import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
-import { toast } from 'sonner-native';
 
+import { showToast } from '@/components/feedback/show-toast';
 import { ConfirmDialog } from '@/components/overlays/confirm-dialog';
 import { Text } from '@/components/primitives/text';
 import { useFormat } from '@/hooks/use-format';
@@ -22,7 +22,7 @@ export const DeleteSessionDialog: FC<DeleteSessionDialogProps> = ({ session, isO
     const { formatDayAndTime, formatMass } = useFormat();
     const noteDraft = useCoachNoteDraft(session.id);
     const mutation = useDeleteSession(() => {
-        toast.success(t('deletion.done'));
+        showToast(t('deletion.done'));
         onClose();
     });
 

@@ -4,7 +4,7 @@ import { type FC, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/buttons/button';
-import { Text } from '@/components/primitives/text';
+import { OfflineHint } from '@/components/feedback/offline-hint';
 import { DeleteSessionDialog } from '@/components/sessions/delete-session-dialog';
 import { useIsOnline } from '@/hooks/use-is-online';
 
@@ -22,11 +22,7 @@ export const DeleteSessionButton: FC<{ session: TrainingSession }> = ({ session 
                 disabled={!isOnline}
                 onPress={() => setIsDialogOpen(true)}
             />
-            {isOnline ? null : (
-                <Text isCentered variant="caption" tone="muted">
-                    {t('deletion.offline')}
-                </Text>
-            )}
+            <OfflineHint />
             <DeleteSessionDialog
                 session={session}
                 isOpen={isDialogOpen}

@@ -2,9 +2,9 @@ import type { TrainingSession } from '@solemap/core';
 import { useIsFocused } from 'expo-router';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { toast } from 'sonner-native';
 
 import { hasErrorCode } from '@/api/errors';
+import { showToast } from '@/components/feedback/show-toast';
 import { navigateBack } from '@/navigation/navigate-back';
 import { applySetsDeletion } from '@/queries/record-cache';
 
@@ -22,7 +22,7 @@ export const useCloseWhenDeleted = (
 
     useEffect(() => {
         if (!session?.sets.length || !hasErrorCode(error, 'not_found')) return;
-        toast(t('deletion.alreadyDone'));
+        showToast(t('deletion.alreadyDone'), 'info');
         applySetsDeletion(session.id, session.sets);
     }, [session, error, t]);
 
