@@ -79,10 +79,7 @@ export const SessionRow: FC<SessionRowProps> = ({ session, canDelete, onDelete }
             renderRightActions={renderSwipeAction}
             onSwipeableOpenStartDrag={() => (isSwipingRef.current = true)}
             onSwipeableWillOpen={onDelete}
-            onSwipeableOpen={() => {
-                isSwipingRef.current = false;
-                swipeableRef.current?.close();
-            }}
+            onSwipeableOpen={() => swipeableRef.current?.close()}
             onSwipeableClose={() => (isSwipingRef.current = false)}
         >
             <View style={styles.card}>
