@@ -2,6 +2,7 @@ export * from './accounts';
 export * from './analysis';
 export * from './errors';
 export * from './frames';
+export * from './instant';
 export * from './kiosk';
 export * from './limits';
 export * from './measurement';

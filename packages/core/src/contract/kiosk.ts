@@ -29,10 +29,14 @@ export const setUploadSchema = z.object({
     frameRateHz: z.literal(FRAME_RATE_HZ),
     frames: z.array(frameSchema).min(2).max(MAX_FRAME_COUNT),
     repBoundaries: z.array(repSpanSchema).min(1).max(MAX_REP_COUNT),
-    recordedAt: instantSchema.optional(),
-    mode: modeSchema.optional(),
-    exercise: exerciseSchema.optional(),
-    loadKg: loadKgSchema.optional(),
+    // Any string passes, because a refusal is final and would lose the set.
+    recordedAt: z
+        .string()
+        .nullish()
+        .describe('An ISO 8601 instant with an offset. Other text counts as missing'),
+    mode: modeSchema.nullish(),
+    exercise: exerciseSchema.nullish(),
+    loadKg: loadKgSchema.nullish(),
 });
 export type SetUpload = z.infer<typeof setUploadSchema>;
 

@@ -30,16 +30,16 @@ export const isPairingOpen = (pairing: Pick<Pairing, 'state'> | null | undefined
 
 export const createPairingRequestSchema = z.object({
     nonce: z.string(),
-    mode: modeSchema.optional(),
-    loadKg: loadKgSchema.optional(),
-    requestId: idSchema.toLowerCase().optional(),
+    mode: modeSchema.nullish(),
+    loadKg: loadKgSchema.nullish(),
+    requestId: idSchema.toLowerCase().nullish(),
 });
 export type CreatePairingRequest = z.infer<typeof createPairingRequestSchema>;
 
 export const updatePairingRequestSchema = z.object({
-    mode: modeSchema.optional(),
-    loadKg: loadKgSchema.optional(),
-    exercise: exerciseSchema.optional(),
+    mode: modeSchema.nullish(),
+    loadKg: loadKgSchema.nullish(),
+    exercise: exerciseSchema.nullish(),
 });
 export type UpdatePairingRequest = z.infer<typeof updatePairingRequestSchema>;
 

@@ -1,12 +1,13 @@
 import * as z from 'zod';
 
+import { instantInputSchema } from './instant';
 import {
     DEFAULT_SET_LIST_LIMIT,
     MAX_POLL_TIMEOUT_MS,
     MAX_SESSION_RANGE_DAYS,
     MAX_SET_LIST_LIMIT,
 } from './limits';
-import { exerciseSchema, instantSchema } from './primitives';
+import { exerciseSchema } from './primitives';
 
 const MAX_SESSION_RANGE_MS = MAX_SESSION_RANGE_DAYS * 24 * 60 * 60 * 1000;
 
@@ -18,7 +19,7 @@ export const workoutPollQuerySchema = z.object({
 });
 export type WorkoutPollQuery = z.infer<typeof workoutPollQuerySchema>;
 
-const rangeBoundSchema = instantSchema.refine(
+const rangeBoundSchema = instantInputSchema.refine(
     (instant) => {
         const year = new Date(instant).getUTCFullYear();
         return year >= 1 && year <= 9999;

@@ -63,6 +63,25 @@ describe.each(STORAGE_KINDS)('scanning on %s storage', (kind) => {
         expect(outcomes.sort()).toEqual(['201', '410 expired']);
     });
 
+    it('treats a null field of a scan, a change or an upload as missing', async () => {
+        const { user, kiosk } = await startServer();
+        const nullFields = { mode: null, exercise: null, loadKg: null };
+        const expected = { exercise: 'deadlift', loadKg: 80 };
+
+        const pairing = await user.scanKiosk(kiosk, { ...nullFields, requestId: null });
+        expect(pairing).toMatchObject({ state: 'pending', loadKg: 0 });
+
+        const path = `/pairings/${pairing.id}`;
+        await user.patch(path, { mode: 'pt', ...expected });
+        expect((await user.patch(path, nullFields)).body).toMatchObject(expected);
+
+        const { setId } = await kiosk.storeSet(pairing.id, { ...nullFields, recordedAt: null });
+        expect((await user.get(`/sets/${setId}`)).body).toMatchObject({
+            ...expected,
+            recordedAt: getInstant(),
+        });
+    });
+
     it('answers a repeated requestId with the same pairing, for that user only', async () => {
         const { user, kiosk, signUp } = await startServer();
         const scan = { nonce: await kiosk.createNonce(), requestId: randomUUID() };

@@ -58,7 +58,7 @@ export const applyScan = async (
     transaction: Repositories,
     clock: Clock,
     principal: Principal,
-    { nonce, mode, loadKg = 0, requestId }: CreatePairingRequest,
+    { nonce, mode, loadKg, requestId }: CreatePairingRequest,
 ): Promise<ScanResult | null> => {
     const { userId, familyId } = principal;
     await lockPrincipal(transaction, principal);
@@ -89,7 +89,7 @@ export const applyScan = async (
         requestId: requestId ?? null,
         mode: mode ?? null,
         exercise: mode ? resolveExercise(mode) : null,
-        loadKg,
+        loadKg: loadKg ?? 0,
         startedAt: now,
         lastHeartbeatAt: now,
         lastPhoneHeartbeatAt: now,
