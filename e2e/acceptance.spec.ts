@@ -1,12 +1,15 @@
-import type { Page } from '@playwright/test';
-
-import { expect, test } from './support';
-
-const getButton = (page: Page, name: string | RegExp) =>
-    page.getByRole('button', { name, exact: true });
-
-/** Matches a number by its accessible name, in which a mass has a no-break space. */
-const getMetric = (page: Page, name: string) => page.getByRole('group', { name, exact: true });
+import {
+    confirmDeletion,
+    expect,
+    expectScreen,
+    getButton,
+    getCoachNoteField,
+    getExactButton,
+    getField,
+    getMetric,
+    openTab,
+    test,
+} from './support';
 
 const getLuminance = (color: string | null) => {
     const [red, green, blue] = color!.match(/\d+/g)!.map(Number);
@@ -15,10 +18,10 @@ const getLuminance = (color: string | null) => {
 
 test('New account: Home shows the empty-state prompt and zero volume', async ({ app, page }) => {
     await app.launch();
-    await getButton(page, 'Create account').click();
-    await page.getByRole('textbox', { name: 'E-mail' }).fill('new@solemap.test');
-    await page.getByRole('textbox', { name: 'Password' }).fill('a new password');
-    await getButton(page, 'Create account').click();
+    await getExactButton(page, 'Create account').click();
+    await getField(page, 'E-mail').fill('new@solemap.test');
+    await getField(page, 'Password').fill('a new password');
+    await getExactButton(page, 'Create account').click();
 
     await expect(page.getByText('No workouts yet — scan a kiosk QR to begin.')).toBeVisible();
     await expect(getMetric(page, 'Volume: 0 kg')).toBeVisible();
@@ -32,14 +35,14 @@ test('Camera denied: Scan explains why and links to the settings', async ({
 }) => {
     await camera.denyPermission();
     await app.launchSignedIn(account);
-    await getButton(page, 'Scan kiosk').click();
+    await getExactButton(page, 'Scan kiosk').click();
     await expect(page.getByText(/Solemap needs the camera/)).toBeVisible();
 
     const dialogMessage = page.waitForEvent('dialog').then(async (dialog) => {
         await dialog.dismiss();
         return dialog.message();
     });
-    await getButton(page, 'Open settings').click();
+    await getExactButton(page, 'Open settings').click();
     expect(await dialogMessage).toContain('site settings');
 });
 
@@ -56,12 +59,12 @@ test('Expired code: a nonce older than 60 s shows "Code expired" with Retry', as
     camera.showQrCode((await kiosk.createNonce()).qrPayload);
     await app.launchSignedIn(account);
     await clock.advanceTime(61_000);
-    await getButton(page, 'Scan kiosk').click();
+    await getExactButton(page, 'Scan kiosk').click();
 
     await expect(page.getByText('Code expired — refresh the kiosk screen')).toBeVisible();
     camera.showQrCode((await kiosk.createNonce()).qrPayload);
-    await getButton(page, 'Retry').click();
-    await expect(page.getByRole('heading', { name: 'Choose mode' })).toBeVisible();
+    await getExactButton(page, 'Retry').click();
+    await expectScreen(page, 'Choose mode');
 });
 
 test('Successful link: a scan and Squat leave Home linked and the pairing active', async ({
@@ -72,12 +75,12 @@ test('Successful link: a scan and Squat leave Home linked and the pairing active
     page,
 }) => {
     await app.launchSignedIn(account);
-    await getButton(page, 'Scan kiosk').click();
+    await getExactButton(page, 'Scan kiosk').click();
     camera.showQrCode((await kiosk.createNonce()).qrPayload);
     await page.getByRole('radio', { name: 'Squat' }).click();
-    await page.getByRole('textbox', { name: 'Load' }).fill('60');
-    await getButton(page, 'Confirm').click();
-    await getButton(page, 'Leave Live').click();
+    await getField(page, 'Load').fill('60');
+    await getExactButton(page, 'Confirm').click();
+    await getExactButton(page, 'Leave Live').click();
 
     await expect(page.getByText('Linked to Rack 2')).toBeVisible();
     const { data } = await account.api.get('/pairings/active');
@@ -153,7 +156,7 @@ test('COG colors: the path has the descent color up to bottomT and the ascent co
     });
     await app.launchSignedIn(account, `/sets/${setId}`);
 
-    await getButton(page, 'Play').click();
+    await getExactButton(page, 'Play').click();
     await expect(page.getByTestId('playback-position')).toContainText('Descent');
     await expect(page.getByTestId('playback-position')).toContainText('Ascent');
 
@@ -190,15 +193,15 @@ test('Delete set: the session volume becomes 200 kg and the week drops by 300 kg
     await app.launchSignedIn(account, '/reports');
     await expect(getMetric(page, 'Volume: 500 kg')).toBeVisible();
 
-    await page.getByRole('tab', { name: 'History' }).click();
+    await openTab(page, 'History');
     await getButton(page, /^Squat · 2 sets/).click();
     await getButton(page, /^Set 1/).click();
-    await getButton(page, 'Delete set').click();
-    await page.getByRole('dialog').getByRole('button', { name: 'Delete' }).click();
+    await getExactButton(page, 'Delete set').click();
+    await confirmDeletion(page);
 
     await expect(getMetric(page, 'Session volume: 200 kg')).toBeVisible();
-    await getButton(page, 'Back').click();
-    await page.getByRole('tab', { name: 'Reports' }).click();
+    await getExactButton(page, 'Back').click();
+    await openTab(page, 'Reports');
     await expect(getMetric(page, 'Volume: 200 kg')).toBeVisible();
 });
 
@@ -214,11 +217,11 @@ test('Weekly report: the bars of Monday and Sunday appear under one total', asyn
         { sets: [{ recordedAt: '2027-01-10T18:00:00Z', loadKg: 40, reps: 5 }] },
     ]);
     await app.launchSignedIn(account);
-    await getButton(page, 'Reports').click();
+    await getExactButton(page, 'Reports').click();
 
     await expect(page.getByRole('radio', { name: 'Week' })).toBeChecked();
-    await expect(getButton(page, 'Monday, January 4: 300 kg')).toBeVisible();
-    await expect(getButton(page, 'Sunday, January 10: 200 kg')).toBeVisible();
+    await expect(getExactButton(page, 'Monday, January 4: 300 kg')).toBeVisible();
+    await expect(getExactButton(page, 'Sunday, January 10: 200 kg')).toBeVisible();
     await expect(getMetric(page, 'Volume: 500 kg')).toBeVisible();
 });
 
@@ -237,8 +240,8 @@ test('Offline: History shows the saved sessions under the banner, and Scan is di
     await network.goOffline();
     await app.launch();
 
-    await expect(getButton(page, 'Scan kiosk')).toBeDisabled();
-    await getButton(page, 'History').click();
+    await expect(getExactButton(page, 'Scan kiosk')).toBeDisabled();
+    await getExactButton(page, 'History').click();
     await expect(getButton(page, /^Squat · 1 set · 300\skg/)).toBeVisible();
     await expect(page.getByRole('status')).toHaveText('Offline — showing saved data');
 });
@@ -260,7 +263,7 @@ test('Session restore: a relaunch with an expired access token lands on Home', a
     const refreshResponse = page.waitForResponse(/\/auth\/refresh$/);
     await app.launch();
 
-    await expect(page.getByRole('heading', { name: 'Home' })).toBeVisible();
+    await expectScreen(page, 'Home');
     expect((await refreshResponse).status()).toBe(200);
     await expect(getMetric(page, 'Volume: 300 kg')).toBeVisible();
 });
@@ -275,9 +278,9 @@ test('PT coach note: 501 characters are refused with a length message', async ({
     const { setId, sessionId } = await kiosk.postSet();
     await app.launchSignedIn(account, `/sets/${setId}`);
 
-    const noteField = page.getByRole('textbox', { name: 'Coach note' });
+    const noteField = getCoachNoteField(page);
     await noteField.fill('a'.repeat(501));
-    await getButton(page, 'Save').click();
+    await getExactButton(page, 'Save').click();
 
     await expect(page.getByRole('alert')).toContainText('at most 500 characters');
     await expect(noteField).toHaveValue('a'.repeat(501));

@@ -1,11 +1,19 @@
-import { createAccount, expect, expectNoAxeViolations, test } from './support';
+import {
+    createAccount,
+    expect,
+    expectNoAxeViolations,
+    getButton,
+    getField,
+    getMetric,
+    test,
+} from './support';
 
 /** What a 320 × 568 screen leaves between the status bar and a decimal keypad. */
 const KEYBOARD_VIEWPORT = { width: 320, height: 332 };
 
 test('fills in the last load of each exercise and keeps a typed one', async ({
-    app,
     account,
+    app,
     kiosk,
     page,
 }) => {
@@ -20,7 +28,7 @@ test('fills in the last load of each exercise and keeps a typed one', async ({
     ]);
     await kiosk.linkAccount(account, { mode: undefined });
     await app.launchSignedIn(account, '/choose-mode');
-    const loadField = page.getByRole('textbox', { name: 'Load' });
+    const loadField = getField(page, 'Load');
     const exerciseGroup = page.getByRole('radiogroup', { name: 'Exercise' });
 
     await expect(loadField).toHaveValue('61.25');
@@ -30,22 +38,22 @@ test('fills in the last load of each exercise and keeps a typed one', async ({
     await loadField.fill('1,000');
     await page.getByRole('radio', { name: 'PT' }).click();
     await exerciseGroup.getByRole('radio', { name: 'Squat' }).click();
-    await page.getByRole('textbox', { name: 'Body weight' }).fill('29');
-    await page.getByRole('button', { name: 'Confirm' }).click();
+    await getField(page, 'Body weight').fill('29');
+    await getButton(page, 'Confirm').click();
     await expect(page.getByRole('alert')).toContainText(['read two ways', 'from 30 to 250 kg']);
     await expectNoAxeViolations(page);
 
-    await page.getByRole('textbox', { name: 'Body weight' }).fill('80');
+    await getField(page, 'Body weight').fill('80');
     await page.setViewportSize(KEYBOARD_VIEWPORT);
     await loadField.click();
     await loadField.fill('62,5');
     await expect(loadField).toBeInViewport({ ratio: 1 });
-    await expect(page.getByRole('button', { name: 'Confirm' })).toBeInViewport({ ratio: 1 });
-    await page.getByRole('button', { name: 'Confirm' }).click();
+    await expect(getButton(page, 'Confirm')).toBeInViewport({ ratio: 1 });
+    await getButton(page, 'Confirm').click();
 
-    await page.getByRole('button', { name: 'Load for the next set: 62.5 kg' }).click();
+    await getButton(page, 'Load for the next set: 62.5 kg').click();
     await expect(loadField).toBeInViewport({ ratio: 1 });
-    await expect(page.getByRole('button', { name: 'Save' })).toBeInViewport({ ratio: 1 });
+    await expect(getButton(page, 'Save')).toBeInViewport({ ratio: 1 });
     expect((await account.api.get('/me')).data.bodyWeightKg).toBe(80);
     expect((await account.api.get('/pairings/active')).data.pairing).toMatchObject({
         state: 'active',
@@ -56,8 +64,8 @@ test('fills in the last load of each exercise and keeps a typed one', async ({
 });
 
 test('reads pounds back exactly, and survives a failed confirmation', async ({
-    app,
     account,
+    app,
     kiosk,
     monitor,
     network,
@@ -74,18 +82,18 @@ test('reads pounds back exactly, and survives a failed confirmation', async ({
     await app.launchSignedIn(account, '/choose-mode');
 
     await page.getByRole('radio', { name: 'lb' }).click();
-    await expect(page.getByRole('textbox', { name: 'Body weight' })).toHaveValue('176.4');
-    await page.getByRole('textbox', { name: 'Load' }).fill('225');
-    await page.getByRole('button', { name: 'Confirm' }).click();
+    await expect(getField(page, 'Body weight')).toHaveValue('176.4');
+    await getField(page, 'Load').fill('225');
+    await getButton(page, 'Confirm').click();
     await expect(page.getByRole('alert')).toContainText('Solemap is unavailable');
-    await page.getByRole('button', { name: 'Confirm' }).click();
+    await getButton(page, 'Confirm').click();
 
-    await page.getByRole('button', { name: 'Load for the next set: 225.0 lb' }).click();
-    await expect(page.getByRole('textbox', { name: 'Load' })).toHaveValue('225.0');
-    await page.getByRole('button', { name: 'Save' }).click();
+    await getButton(page, 'Load for the next set: 225.0 lb').click();
+    await expect(getField(page, 'Load')).toHaveValue('225.0');
+    await getButton(page, 'Save').click();
     await kiosk.postSet();
     await expect(page.getByTestId('newest-set')).toContainText('225.0 lb × 5');
-    await expect(page.getByRole('group', { name: 'Session volume: 1,125.0 lb' })).toBeVisible();
+    await expect(getMetric(page, 'Session volume: 1,125.0 lb')).toBeVisible();
     expect((await account.api.get('/me')).data.bodyWeightKg).toBe(80);
 });
 
@@ -94,8 +102,8 @@ for (const [endReason, expectedText] of [
     ['timeout', 'The link to Rack 2 timed out'],
 ]) {
     test(`continues the session after a ${endReason}`, async ({
-        app,
         account,
+        app,
         camera,
         clock,
         kiosk,
@@ -116,12 +124,12 @@ for (const [endReason, expectedText] of [
         await expectNoAxeViolations(page);
 
         camera.showQrCode((await kiosk.createNonce()).qrPayload);
-        await page.getByRole('button', { name: 'Scan again' }).click();
-        await expect(page.getByRole('textbox', { name: 'Load' })).toHaveValue('100');
-        await page.getByRole('button', { name: 'Confirm' }).click();
+        await getButton(page, 'Scan again').click();
+        await expect(getField(page, 'Load')).toHaveValue('100');
+        await getButton(page, 'Confirm').click();
         await expect(page.getByText(/^PT · Deadlift · rest/)).toBeVisible();
 
         await kiosk.postSet();
-        await expect(page.getByRole('group', { name: 'Session volume: 900 kg' })).toBeVisible();
+        await expect(getMetric(page, 'Session volume: 900 kg')).toBeVisible();
     });
 }

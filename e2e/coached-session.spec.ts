@@ -1,6 +1,13 @@
 import { readFileSync } from 'node:fs';
-
-import { expect, test } from './support';
+import {
+    expect,
+    getButton,
+    getCoachNoteField,
+    getExactButton,
+    getField,
+    openTab,
+    test,
+} from './support';
 
 const COACH_NOTE = 'Sit between the heels.';
 
@@ -11,8 +18,6 @@ test('a trainer gives a cue, sees what it changed, and exports the sets', async 
     kiosk,
     page,
 }) => {
-    const pressButton = (name: string | RegExp) =>
-        page.getByRole('button', { name, exact: true }).click();
     const postSet = async (pattern: 'forefoot' | 'even') => {
         const { setId } = await kiosk.postSet({ pattern });
         const { data } = await account.api.get(`/sets/${setId}?frames=false`);
@@ -22,62 +27,62 @@ test('a trainer gives a cue, sees what it changed, and exports the sets', async 
 
     await test.step('link in PT mode', async () => {
         await app.launchSignedIn(account);
-        await pressButton('Scan kiosk');
+        await getExactButton(page, 'Scan kiosk').click();
         camera.showQrCode((await kiosk.createNonce()).qrPayload);
         await page.getByRole('radio', { name: 'PT' }).click();
-        await page.getByRole('textbox', { name: 'Load' }).fill('60');
-        await pressButton('Confirm');
+        await getField(page, 'Load').fill('60');
+        await getExactButton(page, 'Confirm').click();
         await expect(page.getByText('Ready when you are')).toBeVisible();
     });
 
-    const first = await postSet('forefoot');
+    const forefootSet = await postSet('forefoot');
     await test.step('note a cue after a forefoot set', async () => {
         await expect(newestSet).toContainText('More load on the forefoot');
         await newestSet.click();
         await expect(page.getByTestId('soles-card')).toBeVisible();
-        await page.getByRole('textbox', { name: 'Coach note' }).fill(COACH_NOTE);
-        await pressButton('Save');
+        await getCoachNoteField(page).fill(COACH_NOTE);
+        await getExactButton(page, 'Save').click();
         await expect(page.getByText('Coach note saved')).toBeVisible();
-        await pressButton('Back');
+        await getExactButton(page, 'Back').click();
     });
 
-    const second = await postSet('even');
+    const evenSet = await postSet('even');
     await test.step('compare the even set that follows', async () => {
-        await expect(newestSet).toContainText(`set 1: ${first.toePercent}%`);
-        await pressButton('Set actions');
-        await pressButton(/^Compare/);
-        const change = `from ${first.toePercent}% to ${second.toePercent}%`;
+        await expect(newestSet).toContainText(`set 1: ${forefootSet.toePercent}%`);
+        await getExactButton(page, 'Set actions').click();
+        await getButton(page, /^Compare/).click();
+        const change = `from ${forefootSet.toePercent}% to ${evenSet.toePercent}%`;
         await expect(page.getByRole('heading', { name: `Toe share fell ${change}` })).toBeVisible();
         await expect(
             page.getByRole('group', {
-                name: `Toe share: ${change}, −${first.toePercent - second.toePercent} pts`,
+                name: `Toe share: ${change}, −${forefootSet.toePercent - evenSet.toePercent} pts`,
             }),
         ).toBeVisible();
         await expect(page.getByRole('img', { name: /^Center of gravity paths/ })).toBeVisible();
-        await pressButton('Back');
+        await getExactButton(page, 'Back').click();
     });
 
     await test.step('read the trend', async () => {
-        await pressButton('Leave Live');
-        await page.getByRole('tab', { name: 'Reports' }).click();
+        await getExactButton(page, 'Leave Live').click();
+        await openTab(page, 'Reports');
         await expect(
             page.getByRole('img', {
-                name: `Toe share over time: 2 sets, between ${second.toePercent}% and ${first.toePercent}%.`,
+                name: `Toe share over time: 2 sets, between ${evenSet.toePercent}% and ${forefootSet.toePercent}%.`,
             }),
         ).toBeVisible();
     });
 
     await test.step('export both sets with the note', async () => {
-        await page.getByRole('tab', { name: 'Settings' }).click();
+        await openTab(page, 'Settings');
         const [download] = await Promise.all([
             page.waitForEvent('download'),
-            pressButton(/^Export CSV/),
+            getButton(page, /^Export CSV/).click(),
         ]);
         const [, ...rows] = readFileSync(await download.path(), 'utf8')
             .trim()
             .split('\r\n');
         expect(rows).toHaveLength(2);
-        for (const { setId } of [first, second]) {
+        for (const { setId } of [forefootSet, evenSet]) {
             expect(rows.find((row) => row.includes(setId))).toContain(COACH_NOTE);
         }
     });

@@ -1,5 +1,4 @@
-import { expect, test } from './support';
-import { applyFontScale } from './support/screenshots/font-scale';
+import { applyFontScale, expect, expectScreen, getButton, test } from './support';
 
 /** Runs in the page. Lists the texts that overflow their own box, their parent or the screen. */
 const listClippedTexts = () =>
@@ -38,16 +37,16 @@ test('starts from the latest set at the same load, and offers any other', async 
     await expect(page.getByTestId('cog-earlier')).toHaveAttribute('stroke-dasharray');
     await expect(page.getByTestId('cog-later')).not.toHaveAttribute('stroke-dasharray');
 
-    await page.getByRole('button', { name: 'Choose another set' }).click();
-    await page.getByRole('button', { name: 'Previous month' }).click();
-    await page.getByRole('button', { name: '50 kg × 5' }).click();
+    await getButton(page, 'Choose another set').click();
+    await getButton(page, 'Previous month').click();
+    await getButton(page, '50 kg × 5').click();
 
     await expect(page.getByRole('heading', { name: /^Left share fell/ })).toBeVisible();
     await expect(
         page.getByRole('group', { name: 'Load: from 50 kg to 60 kg, +10 kg' }),
     ).toBeVisible();
-    await page.getByRole('button', { name: 'Back' }).click();
-    await expect(page.getByRole('heading', { name: 'Home' })).toBeVisible();
+    await getButton(page, 'Back').click();
+    await expectScreen(page, 'Home');
 });
 
 test('clips no mass on a narrow phone at 200% text', async ({ account, app, page }) => {

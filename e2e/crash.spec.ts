@@ -1,4 +1,4 @@
-import { expect, expectNoAxeViolations, test } from './support';
+import { expect, expectNoAxeViolations, expectScreen, getButton, test } from './support';
 
 test('a screen that crashes leads back to Home', async ({
     account,
@@ -14,9 +14,9 @@ test('a screen that crashes leads back to Home', async ({
     await expect(page.getByText('Something went wrong')).toBeVisible();
     await expectNoAxeViolations(page);
 
-    await page.getByRole('button', { name: 'Go to Home' }).click();
+    await getButton(page, 'Go to Home').click();
 
-    await expect(page.getByRole('heading', { name: 'Home' })).toBeVisible();
+    await expectScreen(page, 'Home');
     // React logs the error that the boundary caught. The crash screen adds none of its own.
     expect(monitor.errors.splice(0)).toEqual([expect.stringContaining('TypeError')]);
 });

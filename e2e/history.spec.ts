@@ -1,6 +1,17 @@
-import type { Locator, Page } from '@playwright/test';
-
-import { expect, expectNoAxeViolations, test } from './support';
+import type { Locator } from '@playwright/test';
+import {
+    confirmDeletion,
+    expect,
+    expectNoAxeViolations,
+    expectScreen,
+    getButton,
+    getExactButton,
+    getMetric,
+    getOfflineBanner,
+    openTab,
+    readStorage,
+    test,
+} from './support';
 
 const SESSIONS = [
     { sets: [{ recordedAt: '2026-12-15T10:00:00Z', loadKg: 50 }] },
@@ -12,11 +23,6 @@ const SESSIONS = [
         ],
     },
 ];
-
-const getButton = (page: Page, name: string) => page.getByRole('button', { name });
-
-const confirmDeletion = (page: Page) =>
-    page.getByRole('dialog').getByRole('button', { name: 'Delete' }).click();
 
 const swipeLeft = async (row: Locator) => {
     await row.scrollIntoViewIfNeeded();
@@ -45,7 +51,7 @@ test('the calendar lists the sessions of a day, in any month', async ({ account,
     await expect(page.getByText('No workouts on this day')).toBeVisible();
     await expectNoAxeViolations(page);
 
-    await page.getByRole('button', { name: 'Today', exact: true }).click();
+    await getExactButton(page, 'Today').click();
     await expect(getButton(page, 'Squat · 2 sets · 500 kg')).toBeVisible();
 });
 
@@ -129,30 +135,28 @@ test('a deleted session leaves every screen and the offline cache', async ({
     await account.seedSessions(SESSIONS.slice(0, 2));
     await kiosk.linkAccount(account);
     const { sessionId, setId } = await kiosk.postSet();
-    const openTab = (name: string) => page.getByRole('tab', { name }).click();
-    const readStorage = () => page.evaluate(() => JSON.stringify(localStorage));
     const setTitle = page.getByText('60 kg × 5');
     await app.launchSignedIn(account);
-    await expect(page.getByRole('group', { name: 'Volume: 300 kg' })).toBeVisible();
-    await openTab('Reports');
-    await expect(page.getByRole('group', { name: 'Volume: 1,000 kg' })).toBeVisible();
-    expect(await readStorage()).toContain(setId);
+    await expect(getMetric(page, 'Volume: 300 kg')).toBeVisible();
+    await openTab(page, 'Reports');
+    await expect(getMetric(page, 'Volume: 1,000 kg')).toBeVisible();
+    expect(await readStorage(page)).toContain(setId);
 
-    await openTab('History');
+    await openTab(page, 'History');
     await getButton(page, 'Delete session: Squat').click();
     await confirmDeletion(page);
     await expect(page.getByText('No workouts on this day')).toBeVisible();
     await network.goOffline();
 
-    await openTab('Reports');
-    await expect(page.getByRole('group', { name: 'Volume: 700 kg' })).toBeVisible();
-    await openTab('Home');
-    await expect(page.getByRole('group', { name: 'Volume: 0 kg' })).toBeVisible();
+    await openTab(page, 'Reports');
+    await expect(getMetric(page, 'Volume: 700 kg')).toBeVisible();
+    await openTab(page, 'Home');
+    await expect(getMetric(page, 'Volume: 0 kg')).toBeVisible();
     await expect(setTitle).toHaveCount(0);
     await app.launch('/live');
-    await expect(page.getByRole('heading', { name: 'Rack 2' })).toBeVisible();
+    await expectScreen(page, 'Rack 2');
     await expect(setTitle).toHaveCount(0);
-    expect(await readStorage()).not.toMatch(new RegExp(`${sessionId}|${setId}`));
+    expect(await readStorage(page)).not.toMatch(new RegExp(`${sessionId}|${setId}`));
 });
 
 test('offline after a relaunch, saved months show and others say so', async ({
@@ -171,14 +175,14 @@ test('offline after a relaunch, saved months show and others say so', async ({
 
     await network.goOffline();
     await app.launch('/history');
-    await expect(page.getByText('Offline — showing saved data')).toBeVisible();
+    await expect(getOfflineBanner(page)).toBeVisible();
     await expect(getButton(page, 'Delete session: Squat')).toBeDisabled();
     await expect(
         page.getByText('You can delete a session when you are back online.'),
     ).toBeVisible();
     await expectNoAxeViolations(page);
     await row.click();
-    await expect(page.getByRole('group', { name: 'Session volume: 500 kg' })).toBeVisible();
+    await expect(getMetric(page, 'Session volume: 500 kg')).toBeVisible();
 
     await app.launch('/history?day=2026-06-10');
     await expect(page.getByText('This month is not saved on this phone')).toBeVisible();

@@ -1,4 +1,12 @@
-import { expect, expectNoAxeViolations, test } from './support';
+import {
+    expect,
+    expectNoAxeViolations,
+    expectScreen,
+    getButton,
+    getField,
+    getOfflineBanner,
+    test,
+} from './support';
 
 test('the first launch asks to sign in, and the next opens Home', async ({
     account,
@@ -7,10 +15,10 @@ test('the first launch asks to sign in, and the next opens Home', async ({
 }) => {
     const homeHeading = page.getByRole('heading', { name: 'Home' });
     await app.launch();
-    await page.getByLabel('E-mail', { exact: true }).fill(account.email);
-    await page.getByLabel('Password', { exact: true }).fill(account.password);
+    await getField(page, 'E-mail').fill(account.email);
+    await getField(page, 'Password').fill(account.password);
     await expectNoAxeViolations(page);
-    await page.getByRole('button', { name: 'Sign in' }).click();
+    await getButton(page, 'Sign in').click();
     await expect(homeHeading).toBeVisible();
 
     await app.launch();
@@ -23,6 +31,6 @@ test('a launch without a network opens Home', async ({ account, app, network, pa
 
     await app.launchSignedIn(account);
 
-    await expect(page.getByRole('heading', { name: 'Home' })).toBeVisible();
-    await expect(page.getByText('Offline — showing saved data')).toBeVisible();
+    await expectScreen(page, 'Home');
+    await expect(getOfflineBanner(page)).toBeVisible();
 });

@@ -1,11 +1,6 @@
-import type { Page } from '@playwright/test';
-
-import { expect, test } from './support';
+import { expect, getButton, getMetric, test } from './support';
 
 const planSession = (recordedAt: string, loadKg = 60) => ({ sets: [{ recordedAt, loadKg }] });
-
-const getButton = (page: Page, name: string | RegExp) => page.getByRole('button', { name });
-const getTotal = (page: Page, name: string) => page.getByRole('group', { name, exact: true });
 
 const MONTH_EDGES = [
     {
@@ -33,9 +28,9 @@ for (const { timezoneId, recordedAt, expected } of MONTH_EDGES) {
             await app.launchSignedIn(account, '/reports');
 
             await page.getByRole('radio', { name: 'Month', exact: true }).click();
-            await expect(getTotal(page, `Volume: ${expected.february} kg`)).toBeVisible();
+            await expect(getMetric(page, `Volume: ${expected.february} kg`)).toBeVisible();
             await getButton(page, 'Previous month').click();
-            await expect(getTotal(page, `Volume: ${expected.january} kg`)).toBeVisible();
+            await expect(getMetric(page, `Volume: ${expected.january} kg`)).toBeVisible();
 
             if (expected.february > 0) await getButton(page, 'Next month').click();
             await getButton(page, `${expected.day}: 300 kg`).click();
@@ -61,7 +56,7 @@ test.describe('Europe/Berlin', () => {
             planSession('2026-10-26T00:10:00+01:00', 20),
         ]);
         await app.launchSignedIn(account, '/reports');
-        await expect(getTotal(page, 'Volume: 100 kg')).toBeVisible();
+        await expect(getMetric(page, 'Volume: 100 kg')).toBeVisible();
 
         await getButton(page, 'Previous week').click();
 
@@ -69,7 +64,7 @@ test.describe('Europe/Berlin', () => {
         await expect(page.locator('svg', { hasText: 'Sun' }).locator('rect')).toHaveCount(7);
         await expect(getButton(page, 'Monday, October 19: 200 kg')).toBeVisible();
         await expect(getButton(page, 'Sunday, October 25: 300 kg')).toBeVisible();
-        await expect(getTotal(page, 'Volume: 500 kg')).toBeVisible();
+        await expect(getMetric(page, 'Volume: 500 kg')).toBeVisible();
     });
 
     test('a session past midnight has a set on each day, counted once', async ({
@@ -86,8 +81,8 @@ test.describe('Europe/Berlin', () => {
         for (let weekCount = 0; weekCount < 4; weekCount += 1) {
             await getButton(page, 'Previous week').click();
         }
-        await expect(getTotal(page, 'Volume: 500 kg')).toBeVisible();
-        await expect(getTotal(page, 'Sets: 2')).toBeVisible();
+        await expect(getMetric(page, 'Volume: 500 kg')).toBeVisible();
+        await expect(getMetric(page, 'Sets: 2')).toBeVisible();
 
         await getButton(page, 'Thursday, October 1: 200 kg').click();
         await expect(getButton(page, 'Squat · 1 set · 200 kg · 12:05 AM')).toBeVisible();
@@ -98,7 +93,7 @@ test.describe('Europe/Berlin', () => {
         const dialog = page.getByRole('dialog');
         await expect(dialog).toContainText('Its 2 sets');
         await expect(dialog).toContainText('It ran past midnight, so the sets of both days go.');
-        await dialog.getByRole('button', { name: 'Delete' }).click();
+        await getButton(dialog, 'Delete').click();
         await getButton(page, 'Next month').click();
         await expect(getButton(page, 'Thursday, October 1 · No sets')).toBeVisible();
     });

@@ -1,7 +1,14 @@
 import type { Page } from '@playwright/test';
-
-import { expect, expectNoAxeViolations, test } from './support';
-import { applyFontScale } from './support/screenshots/font-scale';
+import {
+    applyFontScale,
+    expect,
+    expectNoAxeViolations,
+    getButton,
+    getMetric,
+    getOfflineBanner,
+    openTab,
+    test,
+} from './support';
 
 const planSession = (dayKey: string, loadKg: number, reps = 5) => ({
     sets: [{ recordedAt: `${dayKey}T10:00:00Z`, loadKg, reps }],
@@ -16,8 +23,6 @@ const SESSIONS = [
     planSession('2027-01-07', 80),
 ];
 
-const getButton = (page: Page, name: string) => page.getByRole('button', { name });
-const getTotal = (page: Page, name: string) => page.getByRole('group', { name, exact: true });
 const getOption = (page: Page, name: string) => page.getByRole('radio', { name, exact: true });
 const getAnalysisRows = (page: Page) =>
     page.getByRole('region', { name: 'Last 5 analyses' }).getByRole('button');
@@ -30,19 +35,19 @@ test('totals are compared with the same part of the previous period', async ({
     await account.seedSessions(SESSIONS);
     await app.launchSignedIn(account, '/reports');
 
-    await expect(getTotal(page, 'Volume: 1,050 kg')).toBeVisible();
+    await expect(getMetric(page, 'Volume: 1,050 kg')).toBeVisible();
     await expect(page.getByText('vs 250 kg')).toBeVisible();
     await expect(page.getByText('Compared with Dec 28 – 31, 2026')).toBeVisible();
     await expect(getButton(page, 'Next week')).toBeDisabled();
     await expectNoAxeViolations(page);
 
     await getOption(page, 'Month').click();
-    await expect(getTotal(page, 'Volume: 1,325 kg')).toBeVisible();
+    await expect(getMetric(page, 'Volume: 1,325 kg')).toBeVisible();
     await expect(page.getByText('vs 100 kg')).toBeVisible();
     await expectNoAxeViolations(page);
 
     await getButton(page, 'Previous month').click();
-    await expect(getTotal(page, 'Volume: 350 kg')).toBeVisible();
+    await expect(getMetric(page, 'Volume: 350 kg')).toBeVisible();
     await expect(page.getByText('Compared with Nov 1 – 30, 2026')).toBeVisible();
 });
 
@@ -56,7 +61,7 @@ test('the chart has a spoken summary, and a bar opens its day', async ({ account
     await getButton(page, 'Tuesday, January 5: 350 kg').click();
     await expect(getButton(page, 'Squat · 1 set · 350 kg')).toBeVisible();
 
-    await page.getByRole('tab', { name: 'Reports' }).click();
+    await openTab(page, 'Reports');
     await getOption(page, 'Month').click();
     await getButton(page, 'Saturday, January 2: 275 kg').click();
     await expect(getButton(page, 'Squat · 1 set · 275 kg')).toBeVisible();
@@ -83,8 +88,8 @@ test('a body-weight week shows its reps and marks its days', async ({ account, a
     await app.launchSignedIn(account, '/reports');
 
     await expect(getOption(page, 'Reps')).toBeChecked();
-    await expect(getTotal(page, 'Sets: 1')).toBeVisible();
-    await expect(getTotal(page, 'Reps: 12')).toBeVisible();
+    await expect(getMetric(page, 'Sets: 1')).toBeVisible();
+    await expect(getMetric(page, 'Reps: 12')).toBeVisible();
     await getButton(page, 'Previous week').click();
     await expect(getOption(page, 'Volume')).toBeChecked();
     await getOption(page, 'Reps').click();
@@ -105,7 +110,7 @@ test('an open report moves on to the new week at midnight', async ({
     await account.seedSessions([planSession('2027-01-05', 60)]);
     await clock.setTime('2027-01-10T23:55:00Z');
     await app.launchSignedIn(account, '/reports');
-    await expect(getTotal(page, 'Volume: 300 kg')).toBeVisible();
+    await expect(getMetric(page, 'Volume: 300 kg')).toBeVisible();
 
     await clock.advanceTime(6 * 60_000);
 
@@ -128,8 +133,8 @@ test('offline after a relaunch, a period that is not saved shows no total', asyn
 
     await network.goOffline();
     await app.launch('/reports');
-    await expect(page.getByText('Offline — showing saved data')).toBeVisible();
-    await expect(getTotal(page, 'Volume: 1,050 kg')).toBeVisible();
+    await expect(getOfflineBanner(page)).toBeVisible();
+    await expect(getMetric(page, 'Volume: 1,050 kg')).toBeVisible();
     await expect(latestRow).toBeVisible();
 
     await getOption(page, 'Month').click();
@@ -141,7 +146,7 @@ test('offline after a relaunch, a period that is not saved shows no total', asyn
     await expectNoAxeViolations(page);
 
     await network.goOnline();
-    await expect(getTotal(page, 'Volume: 150 kg')).toBeVisible();
+    await expect(getMetric(page, 'Volume: 150 kg')).toBeVisible();
 });
 
 test('a previous period that is not saved is not compared as 0', async ({
@@ -155,9 +160,9 @@ test('a previous period that is not saved is not compared as 0', async ({
     await expect(getButton(page, 'Squat · 1 set · 400 kg')).toBeVisible();
 
     await network.goOffline();
-    await page.getByRole('tab', { name: 'Reports' }).click();
+    await openTab(page, 'Reports');
 
-    await expect(getTotal(page, 'Volume: 1,050 kg')).toBeVisible();
+    await expect(getMetric(page, 'Volume: 1,050 kg')).toBeVisible();
     await expect(page.getByText('Dec 28 – 31, 2026 is not saved on this phone')).toBeVisible();
     await expect(page.getByText('vs 0')).toHaveCount(0);
 });

@@ -1,12 +1,19 @@
 import { formatNonce } from '@solemap/core';
-
-import { expect, expectNoAxeViolations, test } from './support';
+import {
+    expect,
+    expectNoAxeViolations,
+    expectScreen,
+    getButton,
+    getField,
+    submitSignIn,
+    test,
+} from './support';
 
 const EXPIRED_TEXT = 'Code expired — refresh the kiosk screen';
 
 test('refuses a foreign code locally and a stale one at once, then links', async ({
-    app,
     account,
+    app,
     camera,
     clock,
     kiosk,
@@ -19,7 +26,7 @@ test('refuses a foreign code locally and a stale one at once, then links', async
         sentNonces.push(route.request().postDataJSON().nonce);
         return route.continue();
     });
-    const retryButton = page.getByRole('button', { name: 'Retry' });
+    const retryButton = getButton(page, 'Retry');
     const viewfinder = page.getByRole('img', { name: 'Camera viewfinder' });
     const staleCode = await kiosk.createNonce();
     clock.serverClock.advanceTime(61_000);
@@ -43,13 +50,13 @@ test('refuses a foreign code locally and a stale one at once, then links', async
     const freshCode = await kiosk.createNonce();
     camera.showQrCode(freshCode.qrPayload);
     await retryButton.click();
-    await expect(page.getByRole('heading', { name: 'Choose mode' })).toBeVisible();
+    await expectScreen(page, 'Choose mode');
     expect(sentNonces).toEqual([staleCode.nonce, freshCode.nonce]);
 });
 
 test('gives guidance after three retries, and Retry recovers a lost response', async ({
-    app,
     account,
+    app,
     camera,
     kiosk,
     monitor,
@@ -73,29 +80,29 @@ test('gives guidance after three retries, and Retry recovers a lost response', a
     expect(requestIds).toHaveLength(4);
     await expectNoAxeViolations(page);
 
-    await page.getByRole('button', { name: 'Retry' }).click();
-    await expect(page.getByRole('button', { name: 'Confirm' })).toBeVisible();
+    await getButton(page, 'Retry').click();
+    await expect(getButton(page, 'Confirm')).toBeVisible();
     expect(requestIds).toEqual(Array(5).fill(requestIds[0]));
 });
 
 test('links by a typed code without the camera, and keeps the link on Back', async ({
-    app,
     account,
+    app,
     camera,
     kiosk,
     monitor,
     page,
 }) => {
-    const codeField = page.getByRole('textbox', { name: 'Code' });
+    const codeField = getField(page, 'Code');
     const submitCode = async (code: string) => {
         await codeField.fill(code);
-        await page.getByRole('button', { name: 'Link kiosk' }).click();
+        await getButton(page, 'Link kiosk').click();
     };
     await camera.resetPermission();
     await app.launchSignedIn(account, '/scan');
-    await expect(page.getByRole('button', { name: 'Open settings' })).toBeVisible();
+    await expect(getButton(page, 'Open settings')).toBeVisible();
     await expectNoAxeViolations(page);
-    await page.getByRole('button', { name: 'Enter code' }).click();
+    await getButton(page, 'Enter code').click();
 
     await submitCode('7KQ2M');
     await expect(page.getByRole('alert')).toContainText('A code has 10 letters and digits');
@@ -106,27 +113,27 @@ test('links by a typed code without the camera, and keeps the link on Back', asy
     await expectNoAxeViolations(page);
 
     await submitCode(` ${formatNonce((await kiosk.createNonce()).nonce).toLowerCase()} `);
-    await expect(page.getByRole('heading', { name: 'Choose mode' })).toBeVisible();
-    await page.getByRole('button', { name: 'Back' }).click();
-    const pendingCard = page.getByRole('button', { name: 'Rack 2 is waiting for you' });
+    await expectScreen(page, 'Choose mode');
+    await getButton(page, 'Back').click();
+    const pendingCard = getButton(page, 'Rack 2 is waiting for you');
     await expect(pendingCard).toBeVisible();
     await expectNoAxeViolations(page);
 
     await pendingCard.click();
-    await page.getByRole('button', { name: 'Unlink kiosk' }).click();
-    await expect(page.getByRole('heading', { name: 'Home' })).toBeVisible();
+    await getButton(page, 'Unlink kiosk').click();
+    await expectScreen(page, 'Home');
     await expect(page.getByText('Not linked')).toBeVisible();
     expect((await account.api.get('/pairings/active')).data.pairing).toBeNull();
 });
 
-test('stops scanning offline and resumes by itself', async ({ app, account, network, page }) => {
+test('stops scanning offline and resumes by itself', async ({ account, app, network, page }) => {
     const viewfinder = page.getByRole('img', { name: 'Camera viewfinder' });
     network.blockApi();
     await app.launchSignedIn(account, '/scan');
 
     await expect(page.getByText('Scanning needs a connection')).toBeVisible();
     await expect(viewfinder).toBeHidden();
-    await expect(page.getByRole('button', { name: 'Enter code' })).toBeDisabled();
+    await expect(getButton(page, 'Enter code')).toBeDisabled();
     await expectNoAxeViolations(page);
 
     await network.goOnline();
@@ -134,26 +141,24 @@ test('stops scanning offline and resumes by itself', async ({ app, account, netw
 });
 
 test('keeps a pair link through sign-in and links only after a tap', async ({
-    app,
     account,
+    app,
     clock,
     kiosk,
     page,
 }) => {
     const issuedAt = clock.now();
     await app.launch(`/pair/${(await kiosk.createNonce()).nonce}`);
-    await page.getByRole('textbox', { name: 'E-mail' }).fill(account.email);
-    await page.getByRole('textbox', { name: 'Password' }).fill(account.password);
-    await page.getByRole('button', { name: 'Sign in' }).click();
+    await submitSignIn(page, account);
 
     await expect(page.getByText('Link to this kiosk?')).toBeVisible();
     await expectNoAxeViolations(page);
     expect((await account.api.get('/pairings/active')).data.pairing).toBeNull();
 
     clock.serverClock.setTime(issuedAt);
-    await page.getByRole('button', { name: 'Link kiosk' }).click();
-    await expect(page.getByRole('textbox', { name: 'Load' })).toHaveValue('0');
-    await page.getByRole('button', { name: 'Confirm' }).click();
-    await page.getByRole('button', { name: 'Leave Live' }).click();
+    await getButton(page, 'Link kiosk').click();
+    await expect(getField(page, 'Load')).toHaveValue('0');
+    await getButton(page, 'Confirm').click();
+    await getButton(page, 'Leave Live').click();
     await expect(page.getByText('Linked to Rack 2')).toBeVisible();
 });

@@ -1,6 +1,14 @@
-import type { Page } from '@playwright/test';
-
-import { expect, expectNoAxeViolations, test } from './support';
+import {
+    confirmDeletion,
+    expect,
+    expectNoAxeViolations,
+    getButton,
+    getCoachNoteField,
+    getExactButton,
+    getMetric,
+    readStorage,
+    test,
+} from './support';
 
 const PT_SESSION = {
     mode: 'pt' as const,
@@ -9,16 +17,6 @@ const PT_SESSION = {
         { recordedAt: '2027-01-07T10:04:00Z', loadKg: 40 },
     ],
 };
-
-const getButton = (page: Page, name: string) => page.getByRole('button', { name });
-const getSaveButton = (page: Page) => page.getByRole('button', { name: 'Save', exact: true });
-const getNoteField = (page: Page) =>
-    page.getByRole('textbox', { name: 'Coach note for this session' });
-const navigateBack = (page: Page) =>
-    page.getByRole('button', { name: 'Back', exact: true }).click();
-const confirmDeletion = (page: Page) =>
-    page.getByRole('dialog').getByRole('button', { name: 'Delete' }).click();
-const readStorage = (page: Page) => page.evaluate(() => JSON.stringify(localStorage));
 
 test('a session shows its totals and sets, and no note outside PT mode', async ({
     account,
@@ -30,10 +28,10 @@ test('a session shows its totals and sets, and no note outside PT mode', async (
 
     await getButton(page, 'Squat · 2 sets').click();
 
-    await expect(page.getByRole('group', { name: 'Session volume: 500 kg' })).toBeVisible();
+    await expect(getMetric(page, 'Session volume: 500 kg')).toBeVisible();
     await expect(getButton(page, 'Set 1 · 60 kg × 5')).toBeVisible();
     await expect(getButton(page, 'Set 2 · 40 kg × 5')).toBeVisible();
-    await expect(getNoteField(page)).toBeHidden();
+    await expect(getCoachNoteField(page)).toBeHidden();
     await expectNoAxeViolations(page);
 });
 
@@ -42,8 +40,8 @@ test('a coach note is limited to 500 code points', async ({ account, app, page }
     const fetchNote = async () => (await account.api.get(`/sessions/${id}`)).data.coachNote;
     await app.launchSignedIn(account, `/sessions/${id}`);
 
-    await getNoteField(page).fill('💪'.repeat(501));
-    await getSaveButton(page).click();
+    await getCoachNoteField(page).fill('💪'.repeat(501));
+    await getExactButton(page, 'Save').click();
     await expect(page.getByRole('alert')).toHaveText(
         'A coach note can have at most 500 characters.',
     );
@@ -51,13 +49,13 @@ test('a coach note is limited to 500 code points', async ({ account, app, page }
     await expectNoAxeViolations(page);
     expect(await fetchNote()).toBeNull();
 
-    await getNoteField(page).fill('💪'.repeat(500));
-    await getSaveButton(page).click();
+    await getCoachNoteField(page).fill('💪'.repeat(500));
+    await getExactButton(page, 'Save').click();
     await expect(page.getByText('Coach note saved')).toBeVisible();
     expect(await fetchNote()).toBe('💪'.repeat(500));
 
-    await getNoteField(page).fill('  ');
-    await getSaveButton(page).click();
+    await getCoachNoteField(page).fill('  ');
+    await getExactButton(page, 'Save').click();
     await expect(page.getByText('Coach note removed')).toBeVisible();
     expect(await fetchNote()).toBeNull();
 });
@@ -71,27 +69,27 @@ test('a draft survives a failed save, leaving, a relaunch and a refetch', async 
     const [{ id }] = await account.seedSessions([{ ...PT_SESSION, coachNote: 'First note' }]);
     await app.launchSignedIn(account, '/history');
     await getButton(page, 'PT · 2 sets').click();
-    await expect(getNoteField(page)).toHaveValue('First note');
-    await getNoteField(page).fill('Heels down');
+    await expect(getCoachNoteField(page)).toHaveValue('First note');
+    await getCoachNoteField(page).fill('Heels down');
 
     monitor.allowFailures('network');
     await page.route(`**/sessions/${id}`, (route) => route.abort());
-    await getSaveButton(page).click();
+    await getExactButton(page, 'Save').click();
     await expect(page.getByRole('alert')).toContainText('No connection');
-    await expect(getNoteField(page)).toHaveValue('Heels down');
+    await expect(getCoachNoteField(page)).toHaveValue('Heels down');
     await page.unrouteAll();
 
-    await navigateBack(page);
+    await getExactButton(page, 'Back').click();
     await getButton(page, 'PT · 2 sets').click();
-    await expect(getNoteField(page)).toHaveValue('Heels down');
+    await expect(getCoachNoteField(page)).toHaveValue('Heels down');
 
     await account.api.patch(`/sessions/${id}`, { coachNote: 'From another phone' });
     await app.launch(`/sessions/${id}`);
     await expect.poll(() => readStorage(page)).toContain('From another phone');
-    await expect(getNoteField(page)).toHaveValue('Heels down');
+    await expect(getCoachNoteField(page)).toHaveValue('Heels down');
     await expect(page.getByText('Unsaved draft')).toBeVisible();
 
-    await getSaveButton(page).click();
+    await getExactButton(page, 'Save').click();
     await expect(page.getByText('Unsaved draft')).toBeHidden();
     expect((await account.api.get(`/sessions/${id}`)).data.coachNote).toBe('Heels down');
 });
@@ -99,20 +97,20 @@ test('a draft survives a failed save, leaving, a relaunch and a refetch', async 
 test('what is typed during a save remains as a draft', async ({ account, app, page }) => {
     const [{ id }] = await account.seedSessions([PT_SESSION]);
     await app.launchSignedIn(account, `/sessions/${id}`);
-    await getNoteField(page).fill('Heels down');
+    await getCoachNoteField(page).fill('Heels down');
     await page.route(
         `**/sessions/${id}`,
         async (route) => {
-            await getNoteField(page).fill('Heels down, chest up');
+            await getCoachNoteField(page).fill('Heels down, chest up');
             await route.continue();
         },
         { times: 1 },
     );
 
-    await getSaveButton(page).click();
+    await getExactButton(page, 'Save').click();
 
     await expect(page.getByText('Coach note saved')).toBeVisible();
-    await expect(getNoteField(page)).toHaveValue('Heels down, chest up');
+    await expect(getCoachNoteField(page)).toHaveValue('Heels down, chest up');
     await expect(page.getByText('Unsaved draft')).toBeVisible();
 });
 
@@ -122,26 +120,26 @@ test('a session and each of its sets show the same note', async ({ account, app,
 
     await getButton(page, 'Set 1 · 60 kg').click();
     await expect(page.getByRole('heading', { name: '60 kg × 5' })).toBeVisible();
-    await getNoteField(page).fill('Heels down');
-    await navigateBack(page);
+    await getCoachNoteField(page).fill('Heels down');
+    await getExactButton(page, 'Back').click();
     await expect(page).toHaveURL(`/sessions/${id}`);
-    await expect(getNoteField(page)).toHaveValue('Heels down');
-    await getSaveButton(page).click();
+    await expect(getCoachNoteField(page)).toHaveValue('Heels down');
+    await getExactButton(page, 'Save').click();
     await expect(page.getByText('Coach note saved')).toBeVisible();
 
     await getButton(page, 'Set 2 · 40 kg').click();
     await expect(page.getByRole('heading', { name: '40 kg × 5' })).toBeVisible();
-    await expect(getNoteField(page)).toHaveValue('Heels down');
-    await expect(getSaveButton(page)).toBeDisabled();
+    await expect(getCoachNoteField(page)).toHaveValue('Heels down');
+    await expect(getExactButton(page, 'Save')).toBeDisabled();
 });
 
 test('deleting a session closes its page and drops its draft', async ({ account, app, page }) => {
     await account.seedSessions([PT_SESSION]);
     await app.launchSignedIn(account, '/history');
     await getButton(page, 'PT · 2 sets').click();
-    await getNoteField(page).fill('Heels down');
+    await getCoachNoteField(page).fill('Heels down');
 
-    await page.getByRole('button', { name: 'Delete session', exact: true }).click();
+    await getExactButton(page, 'Delete session').click();
     await expect(page.getByRole('dialog')).toContainText('The coach note goes with it.');
     await confirmDeletion(page);
 
@@ -157,7 +155,7 @@ test('deleting its last set closes a session and drops its draft', async ({
     await account.seedSessions([{ ...PT_SESSION, sets: PT_SESSION.sets.slice(0, 1) }]);
     await app.launchSignedIn(account, '/history');
     await getButton(page, 'PT · 1 set').click();
-    await getNoteField(page).fill('Heels down');
+    await getCoachNoteField(page).fill('Heels down');
 
     await getButton(page, 'Set 1 · 60 kg').click();
     await getButton(page, 'Delete set').click();

@@ -1,10 +1,9 @@
 import type { Page } from '@playwright/test';
-
-import { expect, test } from './support';
+import { expect, getButton, getExactButton, getField, getMetric, test } from './support';
 
 const chooseSetAction = async (page: Page, name: string) => {
-    await page.getByRole('button', { name: 'Set actions' }).click();
-    await page.getByRole('dialog').getByRole('button', { name }).click();
+    await getButton(page, 'Set actions').click();
+    await getButton(page.getByRole('dialog'), name).click();
 };
 
 for (const { unit, typedLoad, load, volume } of [
@@ -22,18 +21,16 @@ for (const { unit, typedLoad, load, volume } of [
         const { setId } = await kiosk.postSet();
         await app.launchSignedIn(account, '/live');
         await expect(page.getByTestId('newest-set')).toContainText(unit);
-        const loadField = page.getByRole('textbox', { name: 'Load' });
+        const loadField = getField(page, 'Load');
 
         await chooseSetAction(page, 'Edit set');
         await loadField.fill(typedLoad);
-        await page.getByRole('button', { name: 'Save' }).click();
+        await getButton(page, 'Save').click();
 
-        await expect(page.getByRole('group', { name: `Session volume: ${volume}` })).toBeVisible();
+        await expect(getMetric(page, `Session volume: ${volume}`)).toBeVisible();
         await expect(page.getByTestId('newest-set')).toContainText(`${load} ${unit} × 5`);
-        await page.getByRole('button', { name: 'Leave Live' }).click();
-        await expect(
-            page.getByRole('group', { name: `Volume: ${volume}`, exact: true }),
-        ).toBeVisible();
+        await getButton(page, 'Leave Live').click();
+        await expect(getMetric(page, `Volume: ${volume}`)).toBeVisible();
 
         await app.launch(`/sets/${setId}/edit`);
         await expect(loadField).toHaveValue(load);
@@ -44,13 +41,13 @@ test('keeps a warm-up in the volume and out of the trend', async ({ account, app
     await account.seedSessions([{ sets: [{ recordedAt: '2027-01-07T10:00:00Z', loadKg: 60 }] }]);
     await app.launchSignedIn(account, '/reports');
     const trends = page.getByRole('region', { name: 'Trends' });
-    await trends.getByRole('button', { name: '60 kg × 5' }).click();
+    await getButton(trends, '60 kg × 5').click();
 
     await chooseSetAction(page, 'Mark as warm-up');
-    await page.getByRole('button', { name: 'Back', exact: true }).click();
+    await getExactButton(page, 'Back').click();
 
     await expect(trends).toContainText('No squats in this range');
-    await expect(page.getByRole('group', { name: 'Volume: 300 kg' })).toBeVisible();
+    await expect(getMetric(page, 'Volume: 300 kg')).toBeVisible();
 });
 
 test('opens a set from Live offline after a relaunch, with corrections disabled', async ({
@@ -74,7 +71,7 @@ test('opens a set from Live offline after a relaunch, with corrections disabled'
 
     await expect(page.getByTestId('soles-card')).toContainText('More load on the forefoot');
     await expect(page.getByRole('slider', { name: 'Playback position' })).toBeVisible();
-    await page.getByRole('button', { name: 'Set actions' }).click();
+    await getButton(page, 'Set actions').click();
     const disabledActions = page.getByRole('dialog').getByRole('button', { disabled: true });
     await expect(disabledActions).toHaveText([
         /Edit set.*back online/,

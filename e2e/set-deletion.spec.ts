@@ -1,11 +1,10 @@
 import type { Page } from '@playwright/test';
-
-import { expect, test } from './support';
+import { expect, expectScreen, getButton, getMetric, openTab, test } from './support';
 
 const openDeletionDialog = async (page: Page) => {
-    await page.getByRole('button', { name: 'Set actions' }).click();
+    await getButton(page, 'Set actions').click();
     const sheet = page.getByRole('dialog', { name: /^Set/ });
-    await sheet.getByRole('button', { name: 'Delete set' }).click();
+    await getButton(sheet, 'Delete set').click();
     // The dialog must stay open when the sheet's closing animation ends.
     await expect(sheet).toBeHidden();
     return page.getByRole('dialog', { name: 'Delete this set?' });
@@ -31,28 +30,28 @@ test('removes a set from Live, Home, History, Reports and the offline cache', as
     await kiosk.postSet({ loadKg: 40 });
     const { setId } = await kiosk.postSet({ loadKg: 60 });
     await app.launchSignedIn(account, '/reports');
-    await expect(page.getByRole('group', { name: 'Volume: 500 kg' })).toBeVisible();
-    await page.getByRole('tab', { name: 'Home' }).click();
-    await page.getByRole('button', { name: /Linked to Rack 2/ }).click();
+    await expect(getMetric(page, 'Volume: 500 kg')).toBeVisible();
+    await openTab(page, 'Home');
+    await getButton(page, /Linked to Rack 2/).click();
     await expect.poll(() => listStorageKeysWith(page, setId)).toContain(`frames\\${setId}`);
 
     const dialog = await openDeletionDialog(page);
     // No read gets an answer from here on, so only the app's own edits can update its caches.
     await page.route(`${network.apiUrl}/{sets,sessions}?*`, () => {});
-    await dialog.getByRole('button', { name: 'Delete' }).click();
+    await getButton(dialog, 'Delete').click();
 
-    await expect(page.getByRole('group', { name: 'Session volume: 200 kg' })).toBeVisible();
+    await expect(getMetric(page, 'Session volume: 200 kg')).toBeVisible();
     expect(await listStorageKeysWith(page, setId)).toEqual([]);
 
     await network.goOffline();
     await app.launch();
-    await expect(page.getByRole('group', { name: 'Volume: 200 kg' })).toBeVisible();
-    await expect(page.getByRole('button', { name: /Latest analysis.*40\skg/ })).toBeVisible();
-    await page.getByRole('tab', { name: 'History' }).click();
-    await expect(page.getByRole('button', { name: /^Squat · 1\sset · 200\skg/ })).toBeVisible();
-    await page.getByRole('tab', { name: 'Reports' }).click();
+    await expect(getMetric(page, 'Volume: 200 kg')).toBeVisible();
+    await expect(getButton(page, /Latest analysis.*40\skg/)).toBeVisible();
+    await openTab(page, 'History');
+    await expect(getButton(page, /^Squat · 1\sset · 200\skg/)).toBeVisible();
+    await openTab(page, 'Reports');
     await expect(page.getByRole('img', { name: /^Toe share over time: 1 set/ })).toBeVisible();
-    await expect(page.getByRole('group', { name: 'Volume: 200 kg' })).toBeVisible();
+    await expect(getMetric(page, 'Volume: 200 kg')).toBeVisible();
     await expect(page.getByText('60 kg × 5')).toHaveCount(0);
 });
 
@@ -65,15 +64,15 @@ test('says that the last set takes its session and note along', async ({ account
         },
     ]);
     await app.launchSignedIn(account, '/history');
-    const sessionRow = page.getByRole('button', { name: /^PT · 1\sset/ });
+    const sessionRow = getButton(page, /^PT · 1\sset/);
     await sessionRow.click();
-    await page.getByRole('button', { name: /^Set\s1/ }).click();
+    await getButton(page, /^Set\s1/).click();
 
     const dialog = await openDeletionDialog(page);
     await expect(dialog).toContainText('the session and its coach note will be deleted too');
-    await dialog.getByRole('button', { name: 'Delete' }).click();
+    await getButton(dialog, 'Delete').click();
 
-    await expect(page.getByRole('heading', { name: 'History' })).toBeVisible();
+    await expectScreen(page, 'History');
     await expect(sessionRow).toHaveCount(0);
     expect(await listStorageKeysWith(page, 'Sit between the heels.')).toEqual([]);
 });
@@ -92,7 +91,7 @@ test('deletes the confirmed set when a newer one arrives meanwhile', async ({
     await kiosk.postSet({ loadKg: 60 });
     await expect(page.getByTestId('newest-set')).toContainText('60 kg × 5');
     await expect(dialog).toContainText('40 kg × 5');
-    await dialog.getByRole('button', { name: 'Delete' }).click();
+    await getButton(dialog, 'Delete').click();
 
-    await expect(page.getByRole('group', { name: 'Session volume: 300 kg' })).toBeVisible();
+    await expect(getMetric(page, 'Session volume: 300 kg')).toBeVisible();
 });

@@ -1,6 +1,12 @@
 import { listRecordingNames } from '../dev/sets/recordings';
-import { DEFAULT_SET, test } from './set-detail-fixtures';
-import { expect, expectNoAxeViolations } from './support';
+import {
+    DEFAULT_SET,
+    expect,
+    expectNoAxeViolations,
+    getButton,
+    getExactButton,
+    test,
+} from './support';
 
 test('every chart has a spoken summary, and a number explains itself', async ({
     openSet,
@@ -29,22 +35,22 @@ test('every chart has a spoken summary, and a number explains itself', async ({
     await page.emulateMedia({ colorScheme: 'dark' });
     await expectNoAxeViolations(page);
 
-    await page.getByRole('button', { name: '95% ellipse' }).click();
+    await getButton(page, '95% ellipse').click();
     await expect(page.getByRole('dialog')).toContainText('The area of the oval');
     await expectNoAxeViolations(page);
 });
 
 test('the guide opens by itself once, and again on request', async ({ app, openSet, page }) => {
     const { id } = await openSet();
-    await page.getByRole('button', { name: 'Next tip' }).click();
+    await getButton(page, 'Next tip').click();
     await expect(page.getByText('Press play to watch')).toBeVisible();
-    await page.getByRole('button', { name: 'Close the guide' }).click();
+    await getButton(page, 'Close the guide').click();
     await expect(page.getByText('Tip 2 of 3')).toBeHidden();
 
     await app.launch(`/sets/${id}`);
     await expect(page.getByTestId('soles-card')).toBeVisible();
     await expect(page.getByText('Tip 1 of 3')).toBeHidden();
-    await page.getByRole('button', { name: 'How to read a set' }).click();
+    await getButton(page, 'How to read a set').click();
     await expect(page.getByText('Tip 1 of 3')).toBeVisible();
 });
 
@@ -53,7 +59,7 @@ test('a deadlift leads with the pull, and its first rep has no descent', async (
     page,
 }) => {
     await openSet({}, { mode: 'deadlift' });
-    const firstRow = page.getByRole('button', { name: /^Rep 1:/ });
+    const firstRow = getButton(page, /^Rep 1:/);
 
     await expect(page.getByTestId('cog-card')).toHaveText(/Pull.*Descent/);
     await expect(page.getByRole('radio', { name: 'Pull' })).toBeChecked();
@@ -78,9 +84,9 @@ test('earlier sets give a usual range and a comparison', async ({ account, openS
     const { id } = await openSet({ pattern: 'forefoot' });
 
     await expect(
-        page.getByRole('button', { name: /^Toe share: (59|60|61)% · Usual: [23]\d% to 3\d%$/ }),
+        getButton(page, /^Toe share: (59|60|61)% · Usual: [23]\d% to 3\d%$/),
     ).toBeVisible();
-    await page.getByRole('button', { name: 'Compare with an earlier set' }).click();
+    await getButton(page, 'Compare with an earlier set').click();
     await expect(page).toHaveURL(`/sets/${id}/compare?with=${sets[2].id}`);
 });
 
@@ -103,7 +109,7 @@ for (const [name, set, expectedText] of [
         await expect(page.getByTestId('playback-position')).toHaveText('Rep 1 · Bottom');
         await expectFiniteValues();
 
-        await page.getByRole('button', { name: 'Play', exact: true }).click();
+        await getExactButton(page, 'Play').click();
         await expect(page.getByText('Average of rep 1')).toBeVisible();
         await expectFiniteValues();
         await expectNoAxeViolations(page);

@@ -1,7 +1,5 @@
 import type { Locator, Page } from '@playwright/test';
-
-import { test } from './set-detail-fixtures';
-import { expect, expectNoAxeViolations } from './support';
+import { expect, expectNoAxeViolations, getButton, getExactButton, test } from './support';
 
 const SLIDER_THUMB_SIZE = 20;
 const FOOT_OFF_COLOR = '#bdbdbd';
@@ -49,7 +47,7 @@ test('the slider moves heatmap, cursor, dot and table row together', async ({ op
     await expect.poll(() => getCenter(page.getByTestId('cog-dot'))).not.toEqual(dotCenter);
     await expectNoAxeViolations(page);
 
-    await page.getByRole('button', { name: 'Show the average' }).click();
+    await getButton(page, 'Show the average').click();
     await expect(leftSole).toHaveAccessibleName(meanLabel);
 });
 
@@ -72,25 +70,25 @@ test('a selected rep rests where its descent color meets its ascent color', asyn
     expect(await getPathPoint(page.getByTestId('cog-ascent'), 0)).toEqual(expectedPoint);
     await expect.poll(() => getCenter(page.getByTestId('cog-dot'))).toEqual(expectedPoint);
 
-    await page.getByRole('button', { name: 'Play', exact: true }).click();
+    await getExactButton(page, 'Play').click();
     await expect(page.getByText('Average of rep 3')).toBeVisible();
 });
 
 test('playback pauses on request and when another screen opens', async ({ openSet, page }) => {
     await openSet({ reps: 40, durationMs: 120_000 });
-    const playButton = page.getByRole('button', { name: 'Play', exact: true });
-    await page.getByRole('button', { name: 'Playback speed: 1×' }).click();
-    await expect(page.getByRole('button', { name: 'Playback speed: 0.5×' })).toBeVisible();
+    const playButton = getExactButton(page, 'Play');
+    await getButton(page, 'Playback speed: 1×').click();
+    await expect(getButton(page, 'Playback speed: 0.5×')).toBeVisible();
 
     await playButton.click();
     await expect(page.getByTestId('playback-clock')).not.toHaveText(/^0\.0/);
-    await page.getByRole('button', { name: 'Pause' }).click();
+    await getButton(page, 'Pause').click();
     await playButton.click();
 
-    await page.getByRole('button', { name: 'Set actions' }).click();
-    await page.getByRole('button', { name: /^Edit/ }).click();
+    await getButton(page, 'Set actions').click();
+    await getButton(page, /^Edit/).click();
     await expect(page).toHaveURL(/\/edit$/);
-    await page.getByRole('button', { name: 'Back', exact: true }).click();
+    await getExactButton(page, 'Back').click();
     await expect(playButton).toBeVisible();
     await expect(page.getByTestId('playback-clock')).not.toHaveText(/^0\.0/);
 });
@@ -116,12 +114,12 @@ test('the table and the selector reach any of 200 reps', async ({ openSet, page 
     await expect(page.getByText('Reps 1–12 of 200')).toBeVisible();
 
     await seekToFraction(page, 0.97);
-    await page.getByRole('button', { name: 'Play', exact: true }).click();
-    await page.getByRole('button', { name: /^Rep 200:/ }).click();
+    await getExactButton(page, 'Play').click();
+    await getButton(page, /^Rep 200:/).click();
 
     await expect(page.getByTestId('playback-position')).toHaveText('Rep 200 · Bottom');
     await expect(page.getByRole('radio', { name: 'Rep 200', checked: true })).toBeInViewport();
-    await page.getByRole('button', { name: 'Earlier reps' }).click();
+    await getButton(page, 'Earlier reps').click();
     await expect(page.getByText('Reps 181–192 of 200')).toBeVisible();
 
     await expect(page.getByRole('radio', { name: 'All reps' })).toBeInViewport();

@@ -1,4 +1,4 @@
-import { expect, test } from './support';
+import { expect, getButton, test } from './support';
 
 test.beforeEach(async ({ account, app }) => {
     await account.seedSessions(
@@ -20,7 +20,7 @@ test('selects the point nearest to a tap, and opens its set on a second tap', as
     const tapTopLeftPoint = () => page.touchscreen.tap(points.x - 10, points.y + 15);
 
     await tapTopLeftPoint();
-    await expect(trends.getByRole('button', { name: /80\skg.*Nov\s2,/ })).toBeVisible();
+    await expect(getButton(trends, /80\skg.*Nov\s2,/)).toBeVisible();
 
     await tapTopLeftPoint();
     await expect(page.getByRole('heading', { name: '80 kg × 5' })).toBeVisible();

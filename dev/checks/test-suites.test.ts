@@ -2,11 +2,11 @@ import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
-import { expect, onTestFinished, test } from 'vitest';
+import { expect, onTestFinished, it } from 'vitest';
 
 import { runTestSuite } from './test-suites';
 
-test.each([
+it.each([
     {
         name: 'reads the counts of a Jest or Vitest report',
         report: { numPassedTests: 7, numFailedTests: 0 },

@@ -4,6 +4,7 @@ import { createServices } from '@solemap/server/services';
 import { FakeClock } from '../fake-clock';
 import { seedSessions } from './seed-sessions';
 import { planDemoSessions } from './training-plan';
+import { LOOPBACK_HOST } from '../server/addresses';
 
 export const DEMO_LOGIN = { email: 'demo@solemap.test', password: 'solemap-demo' };
 
@@ -16,7 +17,7 @@ export const seedDemoAccount = async (storage: Storage, now: Date): Promise<bool
     const { accounts } = createServices({ ...storage, clock, mailer: null });
     const { user } = await accounts.signUp(
         { ...DEMO_LOGIN, displayName: 'Demo lifter' },
-        '127.0.0.1',
+        LOOPBACK_HOST,
     );
     await accounts.updateUser(user.id, { bodyWeightKg: 78 });
     await seedSessions(storage, DEMO_LOGIN.email, sessions);

@@ -11,7 +11,7 @@ import { MINUTE_MS } from '@solemap/server/time';
 import { FakeClock } from '../fake-clock';
 import { generateSet, type GenerateSetOptions } from '../sets/generate-set';
 
-interface SeedSet extends Partial<GenerateSetOptions> {
+export interface SeedSet extends Partial<GenerateSetOptions> {
     recordedAt: Date | string;
     loadKg: number;
     isWarmup?: boolean;

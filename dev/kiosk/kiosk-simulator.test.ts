@@ -4,20 +4,22 @@ import { MINUTE_MS, SECOND_MS } from '@solemap/server/time';
 
 import { FakeClock } from '../fake-clock';
 import { type DevServer, startDevServer } from '../server/start-dev-server';
-import { createPhone } from '../server/testing/phone';
 import { generateSet } from '../sets/generate-set';
 import { KioskSimulator } from './kiosk-simulator';
+import { createAccount, type TestAccount } from '../testing/account';
+import { KioskDriver } from '../testing/kiosk-driver';
 
 const START_TIME = '2026-06-01T10:00:00.000Z';
 
 let clock: FakeClock;
 let server: DevServer;
 let kiosk: KioskSimulator;
-let phone: Awaited<ReturnType<typeof createPhone>>;
+let account: TestAccount;
 
 const sendToServer = (path: string, init: RequestInit) => fetch(server.url + path, init);
 const sendUpload = vi.fn(sendToServer);
 const recordSet = () => kiosk.recordSet((exercise) => generateSet({ seed: 1, reps: 1, exercise }));
+const listSets = async ({ api }: TestAccount) => (await api.get('/sets')).data.sets;
 const advanceTime = async (durationMs: number) => {
     clock.advanceTime(durationMs);
     await kiosk.synchronize();
@@ -33,8 +35,8 @@ beforeEach(async () => {
             (path === '/kiosk/sets' ? sendUpload : sendToServer)(path, init),
         getMonotonicMs: () => clock.now().getTime() - Date.parse(START_TIME),
     });
-    phone = await createPhone(server.url);
-    await phone.linkKiosk();
+    account = await createAccount(server, 'lifter@solemap.test');
+    await new KioskDriver(server.url).linkAccount(account, { loadKg: 40 });
     await kiosk.synchronize();
 });
 afterEach(() => server.close());
@@ -48,7 +50,7 @@ it('renews the QR code after 30 s and after a scan', async () => {
     const secondNonce = kiosk.getState().nonce;
     expect(secondNonce).not.toEqual(firstNonce);
 
-    await phone.callApi('POST', '/pairings', { nonce: secondNonce?.nonce });
+    await account.api.post('/pairings', { nonce: secondNonce?.nonce });
     await kiosk.synchronize();
     expect(kiosk.getState().pairing?.state).toBe('pending');
     expect(kiosk.getState().nonce).not.toEqual(secondNonce);
@@ -60,13 +62,13 @@ it('delivers a set recorded offline to its lifter, after another user has taken 
     expect((await recordSet())?.response).toBeNull();
 
     await advanceTime(MINUTE_MS);
-    const nextPhone = await createPhone(server.url);
-    await nextPhone.linkKiosk({ mode: 'deadlift', loadKg: 100 });
+    const nextAccount = await createAccount(server, 'next@solemap.test');
+    await new KioskDriver(server.url).linkAccount(nextAccount, { mode: 'deadlift', loadKg: 100 });
     await kiosk.setSwitches({ isNetworkEnabled: true });
-    expect(await phone.listSets()).toMatchObject([
+    expect(await listSets(account)).toMatchObject([
         { loadKg: 40, exercise: 'squat', recordedAt: '2026-06-01T10:01:00.000Z' },
     ]);
-    expect(await nextPhone.listSets()).toEqual([]);
+    expect(await listSets(nextAccount)).toEqual([]);
 });
 
 it('stores a set once when the response is lost', async () => {
@@ -77,7 +79,7 @@ it('stores a set once when the response is lost', async () => {
     const record = await recordSet();
     await kiosk.synchronize();
     expect(record?.response?.status).toBe(200);
-    expect(await phone.listSets()).toHaveLength(1);
+    expect(await listSets(account)).toHaveLength(1);
 });
 
 it.each([

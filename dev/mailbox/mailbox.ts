@@ -6,8 +6,8 @@ import { SMTPServer } from 'smtp-server';
 
 import { normalizeNonce } from '@solemap/core';
 import { createSmtpMailer, type Mail, type Mailer } from '@solemap/server/mailer';
+import { LOOPBACK_HOST } from '../server/addresses';
 
-const HOST = '127.0.0.1';
 const DELIVERY_TIMEOUT_MS = 15_000;
 
 export interface Mailbox {
@@ -46,9 +46,9 @@ export const startMailbox = async (onMail?: (mail: Mail) => void): Promise<Mailb
             }, done);
         },
     });
-    const socketServer = server.listen(0, HOST);
+    const socketServer = server.listen(0, LOOPBACK_HOST);
     await once(socketServer, 'listening');
-    const smtpUrl = `smtp://${HOST}:${(socketServer.address() as AddressInfo).port}`;
+    const smtpUrl = `smtp://${LOOPBACK_HOST}:${(socketServer.address() as AddressInfo).port}`;
 
     return {
         smtpUrl,

@@ -1,5 +1,5 @@
 import { once } from 'node:events';
-import { createServer, isIPv6 } from 'node:net';
+import { type AddressInfo, createServer, isIPv6, type Server } from 'node:net';
 import { networkInterfaces } from 'node:os';
 
 export const LOOPBACK_HOST = '127.0.0.1';
@@ -34,4 +34,10 @@ export const assertPortAvailable = async (
         );
     });
     await once(server.close(), 'close');
+};
+
+/** Listens on an ephemeral port and returns the origin. */
+export const listenOnLoopback = async (server: Server): Promise<string> => {
+    await once(server.listen(0, LOOPBACK_HOST), 'listening');
+    return `http://${LOOPBACK_HOST}:${(server.address() as AddressInfo).port}`;
 };

@@ -3,7 +3,9 @@ import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import { createScratchDatabase, type ScratchDatabase } from '../database/scratch-database';
 import { DEMO_LOGIN } from '../demo/demo-account';
 import { type DevServer, startDevServer } from './start-dev-server';
-import { createPhone, sendJson } from './testing/phone';
+import { randomUUID } from 'node:crypto';
+import { createAccount } from '../testing/account';
+import { KioskDriver } from '../testing/kiosk-driver';
 
 let database: ScratchDatabase;
 let server: DevServer;
@@ -17,15 +19,29 @@ afterAll(async () => {
     await database.drop();
 });
 
-const postSet = (body?: object) => sendJson(`${server.url}/dev/kiosk/sets`, 'POST', body);
+const postJson = async (path: string, body?: object) => {
+    const response = await fetch(server.url + path, {
+        method: 'POST',
+        headers: { 'content-type': 'application/json' },
+        body: JSON.stringify(body),
+    });
+    return { status: response.status, body: await response.json() };
+};
+
+const postSet = (body?: object) => postJson('/dev/kiosk/sets', body);
+
+const createPairedAccount = async (request: object = { loadKg: 40 }) => {
+    const account = await createAccount(server, `${randomUUID()}@solemap.test`);
+    await new KioskDriver(server.url).linkAccount(account, request);
+    return account;
+};
 
 describe('POST /dev/kiosk/sets', () => {
     it("posts 5 reps at the pairing's load, unless the body overrides them", async () => {
-        const phone = await createPhone(server.url);
-        await phone.linkKiosk();
+        const { api } = await createPairedAccount();
         expect((await postSet()).status).toBe(201);
         await postSet({ loadKg: 60, reps: 1, mode: 'deadlift', pattern: 'forefoot' });
-        expect(await phone.listSets()).toMatchObject([
+        expect((await api.get('/sets')).data.sets).toMatchObject([
             {
                 volumeKg: 60,
                 exercise: 'deadlift',
@@ -36,14 +52,14 @@ describe('POST /dev/kiosk/sets', () => {
     });
 
     it('refuses a set until the phone confirms', async () => {
-        await (await createPhone(server.url)).linkKiosk({});
+        await createPairedAccount({ mode: undefined });
         expect(await postSet({})).toMatchObject({ status: 409, body: { code: 'pairing_ended' } });
     });
 
     it.each([{ pattern: 'sideways' }, { recording: 'missing' }, { reps: 201 }, { loadKg: 501 }])(
         'names the bad field of %o',
         async (body) => {
-            await (await createPhone(server.url)).linkKiosk();
+            await createPairedAccount();
             expect(await postSet(body)).toMatchObject({
                 status: 400,
                 body: { fields: [{ path: Object.keys(body)[0] }] },
@@ -53,22 +69,22 @@ describe('POST /dev/kiosk/sets', () => {
 });
 
 it('seeds sets at past instants', async () => {
-    const phone = await createPhone(server.url);
+    const { api, email } = await createAccount(server, 'lifter@solemap.test');
     const sets = [
         { recordedAt: '2026-01-31T23:55:00.000Z', loadKg: 20, reps: 8, isWarmup: true },
         { recordedAt: '2026-02-01T00:10:00.000Z', loadKg: 100, exercise: 'deadlift' as const },
     ];
-    await server.seedSessions(phone.email, [{ mode: 'pt', coachNote: 'Slower', sets }]);
+    await server.seedSessions(email, [{ mode: 'pt', coachNote: 'Slower', sets }]);
     expect(
-        await phone.callApi('GET', '/sessions?from=2026-01-01T00:00:00Z&to=2026-03-01T00:00:00Z'),
+        (await api.get('/sessions?from=2026-01-01T00:00:00Z&to=2026-03-01T00:00:00Z')).data,
     ).toMatchObject({
         sessions: [{ mode: 'pt', coachNote: 'Slower', totalVolumeKg: 660, sets }],
     });
-    expect(await phone.callApi('GET', '/pairings/active')).toEqual({ pairing: null });
+    expect((await api.get('/pairings/active')).data).toEqual({ pairing: null });
 });
 
 it('adds no demo account to a database', async () => {
-    expect((await sendJson(`${server.url}/auth/login`, 'POST', DEMO_LOGIN)).status).toBe(401);
+    expect((await postJson('/auth/login', DEMO_LOGIN)).status).toBe(401);
 });
 
 it('serves the page with the assets that it references', async () => {

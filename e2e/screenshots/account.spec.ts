@@ -1,7 +1,15 @@
 import type { Page } from '@playwright/test';
-
-import { getField, getOfflineBanner, pressButton, submitSignIn } from '../account/actions';
-import { captureScreen, expect, expectNoAxeViolations, test } from '../support';
+import {
+    captureScreen,
+    expect,
+    expectNoAxeViolations,
+    expectScreen,
+    getButton,
+    getField,
+    getOfflineBanner,
+    submitSignIn,
+    test,
+} from '../support';
 
 const checkScreen = async (page: Page, name: string) => {
     await captureScreen(page, name);
@@ -10,19 +18,19 @@ const checkScreen = async (page: Page, name: string) => {
 
 test('sign-in and sign-up', async ({ app, network, page }) => {
     await app.launch();
-    await expect(page.getByRole('heading', { name: 'Solemap' })).toBeVisible();
+    await expectScreen(page, 'Solemap');
     await checkScreen(page, 'sign-in');
 
     await getField(page, 'E-mail').fill('lifter@solemap.test');
     await getField(page, 'Password').fill('test-password');
     network.blockApi();
-    await pressButton(page, 'Sign in');
+    await getButton(page, 'Sign in').click();
     await expect(page.getByRole('alert')).toBeVisible();
     await checkScreen(page, 'sign-in-offline');
 
-    await pressButton(page, 'Create account');
-    await expect(page.getByRole('heading', { name: 'Create account' })).toBeVisible();
-    await pressButton(page, 'Create account');
+    await getButton(page, 'Create account').click();
+    await expectScreen(page, 'Create account');
+    await getButton(page, 'Create account').click();
     await expect(page.getByText('Use at least 8 characters.')).toBeVisible();
     await checkScreen(page, 'sign-up');
 });
@@ -32,7 +40,7 @@ test('password reset', async ({ app, page }) => {
     await getField(page, 'E-mail').fill('lifter@solemap.test');
     await checkScreen(page, 'forgot-password');
 
-    await pressButton(page, 'Send code');
+    await getButton(page, 'Send code').click();
     await expect(getField(page, 'Code')).toBeVisible();
     await checkScreen(page, 'reset-password');
 });
@@ -47,32 +55,32 @@ test('settings', async ({ account, app, network, page }) => {
     await expect(getOfflineBanner(page)).toBeVisible();
     await checkScreen(page, 'settings-offline');
 
-    await pressButton(page, 'Language');
+    await getButton(page, 'Language').click();
     await expect(page.getByRole('radio', { name: 'English' })).toBeInViewport();
     await checkScreen(page, 'settings-language');
 });
 
 test('profile and password forms', async ({ account, app, network, page }) => {
     await app.launchSignedIn(account, '/settings');
-    await pressButton(page, 'Change password');
+    await getButton(page, 'Change password').click();
     await expect(getField(page, 'Current password')).toBeVisible();
     await checkScreen(page, 'change-password');
 
-    await pressButton(page, 'Back');
-    await pressButton(page, 'Body weight');
+    await getButton(page, 'Back').click();
+    await getButton(page, 'Body weight').click();
     await network.goOffline();
-    await expect(page.getByRole('button', { name: 'Save' })).toBeDisabled();
+    await expect(getButton(page, 'Save')).toBeDisabled();
     await checkScreen(page, 'profile-offline');
 });
 
 test('account deletion', async ({ account, app, monitor, page }) => {
     monitor.allowFailures(403);
     await app.launchSignedIn(account, '/settings');
-    await pressButton(page, 'Request data deletion');
+    await getButton(page, 'Request data deletion').click();
     await expect(page.getByRole('dialog')).toBeVisible();
     await checkScreen(page, 'deletion-confirm');
 
-    await pressButton(page, 'Delete account');
+    await getButton(page, 'Delete account').click();
     await expect(page.getByText('Deletion requested')).toBeVisible();
     await checkScreen(page, 'deletion-notice');
 

@@ -1,5 +1,5 @@
 import { planDemoSessions } from '../../dev/demo/training-plan';
-import { captureScreen, expect, expectNoAxeViolations, test } from '../support';
+import { captureScreen, expect, expectNoAxeViolations, getButton, test } from '../support';
 
 test('compare', async ({ account, app, page }) => {
     const [{ sets }] = await account.seedSessions([
@@ -24,8 +24,8 @@ test('compare', async ({ account, app, page }) => {
 test('set picker', async ({ account, app, clock, network, page }) => {
     const sessions = await account.seedSessions(planDemoSessions(clock.now()).slice(-3));
     await app.launchSignedIn(account, `/sets/${sessions[2].sets[4].id}/compare`);
-    await page.getByRole('button', { name: 'Choose another set' }).click();
-    const deadlift = page.getByRole('button', { name: /^Deadlift/ }).first();
+    await getButton(page, 'Choose another set').click();
+    const deadlift = getButton(page, /^Deadlift/).first();
     await expect(deadlift).toBeVisible();
     await captureScreen(page, 'compare-picker');
     await expectNoAxeViolations(page);

@@ -1,5 +1,5 @@
 import { planDemoSessions } from '../../dev/demo/training-plan';
-import { captureScreen, expect, test } from '../support';
+import { captureScreen, expect, getButton, getCoachNoteField, test } from '../support';
 
 test('history', async ({ account, app, clock, network, page }) => {
     await account.seedSessions([
@@ -14,19 +14,19 @@ test('history', async ({ account, app, clock, network, page }) => {
         },
     ]);
     await app.launchSignedIn(account, '/history');
-    const deleteButton = page.getByRole('button', { name: /^Delete session/ }).first();
+    const deleteButton = getButton(page, /^Delete session/).first();
     await expect(deleteButton).toBeVisible();
     await captureScreen(page, 'history');
 
     await deleteButton.click();
     await captureScreen(page, 'history-delete');
-    await page.getByRole('button', { name: 'Cancel' }).click();
+    await getButton(page, 'Cancel').click();
 
-    await page.getByRole('button', { name: /^Sunday, January 10/ }).click();
+    await getButton(page, /^Sunday, January 10/).click();
     await captureScreen(page, 'history-empty-day');
 
     await network.goOffline();
-    await page.getByRole('button', { name: 'Previous month' }).click();
+    await getButton(page, 'Previous month').click();
     await expect(page.getByText('This month is not saved on this phone')).toBeVisible();
     await captureScreen(page, 'history-not-saved');
 });
@@ -40,8 +40,8 @@ test('history without data', async ({ account, app, monitor, page }) => {
     await page.route(/\/sessions\?/, (route) =>
         route.fulfill({ status: 429, json: { code: 'rate_limited', message: 'Rate limited' } }),
     );
-    await page.getByRole('button', { name: 'Previous month' }).click();
-    await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
+    await getButton(page, 'Previous month').click();
+    await expect(getButton(page, 'Retry')).toBeVisible();
     await captureScreen(page, 'history-error');
 });
 
@@ -58,7 +58,7 @@ test('session', async ({ account, app, network, page }) => {
         },
     ]);
     await app.launchSignedIn(account, `/sessions/${session.id}`);
-    const noteField = page.getByRole('textbox', { name: /^Coach note/ });
+    const noteField = getCoachNoteField(page);
     await expect(noteField).toBeVisible();
     await captureScreen(page, 'session');
 

@@ -1,13 +1,13 @@
 import { planDemoSessions } from '../../dev/demo/training-plan';
-import { captureScreen, expect, test } from '../support';
+import { captureScreen, expect, getOfflineBanner, test } from '../support';
 
-test('home, new account', async ({ app, account, page }) => {
+test('home, new account', async ({ account, app, page }) => {
     await app.launchSignedIn(account);
     await expect(page.getByText('No workouts yet')).toBeVisible();
     await captureScreen(page, 'home-empty');
 });
 
-test('home, with history', async ({ app, account, clock, kiosk, network, page }) => {
+test('home, with history', async ({ account, app, clock, kiosk, network, page }) => {
     await account.seedSessions(planDemoSessions(clock.now()).slice(-3));
     await kiosk.linkAccount(account);
     await kiosk.postSet({ pattern: 'forefoot' });
@@ -22,11 +22,11 @@ test('home, with history', async ({ app, account, clock, kiosk, network, page })
     await kiosk.endPairing();
     await expect(page.getByText('Not linked')).toBeVisible();
     await network.goOffline();
-    await expect(page.getByText('Offline — showing saved data')).toBeVisible();
+    await expect(getOfflineBanner(page)).toBeVisible();
     await captureScreen(page, 'home-offline');
 });
 
-test('home, nothing saved', async ({ app, account, network, page }) => {
+test('home, nothing saved', async ({ account, app, network, page }) => {
     network.blockApi();
     await app.launchSignedIn(account);
     await expect(page.getByText('Link status unavailable')).toBeVisible();

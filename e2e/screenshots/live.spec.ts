@@ -1,10 +1,9 @@
 import { convertToKg } from '@solemap/core';
-
-import { captureScreen, createAccount, expect, test } from '../support';
+import { captureScreen, createAccount, expect, getButton, test } from '../support';
 
 const REST_MS = 180_000;
 
-test('live, squat', async ({ app, account, clock, kiosk, page, server }) => {
+test('live, squat', async ({ account, app, clock, kiosk, page, server }) => {
     await kiosk.linkAccount(account);
     await app.launchSignedIn(account, '/live');
     await expect(page.getByText('Ready when you are')).toBeVisible();
@@ -19,25 +18,25 @@ test('live, squat', async ({ app, account, clock, kiosk, page, server }) => {
     await captureScreen(page, 'live');
 
     await kiosk.linkAccount(await createAccount(server, 'friend@solemap.test'));
-    await expect(page.getByRole('button', { name: 'Scan again' })).toBeVisible();
+    await expect(getButton(page, 'Scan again')).toBeVisible();
     await captureScreen(page, 'live-taken-over');
 });
 
-test('live, overlays', async ({ app, account, kiosk, page }) => {
+test('live, overlays', async ({ account, app, kiosk, page }) => {
     await kiosk.linkAccount(account, { loadKg: 102.5 });
     await kiosk.postSet();
     await app.launchSignedIn(account, '/live');
 
-    await page.getByRole('button', { name: 'Load for the next set' }).click();
+    await getButton(page, 'Load for the next set').click();
     await captureScreen(page, 'live-typed-load');
-    await page.getByRole('button', { name: 'Cancel' }).click();
+    await getButton(page, 'Cancel').click();
 
-    await page.getByRole('button', { name: 'Change mode' }).click();
+    await getButton(page, 'Change mode').click();
     await page.getByRole('radio', { name: 'PT' }).click();
     await captureScreen(page, 'live-change-mode');
 });
 
-test('live, PT in pounds', async ({ app, account, kiosk, network, page }) => {
+test('live, PT in pounds', async ({ account, app, kiosk, network, page }) => {
     await account.api.patch('/me', { unit: 'lb' });
     const pairing = await kiosk.linkAccount(account, { loadKg: convertToKg(1097.3, 'lb') });
     await kiosk.postSet();
@@ -52,7 +51,7 @@ test('live, PT in pounds', async ({ app, account, kiosk, network, page }) => {
         network.blockApi();
         return route.abort();
     });
-    await page.getByRole('button', { name: 'Increase load' }).click();
+    await getButton(page, 'Increase load').click();
     await expect(page.getByText('The load was not changed')).toBeVisible();
     await captureScreen(page, 'live-offline');
 });

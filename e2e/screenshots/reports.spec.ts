@@ -1,5 +1,5 @@
 import { planDemoSessions } from '../../dev/demo/training-plan';
-import { captureScreen, expect, test } from '../support';
+import { captureScreen, expect, getButton, test } from '../support';
 
 test('reports', async ({ account, app, clock, page }) => {
     await account.seedSessions(planDemoSessions(clock.now()).slice(-18));
@@ -9,7 +9,7 @@ test('reports', async ({ account, app, clock, page }) => {
     await captureScreen(page, 'reports-week');
 
     await page.getByRole('radio', { name: 'Month', exact: true }).click();
-    await page.getByRole('button', { name: 'Previous month' }).click();
+    await getButton(page, 'Previous month').click();
     await expect(chart).toBeVisible();
     await captureScreen(page, 'reports-month');
 });

@@ -1,4 +1,11 @@
-import { captureScreen, expect, expectNoAxeViolations, test } from '../support';
+import {
+    captureScreen,
+    expect,
+    expectNoAxeViolations,
+    getButton,
+    getField,
+    test,
+} from '../support';
 
 test('set actions', async ({ account, app, page }) => {
     const [{ sets }] = await account.seedSessions([
@@ -11,18 +18,18 @@ test('set actions', async ({ account, app, page }) => {
     await app.launchSignedIn(account, `/sets/${sets[0].id}`);
     const dialog = page.getByRole('dialog');
 
-    await page.getByRole('button', { name: 'Set actions' }).click();
+    await getButton(page, 'Set actions').click();
     await captureScreen(page, 'set-actions');
     await expectNoAxeViolations(page);
 
-    await dialog.getByRole('button', { name: 'Delete set' }).click();
+    await getButton(dialog, 'Delete set').click();
     await captureScreen(page, 'set-deletion');
     await expectNoAxeViolations(page);
 
-    await dialog.getByRole('button', { name: 'Cancel' }).click();
-    await page.getByRole('button', { name: 'Set actions' }).click();
-    await dialog.getByRole('button', { name: 'Edit set' }).click();
-    await expect(page.getByRole('textbox', { name: 'Load' })).toBeVisible();
+    await getButton(dialog, 'Cancel').click();
+    await getButton(page, 'Set actions').click();
+    await getButton(dialog, 'Edit set').click();
+    await expect(getField(page, 'Load')).toBeVisible();
     await captureScreen(page, 'edit-set');
     await expectNoAxeViolations(page);
 });

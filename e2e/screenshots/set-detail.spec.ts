@@ -1,6 +1,5 @@
 import { planDemoSessions } from '../../dev/demo/training-plan';
-import { test } from '../set-detail-fixtures';
-import { captureScreen, expect } from '../support';
+import { captureScreen, expect, getButton, test } from '../support';
 
 test.beforeEach(({ app }) => app.writeStorage({ 'device\\hasSeenSetGuide': 'true' }));
 
@@ -16,10 +15,10 @@ test('set detail', async ({ account, clock, openSet, page }) => {
 
 test('set detail, help', async ({ openSet, page }) => {
     await openSet({ pattern: 'drift' });
-    await page.getByRole('button', { name: 'How to read a set' }).click();
+    await getButton(page, 'How to read a set').click();
     await captureScreen(page, 'set-detail-guide');
 
-    await page.getByRole('button', { name: '95% ellipse' }).click();
+    await getButton(page, '95% ellipse').click();
     await captureScreen(page, 'set-detail-explanation');
 });
 

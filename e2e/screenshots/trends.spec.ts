@@ -1,5 +1,5 @@
 import { planDemoSessions } from '../../dev/demo/training-plan';
-import { captureScreen, expect, expectNoAxeViolations, test } from '../support';
+import { captureScreen, expect, expectNoAxeViolations, getButton, test } from '../support';
 
 test.beforeEach(async ({ account, app, clock, page }) => {
     await account.seedSessions(planDemoSessions(clock.now()));
@@ -11,7 +11,7 @@ test('trends', async ({ page }) => {
     await captureScreen(page, 'trends');
     await expectNoAxeViolations(page);
 
-    await page.getByRole('button', { name: 'Choose another chart' }).click();
+    await getButton(page, 'Choose another chart').click();
     await captureScreen(page, 'trends-charts');
     await expectNoAxeViolations(page);
 
@@ -23,7 +23,7 @@ test('trends', async ({ page }) => {
 test('trends offline', async ({ network, page }) => {
     await network.goOffline();
     await page.getByRole('radio', { name: '12 mo' }).click();
-    await page.getByRole('button', { name: 'Choose another chart' }).click();
+    await getButton(page, 'Choose another chart').click();
     await page.getByRole('radio', { name: 'Top load over time' }).click();
     await expect(page.getByRole('dialog')).toBeHidden();
     await captureScreen(page, 'trends-offline');

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import type { TestAccount } from './account';
+import type { TestAccount } from '../../dev/testing/account';
 
 const BLANK_PATH = '/blank';
 

@@ -9,13 +9,15 @@ import { getChromiumPath } from '../../dev/checks/chromium';
 import { runQuery } from '../../dev/database/run-query';
 import { createScratchDatabase } from '../../dev/database/scratch-database';
 import type * as DevServerModule from '../../dev/server/start-dev-server';
-import { createAccount, type TestAccount } from './account';
+import { createAccount, type TestAccount } from '../../dev/testing/account';
 import { AppDriver } from './app-driver';
 import { BrowserMonitor } from './browser-monitor';
 import { FakeCamera } from './fake-camera';
 import { FakeNetwork } from './fake-network';
-import { KioskDriver } from './kiosk-driver';
+import { KioskDriver } from '../../dev/testing/kiosk-driver';
 import { TestClock } from './test-clock';
+import type { SetSummary } from '@solemap/core';
+import type { SeedSession, SeedSet } from '../../dev/demo/seed-sessions';
 
 interface WorkerFixtures {
     databaseUrl: string;
@@ -33,7 +35,11 @@ interface TestFixtures {
     camera: FakeCamera;
     network: FakeNetwork;
     monitor: BrowserMonitor;
+    /** Stores a session of one set, and opens that set. `set` overrides fields of `DEFAULT_SET`. */
+    openSet: (set?: Partial<SeedSet>, session?: Omit<SeedSession, 'sets'>) => Promise<SetSummary>;
 }
+
+export const DEFAULT_SET = { recordedAt: '2027-01-07T18:20:00Z', loadKg: 60, reps: 5, seed: 1 };
 
 // Playwright compiles these tests to CommonJS, and cannot translate the server's `import.meta`.
 const { startDevServer }: typeof DevServerModule = requireWithTsx(
@@ -96,6 +102,15 @@ export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
     account: async ({ server }, use) => use(await createAccount(server, 'lifter@solemap.test')),
     kiosk: ({ server }, use) => use(new KioskDriver(server.url)),
     app: ({ page }, use) => use(new AppDriver(page)),
+    openSet: ({ account, app, page }, use) =>
+        use(async (set, session) => {
+            const [{ sets }] = await account.seedSessions([
+                { ...session, sets: [{ ...DEFAULT_SET, ...set }] },
+            ]);
+            await app.launchSignedIn(account, `/sets/${sets[0].id}`);
+            await expect(page.getByTestId('soles-card')).toBeVisible();
+            return (await account.api.get(`/sets/${sets[0].id}`)).data;
+        }),
     camera: [
         ({ context, cameraVideoPath }, use) => {
             const camera = new FakeCamera(context, cameraVideoPath);

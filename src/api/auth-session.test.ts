@@ -5,17 +5,16 @@ import { CanceledError } from 'axios';
 import { accountStorage, clearUserStorage } from '@/storage';
 import { useAuthStore } from '@/stores/auth';
 
-import { createAccount } from '../../e2e/support/account';
+import { createAccount } from '@solemap/dev/testing/account';
 import { fetchUser, updateUser } from './accounts';
 import { restoreAuthSession, signOut, startAuthSession } from './auth-session';
 import { probeServer } from './connectivity';
 import { createPairing } from './pairings';
 import { deleteSet } from './records';
-import { FAULTS } from './testing/fake-gateway';
-import { signInAs, startHeadlessApp } from './testing/headless-app';
+import { signInAs, startHeadlessApp, UNKNOWN_ID } from './testing/headless-app';
+import { FAULTS } from '@solemap/dev/app/testing';
 
 const REFRESH_ROUTE = 'POST /auth/refresh';
-const UNKNOWN_ID = '00000000-0000-4000-8000-000000000000';
 
 const getUser = () => fetchUser(new AbortController().signal);
 const getUserId = () => useAuthStore.getState().userId;

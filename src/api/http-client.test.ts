@@ -8,10 +8,8 @@ import { signOut } from './auth-session';
 import { probeServer } from './connectivity';
 import { publicClient } from './http-client';
 import { fetchPackedFrames, fetchSet, updateSession } from './records';
-import { FAULTS } from './testing/fake-gateway';
-import { startHeadlessApp } from './testing/headless-app';
-
-const UNKNOWN_ID = '00000000-0000-4000-8000-000000000000';
+import { startHeadlessApp, UNKNOWN_ID } from './testing/headless-app';
+import { FAULTS } from '@solemap/dev/app/testing';
 
 describe('online status', () => {
     test.each([

@@ -2,9 +2,7 @@ import { readdirSync, readFileSync } from 'node:fs';
 
 import { screen } from '@testing-library/react-native';
 
-import { createTestApp } from '@solemap/dev/app/testing';
-
-import { FAULTS, startFakeGateway } from '@/api/testing/fake-gateway';
+import { createTestApp, FAULTS, startFakeGateway } from '@solemap/dev/app/testing';
 
 import { FIXTURE_DIRECTORY, freezeDate, restoreStorage } from './testing/storage-fixture';
 

@@ -1,10 +1,12 @@
-import { createTestApp } from '@solemap/dev/app/testing';
+import { createTestApp, startFakeGateway } from '@solemap/dev/app/testing';
 
 import { initializeApp } from '@/initialize-app';
 
 import { authenticateUser } from '../accounts';
 import { startAuthSession } from '../auth-session';
-import { startFakeGateway } from './fake-gateway';
+
+/** A well-formed id that no record has. */
+export const UNKNOWN_ID = '00000000-0000-4000-8000-000000000000';
 
 let uninitializeApp: (() => void) | undefined;
 afterEach(() => uninitializeApp?.());

@@ -1,5 +1,5 @@
-import { createTestApp } from '@solemap/dev/app/testing';
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { createTestApp, pressButton } from '@solemap/dev/app/testing';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { queryKeys } from '@/queries/keys';
 import { readPersistedData } from '@/queries/persistence';
@@ -17,9 +17,6 @@ const launchLive = async () => {
     await waitFor(() => expect(getSavedParts()).toEqual({ hasFrames: true, hasSummary: true }));
     return { app, setId, getSavedParts };
 };
-
-const pressButton = async (name: string | RegExp) =>
-    userEvent.press(await screen.findByRole('button', { name }));
 
 test('marks a set as a warm-up, then deletes it with its session', async () => {
     const { app, setId, getSavedParts } = await launchLive();

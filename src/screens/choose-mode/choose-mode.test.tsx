@@ -1,9 +1,8 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import { createTestApp } from '@solemap/dev/app/testing';
+import { createTestApp, fillFields, pressButton, selectOption } from '@solemap/dev/app/testing';
 
 import * as pairingApi from '@/api/pairings';
-import { fillFields, pressButton } from '@/components/forms/testing/form-actions';
 
 test('keeps stored kilograms exact through ten unchanged confirmations in pounds', async () => {
     const { account, kiosk, launchSignedIn } = await createTestApp();
@@ -34,7 +33,7 @@ test('moves on to Live when only the response to Confirm is lost', async () => {
     });
     await launchSignedIn('/choose-mode');
 
-    await userEvent.press(await screen.findByRole('radio', { name: 'Deadlift' }));
+    await selectOption('Deadlift');
     await fillFields({ Load: '100' });
     await pressButton('Confirm');
 

@@ -1,9 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
-import { createTestApp } from '@solemap/dev/app/testing';
+import { createTestApp, pressButton } from '@solemap/dev/app/testing';
 
-import { pressButton } from '@/components/forms/testing/form-actions';
 import { accountStorage } from '@/storage';
 
 jest.mock('@/screens/change-password', () => ({

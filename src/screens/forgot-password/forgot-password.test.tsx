@@ -1,9 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { createTestApp } from '@solemap/dev/app/testing';
-
-import { startFakeGateway } from '@/api/testing/fake-gateway';
-import { fillFields, pressButton } from '@/components/forms/testing/form-actions';
+import { createTestApp, fillFields, pressButton, startFakeGateway } from '@solemap/dev/app/testing';
 
 test('sets a new password with the mailed code, and signs in', async () => {
     const { account, server, launch } = await createTestApp();

@@ -5,10 +5,9 @@ import { StatusBar } from 'expo-status-bar';
 import { AccessibilityInfo } from 'react-native';
 import { toast } from 'sonner-native';
 
-import { createTestApp } from '@solemap/dev/app/testing';
+import { createTestApp, pressButton } from '@solemap/dev/app/testing';
 
 import * as pairingApi from '@/api/pairings';
-import { pressButton } from '@/components/forms/testing/form-actions';
 
 const mockSetAwake = jest.fn();
 

@@ -1,9 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
-import { createTestApp } from '@solemap/dev/app/testing';
-
-import { fillFields, pressButton } from '@/components/forms/testing/form-actions';
+import { createTestApp, fillFields, pressButton } from '@solemap/dev/app/testing';
 
 test('links after a tap from inside the app, and leaves a single Home behind Live', async () => {
     const app = await createTestApp();

@@ -2,9 +2,7 @@ import { focusManager } from '@tanstack/react-query';
 import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
-import { createTestApp } from '@solemap/dev/app/testing';
-
-import { pressButton } from '@/components/forms/testing/form-actions';
+import { createTestApp, pressButton, selectOption } from '@solemap/dev/app/testing';
 
 const mockGetPermission = jest.fn();
 const mockRequestPermission = jest.fn();
@@ -34,7 +32,7 @@ test('leads from Home through one scan and Choose mode to Live, and back', async
     const { qrPayload } = await app.kiosk.createNonce();
     act(() => [qrPayload, qrPayload, 'another code'].forEach((data) => onBarcodeScanned({ data })));
 
-    await userEvent.press(await screen.findByRole('radio', { name: 'Deadlift' }));
+    await selectOption('Deadlift');
     expect(screen.queryByTestId('camera', { includeHiddenElements: true })).toBeNull();
     await userEvent.paste(screen.getByLabelText('Load'), '102,5');
     await pressButton('Confirm');

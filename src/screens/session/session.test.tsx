@@ -1,4 +1,4 @@
-import { createTestApp } from '@solemap/dev/app/testing';
+import { createTestApp, pressButton } from '@solemap/dev/app/testing';
 import { screen, userEvent } from '@testing-library/react-native';
 
 test('lists the sets, and saves a coach note that was drafted before a relaunch', async () => {
@@ -11,7 +11,7 @@ test('lists the sets, and saves a coach note that was drafted before a relaunch'
 
     await userEvent.paste(screen.getByLabelText('Coach note for this session'), ' Heels down ');
     await app.launch(`/sessions/${id}`);
-    await userEvent.press(await screen.findByRole('button', { name: 'Save' }));
+    await pressButton('Save');
 
     expect(await screen.findByText('Coach note saved')).toBeOnTheScreen();
     expect((await app.account.api.get(`/sessions/${id}`)).data.coachNote).toBe('Heels down');

@@ -1,9 +1,7 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
-import { createTestApp } from '@solemap/dev/app/testing';
-
-import { fillFields, pressButton } from '@/components/forms/testing/form-actions';
+import { createTestApp, fillFields, pressButton, selectOption } from '@solemap/dev/app/testing';
 
 jest.mock('expo-application', () => ({
     nativeApplicationVersion: '1.2.3',
@@ -33,7 +31,7 @@ test('saves the name, the body weight and the unit', async () => {
     await pressButton(/^Name/);
     await fillFields({ Name: ' Lifter ', 'Body weight': '80,5' });
     await pressButton('Save');
-    await userEvent.press(await screen.findByRole('radio', { name: 'lb' }));
+    await selectOption('lb');
 
     expect(await screen.findByText('177.5 lb')).toBeOnTheScreen();
     await waitFor(async () =>

@@ -1,8 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { createTestApp } from '@solemap/dev/app/testing';
-
-import { fillFields, pressButton } from '@/components/forms/testing/form-actions';
+import { createTestApp, fillFields, pressButton } from '@solemap/dev/app/testing';
 
 test('signs in after a wrong password, and gives password managers their hints', async () => {
     const app = await createTestApp();

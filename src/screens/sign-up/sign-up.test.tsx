@@ -1,8 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { createTestApp } from '@solemap/dev/app/testing';
-
-import { fillFields, pressButton } from '@/components/forms/testing/form-actions';
+import { createTestApp, fillFields, pressButton } from '@solemap/dev/app/testing';
 
 test('names what is wrong with each field, then creates the account', async () => {
     const app = await createTestApp();

@@ -2,12 +2,16 @@
 //     npx jest --selectProjects iOS --testMatch '**/write-fixture.ts'
 import { writeFileSync } from 'node:fs';
 
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { waitFor } from '@testing-library/react-native';
 
-import { createTestApp } from '@solemap/dev/app/testing';
-
-import { FAULTS, startFakeGateway } from '@/api/testing/fake-gateway';
-import { fillFields, pressButton } from '@/components/forms/testing/form-actions';
+import {
+    createTestApp,
+    FAULTS,
+    fillFields,
+    pressButton,
+    selectOption,
+    startFakeGateway,
+} from '@solemap/dev/app/testing';
 
 import { version } from '../../../package.json';
 import { accountStorage, frameStorage } from '..';
@@ -43,10 +47,10 @@ test('writes the storage fixture of this version', async () => {
 
     gateway.injectFault(FAULTS.reset);
     await launch('/settings');
-    await userEvent.press(await screen.findByRole('radio', { name: 'lb' }));
-    await userEvent.press(screen.getByRole('radio', { name: 'Dark' }));
+    await selectOption('lb');
+    await selectOption('Dark');
     await pressButton(/^Language/);
-    await userEvent.press(await screen.findByRole('radio', { name: 'English' }));
+    await selectOption('English');
 
     const fixture = { setId, sessionId, instances: dumpStorage() };
     writeFileSync(`${FIXTURE_DIRECTORY}/${version}.json`, `${JSON.stringify(fixture, null, 4)}\n`);

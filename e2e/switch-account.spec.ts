@@ -1,15 +1,17 @@
 import type { Page } from '@playwright/test';
-
-import { createAccount, expect, test } from '../support';
 import {
+    createAccount,
+    expect,
     expectScreen,
+    getButton,
     getField,
     getOfflineBanner,
     listUserStorageKeys,
     openTab,
-    pressButton,
+    readStorage,
     submitSignIn,
-} from './actions';
+    test,
+} from './support';
 
 /** Collects the text of the page, hidden screens and fields included, after every DOM change. */
 const recordPageTexts = (page: Page) =>
@@ -48,7 +50,7 @@ test('the next account sees nothing of the previous one', async ({
 
     await app.launchSignedIn(account, `/sessions/${sessionId}`);
     await getField(page, 'Coach note for this session').fill('Previous draft');
-    await pressButton(page, 'Back');
+    await getButton(page, 'Back').click();
     for (const name of ['History', 'Reports', 'Settings']) await openTab(page, name);
     await expect
         .poll(() => listUserStorageKeys(page))
@@ -65,7 +67,7 @@ test('the next account sees nothing of the previous one', async ({
     const lateSet = await kiosk.postSet();
     await expect.poll(() => heldResponses.length).toBeGreaterThanOrEqual(2);
 
-    await pressButton(page, 'Sign out');
+    await getButton(page, 'Sign out').click();
     await expect(getField(page, 'E-mail')).toHaveValue('');
     await expect.poll(() => listUserStorageKeys(page)).toEqual([]);
 
@@ -79,7 +81,7 @@ test('the next account sees nothing of the previous one', async ({
     }
 
     const shownText = await pageTexts.evaluate((texts) => [...texts].join('\n'));
-    const storedText = await page.evaluate(() => JSON.stringify(localStorage));
+    const storedText = await readStorage(page);
     expect(shownText).toContain(nextAccount.email);
     const recordIds = [account.user.id, sessionId, setId, lateSet.setId];
     for (const text of [
@@ -112,7 +114,7 @@ test('an offline sign-out is immediate, and drops a unit change that was not sen
     await expect(getOfflineBanner(page)).toBeVisible();
     await page.getByRole('radio', { name: 'lb' }).click();
 
-    await pressButton(page, 'Sign out');
+    await getButton(page, 'Sign out').click();
     await expect(getField(page, 'E-mail')).toHaveValue('');
     await expect.poll(() => listUserStorageKeys(page)).toEqual([]);
 

@@ -1,7 +1,7 @@
 import type { CreatePairingRequest, KioskNonce, Pairing, UploadReceipt } from '@solemap/core';
 import type { AxiosInstance } from 'axios';
 
-import type { SetRequest } from '../../dev/server/kiosk-routes';
+import type { SetRequest } from '../server/kiosk-routes';
 import type { TestAccount } from './account';
 import { createApiClient } from './api-client';
 

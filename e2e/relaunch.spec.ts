@@ -1,8 +1,6 @@
 import type { Page } from '@playwright/test';
 import { DAY_MS } from '@solemap/server/time';
-
-import { expect, test } from '../support';
-import { expectScreen, getOfflineBanner, listUserStorageKeys } from './actions';
+import { expect, expectScreen, getOfflineBanner, listUserStorageKeys, test } from './support';
 
 const expectSavedHome = async (page: Page) => {
     await expectScreen(page, 'Home');

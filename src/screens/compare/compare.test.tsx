@@ -1,5 +1,5 @@
-import { createTestApp } from '@solemap/dev/app/testing';
-import { screen, userEvent } from '@testing-library/react-native';
+import { createTestApp, pressButton } from '@solemap/dev/app/testing';
+import { screen } from '@testing-library/react-native';
 
 const createLinkedApp = async () => {
     const app = await createTestApp();
@@ -14,8 +14,8 @@ test('reads forward in time when a later set is chosen', async () => {
     await app.launchSignedIn(`/sets/${setId}/compare`);
     expect(await screen.findByText('No earlier set to compare with')).toBeOnTheScreen();
 
-    await userEvent.press(screen.getByRole('button', { name: 'Choose a set' }));
-    await userEvent.press(await screen.findByRole('button', { name: /62\.5 kg × 5/ }));
+    await pressButton('Choose a set');
+    await pressButton(/62\.5 kg × 5/);
 
     expect(await screen.findByRole('heading', { name: /^Toe share fell/ })).toBeOnTheScreen();
     expect(screen.getByRole('img', { name: /^Left foot: Toe −\d+, Heel \+\d+/ })).toBeOnTheScreen();

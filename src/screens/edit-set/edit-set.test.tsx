@@ -1,5 +1,5 @@
-import { createTestApp } from '@solemap/dev/app/testing';
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { createTestApp, fillFields, pressButton, selectOption } from '@solemap/dev/app/testing';
+import { screen } from '@testing-library/react-native';
 
 const launchEditSet = async (unit = 'kg') => {
     const app = await createTestApp();
@@ -12,20 +12,17 @@ const launchEditSet = async (unit = 'kg') => {
     return { app, setId, fetchSet };
 };
 
-const typeLoad = (text: string) => fireEvent.changeText(screen.getByLabelText('Load'), text);
-const pressSave = () => userEvent.press(screen.getByRole('button', { name: 'Save' }));
-
 test('saves the load, exercise and warm-up, and the totals follow', async () => {
     const { fetchSet } = await launchEditSet();
 
-    typeLoad('501');
-    await pressSave();
+    await fillFields({ Load: '501' });
+    await pressButton('Save');
     expect(await screen.findByText('Enter a value from 0 to 500 kg.')).toBeOnTheScreen();
 
-    typeLoad('62,5');
-    await userEvent.press(screen.getByRole('radio', { name: 'Deadlift' }));
-    await userEvent.press(screen.getByRole('radio', { name: 'Warm-up' }));
-    await pressSave();
+    await fillFields({ Load: '62,5' });
+    await selectOption('Deadlift');
+    await selectOption('Warm-up');
+    await pressButton('Save');
 
     expect(await screen.findByLabelText('Volume: 312.5 kg')).toBeOnTheScreen();
     expect(await fetchSet()).toMatchObject({ loadKg: 62.5, exercise: 'deadlift', isWarmup: true });
@@ -38,8 +35,8 @@ test.each([
     const { fetchSet } = await launchEditSet('lb');
     expect(screen.getByLabelText('Load')).toHaveDisplayValue('132.3');
 
-    if (text) typeLoad(text);
-    await pressSave();
+    if (text) await fillFields({ Load: text });
+    await pressButton('Save');
 
     expect(await screen.findByRole('heading', { name: 'Home' })).toBeOnTheScreen();
     expect((await fetchSet()).loadKg).toBe(60);
@@ -47,13 +44,13 @@ test.each([
 
 test('keeps the typed load after a failed save, and asks before discarding it', async () => {
     const { app, setId } = await launchEditSet();
-    typeLoad('70');
+    await fillFields({ Load: '70' });
     await app.account.api.delete(`/sets/${setId}`);
 
-    await pressSave();
+    await pressButton('Save');
 
     expect(await screen.findByText('It may have been deleted.')).toBeOnTheScreen();
     expect(screen.getByLabelText('Load')).toHaveDisplayValue('70');
-    await userEvent.press(screen.getByRole('button', { name: 'Back' }));
+    await pressButton('Back');
     expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
 });

@@ -1,6 +1,14 @@
-import { getResetCode } from '../../dev/mailbox/mailbox';
-import { expect, expectNoAxeViolations, test } from '../support';
-import { expectScreen, getField, openTab, pressButton, submitSignIn } from './actions';
+import { getResetCode } from '../dev/mailbox/mailbox';
+import {
+    expect,
+    expectNoAxeViolations,
+    expectScreen,
+    getButton,
+    getField,
+    openTab,
+    submitSignIn,
+    test,
+} from './support';
 
 test('sign-in shows each error inline and keeps what was typed', async ({
     account,
@@ -13,7 +21,7 @@ test('sign-in shows each error inline and keeps what was typed', async ({
     const alerts = page.getByRole('alert');
     await app.launch();
 
-    await pressButton(page, 'Sign in');
+    await getButton(page, 'Sign in').click();
     await expect(alerts).toHaveText(['Enter your e-mail address.', 'Enter your password.']);
     await expect(getField(page, 'E-mail')).toBeFocused();
     await expectNoAxeViolations(page);
@@ -24,11 +32,11 @@ test('sign-in shows each error inline and keeps what was typed', async ({
     await expect(alerts).toHaveCount(0);
 
     network.blockApi();
-    await pressButton(page, 'Sign in');
+    await getButton(page, 'Sign in').click();
     await expect(alerts).toHaveText([/^No connection/]);
 
     await network.goOnline();
-    await pressButton(page, 'Sign in');
+    await getButton(page, 'Sign in').click();
     await expectScreen(page, 'Home');
 });
 
@@ -56,25 +64,25 @@ test('sign-up shares the e-mail with sign-in, and says when it is taken', async 
     monitor.allowFailures(409);
     await app.launch();
     await getField(page, 'E-mail').fill(account.email);
-    await pressButton(page, 'Create account');
+    await getButton(page, 'Create account').click();
     await expectScreen(page, 'Create account');
 
     await getField(page, 'Password').fill('new-password');
-    await pressButton(page, 'Create account');
+    await getButton(page, 'Create account').click();
     await expect(page.getByRole('alert')).toHaveText([/already has an account/]);
     await expectNoAxeViolations(page);
 
     await getField(page, 'E-mail').fill('new@solemap.test');
-    await pressButton(page, 'Back');
+    await getButton(page, 'Back').click();
     await expectScreen(page, 'Solemap');
     await expect(getField(page, 'E-mail')).toHaveValue('new@solemap.test');
 
-    await pressButton(page, 'Create account');
+    await getButton(page, 'Create account').click();
     await getField(page, 'Name').fill('New Lifter');
     await getField(page, 'Password').fill('new-password');
-    await pressButton(page, 'Create account');
+    await getButton(page, 'Create account').click();
     await openTab(page, 'Settings');
-    await expect(page.getByRole('button', { name: 'Name New Lifter' })).toBeVisible();
+    await expect(getButton(page, 'Name New Lifter')).toBeVisible();
 });
 
 test('a mailed code resets the password, in any letter case', async ({
@@ -88,30 +96,30 @@ test('a mailed code resets the password, in any letter case', async ({
     const takeResetCode = async () => getResetCode(await server.mailbox.takeMail(account.email));
     await app.launch();
     await getField(page, 'E-mail').fill(account.email);
-    await pressButton(page, 'Forgot password?');
-    await pressButton(page, 'Send code');
+    await getButton(page, 'Forgot password?').click();
+    await getButton(page, 'Send code').click();
     const replacedCode = await takeResetCode();
-    await pressButton(page, 'Send a new code');
+    await getButton(page, 'Send a new code').click();
     const resetCode = await takeResetCode();
 
     // The system may close the app while the user reads the mail.
     await app.launch('/reset-password');
     await getField(page, 'E-mail').fill(account.email);
     await expectNoAxeViolations(page);
-    await pressButton(page, 'I have a code');
+    await getButton(page, 'I have a code').click();
 
     await getField(page, 'Code').fill('123');
     await getField(page, 'New password').fill('another-password');
-    await pressButton(page, 'Set password');
+    await getButton(page, 'Set password').click();
     await expect(page.getByRole('alert')).toHaveText([/^Enter the 10 letters and digits/]);
 
     await getField(page, 'Code').fill(replacedCode);
-    await pressButton(page, 'Set password');
+    await getButton(page, 'Set password').click();
     await expect(page.getByRole('alert')).toHaveText(['That code is wrong or has expired.']);
     await expectNoAxeViolations(page);
 
     await getField(page, 'Code').fill(` ${resetCode.toLowerCase()} `);
-    await pressButton(page, 'Set password');
+    await getButton(page, 'Set password').click();
     await expectScreen(page, 'Home');
     await expect(account.createTokens()).rejects.toThrow('invalid_credentials');
 });
@@ -125,7 +133,7 @@ test('a focused field and its button fit above the keyboard on the smallest phon
     const KEYBOARD_HEIGHT = 260;
     await page.setViewportSize({ width: 320, height: 568 - KEYBOARD_HEIGHT });
     const expectUsableForm = async (buttonName: string) => {
-        const button = page.getByRole('button', { name: buttonName });
+        const button = getButton(page, buttonName);
         await expect(page.getByRole('textbox').first()).toBeAttached();
         for (const field of await page.getByRole('textbox').all()) {
             await field.scrollIntoViewIfNeeded();
@@ -142,7 +150,7 @@ test('a focused field and its button fit above the keyboard on the smallest phon
     await app.launch('/forgot-password');
     await expectUsableForm('Send code');
     await getField(page, 'E-mail').fill(account.email);
-    await pressButton(page, 'I have a code');
+    await getButton(page, 'I have a code').click();
     await expectScreen(page, 'Check your e-mail');
     await expectUsableForm('Set password');
     await app.launchSignedIn(account, '/account/profile');

@@ -1,8 +1,8 @@
 import { createServer, type IncomingMessage, request, type ServerResponse } from 'node:http';
 
-import { listenOnLoopback } from '../../../e2e/support/loopback';
+import { listenOnLoopback } from '../../server/addresses';
 
-/** Answers in the API's stead, or calls `forward` to pass the request on. */
+/** Writes `response` itself, or calls `forward` to pass the request to the server. */
 export type Fault = (response: ServerResponse, forward: () => void) => void;
 
 const createResponseFault =
@@ -33,8 +33,8 @@ export const startFakeGateway = async (services: { apiUrl: string }) => {
 
     const forwardRequest = (incoming: IncomingMessage, response: ServerResponse) => {
         const { method, headers, url } = incoming;
-        const outgoing = request(serverUrl + url, { method, headers, agent: false }, (answer) =>
-            answer.pipe(response.writeHead(answer.statusCode!, answer.headers)),
+        const outgoing = request(serverUrl + url, { method, headers, agent: false }, (upstream) =>
+            upstream.pipe(response.writeHead(upstream.statusCode!, upstream.headers)),
         );
         incoming.pipe(outgoing).on('error', () => response.destroy());
     };

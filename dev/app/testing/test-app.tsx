@@ -10,8 +10,8 @@ import { queryClient } from '@/queries/client';
 import { accountStorage, deviceStorage } from '@/storage';
 import { useAuthStore } from '@/stores/auth';
 
-import { createAccount, type TestAccount } from '../../../e2e/support/account';
-import { KioskDriver } from '../../../e2e/support/kiosk-driver';
+import { createAccount } from '../../testing/account';
+import { KioskDriver } from '../../testing/kiosk-driver';
 import type { FakeClock } from '../../fake-clock';
 import type { DevServer } from '../../server/start-dev-server';
 
@@ -46,7 +46,7 @@ export const createTestApp = async () => {
     let uninitializeApp: (() => void) | undefined;
 
     /** Drops what a killed process loses, and keeps the phone's storage. */
-    const terminate = async () => {
+    const terminateApp = async () => {
         await cleanupAsync();
         uninitializeApp?.();
         queryClient.clear();
@@ -56,21 +56,21 @@ export const createTestApp = async () => {
 
     /** Starts the app at `path` on whatever it has stored, so a second call is a relaunch. */
     const launch = async (path = '/') => {
-        await terminate();
+        await terminateApp();
         uninitializeApp = initializeApp(services);
         await renderAsync(<ExpoRoot context={getMockContext('src/routes')} location={path} />);
     };
 
-    const launchSignedIn = async (path = '/', signedInAccount: TestAccount = account) => {
-        await services.tokenStore.saveTokens(await signedInAccount.createTokens());
-        accountStorage.set('userId', signedInAccount.user.id);
+    const launchSignedIn = async (path = '/') => {
+        await services.tokenStore.saveTokens(await account.createTokens());
+        accountStorage.set('userId', account.user.id);
         await launch(path);
     };
 
     disposeTestApp = async () => {
-        await terminate();
+        await terminateApp();
         await services.tokenStore.clearTokens();
-        if (uninitializeApp) await signOut();
+        if (uninitializeApp) signOut();
         deviceStorage.clearAll();
         await server.close();
     };

@@ -9,3 +9,6 @@ export const fillFields = async (texts: Record<string, string>) => {
 
 export const pressButton = async (name: string | RegExp) =>
     userEvent.press(await screen.findByRole('button', { name }));
+
+export const selectOption = async (name: string | RegExp) =>
+    userEvent.press(await screen.findByRole('radio', { name }));

@@ -1,8 +1,8 @@
 import type { AuthResponse, Tokens, TrainingSession, User } from '@solemap/core';
 import type { AxiosInstance } from 'axios';
 
-import type { SeedSession } from '../../dev/demo/seed-sessions';
-import type { DevServer } from '../../dev/server/start-dev-server';
+import type { SeedSession } from '../demo/seed-sessions';
+import type { DevServer } from '../server/start-dev-server';
 import { createApiClient } from './api-client';
 
 export interface TestAccount {
@@ -12,12 +12,12 @@ export interface TestAccount {
     /** Acts as this user on another phone, whatever the app does with its own tokens. */
     api: AxiosInstance;
     createTokens: () => Promise<Tokens>;
-    /** Stores past sessions. It ends the account's open pairing, so call it before linking. */
+    /** Stores past sessions. It ends the account's open pairing, so call it before pairing. */
     seedSessions: (sessions: SeedSession[]) => Promise<TrainingSession[]>;
 }
 
 export const createAccount = async (server: DevServer, email: string): Promise<TestAccount> => {
-    const credentials = { email, password: 'browser-test-password' };
+    const credentials = { email, password: 'test-account-password' };
     const publicApi = createApiClient(server.url);
     const { user } = (await publicApi.post<AuthResponse>('/auth/signup', credentials)).data;
 

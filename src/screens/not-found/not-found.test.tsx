@@ -1,12 +1,12 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import { createTestApp } from '@solemap/dev/app/testing';
+import { createTestApp, pressButton } from '@solemap/dev/app/testing';
 
 test('leads from an unknown link to Home', async () => {
     const app = await createTestApp();
     await app.launchSignedIn('/no/such/page');
 
-    await userEvent.press(await screen.findByRole('button', { name: 'Go to Home' }));
+    await pressButton('Go to Home');
 
     expect(await screen.findByRole('heading', { name: 'Home' })).toBeOnTheScreen();
 });
