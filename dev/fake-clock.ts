@@ -1,6 +1,6 @@
 import type { Clock } from '@solemap/server/time';
 
-/** Stands still at `fixedInstant`, or follows real time without one. Both kinds can be moved. */
+/** Is frozen at `fixedInstant`, or follows real time without one. Either can be offset. */
 export class FakeClock implements Clock {
     private readonly fixedTimeMs: number | undefined;
     private offsetMs = 0;

@@ -32,7 +32,7 @@ const watchNetworkState = (): void =>
         return () => subscription.remove();
     });
 
-/** Wires the app to `services` before its first render. Returns the function that unwires it. */
+/** Injects `services` and restores the saved state before the first render. Returns the cleanup. */
 export const initializeApp = (services: AppServices): (() => void) => {
     injectServices(services);
     watchAppState();

@@ -109,7 +109,7 @@ export class KioskSimulator {
 
     /**
      * Stamps a set with the current pairing, queues it and tries the upload once. Fields from
-     * `measureSet` override the stamps. Returns `null` if nobody is linked to own the set.
+     * `measureSet` override the stamps. Returns `null` without a pairing to own the set.
      */
     recordSet(
         measureSet: (exercise: Exercise) => SetMeasurement & Partial<SetUpload>,

@@ -82,7 +82,7 @@ export const startDevServer = async (options: DevServerOptions): Promise<DevServ
         seedSessions: (email, sessions) => seedSessions(storage, email, sessions),
         close: async () => {
             await kiosk.stop();
-            // The next start has a new kiosk, so no phone may stay linked to this one.
+            // The next start has a new kiosk, so no phone may stay paired with this one.
             await kiosks.revokeKiosk(kioskId);
             await app.close();
             await Promise.all([mailbox.close(), storage.close()]);

@@ -121,7 +121,7 @@ describe('token store', () => {
 });
 
 describe('sign-out', () => {
-    test('is immediate offline, and ends the kiosk link once the network returns', async () => {
+    test('is immediate offline, and ends the pairing once the network returns', async () => {
         const { account, gateway, kiosk } = await startHeadlessApp();
         await createPairing({ nonce: (await kiosk.createNonce()).nonce, mode: 'squat' });
         gateway.injectFault(FAULTS.reset);

@@ -19,26 +19,26 @@ import { TokenSession } from './token-session';
 
 const LOGOUT_RETRY_DELAY_MS = 10_000;
 
-let current: { session: TokenSession; client: AxiosInstance } | null = null;
+let activeAuth: { session: TokenSession; client: AxiosInstance } | null = null;
 let pendingDiscard = Promise.resolve();
 
 const closeTokenSession = (): void => {
-    current?.session.close();
-    current = null;
+    activeAuth?.session.close();
+    activeAuth = null;
 };
 
 const openTokenSession = (): void => {
     closeTokenSession();
     const session = new TokenSession(() => signOut({ kind: 'sessionEnded' }));
-    current = { session, client: createAuthorizedClient(session) };
+    activeAuth = { session, client: createAuthorizedClient(session) };
 };
 
 export const getAuthorizedClient = (): AxiosInstance => {
-    if (!current) throw new CanceledError('No user is signed in');
-    return current.client;
+    if (!activeAuth) throw new CanceledError('No user is signed in');
+    return activeAuth.client;
 };
 
-/** Also ends the kiosk link, so it is sent again until the server has answered. */
+/** Logout also ends the pairing, so it is retried until the server responds. */
 const revokeRefreshToken = async (refreshToken: string): Promise<void> => {
     try {
         await publicClient.post('/auth/logout', { refreshToken });
@@ -60,9 +60,12 @@ const discardStoredTokens = async (): Promise<void> => {
 
 export const restoreAuthSession = (): void => {
     restoreAuthState();
-    if (useAuthStore.getState().userId) openTokenSession();
-    // The iOS keychain keeps the tokens of an earlier installation.
-    else pendingDiscard = discardStoredTokens();
+    if (useAuthStore.getState().userId) {
+        openTokenSession();
+    } else {
+        // The iOS keychain keeps the tokens of an earlier installation.
+        pendingDiscard = discardStoredTokens();
+    }
 };
 
 export const startAuthSession = async ({ user, ...tokens }: AuthResponse): Promise<void> => {

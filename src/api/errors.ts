@@ -4,7 +4,7 @@ import type { AxiosError } from 'axios';
 /** Matches by position, since an id from a deep link can be any text. */
 const RECORD_ID_PATTERN = /^(\/(?:sets|sessions|pairings))\/(?!active\/)[^/]+/;
 
-/** `network`: no answer came from the API, whether or not a proxy answered in its stead. */
+/** `network`: the API sent no response, although a proxy may have sent one. */
 export type ApiErrorCode = ErrorCode | 'network';
 
 /** A failed call. It holds no header, body or id, so it is safe in a crash report. */

@@ -6,18 +6,18 @@ import { type ApiError, isTransientError } from './errors';
 const OUTAGE_GAP_MS = 60_000;
 
 let outage: { lastFailureAt: number; hasRecovered: boolean } | null = null;
-const reportedRefusals = new Set<string>();
+const reportedClientErrors = new Set<string>();
 
 export const resetFailureReports = (): void => {
     outage = null;
-    reportedRefusals.clear();
+    reportedClientErrors.clear();
 };
 
 export const recordCallSuccess = (): void => {
     if (outage) outage.hasRecovered = true;
 };
 
-/** Reports an outage once, however many calls fail in it, and each kind of refusal once. */
+/** Reports an outage once, however many calls fail in it, and each distinct 4xx error once. */
 export const reportCallFailure = (error: ApiError): void => {
     if (isTransientError(error)) {
         const isSameOutage =
@@ -26,8 +26,8 @@ export const reportCallFailure = (error: ApiError): void => {
         if (isSameOutage) return;
     } else {
         // An expired access token is routine: the call is replayed after a refresh.
-        if (error.code === 'unauthorized' || reportedRefusals.has(error.message)) return;
-        reportedRefusals.add(error.message);
+        if (error.code === 'unauthorized' || reportedClientErrors.has(error.message)) return;
+        reportedClientErrors.add(error.message);
     }
     getServices().crashReporter.recordError(error);
 };

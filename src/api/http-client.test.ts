@@ -34,12 +34,12 @@ describe('online status', () => {
             expect(publicClient.get('/health', { timeout: 1, ...config })).rejects.toThrow(
                 'code=network',
             );
-        const answerLaterCallFirst: AxiosAdapter = async (config) => {
+        const completeLaterCallFirst: AxiosAdapter = async (config) => {
             await updateUser({});
             return getAdapter('http')(config);
         };
 
-        await expectTimeout({ adapter: answerLaterCallFirst });
+        await expectTimeout({ adapter: completeLaterCallFirst });
         expect(onlineManager.isOnline()).toBe(true);
 
         await expectTimeout();

@@ -47,16 +47,16 @@ const rejectHtmlPage = (response: AxiosResponse): AxiosResponse => {
     );
 };
 
-let lastAnswerAt = -Infinity;
+let lastResponseAt = -Infinity;
 
-const recordServerAnswer = (): void => {
-    lastAnswerAt = performance.now();
+const recordServerResponse = (): void => {
+    lastResponseAt = performance.now();
     onlineManager.setOnline(true);
 };
 
 /** A call that was sent during an outage can fail after the server has answered a later one. */
 const isStaleFailure = ({ config }: AxiosError): boolean =>
-    (config?.sentAt ?? Infinity) < lastAnswerAt;
+    (config?.sentAt ?? Infinity) < lastResponseAt;
 
 /** Makes `client` reject with `ApiError`, report its failures and update the online status. */
 export const addOutcomeInterceptor = (client: AxiosInstance): void => {
@@ -64,14 +64,14 @@ export const addOutcomeInterceptor = (client: AxiosInstance): void => {
     client.interceptors.response.use(
         (response) => {
             recordCallSuccess();
-            recordServerAnswer();
+            recordServerResponse();
             return response;
         },
         (cause: unknown) => {
             if (isCancel(cause) || !isAxiosError(cause)) throw cause;
             const error = new ApiError(cause);
             reportCallFailure(error);
-            if (error.code !== 'network') recordServerAnswer();
+            if (error.code !== 'network') recordServerResponse();
             else if (!isStaleFailure(cause)) onlineManager.setOnline(false);
             throw error;
         },

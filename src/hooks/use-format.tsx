@@ -17,7 +17,7 @@ export const FormatProvider: FC<PropsWithChildren> = ({ children }) => {
     const unit = useUnit();
     const today = useToday();
     const [{ uses24hourClock }] = useCalendars();
-    // The phone's region applies when it speaks the app's language: en-GB writes "7 January".
+    // The phone's region applies if its language is the app's: en-GB writes "7 January".
     const locale =
         useLocales().find(({ languageCode }) => languageCode === language)?.languageTag ?? language;
 

@@ -16,7 +16,7 @@ const subscribeToDayChange = (listener: () => void): (() => void) => {
     };
     scheduleNextCheck();
 
-    // Timers stand still while the app is suspended.
+    // Timers do not run while the app is suspended.
     const unsubscribe = focusManager.subscribe(scheduleNextCheck);
     return () => {
         clearTimeout(timer);
@@ -24,5 +24,5 @@ const subscribeToDayChange = (listener: () => void): (() => void) => {
     };
 };
 
-/** The local day, which moves on at midnight. */
+/** The local day. The caller renders again at midnight. */
 export const useToday = (): DayKey => useSyncExternalStore(subscribeToDayChange, getToday);

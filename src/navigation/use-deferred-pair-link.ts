@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useEffect } from 'react';
 
-import { takeDeferredNonce } from '@/stores/link';
+import { takeDeferredNonce } from '@/stores/pairing';
 
 /** Reopens, once the signed-in screens have mounted, a pair link that had to wait for sign-in. */
 export const useDeferredPairLink = (): void =>

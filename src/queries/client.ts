@@ -7,14 +7,14 @@ import { persistQueries } from './persistence';
 
 const STALE_TIME_MS = 30_000;
 
-/** The pause after a transient failure, before the app asks the server again. */
+/** The delay between a transient failure and the next request. */
 export const RETRY_DELAY_MS = 3000;
 
 export const queryClient = new QueryClient({
     defaultOptions: {
         queries: {
             staleTime: STALE_TIME_MS,
-            // A failure shows at once, and a transient one heals without the user's help.
+            // A failure is shown at once, and a transient one is refetched until it succeeds.
             retry: false,
             refetchInterval: ({ state }): number | false =>
                 isTransientError(state.error) && RETRY_DELAY_MS,
@@ -26,7 +26,7 @@ export const queryClient = new QueryClient({
 
 persistQueries(queryClient.getQueryCache());
 
-/** Pull to refresh. The long poll is left out, since it would hold the spinner for 3 s. */
+/** Pull to refresh. The long poll is excluded: it would hold the spinner until its timeout. */
 export const refetchActiveQueries = (): Promise<void> =>
     onlineManager.isOnline()
         ? queryClient.refetchQueries({ type: 'active', fetchStatus: 'idle' })

@@ -4,7 +4,7 @@ import { useEffect, useRef, useState } from 'react';
 
 import { hasErrorCode, isTransientError } from '@/api/errors';
 import { createPairing } from '@/api/pairings';
-import { prepareScanRequest, useLinkStore } from '@/stores/link';
+import { prepareScanRequest, usePairingStore } from '@/stores/pairing';
 
 import { invalidateCachedData } from './cache';
 import { queryKeys } from './keys';
@@ -14,7 +14,7 @@ export const MAX_RETRY_COUNT = 3;
 const FIRST_RETRY_DELAY_MS = 1000;
 
 export interface PairingAttempt {
-    status: 'idle' | 'linking' | 'expired' | 'failed';
+    status: 'idle' | 'submitting' | 'expired' | 'failed';
     /** 0 until the first request has failed. */
     retryCount: number;
     error: Error | null;
@@ -27,7 +27,7 @@ export interface PairingAttempt {
 const applyNewPairing = (pairing: Pairing, previousPairing: Pairing | null): void => {
     const { mode, exercise, loadKg = 0, endReason } = previousPairing ?? {};
     const wasInterrupted = mode && exercise && endReason !== 'user';
-    useLinkStore.setState({
+    usePairingStore.setState({
         scanRequest: null,
         setupDraft: wasInterrupted ? { pairingId: pairing.id, mode, exercise, loadKg } : null,
     });
@@ -35,7 +35,7 @@ const applyNewPairing = (pairing: Pairing, previousPairing: Pairing | null): voi
 };
 
 /** Turns a nonce into a pending pairing. Unmounting the caller stops the retries. */
-export const usePairingAttempt = (onLinked: () => void): PairingAttempt => {
+export const usePairingAttempt = (onPaired: () => void): PairingAttempt => {
     const [isNonceMalformed, setIsNonceMalformed] = useState(false);
 
     const signalRef = useRef<AbortSignal>(undefined);
@@ -58,13 +58,13 @@ export const usePairingAttempt = (onLinked: () => void): PairingAttempt => {
 
     const submitNonce = (nonce: string | null): void => {
         setIsNonceMalformed(nonce === null);
-        if (nonce !== null) mutate(nonce, { onSuccess: onLinked });
+        if (nonce !== null) mutate(nonce, { onSuccess: onPaired });
     };
 
     const getStatus = (): PairingAttempt['status'] => {
         if (isNonceMalformed || hasErrorCode(error, 'expired')) return 'expired';
         if (status === 'error') return 'failed';
-        return status === 'idle' ? 'idle' : 'linking';
+        return status === 'idle' ? 'idle' : 'submitting';
     };
 
     return {

@@ -2,7 +2,7 @@ import type { Pairing } from '@solemap/core';
 
 import { updatePairing } from '@/api/pairings';
 import { setSignedIn } from '@/stores/auth';
-import { useLinkStore } from '@/stores/link';
+import { usePairingStore } from '@/stores/pairing';
 
 import { queryClient } from './client';
 import { getNextLoadKg, requestLoad } from './pairing-load';
@@ -78,6 +78,6 @@ test('drops a queued load and its failure when another account signs in', async 
     await settleLastRequest('reject');
 
     expect(listSentLoads()).toEqual([62.5]);
-    expect(useLinkStore.getState().failedLoad).toBeNull();
+    expect(usePairingStore.getState().failedLoad).toBeNull();
     expect(onFailure).not.toHaveBeenCalled();
 });

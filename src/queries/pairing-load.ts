@@ -1,6 +1,6 @@
 import type { Pairing } from '@solemap/core';
 
-import { type LoadRequest, useLinkStore } from '@/stores/link';
+import { type LoadRequest, usePairingStore } from '@/stores/pairing';
 
 import { savePairing } from './pairing';
 import { getCachedWorkout, useWorkout } from './workout';
@@ -14,24 +14,24 @@ const resolveLoadKg = (pairing: Pairing | null, pendingLoad: LoadRequest | null)
 export const useNextLoadKg = (): number =>
     resolveLoadKg(
         useWorkout().data?.pairing ?? null,
-        useLinkStore((state) => state.pendingLoad),
+        usePairingStore((state) => state.pendingLoad),
     );
 
 /** The same for an event handler, which can run twice between two renders. */
 export const getNextLoadKg = (): number =>
-    resolveLoadKg(getCachedWorkout().pairing, useLinkStore.getState().pendingLoad);
+    resolveLoadKg(getCachedWorkout().pairing, usePairingStore.getState().pendingLoad);
 
 const sendPendingLoad = async (onFailure: FailureListener): Promise<void> => {
-    const request = useLinkStore.getState().pendingLoad;
+    const request = usePairingStore.getState().pendingLoad;
     if (!request) return;
 
     const failedLoad = await savePairing(request.pairingId, { loadKg: request.loadKg }).then(
         () => null,
         () => request,
     );
-    if (useLinkStore.getState().pendingLoad !== request) return sendPendingLoad(onFailure);
+    if (usePairingStore.getState().pendingLoad !== request) return sendPendingLoad(onFailure);
 
-    useLinkStore.setState({ pendingLoad: null, failedLoad });
+    usePairingStore.setState({ pendingLoad: null, failedLoad });
     if (failedLoad) onFailure(request.loadKg);
 };
 
@@ -40,7 +40,7 @@ const sendPendingLoad = async (onFailure: FailureListener): Promise<void> => {
  * changes in order. It runs outside React, so leaving the screen loses none.
  */
 export const requestLoad = (request: LoadRequest, onFailure: FailureListener): void => {
-    const isSending = useLinkStore.getState().pendingLoad !== null;
-    useLinkStore.setState({ pendingLoad: request, failedLoad: null });
+    const isSending = usePairingStore.getState().pendingLoad !== null;
+    usePairingStore.setState({ pendingLoad: request, failedLoad: null });
     if (!isSending) void sendPendingLoad(onFailure);
 };

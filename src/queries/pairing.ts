@@ -5,7 +5,7 @@ import { endPairing, updatePairing } from '@/api/pairings';
 
 import { getCachedWorkout, updateCachedWorkout } from './workout';
 
-/** A slow response must not bring back a pairing that the poll has since seen end. */
+/** A slow response must not reopen a pairing that the poll has since reported as ended. */
 const updateOpenPairing = (pairingId: string, changes: Partial<Pairing>): void => {
     const { pairing } = getCachedWorkout();
     if (pairing?.id !== pairingId || !isPairingOpen(pairing)) return;

@@ -21,7 +21,7 @@ import {
 } from './cache';
 import { queryClient } from './client';
 import { queryKeys } from './keys';
-import { removeCoachNoteDraft } from './sessions-drafts';
+import { removeCoachNoteDraft } from '@/stores/coach-note-drafts';
 
 // These edits reach the saved queries too, so a change holds even if the network drops right after.
 
@@ -86,7 +86,7 @@ const updateSessionCopies = (
 
 const replaceSets = (session: TrainingSession, sets: SessionSet[]): TrainingSession => ({
     ...session,
-    sets: sets.map((set, position) => ({ ...set, index: position + 1 })),
+    sets: sets.map((set, arrayIndex) => ({ ...set, index: arrayIndex + 1 })),
     startedAt: sets[0]?.recordedAt ?? session.startedAt,
     setCount: sets.length,
     totalVolumeKg: sumTotals(sets).volumeKg,

@@ -12,7 +12,7 @@ import { deleteSession, fetchSession, updateSession } from '@/api/records';
 import { createPersistedQuery } from './cache';
 import { queryKeys } from './keys';
 import { applySessionUpdate, applySetsDeletion, findCachedSession } from './record-cache';
-import { readCoachNoteDraft, removeCoachNoteDraft } from './sessions-drafts';
+import { readCoachNoteDraft, removeCoachNoteDraft } from '@/stores/coach-note-drafts';
 
 const SESSION_STALE_TIME_MS = 30_000;
 

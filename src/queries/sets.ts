@@ -92,7 +92,7 @@ export const prefetchSet = (setId: string): void => {
     if (!hasCachedFrames(setId)) void queryClient.prefetchQuery(createFramesQuery(setId));
 };
 
-/** The last 5 sets, newest first. */
+/** The latest `DEFAULT_SET_LIST_LIMIT` sets, newest first. */
 export const useRecentSets = (): UseQueryResult<SetSummary[]> =>
     useQuery(
         createPersistedQuery(queryKeys.recentSets, ({ signal }) =>

@@ -13,7 +13,7 @@ import { useEffect, useRef } from 'react';
 import { pollWorkout } from '@/api/pairings';
 import { useIsForeground } from '@/hooks/use-is-foreground';
 import { useIsOnline } from '@/hooks/use-is-online';
-import { recordSetArrival } from '@/stores/link';
+import { recordSetArrival } from '@/stores/pairing';
 
 import { createPersistedQuery, getCachedData, invalidateCachedData, setCachedData } from './cache';
 import { queryClient, RETRY_DELAY_MS } from './client';

@@ -12,7 +12,7 @@ export interface CrashReporter {
     recordError(error: Error): void;
 }
 
-/** The app's outside world, injected by an entry point. */
+/** The app's external dependencies, injected by an entry point. */
 export interface AppServices {
     apiUrl: string;
     tokenStore: TokenStore;

@@ -5,7 +5,7 @@ import { UnistylesRuntime } from 'react-native-unistyles';
 import { DEFAULT_LANGUAGE, i18n, type Language, LANGUAGES } from '@/locale/i18n';
 import { usePreferenceStore } from '@/stores/preferences';
 
-/** The first of the phone's preferred languages that the app speaks. */
+/** The first of the phone's preferred languages that the app supports. */
 const getSystemLanguage = (): Language =>
     getLocales().flatMap(({ languageCode }) =>
         LANGUAGES.filter((language) => language === languageCode),
@@ -25,7 +25,7 @@ const applyTheme = (): void => {
     UnistylesRuntime.setTheme(colorScheme === 'dark' ? 'dark' : 'light');
 };
 
-/** Reaches what the system draws: the keyboard, permission prompts and text menus. */
+/** Applies the theme to system UI: the keyboard, permission prompts and text menus. */
 const overrideColorScheme = (): void => {
     const { theme } = usePreferenceStore.getState();
     // react-native-web has no setColorScheme.

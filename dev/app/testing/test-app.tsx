@@ -38,14 +38,14 @@ afterEach(async () => {
     disposeTestApp = undefined;
 });
 
-/** Starts an in-memory server with one account, and returns the means to launch the app on it. */
+/** Starts an in-memory server with one account, for the app to launch against. */
 export const createTestApp = async () => {
     const server = await startTestServer();
     const account = await createAccount(server, 'lifter@solemap.test');
     const services = createServices(server.url);
     let uninitializeApp: (() => void) | undefined;
 
-    /** Drops what a killed process loses, and keeps the phone's storage. */
+    /** Clears the state in memory, as the end of the process would, and keeps the storage. */
     const terminateApp = async () => {
         await cleanupAsync();
         uninitializeApp?.();

@@ -28,7 +28,7 @@ interface StateMessageProps extends PropsWithChildren {
     description?: string;
 }
 
-/** An empty, offline or error state. Its children are the buttons that lead on. */
+/** An empty, offline or error state. `children` are its action buttons. */
 export const StateMessage: FC<StateMessageProps> = ({ icon, title, description, children }) => (
     <View style={styles.container}>
         <View style={styles.badge}>

@@ -20,7 +20,7 @@ export const resolveMassInput = (input: MassInput, unit: Unit, rangeKg: MassRang
     return 'kg' in typedMass ? typedMass : parseMass(input.text, unit, rangeKg);
 };
 
-/** The number to show in `unit`, or the user's own text while that is what they should see. */
+/** The mass in `unit`, or the typed text if it is invalid or was typed in `unit`. */
 export const getMassInputDisplay = (
     input: MassInput,
     unit: Unit,

@@ -27,7 +27,7 @@ export const SaveFormScreen: FC<SaveFormScreenProps> = ({
     const { t } = useTranslation();
     const isOnline = useIsOnline();
 
-    // In an effect, so that the guard is already off.
+    // An effect runs after the render that disables `DiscardGuard`, which would block the exit.
     useEffect(() => {
         if (isSuccess) navigateBack();
     }, [isSuccess]);

@@ -20,8 +20,8 @@ interface MutationFormOptions<Values extends FieldValues, Body, Data> extends Pi
     schema: z.ZodType<NoInfer<Body>, Values>;
     defaultValues: NoInfer<DefaultValues<Values>>;
     mutation: UseMutationResult<Data, Error, Body>;
-    /** A refusal that is about one field, and so is shown at that field. */
-    fieldRefusal?: { code: ApiErrorCode; name: NoInfer<FieldPath<Values>>; message?: string };
+    /** An API error with `code` is shown at the field `name` instead of in `errorMessage`. */
+    fieldApiError?: { code: ApiErrorCode; name: NoInfer<FieldPath<Values>>; message?: string };
 }
 
 interface MutationForm<Values extends FieldValues, Body> extends Pick<
@@ -39,7 +39,7 @@ export const useMutationForm = <Values extends FieldValues, Body, Data>({
     schema,
     defaultValues,
     mutation: { mutate, reset, error, isPending },
-    fieldRefusal,
+    fieldApiError,
     onSuccess,
 }: MutationFormOptions<Values, Body, Data>): MutationForm<Values, Body> => {
     const {
@@ -59,17 +59,17 @@ export const useMutationForm = <Values extends FieldValues, Body, Data>({
         });
     }, [error, reset, subscribe]);
 
-    const showFieldRefusal = (cause: Error): void => {
-        if (!fieldRefusal || !hasErrorCode(cause, fieldRefusal.code)) return;
-        const { name, message = describeError(cause) } = fieldRefusal;
+    const showFieldApiError = (cause: Error): void => {
+        if (!fieldApiError || !hasErrorCode(cause, fieldApiError.code)) return;
+        const { name, message = describeError(cause) } = fieldApiError;
         setError(name, { message }, { shouldFocus: true });
     };
 
     const submitValues = handleSubmit((body) => {
-        if (!isPending) mutate(body, { onSuccess, onError: showFieldRefusal });
+        if (!isPending) mutate(body, { onSuccess, onError: showFieldApiError });
     });
 
-    const isShownAtField = fieldRefusal && hasErrorCode(error, fieldRefusal.code);
+    const isShownAtField = fieldApiError && hasErrorCode(error, fieldApiError.code);
     return {
         control,
         handleSubmit,

@@ -18,7 +18,7 @@ export const AttemptStatus: FC<{ attempt: PairingAttempt }> = ({ attempt }) => {
 
     const message = {
         idle: null,
-        linking: {
+        submitting: {
             icon: Link2,
             title: t('linking.title'),
             description:
@@ -47,6 +47,8 @@ export const AttemptStatus: FC<{ attempt: PairingAttempt }> = ({ attempt }) => {
 
     if (!message) return null;
     return (
-        <StateMessage {...message}>{status === 'linking' ? <LoadingState /> : null}</StateMessage>
+        <StateMessage {...message}>
+            {status === 'submitting' ? <LoadingState /> : null}
+        </StateMessage>
     );
 };

@@ -10,7 +10,7 @@ import { SegmentedControl } from '@/components/buttons/segmented-control';
 import { Icon } from '@/components/primitives/icon';
 import { Pressable } from '@/components/primitives/pressable';
 import { Text } from '@/components/primitives/text';
-import type { ModeChoice } from '@/stores/link';
+import type { ModeChoice } from '@/stores/pairing';
 
 const styles = StyleSheet.create((theme) => ({
     column: { gap: theme.space(2) },
@@ -33,7 +33,7 @@ interface ModePickerProps {
     isOnCard?: boolean;
 }
 
-/** The three modes with what sets each apart, and the exercise when the mode is PT. */
+/** A radio group of the modes, followed by the exercise when the mode is PT. */
 export const ModePicker: FC<ModePickerProps> = ({ value, onChange, isOnCard = false }) => {
     const { t } = useTranslation(['chooseMode', 'common']);
     const unselectedFill = isOnCard ? 'background' : 'card';

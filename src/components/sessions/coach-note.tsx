@@ -17,7 +17,7 @@ import {
     removeCoachNoteDraft,
     useCoachNoteDraft,
     writeCoachNoteDraft,
-} from '@/queries/sessions-drafts';
+} from '@/stores/coach-note-drafts';
 
 /** The field grows with its text: by itself on a phone, and through `fieldSizing` in a browser. */
 const INPUT_STYLE = { minHeight: 96, paddingTop: 14, paddingBottom: 14, fieldSizing: 'content' };

@@ -8,7 +8,7 @@ import { Text } from '@/components/primitives/text';
 import { useFormat } from '@/hooks/use-format';
 import { joinFacts } from '@/locale/join-facts';
 import { useDeleteSession } from '@/queries/sessions';
-import { useCoachNoteDraft } from '@/queries/sessions-drafts';
+import { useCoachNoteDraft } from '@/stores/coach-note-drafts';
 
 interface DeleteSessionDialogProps {
     /** The whole session, not the part that one day of History lists. */

@@ -22,7 +22,7 @@ export const ChangePasswordScreen: FC = () => {
         }),
         defaultValues: { currentPassword: '', password: '' },
         mutation: changePassword,
-        fieldRefusal: {
+        fieldApiError: {
             code: 'invalid_credentials',
             name: 'currentPassword',
             message: t('password.wrongCurrent'),

@@ -3,7 +3,7 @@ import { router, useIsFocused } from 'expo-router';
 import { type FC, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { UnlinkedScreen } from '@/components/pairing/unlinked-screen';
+import { NoPairingScreen } from '@/components/pairing/no-pairing-screen';
 import { useWorkout } from '@/queries/workout';
 
 import { SetupForm } from './components/setup-form';
@@ -19,6 +19,6 @@ export const ChooseModeScreen: FC = () => {
         if (isConfirmed) router.dismissTo('/live');
     }, [isConfirmed]);
 
-    if (!pairing || !isPairingOpen(pairing)) return <UnlinkedScreen title={t('title')} />;
+    if (!pairing || !isPairingOpen(pairing)) return <NoPairingScreen title={t('title')} />;
     return <SetupForm key={pairing.id} pairing={pairing} />;
 };

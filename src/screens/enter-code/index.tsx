@@ -21,8 +21,8 @@ export const EnterCodeScreen: FC = () => {
     const { t } = useTranslation(['scan', 'common']);
     const isOnline = useIsOnline();
     const { status, retryCount, error, submitNonce } = usePairingAttempt(openChooseMode);
-    const isLinking = status === 'linking';
-    const isDisabled = !isOnline && !isLinking;
+    const isSubmitting = status === 'submitting';
+    const isDisabled = !isOnline && !isSubmitting;
 
     const nonceSchema = z
         .string()
@@ -33,7 +33,7 @@ export const EnterCodeScreen: FC = () => {
         defaultValues: { nonce: '' },
     });
     const submitForm = handleSubmit(({ nonce }) => {
-        if (isOnline && !isLinking) submitNonce(nonce);
+        if (isOnline && !isSubmitting) submitNonce(nonce);
     });
 
     return (
@@ -48,7 +48,7 @@ export const EnterCodeScreen: FC = () => {
                 <>
                     <Button
                         label={status === 'failed' ? t('common:action.retry') : t('linkKiosk')}
-                        isLoading={isLinking}
+                        isLoading={isSubmitting}
                         disabled={isDisabled}
                         onPress={submitForm}
                     />
@@ -62,7 +62,7 @@ export const EnterCodeScreen: FC = () => {
                 name="nonce"
                 label={t('code.label')}
                 hint={
-                    isLinking && retryCount > 0
+                    isSubmitting && retryCount > 0
                         ? t('linking.retry', { retryCount, maxRetryCount: MAX_RETRY_COUNT })
                         : t('code.hint')
                 }

@@ -10,16 +10,16 @@ import { ScanButton } from '@/components/pairing/scan-button';
 import { useWorkout } from '@/queries/workout';
 
 import { LatestAnalysis } from './components/latest-analysis';
-import { LinkedCard } from './components/linked-card';
+import { PairingCard } from './components/pairing-card';
 import { TodayCard } from './components/today-card';
-import { UnlinkedCard } from './components/unlinked-card';
+import { NoPairingCard } from './components/no-pairing-card';
 
 const SHORTCUT_TABS = ['history', 'reports'] as const;
 
 export const HomeScreen: FC = () => {
     const { t } = useTranslation();
     const pairing = useWorkout().data?.pairing;
-    const isLinked = pairing && isPairingOpen(pairing);
+    const isPaired = pairing && isPairingOpen(pairing);
 
     const shortcuts = (
         <ButtonRow
@@ -31,21 +31,21 @@ export const HomeScreen: FC = () => {
         />
     );
 
-    // Without a link, scanning is the main action, and a small phone shows it without scrolling.
+    // Without a pairing, scanning is the main action, and a small phone shows it without scrolling.
     return (
         <TabScreen title={t('tab.home')}>
             <WeekStrip />
-            {isLinked ? (
-                <LinkedCard pairing={pairing} />
+            {isPaired ? (
+                <PairingCard pairing={pairing} />
             ) : (
                 <>
-                    <UnlinkedCard />
+                    <NoPairingCard />
                     {shortcuts}
                 </>
             )}
             <TodayCard />
             <LatestAnalysis />
-            {isLinked ? (
+            {isPaired ? (
                 <>
                     <ScanButton />
                     {shortcuts}

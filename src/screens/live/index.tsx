@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { OfflineBanner } from '@/components/feedback/offline-banner';
 import { Screen } from '@/components/layout/screen';
-import { UnlinkedScreen } from '@/components/pairing/unlinked-screen';
+import { NoPairingScreen } from '@/components/pairing/no-pairing-screen';
 import { findNewestSet, useWorkout } from '@/queries/workout';
 
 import { KeepAwake } from './components/keep-awake';
@@ -19,7 +19,7 @@ export const LiveScreen: FC = () => {
     const { data: workout } = useWorkout();
     useNewSetFeedback(workout?.sessions);
 
-    if (!workout?.pairing) return <UnlinkedScreen title={t('title')} />;
+    if (!workout?.pairing) return <NoPairingScreen title={t('title')} />;
     const { pairing, sessions } = workout;
 
     return (

@@ -3,9 +3,9 @@ import type { FC } from 'react';
 
 import { Screen } from '@/components/layout/screen';
 import { useAuthStore } from '@/stores/auth';
-import { deferNonce } from '@/stores/link';
+import { deferNonce } from '@/stores/pairing';
 
-import { LinkPrompt } from './components/link-prompt';
+import { PairingPrompt } from './components/pairing-prompt';
 
 /** Its route is outside the sign-in guard, so that a link opened while signed out is kept. */
 export const PairLinkScreen: FC = () => {
@@ -18,5 +18,5 @@ export const PairLinkScreen: FC = () => {
         router.dismissTo('/sign-in');
     });
 
-    return isSignedIn ? <LinkPrompt key={nonce} code={nonce} /> : <Screen />;
+    return isSignedIn ? <PairingPrompt key={nonce} code={nonce} /> : <Screen />;
 };

@@ -28,7 +28,7 @@ export const SignUpScreen: FC = () => {
         }),
         defaultValues: { displayName: '', email: getEmailDraft(), password: '' },
         mutation: signUp,
-        fieldRefusal: { code: 'email_taken', name: 'email' },
+        fieldApiError: { code: 'email_taken', name: 'email' },
     });
 
     return (

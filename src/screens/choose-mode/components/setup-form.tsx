@@ -11,7 +11,7 @@ import { FormScreen } from '@/components/layout/form-screen';
 import { ScreenHeader } from '@/components/layout/screen-header';
 import { ModePicker } from '@/components/pairing/mode-picker';
 import { OfflineHint } from '@/components/feedback/offline-hint';
-import { UnlinkButton } from '@/components/pairing/unlink-button';
+import { EndPairingButton } from '@/components/pairing/end-pairing-button';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { describeError } from '@/locale/describe-error';
 
@@ -52,7 +52,7 @@ export const SetupForm: FC<{ pairing: Pairing }> = ({ pairing }) => {
                 placeholder={t('optional')}
             />
             <UnitSwitch />
-            <UnlinkButton
+            <EndPairingButton
                 pairingId={pairing.id}
                 variant="plain"
                 label={t('unlink')}

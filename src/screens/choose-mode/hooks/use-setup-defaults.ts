@@ -1,6 +1,6 @@
 import { useLatestSet, useRecentSets } from '@/queries/sets';
 import { useWorkout } from '@/queries/workout';
-import { type ModeChoice, useLinkStore } from '@/stores/link';
+import { type ModeChoice, usePairingStore } from '@/stores/pairing';
 
 interface SetupDefaults {
     choice: ModeChoice;
@@ -13,7 +13,7 @@ export const useSetupDefaults = (
     pairingId: string,
     userChoice: ModeChoice | null,
 ): SetupDefaults => {
-    const draft = useLinkStore(({ setupDraft }) =>
+    const draft = usePairingStore(({ setupDraft }) =>
         setupDraft?.pairingId === pairingId ? setupDraft : null,
     );
     const recentSets = useRecentSets().data ?? [];

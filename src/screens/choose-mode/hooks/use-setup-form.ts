@@ -8,7 +8,7 @@ import type { MassInput } from '@/components/forms/mass-input';
 import { useMassSchemas } from '@/components/forms/use-mass-schemas';
 import { savePairing } from '@/queries/pairing';
 import { useUpdateUser, useUser } from '@/queries/user';
-import type { ModeChoice } from '@/stores/link';
+import type { ModeChoice } from '@/stores/pairing';
 
 import { useSetupDefaults } from './use-setup-defaults';
 

@@ -16,7 +16,7 @@ import { Text } from '@/components/primitives/text';
 import { useAppTheme } from '@/hooks/use-app-theme';
 import { useFormat } from '@/hooks/use-format';
 
-import { useCardWidth } from '../hooks/use-card-width';
+import { useCardWidth } from '@/hooks/use-card-width';
 import { PAIR_ORDER, type SetPair } from '../set-pair';
 
 const MAX_PLOT_SIZE = 340;

@@ -12,7 +12,7 @@ import { Text, type TextProps } from '@/components/primitives/text';
 import { useFormat } from '@/hooks/use-format';
 import { joinFacts } from '@/locale/join-facts';
 
-import { useCardWidth } from '../hooks/use-card-width';
+import { useCardWidth } from '@/hooks/use-card-width';
 import { PAIR_ORDER, type PairPosition, type SetPair } from '../set-pair';
 
 const COLUMN_GAP = 24;

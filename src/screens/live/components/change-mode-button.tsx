@@ -12,7 +12,7 @@ import { Text } from '@/components/primitives/text';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { describeError } from '@/locale/describe-error';
 import { useUpdatePairing } from '@/queries/pairing';
-import type { ModeChoice } from '@/stores/link';
+import type { ModeChoice } from '@/stores/pairing';
 
 interface ChangeModeButtonProps {
     pairingId: string;

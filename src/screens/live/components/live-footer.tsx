@@ -7,9 +7,9 @@ import { Button } from '@/components/buttons/button';
 import { ScreenFooter } from '@/components/layout/screen';
 import { OfflineHint } from '@/components/feedback/offline-hint';
 import { ScanButton } from '@/components/pairing/scan-button';
-import { UnlinkButton } from '@/components/pairing/unlink-button';
+import { EndPairingButton } from '@/components/pairing/end-pairing-button';
 
-import { LinkNotice } from './link-notice';
+import { PairingNotice } from './pairing-notice';
 
 export const LiveFooter: FC<{ pairing: Pairing }> = ({ pairing }) => {
     const { t } = useTranslation(['live', 'chooseMode']);
@@ -18,7 +18,7 @@ export const LiveFooter: FC<{ pairing: Pairing }> = ({ pairing }) => {
     if (endReason) {
         return (
             <ScreenFooter>
-                <LinkNotice reason={t(`endReason.${endReason}`, { kioskName })} />
+                <PairingNotice reason={t(`endReason.${endReason}`, { kioskName })} />
                 <ScanButton isRescan={endReason !== 'user'} />
             </ScreenFooter>
         );
@@ -26,7 +26,7 @@ export const LiveFooter: FC<{ pairing: Pairing }> = ({ pairing }) => {
     if (state === 'pending') {
         return (
             <ScreenFooter>
-                <LinkNotice reason={t('link.pending')} />
+                <PairingNotice reason={t('link.pending')} />
                 <Button
                     label={t('chooseMode:title')}
                     onPress={() => router.navigate('/choose-mode')}
@@ -36,7 +36,7 @@ export const LiveFooter: FC<{ pairing: Pairing }> = ({ pairing }) => {
     }
     return (
         <ScreenFooter>
-            <UnlinkButton
+            <EndPairingButton
                 pairingId={id}
                 variant="danger"
                 label={t('endSession')}

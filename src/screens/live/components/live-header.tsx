@@ -30,7 +30,7 @@ interface LiveHeaderProps {
     newestSet: SessionSet | undefined;
 }
 
-/** Mint only while sets are being recorded, so that a lost link shows from across the platform. */
+/** Has the accent color only while `pairing` is active, so that its end is visible at a distance. */
 export const LiveHeader: FC<LiveHeaderProps> = ({ pairing, newestSet }) => {
     const { t } = useTranslation('live');
     const isFocused = useIsFocused();

@@ -8,7 +8,7 @@ import { Button } from '@/components/buttons/button';
 import { InlineError } from '@/components/feedback/inline-error';
 import { useFormat } from '@/hooks/use-format';
 import { useIsOnline } from '@/hooks/use-is-online';
-import { useLinkStore } from '@/stores/link';
+import { usePairingStore } from '@/stores/pairing';
 
 import { useChangeLoad } from '../hooks/use-change-load';
 
@@ -23,16 +23,16 @@ const styles = StyleSheet.create((theme) => ({
     message: { flex: 1 },
 }));
 
-/** A load that the server did not take. The stepper is then back at the one the kiosk records. */
+/** Reports a failed load change. The stepper has by then reverted to `pairing.loadKg`. */
 export const LoadError: FC<{ pairing: Pairing }> = ({ pairing }) => {
     const { t } = useTranslation(['live', 'common']);
     const { formatMass } = useFormat();
     const isOnline = useIsOnline();
-    const failedLoad = useLinkStore((state) => state.failedLoad);
+    const failedLoad = usePairingStore((state) => state.failedLoad);
     const changeLoad = useChangeLoad(pairing.id);
 
     if (pairing.state !== 'active' || failedLoad?.pairingId !== pairing.id) return null;
-    // Only the response was lost.
+    // The server stored the load, and only its response was lost.
     if (failedLoad.loadKg === pairing.loadKg) return null;
 
     return (

@@ -13,7 +13,7 @@ import { StateMessage } from '@/components/feedback/state-message';
 import { ScrollContent } from '@/components/layout/scroll-content';
 import { CoachNote } from '@/components/sessions/coach-note';
 import { TotalsRow } from '@/components/sets/totals-row';
-import { useLinkStore } from '@/stores/link';
+import { usePairingStore } from '@/stores/pairing';
 
 import { EarlierSets } from './earlier-sets';
 import { LoadError } from './load-error';
@@ -37,9 +37,9 @@ export const WorkoutSets: FC<WorkoutSetsProps> = ({ pairing, sessions }) => {
 
     const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
     const newestSetId = newestSet?.id;
-    const failedLoad = useLinkStore((state) => state.failedLoad);
+    const failedLoad = usePairingStore((state) => state.failedLoad);
     useEffect(() => {
-        // Both show at the top. A trainer who is typing the coach note keeps the field in view.
+        // A new set and a load error appear at the top, but a focused coach note stays in view.
         if (!KeyboardController.isVisible()) scrollRef.current?.scrollTo({ y: 0, animated: false });
     }, [newestSetId, failedLoad]);
 

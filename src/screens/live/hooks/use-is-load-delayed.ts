@@ -1,13 +1,13 @@
 import { useEffect, useState } from 'react';
 
-import { useLinkStore } from '@/stores/link';
+import { usePairingStore } from '@/stores/pairing';
 
 /** A request that is answered sooner shows no progress, which would only flicker. */
 const PROGRESS_DELAY_MS = 700;
 
 /** Whether the displayed load has been waiting for the server long enough to say so. */
 export const useIsLoadDelayed = (): boolean => {
-    const isPending = useLinkStore((state) => state.pendingLoad !== null);
+    const isPending = usePairingStore((state) => state.pendingLoad !== null);
     const [isDelayed, setIsDelayed] = useState(false);
 
     useEffect(() => {

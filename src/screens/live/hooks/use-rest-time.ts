@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 
 import { getCachedData } from '@/queries/cache';
 import { queryKeys } from '@/queries/keys';
-import { useLinkStore } from '@/stores/link';
+import { usePairingStore } from '@/stores/pairing';
 
 import { formatRestTime, getRestStartMs } from '../rest-time';
 
@@ -14,7 +14,7 @@ const TICK_INTERVAL_MS = 250;
 const readRestTime = (set: SessionSet | undefined): string | null => {
     if (!set) return null;
     const nowMs = Date.now();
-    const { setArrival } = useLinkStore.getState();
+    const { setArrival } = usePairingStore.getState();
     const restStartMs = getRestStartMs({
         recordedAt: set.recordedAt,
         durationMs: getCachedData<SetSummary>(queryKeys.set(set.id))?.repBoundaries.at(-1)?.endT,

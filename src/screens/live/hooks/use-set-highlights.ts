@@ -28,7 +28,7 @@ const FLAG_ZONES: Partial<Record<Flag, ZoneName>> = {
 /** The zone that the headline names, or else the one with the largest share. */
 const getLeadingZone = ({ flags, meanShares }: SessionSet): ZoneName =>
     FLAG_ZONES[flags[0]] ??
-    ZONE_NAMES.reduce((leader, zone) => (meanShares[zone] > meanShares[leader] ? zone : leader));
+    ZONE_NAMES.reduce((maxZone, zone) => (meanShares[zone] > meanShares[maxZone] ? zone : maxZone));
 
 interface SetHighlights {
     /** A zone's share and the balance. The main difference also quotes the reference set. */

@@ -32,7 +32,7 @@ export const ResetPasswordForm: FC<{ email: string }> = ({ email }) => {
         }),
         defaultValues: { email, resetCode: '', password: '' },
         mutation: confirmReset,
-        fieldRefusal: { code: 'invalid_reset_code', name: 'resetCode' },
+        fieldApiError: { code: 'invalid_reset_code', name: 'resetCode' },
         onSuccess: (_, { password }) => {
             showToast(t('password.changed'));
             // The code is spent, so a failed login is retried on Sign-in.

@@ -13,7 +13,7 @@ export const ScanActions: FC<{ attempt: PairingAttempt }> = ({ attempt }) => {
     const isOnline = useIsOnline();
     const { status, resubmitNonce, resetAttempt } = attempt;
 
-    if (status === 'linking') return <ScreenFooter />;
+    if (status === 'submitting') return <ScreenFooter />;
     if (status === 'failed') {
         return (
             <ScreenFooter>

@@ -9,7 +9,7 @@ import { signOut } from '@/api/auth-session';
 import { useIsOnline } from '@/hooks/use-is-online';
 
 import { ActionRow } from './action-row';
-import { DeletionDialog } from './deletion-dialog';
+import { DeleteAccountDialog } from './delete-account-dialog';
 import { Section } from './section';
 
 export const AccountSection: FC = () => {
@@ -39,7 +39,7 @@ export const AccountSection: FC = () => {
                 trailing={null}
                 onPress={() => setIsDeletionOpen(true)}
             />
-            <DeletionDialog isOpen={isDeletionOpen} onClose={() => setIsDeletionOpen(false)} />
+            <DeleteAccountDialog isOpen={isDeletionOpen} onClose={() => setIsDeletionOpen(false)} />
         </Section>
     );
 };

@@ -12,7 +12,7 @@ import { useAppTheme } from '@/hooks/use-app-theme';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { describeError } from '@/locale/describe-error';
 
-import { useExport } from '../hooks/use-export';
+import { useExport } from '@/queries/exports';
 import { ActionRow } from './action-row';
 import { Section } from './section';
 

@@ -17,7 +17,7 @@ import { usePairingAttempt } from '@/queries/pairing-attempt';
 const continueInApp = (href: Href): void => router.dismissTo(href, { withAnchor: true });
 
 /** Any app or page can open a pair link, so nothing is sent before the user's tap. */
-export const LinkPrompt: FC<{ code: string }> = ({ code }) => {
+export const PairingPrompt: FC<{ code: string }> = ({ code }) => {
     const { t } = useTranslation(['scan', 'common']);
     const isOnline = useIsOnline();
     const attempt = usePairingAttempt(() => continueInApp('/choose-mode'));
@@ -35,7 +35,7 @@ export const LinkPrompt: FC<{ code: string }> = ({ code }) => {
                 <OfflineHint />
             </>
         ),
-        linking: null,
+        submitting: null,
         expired: <Button label={t('common:action.retry')} onPress={() => continueInApp('/scan')} />,
         failed: <Button label={t('common:action.retry')} onPress={attempt.resubmitNonce} />,
     }[status];

@@ -27,7 +27,7 @@ const DeletionStep: FC<{ step: (typeof STEPS)[number] }> = ({ step }) => {
     );
 };
 
-export const DeletionDialog: FC<{ isOpen: boolean; onClose: () => void }> = (props) => {
+export const DeleteAccountDialog: FC<{ isOpen: boolean; onClose: () => void }> = (props) => {
     const { t } = useTranslation('settings');
     const requestDeletion = useRequestDeletion();
 

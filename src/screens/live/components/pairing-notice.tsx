@@ -21,8 +21,8 @@ const styles = StyleSheet.create((theme) => ({
     texts: { flex: 1 },
 }));
 
-/** Says, aloud too, why sets are no longer being recorded. */
-export const LinkNotice: FC<{ reason: string }> = ({ reason }) => {
+/** Shows and announces the `reason` why sets are not being recorded. */
+export const PairingNotice: FC<{ reason: string }> = ({ reason }) => {
     const { t } = useTranslation('live');
 
     useEffect(() => {

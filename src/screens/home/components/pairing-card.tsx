@@ -25,7 +25,7 @@ const styles = StyleSheet.create((theme) => ({
 }));
 
 /** Leads back to Live, or to Choose mode while the pairing is pending. */
-export const LinkedCard: FC<{ pairing: Pairing }> = ({ pairing }) => {
+export const PairingCard: FC<{ pairing: Pairing }> = ({ pairing }) => {
     const { t } = useTranslation(['home', 'chooseMode']);
     const { formatMass } = useFormat();
     const setup = joinFacts(useModeLabel(pairing), formatMass(useNextLoadKg()));

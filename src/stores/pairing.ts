@@ -19,7 +19,7 @@ interface ScanRequest {
     requestId: string;
 }
 
-interface LinkState {
+interface PairingFlowState {
     /** The nonce of a pair link that was opened while signed out. */
     deferredNonce: string | null;
     /** The latest scan, until it is known to have created a pairing. */
@@ -33,7 +33,7 @@ interface LinkState {
     setArrival: { setId: string; timeMs: number } | null;
 }
 
-export const useLinkStore = create<LinkState>(() => ({
+export const usePairingStore = create<PairingFlowState>(() => ({
     deferredNonce: null,
     scanRequest: null,
     setupDraft: null,
@@ -43,29 +43,30 @@ export const useLinkStore = create<LinkState>(() => ({
 }));
 
 subscribeToUserId(() =>
-    useLinkStore.setState(({ deferredNonce }) => ({
-        ...useLinkStore.getInitialState(),
+    usePairingStore.setState(({ deferredNonce }) => ({
+        ...usePairingStore.getInitialState(),
         deferredNonce,
     })),
 );
 
 /** A nonce keeps its `requestId`, so sending it again after a lost response is not `expired`. */
 export const prepareScanRequest = (nonce: string): ScanRequest => {
-    const previousRequest = useLinkStore.getState().scanRequest;
+    const previousRequest = usePairingStore.getState().scanRequest;
     if (previousRequest?.nonce === nonce) return previousRequest;
 
     const scanRequest = { nonce, requestId: createUuid() };
-    useLinkStore.setState({ scanRequest });
+    usePairingStore.setState({ scanRequest });
     return scanRequest;
 };
 
-export const deferNonce = (deferredNonce: string): void => useLinkStore.setState({ deferredNonce });
+export const deferNonce = (deferredNonce: string): void =>
+    usePairingStore.setState({ deferredNonce });
 
 export const takeDeferredNonce = (): string | null => {
-    const { deferredNonce } = useLinkStore.getState();
-    useLinkStore.setState({ deferredNonce: null });
+    const { deferredNonce } = usePairingStore.getState();
+    usePairingStore.setState({ deferredNonce: null });
     return deferredNonce;
 };
 
 export const recordSetArrival = (setId: string): void =>
-    useLinkStore.setState({ setArrival: { setId, timeMs: Date.now() } });
+    usePairingStore.setState({ setArrival: { setId, timeMs: Date.now() } });

@@ -1,6 +1,6 @@
 import { useWindowDimensions } from 'react-native';
 
-import { useAppTheme } from '@/hooks/use-app-theme';
+import { useAppTheme } from './use-app-theme';
 
 /** The content width of a card, known before layout so that the charts are in the first frame. */
 export const useCardWidth = (): number => {

@@ -8,13 +8,17 @@ import { useIsOnline } from '@/hooks/use-is-online';
 import { describeError } from '@/locale/describe-error';
 import { useEndPairing } from '@/queries/pairing';
 
-interface UnlinkButtonProps extends Pick<ButtonProps, 'label' | 'variant'> {
+interface EndPairingButtonProps extends Pick<ButtonProps, 'label' | 'variant'> {
     pairingId: string;
     successMessage: string;
 }
 
 /** Ends the pairing and returns to Home. */
-export const UnlinkButton: FC<UnlinkButtonProps> = ({ pairingId, successMessage, ...props }) => {
+export const EndPairingButton: FC<EndPairingButtonProps> = ({
+    pairingId,
+    successMessage,
+    ...props
+}) => {
     const navigation = useNavigation();
     const isOnline = useIsOnline();
     const { mutate, isPending, error } = useEndPairing(() => {

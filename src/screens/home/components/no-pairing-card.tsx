@@ -20,8 +20,8 @@ const styles = StyleSheet.create((theme) => ({
     texts: { flex: 1, gap: theme.space(0.5) },
 }));
 
-/** The link status and the way to a link, while no pairing is known to be open. */
-export const UnlinkedCard: FC = () => {
+/** The pairing status and the scan button, while no pairing is known to be open. */
+export const NoPairingCard: FC = () => {
     const { t } = useTranslation(['home', 'live']);
     const today = useToday();
     const { data: workout, errorUpdateCount } = useWorkout();

@@ -11,7 +11,7 @@ import { useWorkout } from '@/queries/workout';
 import { ScanButton } from './scan-button';
 
 /** Replaces a screen that needs a pairing, while the workout is loading or has none to show. */
-export const UnlinkedScreen: FC<{ title: string }> = ({ title }) => {
+export const NoPairingScreen: FC<{ title: string }> = ({ title }) => {
     const { t } = useTranslation('live');
     const workout = useWorkout();
 
