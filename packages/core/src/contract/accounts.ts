@@ -10,12 +10,23 @@ import {
     unitSchema,
 } from './primitives';
 
+// The alphabetic, CJK and Hangul blocks stand in for Unicode property escapes, for Hermes.
+const LETTERS = 'A-Za-z\\u00c0-\\u1fff\\u3040-\\ud7ff';
+// None of these separates or quotes addresses in a mail header.
+const LOCAL_PART_ATOM = `[${LETTERS}0-9!#$%&'*+/=?^_\`{|}~-]+`;
+const DOMAIN_LABEL = `[${LETTERS}0-9][${LETTERS}0-9-]*`;
+const TOP_LEVEL_LABEL = `[${LETTERS}][${LETTERS}0-9-]+`;
+const EMAIL_PATTERN = new RegExp(
+    `^(?:${LOCAL_PART_ATOM}\\.)*${LOCAL_PART_ATOM}@(?:${DOMAIN_LABEL}\\.)+${TOP_LEVEL_LABEL}$`,
+);
+
 export const emailSchema = z
     .string()
     .trim()
     .toLowerCase()
+    .normalize('NFC')
     .max(MAX_EMAIL_LENGTH)
-    .regex(z.regexes.email, 'Must be an e-mail address');
+    .regex(EMAIL_PATTERN, 'Must be an e-mail address');
 
 export const newPasswordSchema = z
     .string()
@@ -29,7 +40,7 @@ export const newPasswordSchema = z
     )
     .meta({ minLength: PASSWORD_LENGTH_RANGE.min, maxLength: PASSWORD_LENGTH_RANGE.max });
 
-export const displayNameSchema = createStoredTextSchema(MAX_DISPLAY_NAME_LENGTH).trim();
+export const displayNameSchema = createStoredTextSchema(MAX_DISPLAY_NAME_LENGTH, z.string().trim());
 
 export const userSchema = z.object({
     id: idSchema,

@@ -25,9 +25,11 @@ export const modeSchema = z.enum(MODES);
 export type Mode = z.infer<typeof modeSchema>;
 
 /** Text that a PostgreSQL `text` column can hold, of at most `maxLength` code points. */
-export const createStoredTextSchema = (maxLength: number): z.ZodString =>
-    z
-        .string()
+export const createStoredTextSchema = (
+    maxLength: number,
+    baseSchema: z.ZodString = z.string(),
+): z.ZodString =>
+    baseSchema
         .refine((text) => !text.includes('\0'), 'Must not contain a NUL character')
         .refine(
             (text) => countCodePoints(text) <= maxLength,
