@@ -13,6 +13,10 @@ const MAX_SESSION_RANGE_MS = MAX_SESSION_RANGE_DAYS * 24 * 60 * 60 * 1000;
 
 const hasNoIssues = ({ issues }: z.core.ParsePayload): boolean => issues.length === 0;
 
+/** A client that builds its URL from a template sends `?limit=` for a missing value. */
+const omitEmptyValues = (query: object): object =>
+    Object.fromEntries(Object.entries(query).filter(([, value]) => value !== ''));
+
 export const workoutPollQuerySchema = z.object({
     since: z.string().optional().describe('The cursor of the last snapshot'),
     timeoutMs: z.coerce.number().int().min(0).max(MAX_POLL_TIMEOUT_MS).default(0),
@@ -42,10 +46,21 @@ export const sessionRangeQuerySchema = z
     );
 export type SessionRangeQuery = z.infer<typeof sessionRangeQuerySchema>;
 
-export const setListQuerySchema = z.object({
-    limit: z.coerce.number().int().min(1).max(MAX_SET_LIST_LIMIT).default(DEFAULT_SET_LIST_LIMIT),
-    exercise: exerciseSchema.optional(),
-});
+export const setListQuerySchema = z.preprocess(
+    omitEmptyValues,
+    z.object({
+        limit: z.coerce
+            .number()
+            .int()
+            .min(1)
+            .max(MAX_SET_LIST_LIMIT)
+            .default(DEFAULT_SET_LIST_LIMIT),
+        exercise: exerciseSchema.optional(),
+    }),
+);
 export type SetListQuery = z.infer<typeof setListQuerySchema>;
 
-export const setQuerySchema = z.object({ frames: z.enum(['true', 'false']).default('true') });
+export const setQuerySchema = z.preprocess(
+    omitEmptyValues,
+    z.object({ frames: z.enum(['true', 'false']).default('true') }),
+);

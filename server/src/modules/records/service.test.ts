@@ -160,7 +160,9 @@ describe.each(STORAGE_KINDS)('records on %s storage', (kind) => {
         await kiosk.storeSet((await user.pollWorkout()).pairing.id, { mode: 'pt' });
 
         expect((await user.get(`/sessions/${sessionId}`)).body.coachNote).toBe(note);
-        expect((await patchNote(null)).body.coachNote).toBeNull();
+        for (const emptyNote of [null, '', ' \n']) {
+            expect((await patchNote(emptyNote)).body.coachNote).toBeNull();
+        }
         expect(await getOutcome(patchNote('a', receipts[1].sessionId))).toBe('409 not_pt_mode');
     });
 });

@@ -70,7 +70,7 @@ export const createRecordService = ({
             const record = requireFound(await repositories.sessions.findSession(userId, sessionId));
             if (record.mode !== 'pt') throw new ApiError('not_pt_mode');
             await changeWorkout(record, ({ sessions }) =>
-                sessions.setCoachNote(userId, sessionId, coachNote),
+                sessions.setCoachNote(userId, sessionId, coachNote?.trim() ? coachNote : null),
             );
             return getSession(userId, sessionId);
         },
