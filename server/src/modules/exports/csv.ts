@@ -41,6 +41,13 @@ const COLUMNS: Columns = {
     setId: (set) => set.id,
 };
 
+/**
+ * A spreadsheet whose separator is `;` or a tab ignores the quotes around a cell, so it starts
+ * another after each such character or line break. `escape_formulas` covers only a cell's start.
+ */
+const escapeEmbeddedFormulas = (text: string): string =>
+    text.replace(/[;\t\r\n](?="*[-=+@－＝＋＠])/g, "$&'");
+
 async function* iterateRows(sets: AsyncIterable<ExportedSet>): AsyncGenerator<Cell[]> {
     yield Object.keys(COLUMNS);
     const cellGetters = Object.values(COLUMNS);
@@ -54,10 +61,10 @@ export const createCsvStream = (sets: AsyncIterable<ExportedSet>): Readable =>
             // Excel reads UTF-8 only after a byte order mark.
             bom: true,
             record_delimiter: 'windows',
-            // Spreadsheets split on a bare line break, and in some locales on `;` or a tab.
+            // Some readers split on a bare line break, `;` or a tab as well as on the comma.
             quoted_match: /[\r\n;\t]/,
             escape_formulas: true,
-            cast: { boolean: String },
+            cast: { boolean: String, string: escapeEmbeddedFormulas },
         }),
         // An error destroys the returned stream, whose consumer reports it.
         () => {},

@@ -48,7 +48,10 @@ describe.each(STORAGE_KINDS)('exports on %s storage', (kind) => {
         ['-5 kg', "'-5 kg"],
         ['@SUM(A1)', "'@SUM(A1)"],
         ['무릎, "out"', '"무릎, ""out"""'],
-        ['slow\n=1+1', '"slow\n=1+1"'],
+        ['slow\n=1+1', `"slow\n'=1+1"`],
+        ['a;=1+1;\t+1', `"a;'=1+1;\t'+1"`],
+        ['a;"=1+1;', `"a;'""=1+1;"`],
+        ['slow; -5 kg\nthen a=b', '"slow; -5 kg\nthen a=b"'],
     ])('writes the note %j as the text cell %j', async (coachNote, expected) => {
         const server = await startServer();
         const { user, kiosk } = server;
