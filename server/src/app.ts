@@ -7,6 +7,7 @@ import { MAX_BODY_BYTES } from '@solemap/core';
 import { apiPlugin } from './api';
 import type { Dependencies } from './dependencies';
 import { scheduleCleanup } from './modules/maintenance/schedule';
+import { handleClientError } from './plugins/client-error';
 import { drainOnClose } from './plugins/drain';
 import { sendError } from './plugins/errors';
 import { addJsonBodyParser } from './plugins/json-body';
@@ -36,6 +37,7 @@ export const createApp = (
         exposeHeadRoutes: false,
         return503OnClosing: false,
         frameworkErrors: sendError,
+        clientErrorHandler: handleClientError,
     });
     const services = drainOnClose(app, createServices(dependencies));
 
