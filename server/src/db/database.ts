@@ -23,6 +23,13 @@ export const getConnectionConfig = (databaseUrl: string): pg.ClientConfig => ({
     keepAliveInitialDelayMillis: 10 * SECOND_MS,
 });
 
+const initializeConnection = async (client: pg.ClientBase): Promise<void> => {
+    // A checked-out client also rejects its query, which is where that error is handled.
+    client.on('error', () => {});
+    // Timestamps arrive as text, which `new Date` misreads in any other style.
+    await client.query('set datestyle to iso');
+};
+
 export const createPool = (databaseUrl: string, onError: ErrorListener): pg.Pool =>
     new pg.Pool({
         ...getConnectionConfig(databaseUrl),
@@ -30,12 +37,10 @@ export const createPool = (databaseUrl: string, onError: ErrorListener): pg.Pool
         // A connection holds its prepared statements, so it is worth keeping between sets.
         idleTimeoutMillis: 300 * SECOND_MS,
         query_timeout: 10 * SECOND_MS,
-        // Releases the row locks of an instance that vanished without closing its sockets.
+        // Releases the row locks of an instance that terminated without closing its sockets.
         idle_in_transaction_session_timeout: 30 * SECOND_MS,
-    })
-        .on('error', onError)
-        // A checked-out client also rejects its query, which is where that error is handled.
-        .on('connect', (client) => client.on('error', () => {}));
+        onConnect: initializeConnection,
+    }).on('error', onError);
 
 /** Defers `prepare` to the first use: repositories are created anew for each transaction. */
 export const prepareLazily = <Statement>(prepare: () => Statement): (() => Statement) => {
