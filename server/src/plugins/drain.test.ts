@@ -1,8 +1,9 @@
 import { once } from 'node:events';
 import { get } from 'node:http';
+import { connect } from 'node:net';
 import { setTimeout as sleep } from 'node:timers/promises';
 
-import { describe, expect, it, vi } from 'vitest';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
 
 import { setUpServer } from '../../testing';
 
@@ -31,5 +32,17 @@ describe('closing the app', () => {
         await app.close();
 
         expect(query).toHaveResolved();
+    });
+
+    it('closes a connection that has sent nothing', async () => {
+        const { app } = await startServer();
+        await app.listen({ host: '127.0.0.1', port: 0 });
+        const client = connect(app.server.address().port, '127.0.0.1');
+        onTestFinished(() => client.destroy());
+        const [socket] = await once(app.server, 'connection');
+
+        await app.close();
+
+        expect(socket.destroyed).toBe(true);
     });
 });

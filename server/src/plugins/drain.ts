@@ -1,3 +1,4 @@
+import type { Socket } from 'node:net';
 import { setImmediate } from 'node:timers/promises';
 
 import type { FastifyInstance } from 'fastify';
@@ -5,6 +6,20 @@ import type { FastifyInstance } from 'fastify';
 import type { Services } from '../services';
 
 type Method = (...parameters: unknown[]) => unknown;
+
+/** Node closes only the connections that are idle after a response when the close begins. */
+const releaseConnectionsOnClose = (app: FastifyInstance): void => {
+    const sockets = new Set<Socket>();
+    app.server.on('connection', (socket) => {
+        sockets.add(socket);
+        socket.once('close', () => sockets.delete(socket));
+    });
+    app.addHook('preClose', async () => {
+        // A connection that is busy now would otherwise stay open, idle, after its response.
+        app.server.keepAliveTimeout = 1;
+        for (const socket of sockets) if (socket.bytesRead === 0) socket.destroy();
+    });
+};
 
 /**
  * Returns `services` with calls that `app.close` waits for. Fastify waits only for open
@@ -29,10 +44,7 @@ export const drainOnClose = (app: FastifyInstance, services: Services): Services
             Object.entries(service).map(([name, method]) => [name, trackMethod(method)]),
         );
 
-    app.addHook('preClose', async () => {
-        // A connection that is busy now would otherwise stay open, idle, after its response.
-        app.server.keepAliveTimeout = 1;
-    });
+    releaseConnectionsOnClose(app);
     app.addHook('onClose', async () => {
         while (pendingCalls.size > 0) {
             await Promise.allSettled(pendingCalls);
