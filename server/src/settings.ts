@@ -1,13 +1,9 @@
 import * as z from 'zod';
 
 const PROXY_RANGE_NAMES = ['loopback', 'linklocal', 'uniquelocal'] as const;
-const proxyAddressSchema = z.union([
-    z.ipv4(),
-    z.ipv6(),
-    z.cidrv4(),
-    z.cidrv6(),
-    z.enum(PROXY_RANGE_NAMES),
-]);
+const proxyAddressSchema = z
+    .union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6(), z.enum(PROXY_RANGE_NAMES)])
+    .refine((address) => !address.endsWith('/0'));
 
 type TrustProxy = boolean | string[] | ((address: string, hopIndex: number) => boolean);
 
@@ -21,7 +17,7 @@ const parseTrustProxy = (text: string, context: z.RefinementCtx): TrustProxy => 
     const addresses = text.split(',').map((address) => address.trim());
     if (!addresses.every((address) => proxyAddressSchema.safeParse(address).success)) {
         context.addIssue(
-            'must be true, false, a hop count, or a list of IP addresses or CIDR ranges',
+            'must be true, false, a hop count, or a list of IP addresses or CIDR ranges other than /0',
         );
     }
     return addresses;
@@ -47,6 +43,7 @@ export const serverSettingsSchema = databaseSettingsSchema.extend({
         .default(4000),
     PUBLIC_URL: z
         .url({ protocol: /^https?$/, error: 'must be an http:// or https:// URL' })
+        .regex(/^[^?#]*$/, 'must be a URL without a query or a fragment')
         .transform((url) => url.replace(/\/+$/, ''))
         .optional(),
     TRUST_PROXY: z.string().transform(parseTrustProxy).default(false),
