@@ -60,7 +60,7 @@ describe('several instances on one database', () => {
         expect(await getOutcome(second.get('/me'))).toBe('401 unauthorized');
     });
 
-    it('answers 503 while the database is away, and recovers', async () => {
+    it('answers 503 while the database is unavailable, and recovers', async () => {
         const { environment, user, kiosk } = await startService();
         const pairing = await user.scanKiosk(kiosk);
         const sendRequests = () =>
@@ -81,7 +81,7 @@ describe('several instances on one database', () => {
         expect(await sendRequests()).toEqual(['200', '200', '200', '200', '201']);
     });
 
-    it('wakes every subscriber when the listener reconnects, and then hears the others', async () => {
+    it('notifies every subscriber when the listener reconnects, then receives changes', async () => {
         const { DATABASE_URL } = await createEnvironment();
         const [publisher, subscriber] = await Promise.all(
             [1, 2].map(() => createPostgresStorage(DATABASE_URL)),
