@@ -21,6 +21,7 @@ export const FormatProvider: FC<PropsWithChildren> = ({ children }) => {
     const locale =
         useLocales().find(({ languageCode }) => languageCode === language)?.languageTag ?? language;
 
+    // React Compiler does not cache this call, and a new value would render every consumer again.
     const formatters = useMemo(
         () => createFormatters({ t, locale, unit, today, uses24hourClock }),
         [t, locale, unit, today, uses24hourClock],

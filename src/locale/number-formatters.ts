@@ -1,4 +1,4 @@
-import { MASS_DECIMALS, roundMassForDisplay, type Unit } from '@solemap/core';
+import { MASS_DECIMALS, roundMassForDisplay, toPercentage, type Unit } from '@solemap/core';
 import type { TFunction } from 'i18next';
 
 /** Stands for a value that was not measured. */
@@ -46,7 +46,7 @@ export const createNumberFormatters = (
         formatNumber,
         formatPercent: (share) => {
             if (share === null) return NO_VALUE;
-            const percentage = Math.round(share * 100) || 0;
+            const percentage = toPercentage(share);
             return (percentTexts[percentage] ??= percentFormat.format(percentage / 100));
         },
         formatMassValue,

@@ -1,10 +1,11 @@
 import {
     findOneFootFlags,
+    type Foot,
     type LoadDistribution,
     type RepChange,
+    roundShareForDisplay,
     type SessionSet,
     ZONE_NAMES,
-    type Foot,
     type Zones,
 } from '@solemap/core';
 import type { TFunction } from 'i18next';
@@ -27,7 +28,7 @@ export interface SetFormatters {
 /** Each foot's share in whole percentage points, so that the two add up to 100%. */
 export const splitBalance = (leftShare: number | null): Record<Foot, number | null> => {
     if (leftShare === null) return { left: null, right: null };
-    const left = Math.round(leftShare * 100) / 100;
+    const left = roundShareForDisplay(leftShare);
     return { left, right: 1 - left };
 };
 

@@ -5,7 +5,7 @@ import { isTransientError } from '@/api/errors';
 
 import { persistQueries } from './persistence';
 
-const STALE_TIME_MS = 30_000;
+export const STALE_TIME_MS = 30_000;
 
 /** The delay between a transient failure and the next request. */
 export const RETRY_DELAY_MS = 3000;

@@ -13,8 +13,7 @@ import { createPersistedQuery } from './cache';
 import { queryKeys } from './keys';
 import { applySessionUpdate, applySetsDeletion, findCachedSession } from './record-cache';
 import { readCoachNoteDraft, removeCoachNoteDraft } from '@/stores/coach-note-drafts';
-
-const SESSION_STALE_TIME_MS = 30_000;
+import { STALE_TIME_MS } from './client';
 
 /** A session that is deleted while it is on screen remains in `data`, with no sets. */
 export const useSession = (sessionId: string): UseQueryResult<TrainingSession> =>
@@ -24,8 +23,7 @@ export const useSession = (sessionId: string): UseQueryResult<TrainingSession> =
         ),
         initialData: () => findCachedSession(sessionId),
         // The workout's change invalidates a deleted session, which must not be requested again.
-        staleTime: ({ state }) =>
-            state.data?.sets.length === 0 ? 'static' : SESSION_STALE_TIME_MS,
+        staleTime: ({ state }) => (state.data?.sets.length === 0 ? 'static' : STALE_TIME_MS),
     });
 
 /** A blank `text` removes the note. What was typed during the request remains a draft. */

@@ -7,5 +7,4 @@ export * from './insights';
 export * from './playback';
 export * from './units';
 
-export { groupItems } from './group-items';
 export { clampValue, getMean, getQuantile, sumValues } from './statistics';

@@ -8,11 +8,12 @@ import { SegmentedControl } from './segmented-control';
 
 export const UnitSwitch: FC<{ isOnCard?: boolean }> = ({ isOnCard }) => {
     const { t } = useTranslation();
+    const unit = useUnit();
     return (
         <SegmentedControl
             label={t('unit.label')}
-            options={UNITS.map((unit) => ({ value: unit, label: unit }))}
-            value={useUnit()}
+            options={UNITS.map((value) => ({ value, label: value }))}
+            value={unit}
             isOnCard={isOnCard}
             onChange={changeUnit}
         />

@@ -1,10 +1,11 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import { type FC, useEffect } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import type { FC } from 'react';
+import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { Icon } from '@/components/primitives/icon';
 import { Text } from '@/components/primitives/text';
+import { useAnnouncement } from '@/hooks/use-announcement';
 
 const styles = StyleSheet.create((theme) => ({
     row: {
@@ -18,9 +19,7 @@ const styles = StyleSheet.create((theme) => ({
 
 /** Renders nothing without a message. Screen readers announce each new one. */
 export const InlineError: FC<{ message: string | undefined }> = ({ message }) => {
-    useEffect(() => {
-        if (message) AccessibilityInfo.announceForAccessibility(message);
-    }, [message]);
+    useAnnouncement(message);
 
     if (!message) return null;
     return (

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { Icon } from '@/components/primitives/icon';
-import { Text } from '@/components/primitives/text';
+import { MAX_PINNED_FONT_SCALE, Text } from '@/components/primitives/text';
 import { useIsOnline } from '@/hooks/use-is-online';
 
 const styles = StyleSheet.create((theme) => ({
@@ -30,7 +30,11 @@ const OfflineNotice: FC = () => {
     return (
         <View role="status" style={styles.banner}>
             <Icon source={WifiOff} size={16} />
-            <Text variant="label" maxFontSizeMultiplier={1.3} style={styles.label}>
+            <Text
+                variant="label"
+                maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
+                style={styles.label}
+            >
                 {t('offline.banner')}
             </Text>
         </View>

@@ -24,9 +24,9 @@ interface MutationFormOptions<Values extends FieldValues, Body, Data> extends Pi
     fieldApiError?: { code: ApiErrorCode; name: NoInfer<FieldPath<Values>>; message?: string };
 }
 
-interface MutationForm<Values extends FieldValues, Body> extends Pick<
+export interface MutationForm<Values extends FieldValues, Body> extends Pick<
     UseFormReturn<Values, unknown, Body>,
-    'control' | 'handleSubmit' | 'setFocus'
+    'control' | 'getValues' | 'handleSubmit' | 'setFocus' | 'setValue'
 > {
     isDirty: boolean;
     /** Why the last submit failed, until the user edits a field. */
@@ -44,9 +44,11 @@ export const useMutationForm = <Values extends FieldValues, Body, Data>({
 }: MutationFormOptions<Values, Body, Data>): MutationForm<Values, Body> => {
     const {
         control,
+        getValues,
         handleSubmit,
         setError,
         setFocus,
+        setValue,
         subscribe,
         formState: { isDirty },
     } = useForm<Values, unknown, Body>({ resolver: zodResolver(schema), defaultValues });
@@ -72,8 +74,10 @@ export const useMutationForm = <Values extends FieldValues, Body, Data>({
     const isShownAtField = fieldApiError && hasErrorCode(error, fieldApiError.code);
     return {
         control,
+        getValues,
         handleSubmit,
         setFocus,
+        setValue,
         isDirty,
         errorMessage: isShownAtField ? undefined : describeError(error),
         submitForm: () => void submitValues(),

@@ -6,11 +6,8 @@ import { StyleSheet } from 'react-native-unistyles';
 
 import { IconButton } from '@/components/buttons/icon-button';
 import { Heading } from '@/components/primitives/heading';
-import { Text } from '@/components/primitives/text';
+import { MAX_PINNED_FONT_SCALE, Text } from '@/components/primitives/text';
 import { navigateBack } from '@/navigation/navigate-back';
-
-// The header never scrolls away, so at large text sizes it must leave room for the content.
-const MAX_FONT_SCALE = 1.3;
 
 const styles = StyleSheet.create((theme) => ({
     header: {
@@ -58,7 +55,7 @@ export const ScreenHeader: FC<ScreenHeaderProps> = ({
                     level={1}
                     numberOfLines={2}
                     tone={isOnAccent ? 'onAccent' : 'default'}
-                    maxFontSizeMultiplier={MAX_FONT_SCALE}
+                    maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
                 >
                     {title}
                 </Heading>
@@ -68,7 +65,7 @@ export const ScreenHeader: FC<ScreenHeaderProps> = ({
                         isTabular
                         variant="caption"
                         tone={isOnAccent ? 'onAccent' : 'muted'}
-                        maxFontSizeMultiplier={MAX_FONT_SCALE}
+                        maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
                     >
                         {subtitle}
                     </Text>

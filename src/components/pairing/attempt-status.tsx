@@ -1,15 +1,15 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Link2 from 'lucide-react-native/icons/link-2';
 import TimerOff from 'lucide-react-native/icons/timer-off';
-import { type FC, useEffect } from 'react';
+import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo } from 'react-native';
 
 import { hasErrorCode } from '@/api/errors';
 import { LoadingState } from '@/components/feedback/loading-state';
 import { StateMessage } from '@/components/feedback/state-message';
 import { describeError } from '@/locale/describe-error';
 import { MAX_RETRY_COUNT, type PairingAttempt } from '@/queries/pairing-attempt';
+import { useAnnouncement } from '@/hooks/use-announcement';
 
 /** The progress or the failure of an attempt that has started, with guidance. */
 export const AttemptStatus: FC<{ attempt: PairingAttempt }> = ({ attempt }) => {
@@ -40,10 +40,7 @@ export const AttemptStatus: FC<{ attempt: PairingAttempt }> = ({ attempt }) => {
         },
     }[status];
 
-    const title = message?.title;
-    useEffect(() => {
-        if (title) AccessibilityInfo.announceForAccessibility(title);
-    }, [title]);
+    useAnnouncement(message?.title);
 
     if (!message) return null;
     return (

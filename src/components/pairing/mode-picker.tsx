@@ -1,4 +1,4 @@
-import { EXERCISES, type Mode, MODES } from '@solemap/core';
+import { type Mode, MODES } from '@solemap/core';
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { FC } from 'react';
@@ -6,11 +6,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
-import { SegmentedControl } from '@/components/buttons/segmented-control';
 import { Icon } from '@/components/primitives/icon';
 import { Pressable } from '@/components/primitives/pressable';
 import { Text } from '@/components/primitives/text';
 import type { ModeChoice } from '@/stores/pairing';
+import { ExerciseField } from '@/components/forms/exercise-field';
 
 const styles = StyleSheet.create((theme) => ({
     column: { gap: theme.space(2) },
@@ -24,7 +24,6 @@ const styles = StyleSheet.create((theme) => ({
         backgroundColor: theme.colors[fill],
     }),
     texts: { flex: 1 },
-    label: { paddingTop: theme.space(1), paddingHorizontal: theme.space(1) },
 }));
 
 interface ModePickerProps {
@@ -75,21 +74,11 @@ export const ModePicker: FC<ModePickerProps> = ({ value, onChange, isOnCard = fa
                 })}
             </View>
             {value.mode === 'pt' ? (
-                <>
-                    <Text aria-hidden variant="label" style={styles.label}>
-                        {t('common:exercise')}
-                    </Text>
-                    <SegmentedControl
-                        label={t('common:exercise')}
-                        options={EXERCISES.map((exercise) => ({
-                            value: exercise,
-                            label: t(`common:mode.${exercise}`),
-                        }))}
-                        value={value.exercise}
-                        isOnCard={isOnCard}
-                        onChange={(exercise) => onChange({ mode: 'pt', exercise })}
-                    />
-                </>
+                <ExerciseField
+                    value={value.exercise}
+                    isOnCard={isOnCard}
+                    onChange={(exercise) => onChange({ mode: 'pt', exercise })}
+                />
             ) : null}
         </View>
     );

@@ -10,12 +10,13 @@ import { OfflineHint } from '@/components/feedback/offline-hint';
 
 export const ScanButton: FC<{ isRescan?: boolean }> = ({ isRescan = false }) => {
     const { t } = useTranslation(['scan', 'common']);
+    const isOnline = useIsOnline();
     return (
         <>
             <Button
                 icon={ScanQrCode}
                 label={isRescan ? t('scanAgain') : t('common:action.scanKiosk')}
-                disabled={!useIsOnline()}
+                disabled={!isOnline}
                 onPress={() => router.navigate('/scan')}
             />
             <OfflineHint />

@@ -21,6 +21,9 @@ export const MAX_FONT_SCALES: Record<TextVariant, number> = {
     tick: 1.3,
 };
 
+/** For text that never scrolls away, which must leave room for the content at large sizes. */
+export const MAX_PINNED_FONT_SCALE = 1.3;
+
 const styles = StyleSheet.create((theme) => ({
     text: (variant: TextVariant, tone: Tone, isCentered: boolean) => ({
         ...theme.typography[variant],

@@ -6,8 +6,10 @@ import {
     getShareValue,
     PHASES,
     roundMassForDisplay,
+    roundShareForDisplay,
     type SessionSet,
     SHARE_METRICS,
+    toPercentage,
 } from '@solemap/core';
 import type { TFunction } from 'i18next';
 
@@ -29,8 +31,6 @@ interface Quantity {
     formatMagnitude?: (value: number) => string;
 }
 
-const roundToHundredths = (value: number): number => Math.round(value * 100) / 100;
-
 /** The rows that need `analyses` are left out until both sets' details are loaded. */
 export const listNumberRows = (
     t: TFunction<['compare', 'common']>,
@@ -44,16 +44,16 @@ export const listNumberRows = (
     };
     const count: Quantity = { roundValue: Math.round, formatValue: format.formatNumber };
     const share: Quantity = {
-        roundValue: roundToHundredths,
+        roundValue: roundShareForDisplay,
         formatValue: format.formatPercent,
-        formatMagnitude: (value) => t('numbers.points', { count: Math.round(value * 100) }),
+        formatMagnitude: (value) => t('numbers.points', { count: toPercentage(value) }),
     };
     const time: Quantity = {
         roundValue: (timeMs) => Math.round(timeMs / 100) * 100,
         formatValue: format.formatSeconds,
     };
     const distance: Quantity = {
-        roundValue: roundToHundredths,
+        roundValue: (value) => Math.round(value * 100) / 100,
         formatValue: (value) => format.formatNumber(value, 2),
     };
 

@@ -3,6 +3,7 @@ import type { LoadDistribution } from '../analysis/shares';
 import type { Zones } from '../contract';
 import { mapZones } from '../frames/channels';
 import { getMinShareDifference, reachesThreshold } from './thresholds';
+import { toPercentage } from '../units/shares';
 
 export interface ShareDifference {
     metric: ShareMetric;
@@ -22,7 +23,7 @@ export const getZonePointChanges = (
 ): Zones | null =>
     shares &&
     referenceShares &&
-    mapZones((zone) => Math.round(shares[zone] * 100) - Math.round(referenceShares[zone] * 100));
+    mapZones((zone) => toPercentage(shares[zone]) - toPercentage(referenceShares[zone]));
 
 const getThresholdRatio = ({ metric, difference }: ShareDifference): number =>
     Math.abs(difference) / getMinShareDifference(metric);

@@ -1,2 +1,3 @@
 export * from './mass';
 export * from './parse-mass';
+export * from './shares';

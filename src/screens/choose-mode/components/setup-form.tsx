@@ -13,14 +13,15 @@ import { ModePicker } from '@/components/pairing/mode-picker';
 import { OfflineHint } from '@/components/feedback/offline-hint';
 import { EndPairingButton } from '@/components/pairing/end-pairing-button';
 import { useIsOnline } from '@/hooks/use-is-online';
-import { describeError } from '@/locale/describe-error';
 
 import { useSetupForm } from '../hooks/use-setup-form';
 
 export const SetupForm: FC<{ pairing: Pairing }> = ({ pairing }) => {
     const { t } = useTranslation(['chooseMode', 'common']);
     const isOnline = useIsOnline();
-    const { control, choice, setChoice, submitForm, isSaving, error } = useSetupForm(pairing.id);
+    const { control, choice, setChoice, submitForm, isSaving, errorMessage } = useSetupForm(
+        pairing.id,
+    );
 
     return (
         <FormScreen
@@ -32,7 +33,7 @@ export const SetupForm: FC<{ pairing: Pairing }> = ({ pairing }) => {
             }
             footer={
                 <>
-                    <InlineError message={describeError(error)} />
+                    <InlineError message={errorMessage} />
                     <Button
                         label={t('common:action.confirm')}
                         isLoading={isSaving}

@@ -1,7 +1,5 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
-import { type Control, useForm } from 'react-hook-form';
 import * as z from 'zod';
 
 import type { MassInput } from '@/components/forms/mass-input';
@@ -11,6 +9,7 @@ import { useUpdateUser, useUser } from '@/queries/user';
 import type { ModeChoice } from '@/stores/pairing';
 
 import { useSetupDefaults } from './use-setup-defaults';
+import { type MutationForm, useMutationForm } from '@/components/forms/use-mutation-form';
 
 interface Masses {
     loadKg: number;
@@ -19,13 +18,10 @@ interface Masses {
 
 type MassInputs = Record<keyof Masses, MassInput>;
 
-interface SetupForm {
-    control: Control<MassInputs, unknown, Masses>;
+interface SetupForm extends MutationForm<MassInputs, Masses> {
     choice: ModeChoice;
     setChoice: (choice: ModeChoice) => void;
-    submitForm: () => void;
     isSaving: boolean;
-    error: Error | null;
 }
 
 export const useSetupForm = (pairingId: string): SetupForm => {
@@ -35,10 +31,20 @@ export const useSetupForm = (pairingId: string): SetupForm => {
     const { mutateAsync: updateUser } = useUpdateUser();
 
     const { loadSchema, bodyWeightSchema } = useMassSchemas();
-    const { control, handleSubmit, getValues, setValue } = useForm<MassInputs, unknown, Masses>({
-        resolver: zodResolver(z.object({ loadKg: loadSchema, bodyWeightKg: bodyWeightSchema })),
-        defaultValues: { loadKg: { kg: defaultLoadKg }, bodyWeightKg: { kg: savedBodyWeightKg } },
+
+    // The pairing is saved last, because its activation closes the form.
+    const mutation = useMutation({
+        mutationFn: async ({ loadKg, bodyWeightKg }: Masses) => {
+            if (bodyWeightKg !== savedBodyWeightKg) await updateUser({ bodyWeightKg });
+            await savePairing(pairingId, { ...choice, loadKg });
+        },
     });
+    const form = useMutationForm({
+        schema: z.object({ loadKg: loadSchema, bodyWeightKg: bodyWeightSchema }),
+        defaultValues: { loadKg: { kg: defaultLoadKg }, bodyWeightKg: { kg: savedBodyWeightKg } },
+        mutation,
+    });
+    const { getValues, setValue } = form;
 
     // A default follows the chosen exercise and late responses, but never replaces typed text.
     useEffect(() => {
@@ -46,20 +52,5 @@ export const useSetupForm = (pairingId: string): SetupForm => {
         if ('kg' in getValues('bodyWeightKg')) setValue('bodyWeightKg', { kg: savedBodyWeightKg });
     }, [defaultLoadKg, savedBodyWeightKg, getValues, setValue]);
 
-    // The pairing is saved last, because its activation closes the form.
-    const { mutate, isPending, error } = useMutation({
-        mutationFn: async ({ loadKg, bodyWeightKg }: Masses) => {
-            if (bodyWeightKg !== savedBodyWeightKg) await updateUser({ bodyWeightKg });
-            await savePairing(pairingId, { ...choice, loadKg });
-        },
-    });
-
-    return {
-        control,
-        choice,
-        setChoice,
-        submitForm: handleSubmit((masses) => mutate(masses)),
-        isSaving: isPending,
-        error,
-    };
+    return { ...form, choice, setChoice, isSaving: mutation.isPending };
 };

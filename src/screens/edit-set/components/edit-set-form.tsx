@@ -1,5 +1,4 @@
 import {
-    EXERCISES,
     getSetVolumeKg,
     roundMassForDisplay,
     type SessionSet,
@@ -20,7 +19,8 @@ import { SetPreview } from '@/components/sets/set-preview';
 import { useFormat } from '@/hooks/use-format';
 import { useUpdateSet } from '@/queries/sets';
 
-import { ChoiceField } from './choice-field';
+import { ChoiceField } from '@/components/forms/choice-field';
+import { ExerciseField } from '@/components/forms/exercise-field';
 
 export const EditSetForm: FC<{ set: SessionSet }> = ({ set }) => {
     const { t } = useTranslation(['setActions', 'common']);
@@ -79,15 +79,7 @@ export const EditSetForm: FC<{ set: SessionSet }> = ({ set }) => {
                 control={control}
                 name="exercise"
                 render={({ field }) => (
-                    <ChoiceField
-                        label={t('common:exercise')}
-                        options={EXERCISES.map((value) => ({
-                            value,
-                            label: t(`common:mode.${value}`),
-                        }))}
-                        value={field.value}
-                        onChange={field.onChange}
-                    />
+                    <ExerciseField value={field.value} onChange={field.onChange} />
                 )}
             />
             <Controller

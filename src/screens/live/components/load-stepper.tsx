@@ -9,7 +9,7 @@ import { StyleSheet } from 'react-native-unistyles';
 
 import { IconButton } from '@/components/buttons/icon-button';
 import { Pressable } from '@/components/primitives/pressable';
-import { Text } from '@/components/primitives/text';
+import { MAX_PINNED_FONT_SCALE, Text } from '@/components/primitives/text';
 import { useFormat } from '@/hooks/use-format';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { getNextLoadKg, useNextLoadKg } from '@/queries/pairing-load';
@@ -18,9 +18,6 @@ import { useChangeLoad } from '../hooks/use-change-load';
 import { useIsLoadDelayed } from '../hooks/use-is-load-delayed';
 import { LoadDialog } from './load-dialog';
 import { LoadValue } from './load-value';
-
-// The stepper never scrolls away, so at large text sizes it must leave room for the sets.
-const MAX_FONT_SCALE = 1.3;
 
 const styles = StyleSheet.create((theme) => ({
     stepper: { paddingHorizontal: theme.size.screenPadding, paddingBottom: theme.space(3) },
@@ -87,7 +84,7 @@ export const LoadStepper: FC<{ pairingId: string }> = ({ pairingId }) => {
                 isCentered
                 variant="caption"
                 tone="onAccent"
-                maxFontSizeMultiplier={MAX_FONT_SCALE}
+                maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
             >
                 {t(isDelayed ? 'load.sending' : 'load.label')}
             </Text>

@@ -2,7 +2,7 @@ import type { FC } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
-import { Text } from '@/components/primitives/text';
+import { MAX_PINNED_FONT_SCALE, Text } from '@/components/primitives/text';
 import { useFormat } from '@/hooks/use-format';
 
 /** A longer number, such as "1,102.3", takes a smaller size to fit a narrow phone. */
@@ -27,7 +27,7 @@ export const LoadValue: FC<{ loadKg: number }> = ({ loadKg }) => {
             <Text isTabular variant={variant} tone="onAccent">
                 {value}
             </Text>
-            <Text variant="heading" tone="onAccent" maxFontSizeMultiplier={1.3}>
+            <Text variant="heading" tone="onAccent" maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}>
                 {unit}
             </Text>
         </View>

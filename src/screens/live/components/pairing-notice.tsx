@@ -1,11 +1,12 @@
 import Unlink from 'lucide-react-native/icons/unlink';
-import { type FC, useEffect } from 'react';
+import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { Icon } from '@/components/primitives/icon';
 import { Text } from '@/components/primitives/text';
+import { useAnnouncement } from '@/hooks/use-announcement';
 
 // The notice never scrolls away, so at large text sizes it must leave room for the sets.
 const MAX_FONT_SCALE = 1.4;
@@ -25,9 +26,7 @@ const styles = StyleSheet.create((theme) => ({
 export const PairingNotice: FC<{ reason: string }> = ({ reason }) => {
     const { t } = useTranslation('live');
 
-    useEffect(() => {
-        AccessibilityInfo.announceForAccessibility(reason);
-    }, [reason]);
+    useAnnouncement(reason);
 
     return (
         <View accessible role="status" style={styles.notice}>

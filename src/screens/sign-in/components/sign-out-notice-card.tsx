@@ -1,12 +1,13 @@
 import { getDayKey } from '@solemap/core';
-import { type FC, useEffect } from 'react';
+import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { Text } from '@/components/primitives/text';
 import { useFormat } from '@/hooks/use-format';
 import type { SignOutNotice } from '@/stores/auth';
+import { useAnnouncement } from '@/hooks/use-announcement';
 
 const styles = StyleSheet.create((theme) => ({
     card: {
@@ -23,9 +24,7 @@ export const SignOutNoticeCard: FC<{ notice: SignOutNotice }> = ({ notice }) => 
     const { formatDay, formatTime } = useFormat();
     const title = t(`notice.${notice.kind}.title`);
 
-    useEffect(() => {
-        AccessibilityInfo.announceForAccessibility(title);
-    }, [title]);
+    useAnnouncement(title);
 
     return (
         <View accessible role="status" style={styles.card}>
