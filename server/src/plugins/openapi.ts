@@ -1,6 +1,6 @@
 import swagger from '@fastify/swagger';
 import fastifyPlugin from 'fastify-plugin';
-import { jsonSchemaTransform } from 'fastify-type-provider-zod';
+import { jsonSchemaTransform, jsonSchemaTransformObject } from 'fastify-type-provider-zod';
 
 import { errorResponseSchema } from '@solemap/core';
 
@@ -10,6 +10,13 @@ const commonErrorSchema = errorResponseSchema.describe(
     '400 `invalid_request`, 401 `unauthorized`, 404 `not_found`, 413 `payload_too_large`, ' +
         '429 `rate_limited` or 503 `unavailable`',
 );
+
+/** `GET /sets/:id/frames` becomes `getSetsByIdFrames`, with the tag `sets`. */
+const nameOperation = (method: string, url: string): { operationId: string; tags: string[] } => {
+    const words = url.replaceAll(':', 'by/').split(/\W/).filter(Boolean);
+    const name = words.map((word) => word[0].toUpperCase() + word.slice(1)).join('');
+    return { operationId: method.toLowerCase() + name, tags: [words[0]] };
+};
 
 /** Serves `/openapi.json` for the routes that are registered after it. */
 export const openApiPlugin = fastifyPlugin(async (app) => {
@@ -26,8 +33,13 @@ export const openApiPlugin = fastifyPlugin(async (app) => {
         },
         transform: (route) => {
             const response = { ...(route.schema?.response ?? {}), default: commonErrorSchema };
-            return jsonSchemaTransform({ ...route, schema: { ...route.schema, response } });
+            const operation = nameOperation(String(route.route.method), route.url);
+            return jsonSchemaTransform({
+                ...route,
+                schema: { ...operation, ...route.schema, response },
+            });
         },
+        transformObject: jsonSchemaTransformObject,
     });
 
     app.get(

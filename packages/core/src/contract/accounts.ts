@@ -42,18 +42,22 @@ export const newPasswordSchema = z
 
 export const displayNameSchema = createStoredTextSchema(MAX_DISPLAY_NAME_LENGTH, z.string().trim());
 
-export const userSchema = z.object({
-    id: idSchema,
-    email: z.string(),
-    displayName: z.string().nullable(),
-    unit: unitSchema,
-    bodyWeightKg: z.number().nullable(),
-    createdAt: instantSchema,
-    deletionRequestedAt: instantSchema.nullable(),
-});
+export const userSchema = z
+    .object({
+        id: idSchema,
+        email: z.string(),
+        displayName: z.string().nullable(),
+        unit: unitSchema,
+        bodyWeightKg: z.number().nullable(),
+        createdAt: instantSchema,
+        deletionRequestedAt: instantSchema.nullable(),
+    })
+    .meta({ id: 'User' });
 export type User = z.infer<typeof userSchema>;
 
-export const tokensSchema = z.object({ accessToken: z.string(), refreshToken: z.string() });
+export const tokensSchema = z
+    .object({ accessToken: z.string(), refreshToken: z.string() })
+    .meta({ id: 'Tokens' });
 export type Tokens = z.infer<typeof tokensSchema>;
 
 export const authResponseSchema = tokensSchema.extend({ user: userSchema });

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-export const FLAGS = [
+const FLAGS = [
     'forefootDominant',
     'heelDominant',
     'innerCollapse',
@@ -13,12 +13,14 @@ export type Flag = z.infer<typeof flagSchema>;
 /** `null` stands for a value that has no frames to be computed from. */
 const measurementSchema = z.number().nullable();
 
-const sharesSchema = z.object({
-    toe: z.number(),
-    heel: z.number(),
-    inner: z.number(),
-    outer: z.number(),
-});
+const sharesSchema = z
+    .object({
+        toe: z.number(),
+        heel: z.number(),
+        inner: z.number(),
+        outer: z.number(),
+    })
+    .meta({ id: 'Shares' });
 
 const repAnalysisSchema = z.object({
     repIndex: z.int(),
@@ -54,13 +56,15 @@ export const setMetricsSchema = z.object({
 });
 export type SetMetrics = z.infer<typeof setMetricsSchema>;
 
-export const analysisSchema = z.object({
-    meanShares: sharesSchema,
-    perRep: z.array(repAnalysisSchema),
-    flags: z.array(flagSchema),
-    notes: z.array(z.string()),
-    metrics: setMetricsSchema,
-});
+export const analysisSchema = z
+    .object({
+        meanShares: sharesSchema,
+        perRep: z.array(repAnalysisSchema),
+        flags: z.array(flagSchema),
+        notes: z.array(z.string()),
+        metrics: setMetricsSchema,
+    })
+    .meta({ id: 'Analysis' });
 export type Analysis = z.infer<typeof analysisSchema>;
 
 /** The part of an analysis whose size does not depend on the rep count. */

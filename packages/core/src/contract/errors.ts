@@ -23,9 +23,11 @@ export type ErrorCode = z.infer<typeof errorCodeSchema>;
 const fieldErrorSchema = z.object({ path: z.string(), message: z.string() });
 export type FieldError = z.infer<typeof fieldErrorSchema>;
 
-export const errorResponseSchema = z.object({
-    code: errorCodeSchema,
-    message: z.string(),
-    fields: z.array(fieldErrorSchema).optional(),
-});
+export const errorResponseSchema = z
+    .object({
+        code: errorCodeSchema,
+        message: z.string(),
+        fields: z.array(fieldErrorSchema).optional(),
+    })
+    .meta({ id: 'Error' });
 export type ErrorResponse = z.infer<typeof errorResponseSchema>;

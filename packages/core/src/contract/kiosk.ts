@@ -43,5 +43,7 @@ export type SetUpload = z.infer<typeof setUploadSchema>;
 /** The part of an upload that the platform measures. */
 export type SetMeasurement = Pick<SetUpload, 'reps' | 'frameRateHz' | 'frames' | 'repBoundaries'>;
 
-export const uploadReceiptSchema = z.object({ setId: idSchema, sessionId: idSchema });
+export const uploadReceiptSchema = z
+    .object({ setId: idSchema, sessionId: idSchema })
+    .meta({ id: 'UploadReceipt' });
 export type UploadReceipt = z.infer<typeof uploadReceiptSchema>;

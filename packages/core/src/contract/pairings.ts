@@ -9,20 +9,22 @@ export type PairingState = (typeof PAIRING_STATES)[number];
 export const END_REASONS = ['user', 'kiosk', 'replaced', 'takeover', 'timeout'] as const;
 export type EndReason = (typeof END_REASONS)[number];
 
-export const pairingSchema = z.object({
-    id: idSchema,
-    userId: idSchema,
-    kioskId: idSchema,
-    kioskName: z.string(),
-    mode: modeSchema.nullable(),
-    exercise: exerciseSchema.nullable(),
-    loadKg: z.number(),
-    state: z.enum(PAIRING_STATES),
-    endReason: z.enum(END_REASONS).nullable(),
-    startedAt: instantSchema,
-    endedAt: instantSchema.nullable(),
-    lastHeartbeatAt: instantSchema,
-});
+export const pairingSchema = z
+    .object({
+        id: idSchema,
+        userId: idSchema,
+        kioskId: idSchema,
+        kioskName: z.string(),
+        mode: modeSchema.nullable(),
+        exercise: exerciseSchema.nullable(),
+        loadKg: z.number(),
+        state: z.enum(PAIRING_STATES),
+        endReason: z.enum(END_REASONS).nullable(),
+        startedAt: instantSchema,
+        endedAt: instantSchema.nullable(),
+        lastHeartbeatAt: instantSchema,
+    })
+    .meta({ id: 'Pairing' });
 export type Pairing = z.infer<typeof pairingSchema>;
 
 export const isPairingOpen = (pairing: Pick<Pairing, 'state'> | null | undefined): boolean =>
@@ -44,7 +46,6 @@ export const updatePairingRequestSchema = z.object({
 export type UpdatePairingRequest = z.infer<typeof updatePairingRequestSchema>;
 
 export const activePairingResponseSchema = z.object({ pairing: pairingSchema.nullable() });
-export type ActivePairingResponse = z.infer<typeof activePairingResponseSchema>;
 
 /** The user's latest pairing, open or not, with the sessions of its workout. */
 export const workoutSnapshotSchema = activePairingResponseSchema.extend({

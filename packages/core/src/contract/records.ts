@@ -26,41 +26,43 @@ const setBaseSchema = z.object({
 const sessionSetSchema = setBaseSchema.extend(setOverviewSchema.shape);
 export type SessionSet = z.infer<typeof sessionSetSchema>;
 
-export const setSummarySchema = setBaseSchema.extend({
-    sessionId: idSchema,
-    userId: idSchema,
-    volumeKg: z.number(),
-    frameRateHz: z.int(),
-    repBoundaries: z.array(repSpanSchema),
-    analysis: analysisSchema,
-});
+export const setSummarySchema = setBaseSchema
+    .extend({
+        sessionId: idSchema,
+        userId: idSchema,
+        volumeKg: z.number(),
+        frameRateHz: z.int(),
+        repBoundaries: z.array(repSpanSchema),
+        analysis: analysisSchema,
+    })
+    .meta({ id: 'SetSummary' });
 export type SetSummary = z.infer<typeof setSummarySchema>;
 
 export const measuredSetSchema = setSummarySchema.extend({ frames: z.array(frameSchema) });
 export type MeasuredSet = z.infer<typeof measuredSetSchema>;
 
-export const trainingSessionSchema = z.object({
-    id: idSchema,
-    userId: idSchema,
-    kioskId: idSchema,
-    kioskName: z.string(),
-    mode: modeSchema,
-    startedAt: instantSchema,
-    endedAt: instantSchema.nullable(),
-    coachNote: z.string().nullable(),
-    totalVolumeKg: z.number(),
-    setCount: z.int(),
-    sets: z.array(sessionSetSchema),
-});
+export const trainingSessionSchema = z
+    .object({
+        id: idSchema,
+        userId: idSchema,
+        kioskId: idSchema,
+        kioskName: z.string(),
+        mode: modeSchema,
+        startedAt: instantSchema,
+        endedAt: instantSchema.nullable(),
+        coachNote: z.string().nullable(),
+        totalVolumeKg: z.number(),
+        setCount: z.int(),
+        sets: z.array(sessionSetSchema),
+    })
+    .meta({ id: 'Session' });
 export type TrainingSession = z.infer<typeof trainingSessionSchema>;
 
 export const sessionListSchema = z.object({ sessions: z.array(trainingSessionSchema) });
-export type SessionList = z.infer<typeof sessionListSchema>;
 
 export const setListSchema = z.object({ sets: z.array(setSummarySchema) });
-export type SetList = z.infer<typeof setListSchema>;
 
-export const coachNoteSchema = createStoredTextSchema(MAX_COACH_NOTE_LENGTH);
+const coachNoteSchema = createStoredTextSchema(MAX_COACH_NOTE_LENGTH);
 
 export const updateSessionRequestSchema = z.object({ coachNote: coachNoteSchema.nullable() });
 export type UpdateSessionRequest = z.infer<typeof updateSessionRequestSchema>;
