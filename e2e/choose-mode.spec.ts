@@ -99,7 +99,7 @@ test('reads pounds back exactly, and survives a failed confirmation', async ({
 
 for (const [endReason, expectedText] of [
     ['takeover', 'Someone else scanned Rack 2.'],
-    ['timeout', 'The link to Rack 2 timed out'],
+    ['timeout', 'The link to Rack 2 timed out after 10 minutes'],
 ]) {
     test(`continues the session after a ${endReason}`, async ({
         account,

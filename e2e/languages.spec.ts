@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { expect, expectNoAxeViolations, test } from './support';
+import { expect, expectNoAxeViolations, getButton, getMetric, openTab, test } from './support';
 
 /** The Sunday before the current week, then its Monday and Thursday. Each set has 5 reps. */
 const SESSIONS = [
@@ -72,8 +72,8 @@ for (const { locale, reportsTab, monday, thursday, weekVolume } of LOCALES) {
             await expect(days.first()).toHaveAccessibleName(monday);
             await expect(days.nth(3)).toHaveAccessibleName(thursday);
 
-            await page.getByRole('tab', { name: reportsTab }).click();
-            await expect(page.getByRole('group', { name: weekVolume })).toBeVisible();
+            await openTab(page, reportsTab);
+            await expect(getMetric(page, weekVolume)).toBeVisible();
         });
     });
 }
@@ -84,7 +84,7 @@ test.describe('on a phone set to an unsupported language', () => {
     test('the app is in English', async ({ app, page }) => {
         await app.launch();
 
-        await expect(page.getByRole('button', { name: 'Sign in' })).toBeVisible();
+        await expect(getButton(page, 'Sign in')).toBeVisible();
     });
 });
 
@@ -100,7 +100,7 @@ test.describe('the language chosen in Settings', () => {
         await app.launchSignedIn(account, '/settings');
         await expect(page.getByText('80,5 kg')).toBeVisible();
 
-        await page.getByRole('button', { name: 'Sprache' }).click();
+        await getButton(page, 'Sprache').click();
         await page.getByRole('radio', { name: '한국어' }).click();
         await expect(getHeading(page, '설정')).toBeVisible();
         await expect(page.getByRole('tab', { name: '홈' })).toBeVisible();
@@ -110,7 +110,7 @@ test.describe('the language chosen in Settings', () => {
         await expect(getHeading(page, '설정')).toBeVisible();
         await expectNoAxeViolations(page);
 
-        await page.getByRole('button', { name: '언어' }).click();
+        await getButton(page, '언어').click();
         await page.getByRole('radio', { name: '휴대폰 설정과 같게' }).click();
         await expect(getHeading(page, 'Einstellungen')).toBeVisible();
         await expect(page.getByText('80,5 kg')).toBeVisible();

@@ -15,7 +15,7 @@ const createRow = (title: string, detail: string, className = ''): HTMLLIElement
 
 const createUploadRow = ({ exercise, loadKg, reps, response }: UploadRecord): HTMLLIElement => {
     const title =
-        exercise && loadKg !== undefined
+        exercise && typeof loadKg === 'number'
             ? `${EXERCISE_LABELS[exercise]} · ${formatLoad(loadKg)} × ${reps}`
             : `Set of ${reps}`;
     if (!response) return createRow(title, 'Queued, retrying', 'queued');

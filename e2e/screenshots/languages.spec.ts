@@ -1,6 +1,6 @@
 import { planDemoSessions } from '../../dev/demo/training-plan';
 import { DEFAULT_LANGUAGE, i18n, LANGUAGES } from '../../src/locale/i18n';
-import { captureScreen, expect, test } from '../support';
+import { captureScreen, expect, getButton, openTab, test } from '../support';
 
 for (const language of LANGUAGES.filter((code) => code !== DEFAULT_LANGUAGE)) {
     const t = i18n.getFixedT(language);
@@ -21,7 +21,7 @@ for (const language of LANGUAGES.filter((code) => code !== DEFAULT_LANGUAGE)) {
             await expect(page.getByTestId('cog-descent')).toBeVisible();
             await captureScreen(page, `${language}-set-detail`);
 
-            await page.getByRole('button', { name: t('setDetail:compare.title') }).click();
+            await getButton(page, t('setDetail:compare.title')).click();
             await expect(page.getByTestId('cog-later')).toBeVisible();
             await captureScreen(page, `${language}-compare`);
         });
@@ -33,7 +33,7 @@ for (const language of LANGUAGES.filter((code) => code !== DEFAULT_LANGUAGE)) {
 
             for (const tab of ['home', 'history', 'reports', 'settings']) {
                 const name = t(`tab.${tab}`);
-                await page.getByRole('tab', { name }).click();
+                await openTab(page, name);
                 await expect(page.getByRole('heading', { name, exact: true })).toBeVisible();
                 await expect(page.getByRole('progressbar')).toHaveCount(0);
                 await captureScreen(page, `${language}-${tab}`);

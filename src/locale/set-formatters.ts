@@ -5,12 +5,13 @@ import {
     type RepChange,
     roundShareForDisplay,
     type SessionSet,
+    toPercentage,
     ZONE_NAMES,
     type Zones,
 } from '@solemap/core';
 import type { TFunction } from 'i18next';
 
-import type { NumberFormatters } from './number-formatters';
+import { NO_VALUE, type NumberFormatters } from './number-formatters';
 
 export interface SetFormatters {
     /** "60 kg × 5", or "Body weight × 5" for a set with no load. */
@@ -19,6 +20,8 @@ export interface SetFormatters {
     formatSetHeadline: (set: LoadDistribution & Pick<SessionSet, 'flags'>) => string;
     /** "Left 48% · Right 52%". */
     formatBalance: (leftShare: number | null) => string;
+    /** "48 / 52". */
+    formatShortBalance: (leftShare: number | null) => string;
     /** "Left share rose from 52% to 57% over 5 reps". */
     formatRepChange: (change: RepChange) => string;
     /** The spoken form of a sole heatmap. */
@@ -34,7 +37,7 @@ export const splitBalance = (leftShare: number | null): Record<Foot, number | nu
 
 export const createSetFormatters = (
     t: TFunction,
-    { formatMass, formatPercent, formatSeconds }: NumberFormatters,
+    { formatMass, formatNumber, formatPercent, formatSeconds }: NumberFormatters,
 ): SetFormatters => ({
     formatSetTitle: ({ loadKg, reps }) =>
         t('set.title', { load: loadKg === 0 ? t('mass.bodyWeight') : formatMass(loadKg), reps }),
@@ -51,6 +54,12 @@ export const createSetFormatters = (
     formatBalance: (leftShare) => {
         const { left, right } = splitBalance(leftShare);
         return t('set.balance', { left: formatPercent(left), right: formatPercent(right) });
+    },
+
+    formatShortBalance: (leftShare) => {
+        if (leftShare === null) return NO_VALUE;
+        const leftPercentage = toPercentage(leftShare);
+        return `${formatNumber(leftPercentage)}\u00a0/\u00a0${formatNumber(100 - leftPercentage)}`;
     },
 
     formatRepChange: ({ metric, direction, first, last, repCount }) => {

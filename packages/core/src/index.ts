@@ -4,6 +4,7 @@ export * from './contract';
 export * from './frames';
 export * from './history';
 export * from './insights';
+export * from './lifetimes';
 export * from './playback';
 export * from './units';
 

@@ -9,11 +9,13 @@ import { StackScreen } from '@/components/layout/stack-screen';
 import { useWorkout } from '@/queries/workout';
 
 import { ScanButton } from './scan-button';
+import { useEndReasonText } from './use-end-reason-text';
 
 /** Replaces a screen that needs a pairing, while the workout is loading or has none to show. */
 export const NoPairingScreen: FC<{ title: string }> = ({ title }) => {
     const { t } = useTranslation('live');
     const workout = useWorkout();
+    const endReasonText = useEndReasonText(workout.data?.pairing);
 
     if (!workout.data) {
         return (
@@ -23,22 +25,19 @@ export const NoPairingScreen: FC<{ title: string }> = ({ title }) => {
         );
     }
 
-    const { endReason, kioskName } = workout.data.pairing ?? {};
     return (
         <StackScreen
             title={title}
             footer={
                 <ScreenFooter>
-                    <ScanButton isRescan={Boolean(endReason)} />
+                    <ScanButton isRescan={Boolean(endReasonText)} />
                 </ScreenFooter>
             }
         >
             <StateMessage
                 icon={Unlink}
                 title={t('link.none')}
-                description={
-                    endReason ? t(`endReason.${endReason}`, { kioskName }) : t('link.hint')
-                }
+                description={endReasonText ?? t('link.hint')}
             />
         </StackScreen>
     );

@@ -8,6 +8,7 @@ test('sets a new password with the mailed code, and signs in', async () => {
 
     await fillFields({ 'E-mail': account.email });
     await pressButton('Send code');
+    expect(await screen.findByText(/It works for 15\sminutes/)).toBeOnTheScreen();
     const [resetCode] = (await server.mailbox.takeMail(account.email)).text.match(/\w{5}-\w{5}/)!;
     await fillFields({ Code: resetCode, 'New password': 'another-password' });
     await pressButton('Set password');

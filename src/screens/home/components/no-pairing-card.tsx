@@ -14,6 +14,7 @@ import { Text } from '@/components/primitives/text';
 import { useToday } from '@/hooks/use-today';
 import { useRecentSets } from '@/queries/sets';
 import { useWorkout } from '@/queries/workout';
+import { useEndReasonText } from '@/components/pairing/use-end-reason-text';
 
 const styles = StyleSheet.create((theme) => ({
     status: { flexDirection: 'row', alignItems: 'center', gap: theme.space(3) },
@@ -27,7 +28,8 @@ export const NoPairingCard: FC = () => {
     const { data: workout, errorUpdateCount } = useWorkout();
     const hasNoSets = useRecentSets().data?.length === 0;
 
-    const { kioskName, endReason, endedAt } = workout?.pairing ?? {};
+    const endReasonText = useEndReasonText(workout?.pairing);
+    const { endReason, endedAt } = workout?.pairing ?? {};
     const wasInterruptedToday =
         endReason && endReason !== 'user' && endedAt && getDayKey(endedAt) === today;
     const unknownStatus = t(errorUpdateCount > 0 ? 'link.unknown' : 'link.checking');
@@ -40,11 +42,7 @@ export const NoPairingCard: FC = () => {
                     <Heading variant="metric">
                         {workout ? t('live:link.none') : unknownStatus}
                     </Heading>
-                    <Text tone="muted">
-                        {wasInterruptedToday
-                            ? t(`live:endReason.${endReason}`, { kioskName })
-                            : hint}
-                    </Text>
+                    <Text tone="muted">{wasInterruptedToday ? endReasonText : hint}</Text>
                 </View>
                 {wasInterruptedToday ? (
                     <IconButton

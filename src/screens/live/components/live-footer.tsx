@@ -10,15 +10,17 @@ import { ScanButton } from '@/components/pairing/scan-button';
 import { EndPairingButton } from '@/components/pairing/end-pairing-button';
 
 import { PairingNotice } from './pairing-notice';
+import { useEndReasonText } from '@/components/pairing/use-end-reason-text';
 
 export const LiveFooter: FC<{ pairing: Pairing }> = ({ pairing }) => {
     const { t } = useTranslation(['live', 'chooseMode']);
-    const { id, state, endReason, kioskName } = pairing;
+    const endReasonText = useEndReasonText(pairing);
+    const { id, state, endReason } = pairing;
 
-    if (endReason) {
+    if (endReasonText) {
         return (
             <ScreenFooter>
-                <PairingNotice reason={t(`endReason.${endReason}`, { kioskName })} />
+                <PairingNotice reason={endReasonText} />
                 <ScanButton isRescan={endReason !== 'user'} />
             </ScreenFooter>
         );

@@ -14,7 +14,6 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '@/hooks/use-format';
 import { joinFacts } from '@/locale/join-facts';
-import { splitBalance } from '@/locale/set-formatters';
 import { useEarlierSets } from '@/queries/history';
 import { useSet } from '@/queries/sets';
 
@@ -38,7 +37,7 @@ interface SetHighlights {
 
 export const useSetHighlights = (set: SessionSet, session: TrainingSession): SetHighlights => {
     const { t } = useTranslation(['live', 'common']);
-    const { formatNumber, formatPercent, formatRecency, formatRepChange } = useFormat();
+    const { formatPercent, formatRecency, formatRepChange, formatShortBalance } = useFormat();
     const analysis = useSet(set.id).data?.analysis;
     const referenceSet = findReferenceSet(set, [
         ...session.sets,
@@ -47,22 +46,13 @@ export const useSetHighlights = (set: SessionSet, session: TrainingSession): Set
     const difference = referenceSet && findMainDifference(set, referenceSet);
     const repChange = analysis && findRepChange(analysis);
 
-    const formatBalance = (leftShare: number | null): string => {
-        const { left, right } = splitBalance(leftShare);
-        if (left === null || right === null) return formatNumber(null);
-        return t('card.balanceValue', {
-            left: formatNumber(left * 100),
-            right: formatNumber(right * 100),
-        });
-    };
-
     const formatReference = ({ id, index, recordedAt }: SessionSet, value: string): string =>
         session.sets.some((sessionSet) => sessionSet.id === id)
             ? t('card.referenceSet', { index, value })
             : t('card.referenceDate', { date: formatRecency(recordedAt), value });
 
     const createMetric = (metric: ShareMetric): SetHighlights['metrics'][number] => {
-        const formatValue = metric === 'leftShare' ? formatBalance : formatPercent;
+        const formatValue = metric === 'leftShare' ? formatShortBalance : formatPercent;
         return {
             value: formatValue(getShareValue(set, metric)),
             label: joinFacts(

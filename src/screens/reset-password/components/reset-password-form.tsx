@@ -16,6 +16,7 @@ import { FormScreen } from '@/components/layout/form-screen';
 import { ScreenHeader } from '@/components/layout/screen-header';
 import { describeError } from '@/locale/describe-error';
 import { useConfirmPasswordReset, useRequestPasswordReset, useSignIn } from '@/queries/auth';
+import { RESET_CODE_LIFETIME_MINUTES } from '@solemap/core';
 
 export const ResetPasswordForm: FC<{ email: string }> = ({ email }) => {
     const { t } = useTranslation('auth');
@@ -57,7 +58,10 @@ export const ResetPasswordForm: FC<{ email: string }> = ({ email }) => {
                 </>
             }
         >
-            <FormIntro icon={MailCheck} text={t('resetPassword.intro', { email })} />
+            <FormIntro
+                icon={MailCheck}
+                text={t('resetPassword.intro', { email, minuteCount: RESET_CODE_LIFETIME_MINUTES })}
+            />
             <TextField
                 control={control}
                 name="resetCode"

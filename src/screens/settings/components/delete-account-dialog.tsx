@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native-unistyles';
 import { ConfirmDialog } from '@/components/overlays/confirm-dialog';
 import { Text } from '@/components/primitives/text';
 import { useRequestDeletion } from '@/queries/auth';
+import { ERASURE_DELAY_DAYS } from '@solemap/core';
 
 const STEPS = ['signOut', 'gracePeriod', 'erasure'] as const;
 
@@ -21,7 +22,9 @@ const DeletionStep: FC<{ step: (typeof STEPS)[number] }> = ({ step }) => {
     const { t } = useTranslation('settings');
     return (
         <View accessible style={styles.step(step === 'erasure')}>
-            <Text variant="strong">{t(`deletion.${step}.title`)}</Text>
+            <Text variant="strong">
+                {t(`deletion.${step}.title`, { dayCount: ERASURE_DELAY_DAYS })}
+            </Text>
             <Text tone="muted">{t(`deletion.${step}.description`)}</Text>
         </View>
     );
