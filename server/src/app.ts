@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import fastify, { type FastifyInstance, type FastifyServerOptions, LogController } from 'fastify';
+import fastify, { type FastifyInstance, type FastifyServerOptions } from 'fastify';
 
 import { MAX_BODY_BYTES } from '@solemap/core';
 
@@ -11,7 +11,12 @@ import { handleClientError } from './plugins/client-error';
 import { drainOnClose } from './plugins/drain';
 import { sendError } from './plugins/errors';
 import { addJsonBodyParser } from './plugins/json-body';
-import { addRequestLogging, getLoggerOptions, type LogOptions } from './plugins/logging';
+import {
+    addRequestLogging,
+    getLoggerOptions,
+    type LogOptions,
+    RequestLogController,
+} from './plugins/logging';
 import { createServices } from './services';
 import { MINUTE_MS } from './time';
 
@@ -27,7 +32,7 @@ export const createApp = (
 ): FastifyInstance => {
     const app = fastify({
         logger: getLoggerOptions(options),
-        logController: new LogController({ disableRequestLogging: true }),
+        logController: new RequestLogController(),
         genReqId: () => randomUUID(),
         trustProxy: options.trustProxy,
         bodyLimit: MAX_BODY_BYTES,

@@ -1,3 +1,7 @@
+import { once } from 'node:events';
+import { get } from 'node:http';
+import { setImmediate } from 'node:timers/promises';
+
 import { DrizzleQueryError } from 'drizzle-orm';
 import { describe, expect, it, vi } from 'vitest';
 
@@ -70,5 +74,47 @@ describe('logging', () => {
         expect(await getOutcome(user.get('/me'))).toBe('503 unavailable');
         expect(JSON.stringify(lines)).toContain('read ECONNRESET');
         expect(JSON.stringify(lines)).not.toContain(user.email);
+    });
+
+    it.each(['identity', 'gzip'])(
+        'logs the cause of a failed %s download without its parameters',
+        async (encoding) => {
+            const { app, user, storage, lines } = await startLoggingServer({ logLevel: 'error' });
+            const origin = await app.listen({ host: '127.0.0.1', port: 0 });
+            vi.spyOn(storage.repositories.exports, 'listSetPage').mockImplementation(async () => {
+                await setImmediate();
+                throw new DrizzleQueryError('select $1', [user.id], new Error('read ECONNRESET'));
+            });
+            const url = origin + (await user.createExportPath('csv'));
+
+            await fetch(url, { headers: { 'accept-encoding': encoding } });
+
+            await expect
+                .poll(() => JSON.stringify(lines), { timeout: 10_000 })
+                .toContain('read ECONNRESET');
+            expect(JSON.stringify(lines)).not.toContain(user.id);
+        },
+    );
+
+    it.each(['identity', 'gzip'])('logs no error for a cancelled %s download', async (encoding) => {
+        const { app, user, storage, lines } = await startLoggingServer({ logLevel: 'error' });
+        const origin = await app.listen({ host: '127.0.0.1', port: 0 });
+        const url = origin + (await user.createExportPath('json'));
+        const download = get(url, { headers: { 'accept-encoding': encoding } }).on(
+            'error',
+            () => {},
+        );
+        const disconnection = once(app.server, 'connection').then(
+            ([socket]) => new Promise((resolve) => socket.on('close', resolve)),
+        );
+        vi.spyOn(storage.repositories.exports, 'listSetPage').mockImplementation(() => {
+            download.destroy();
+            return disconnection.then(() => []);
+        });
+
+        await disconnection;
+        await app.close();
+
+        expect(lines).toEqual([]);
     });
 });

@@ -1,5 +1,11 @@
 import { DrizzleQueryError } from 'drizzle-orm';
-import type { FastifyInstance, FastifyServerOptions, LogLevel } from 'fastify';
+import {
+    type FastifyInstance,
+    type FastifyRequest,
+    type FastifyServerOptions,
+    LogController,
+    type LogLevel,
+} from 'fastify';
 
 import { ApiError } from '../api-error';
 
@@ -36,7 +42,28 @@ export const getLoggerOptions = ({
         // The route pattern replaces the URL, which may hold an export token.
         req: ({ method, routeOptions }) => ({ method, route: routeOptions.url }),
     },
+    hooks: {
+        // Without a message, pino copies that of the error, which bypasses `serializeError`.
+        logMethod(parameters, method) {
+            const [error, message] = parameters;
+            if (error instanceof Error && message === undefined) {
+                method.call(this, { err: error }, serializeError(error).message);
+            } else method.apply(this, parameters);
+        },
+    },
 });
+
+/** Drops Fastify's own lines about requests, except the one for a download that fails midway. */
+export class RequestLogController extends LogController {
+    constructor() {
+        super({ disableRequestLogging: true });
+    }
+
+    override streamError(error: NodeJS.ErrnoException, request: FastifyRequest): void {
+        const hasClientDisconnected = error.code === 'ERR_STREAM_PREMATURE_CLOSE';
+        if (!hasClientDisconnected) request.log.error({ err: error }, 'Download failed');
+    }
+}
 
 /** Logs one line per response, and gives the client its id as `X-Request-Id`. */
 export const addRequestLogging = (app: FastifyInstance): void => {

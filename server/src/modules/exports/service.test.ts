@@ -134,14 +134,14 @@ describe.each(STORAGE_KINDS)('exports on %s storage', (kind) => {
         await expect(response.text()).rejects.toThrow('terminated');
     });
 
-    it('answers 503 if a query fails before the first compressed byte is sent', async () => {
+    it.each(['csv', 'json'])('answers 503 if a %s query fails before any byte', async (format) => {
         const { app, user, storage } = await startServer({ logLevel: 'silent' });
         const origin = await app.listen({ host: '127.0.0.1', port: 0 });
         vi.spyOn(storage.repositories.exports, 'listSetPage').mockRejectedValue(
             new DrizzleQueryError('select', [], new Error('read ECONNRESET')),
         );
 
-        const response = await fetch(origin + (await user.createExportPath('json')));
+        const response = await fetch(origin + (await user.createExportPath(format)));
 
         expect(response.headers.get('content-disposition')).toBeNull();
         expect(await response.json()).toMatchObject({ code: 'unavailable' });
