@@ -1,3 +1,6 @@
+import { promisify } from 'node:util';
+import { gzip } from 'node:zlib';
+
 import {
     type ErrorResponse,
     type KioskNonce,
@@ -9,6 +12,8 @@ import {
 } from '@solemap/core';
 
 const REQUEST_TIMEOUT_MS = 15_000;
+/** The server's own limit. A long set on slow Wi-Fi needs far more than `REQUEST_TIMEOUT_MS`. */
+const UPLOAD_TIMEOUT_MS = 300_000;
 
 export interface UploadResponse {
     status: number;
@@ -34,16 +39,16 @@ export const createKioskClient = ({ key, sendRequest }: KioskClientOptions): Kio
     const callRoute = async (
         method: string,
         path: string,
-        body?: SetUpload,
+        upload?: SetUpload,
     ): Promise<{ status: number; body: unknown }> => {
         const response = await sendRequest(`/kiosk${path}`, {
             method,
             headers: {
                 authorization: `Bearer ${key}`,
-                ...(body && { 'content-type': 'application/json' }),
+                ...(upload && { 'content-type': 'application/json', 'content-encoding': 'gzip' }),
             },
-            body: JSON.stringify(body),
-            signal: AbortSignal.timeout(REQUEST_TIMEOUT_MS),
+            body: upload && (await promisify(gzip)(JSON.stringify(upload))),
+            signal: AbortSignal.timeout(upload ? UPLOAD_TIMEOUT_MS : REQUEST_TIMEOUT_MS),
         });
         return {
             status: response.status,

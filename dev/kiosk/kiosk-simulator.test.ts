@@ -1,4 +1,4 @@
-import { afterEach, beforeEach, expect, it, vi } from 'vitest';
+import { afterEach, beforeEach, expect, it, onTestFinished, vi } from 'vitest';
 
 import { MINUTE_MS, SECOND_MS } from '@solemap/server/time';
 
@@ -84,6 +84,8 @@ it('stores a set once when the response is lost', async () => {
 
 it.each([
     [401, 201],
+    [403, 201],
+    [408, 201],
     [429, 201],
     [503, 201],
     [400, 400],
@@ -93,6 +95,39 @@ it.each([
     const record = await recordSet();
     await kiosk.synchronize();
     expect(record?.response?.status).toBe(expectedStatus);
+});
+
+it('compresses an upload and gives it 5 minutes', async () => {
+    const createTimeout = vi.spyOn(AbortSignal, 'timeout');
+    onTestFinished(() => createTimeout.mockRestore());
+
+    expect((await recordSet())?.response?.status).toBe(201);
+
+    expect(sendUpload.mock.calls[0][1].headers).toMatchObject({ 'content-encoding': 'gzip' });
+    expect(createTimeout).toHaveBeenCalledWith(5 * MINUTE_MS);
+});
+
+it('keeps reading the pairing and queueing sets during a slow upload', async () => {
+    let resumeUpload = () => {};
+    const resumption = new Promise<void>((resolve) => (resumeUpload = resolve));
+    sendUpload.mockImplementationOnce((path, init) =>
+        resumption.then(() => sendToServer(path, init)),
+    );
+    await kiosk.start();
+    onTestFinished(() => kiosk.stop());
+    const records = [recordSet()];
+    await vi.waitUntil(() => sendUpload.mock.calls.length > 0, 20_000);
+
+    for (const loadKg of [50, 60]) {
+        await account.api.patch(`/pairings/${kiosk.getState().pairing?.id}`, { loadKg });
+        await vi.waitUntil(() => kiosk.getState().pairing?.loadKg === loadKg, 20_000);
+    }
+    records.push(recordSet());
+    resumeUpload();
+    await Promise.all(records);
+
+    expect(await listSets(account)).toMatchObject([{ loadKg: 60 }, { loadKg: 40 }]);
+    expect(sendUpload).toHaveBeenCalledTimes(2);
 });
 
 it('keeps a pairing open only while someone stands on the platform', async () => {

@@ -64,10 +64,11 @@ export class KioskSimulator {
     }
 
     start(): Promise<void> {
-        this.timer = setTimeout(
-            () => void this.synchronize().then(() => this.timer?.refresh()),
-            SYNC_INTERVAL_MS,
-        );
+        this.timer = setTimeout(() => {
+            void this.synchronize();
+            // Waits only for the read, so that a slow upload never delays the next one.
+            void this.lastTask.then(() => this.timer?.refresh());
+        }, SYNC_INTERVAL_MS);
         return this.synchronize();
     }
 
@@ -75,6 +76,7 @@ export class KioskSimulator {
         clearTimeout(this.timer);
         this.timer = undefined;
         await this.lastTask;
+        await this.queue.pendingFlush;
     }
 
     getState(): KioskState {
@@ -87,11 +89,9 @@ export class KioskSimulator {
     }
 
     /** Reads the pairing, renews the QR code and retries the queued uploads. Never rejects. */
-    synchronize(): Promise<void> {
-        return this.runExclusively(async () => {
-            await this.refreshState();
-            await this.queue.flush();
-        });
+    async synchronize(): Promise<void> {
+        await this.runExclusively(() => this.refreshState());
+        await this.queue.flush();
     }
 
     renewNonce(): Promise<KioskNonce> {
@@ -111,10 +111,10 @@ export class KioskSimulator {
      * Stamps a set with the current pairing, queues it and tries the upload once. Fields from
      * `measureSet` override the stamps. Returns `null` without a pairing to own the set.
      */
-    recordSet(
+    async recordSet(
         measureSet: (exercise: Exercise) => SetMeasurement & Partial<SetUpload>,
     ): Promise<UploadRecord | null> {
-        return this.runExclusively(async () => {
+        const record = await this.runExclusively(async () => {
             await this.refreshState();
             const pairing = this.state.pairing?.state === 'active' ? this.state.pairing : null;
             const { pairingId = pairing?.id, ...measurement } = measureSet(
@@ -123,19 +123,19 @@ export class KioskSimulator {
             if (pairingId === undefined) return null;
 
             const owner = pairingId === pairing?.id ? pairing : null;
-            const record = this.queue.enqueue({
+            this.lastActivityMs = this.getMonotonicMs();
+            return this.queue.enqueue({
                 uploadId: randomUUID(),
                 pairingId,
-                mode: owner?.mode ?? undefined,
-                exercise: owner?.exercise ?? undefined,
+                mode: owner?.mode,
+                exercise: owner?.exercise,
                 loadKg: owner?.loadKg,
                 recordedAt: owner ? new Date(this.getServerTimeMs()).toISOString() : undefined,
                 ...measurement,
             });
-            this.lastActivityMs = this.getMonotonicMs();
-            await this.queue.flush();
-            return record;
         });
+        if (record) await this.queue.flush();
+        return record;
     }
 
     private runExclusively<Result>(task: () => Promise<Result>): Promise<Result> {

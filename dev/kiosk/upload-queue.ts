@@ -12,14 +12,15 @@ export interface UploadRecord extends Pick<
     response: UploadResponse | null;
 }
 
-/** A 401 is retried so that the sets recorded around a key rotation are not lost. */
-const isRetryableStatus = (status: number): boolean =>
-    status === 401 || status === 429 || status >= 500;
+/** Any other is retried, such as a proxy's 408 or the 401 around a key rotation. */
+const FINAL_STATUSES = [200, 201, 400, 404, 409, 413];
 
 /** Keeps each upload until the server stores or refuses it. A real kiosk keeps its queue on disk. */
 export class UploadQueue {
     /** The latest uploads, newest first. */
     records: UploadRecord[] = [];
+    /** The flush in progress. */
+    pendingFlush: Promise<void> | undefined;
     private readonly entries: { upload: SetUpload; record: UploadRecord }[] = [];
 
     constructor(private readonly client: KioskClient) {}
@@ -34,13 +35,18 @@ export class UploadQueue {
 
     /**
      * Sends uploads in order until one needs a retry. A retry repeats the `uploadId`, so a lost
-     * response stores nothing twice. Calls must not overlap.
+     * response stores nothing twice. Overlapping calls share one flush.
      */
-    async flush(): Promise<void> {
+    flush(): Promise<void> {
+        this.pendingFlush ??= this.sendEntries().finally(() => (this.pendingFlush = undefined));
+        return this.pendingFlush;
+    }
+
+    private async sendEntries(): Promise<void> {
         while (this.entries.length > 0) {
             const { upload, record } = this.entries[0];
             const response = await this.client.uploadSet(upload).catch(() => null);
-            if (!response || isRetryableStatus(response.status)) return;
+            if (!response || !FINAL_STATUSES.includes(response.status)) return;
             record.response = response;
             this.entries.shift();
         }
