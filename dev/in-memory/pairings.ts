@@ -15,6 +15,13 @@ export const createPairingRepositories = (
         return row && { ...row, kioskName: tables.kiosks.getRow(row.kioskId).name };
     };
 
+    const updateUnendedPairing = async (
+        pairingId: string,
+        changes: Partial<PairingRow>,
+    ): Promise<void> => {
+        if (!tables.pairings.get(pairingId)?.endedAt) tables.pairings.updateRow(pairingId, changes);
+    };
+
     return {
         kiosks: {
             insertKiosk: async (kiosk) => {
@@ -41,11 +48,12 @@ export const createPairingRepositories = (
             insertPairing: async (pairing) => {
                 tables.pairings.set(pairing.id, { ...pairing, sequence: ++tables.lastSequence });
             },
-            updateUnendedPairing: async (pairingId, changes) => {
-                if (!tables.pairings.get(pairingId)?.endedAt) {
-                    tables.pairings.updateRow(pairingId, changes);
-                }
-            },
+            updateUnendedPairing,
+            setPhoneHeartbeat: (pairingId, now) =>
+                updateUnendedPairing(pairingId, {
+                    lastHeartbeatAt: now,
+                    lastPhoneHeartbeatAt: now,
+                }),
             lockPairing: async (owner, pairingId) =>
                 findLastRecord((row) => row.id === pairingId && isOwnedBy(row, owner)),
             lockUnendedPairings: async (...owners) =>

@@ -5,9 +5,13 @@ import { incrementWorkoutRevision, type Tables } from './tables';
 const getReceiptKey = (kioskId: string, uploadId: string): string => `${kioskId} ${uploadId}`;
 
 export const createUploadRepository = (tables: Tables): UploadRepository => ({
-    findReceipt: async (kioskId, uploadId) => {
+    findUploadState: async ({ kioskId, uploadId, pairingId }) => {
         const row = tables.uploadReceipts.get(getReceiptKey(kioskId, uploadId));
-        return row && { setId: row.setId, sessionId: row.sessionId };
+        const pairing = tables.pairings.get(pairingId);
+        return {
+            receipt: row ? { setId: row.setId, sessionId: row.sessionId } : null,
+            pairing: pairing?.kioskId === kioskId ? pairing : null,
+        };
     },
 
     insertSet: async ({

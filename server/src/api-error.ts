@@ -50,7 +50,7 @@ export const createValidationError = (fields: FieldError[]): ApiError =>
     });
 
 /** Returns `row`, or throws `not_found`. */
-export const requireFound = <Row>(row: Row | undefined): Row => {
-    if (row === undefined) throw new ApiError('not_found');
+export const requireFound = <Row>(row: Row | null | undefined): Row => {
+    if (row === null || row === undefined) throw new ApiError('not_found');
     return row;
 };

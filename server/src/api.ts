@@ -9,6 +9,7 @@ import { profileRoutes } from './modules/accounts/profile-routes';
 import { exportDownloadRoutes, exportLinkRoutes } from './modules/exports/routes';
 import { kioskRoutes } from './modules/kiosks/routes';
 import { healthRoutes } from './modules/maintenance/routes';
+import { holdIdlePolls } from './modules/pairings/idle-polls';
 import { pairingRoutes } from './modules/pairings/routes';
 import { sessionRoutes } from './modules/records/session-routes';
 import { setRoutes } from './modules/records/set-routes';
@@ -51,6 +52,7 @@ export const apiPlugin: RoutePlugin = async (api, context) => {
 
     for (const routes of PUBLIC_ROUTES) api.register(routes, context);
     api.register(async (scope) => {
+        holdIdlePolls(scope, context.services.idlePolls);
         requireUser(scope, context.services);
         for (const routes of USER_ROUTES) scope.register(routes, context);
     });

@@ -5,6 +5,7 @@ import { createTokenService } from './modules/accounts/token-service';
 import { createExportService } from './modules/exports/service';
 import { createKioskService } from './modules/kiosks/service';
 import { createMaintenanceService } from './modules/maintenance/service';
+import { createIdlePolls } from './modules/pairings/idle-polls';
 import { createPollService } from './modules/pairings/poll-service';
 import { createPairingService } from './modules/pairings/service';
 import { createRecordService } from './modules/records/service';
@@ -17,6 +18,7 @@ export interface Services extends Pick<Dependencies, 'mailer'> {
     kiosks: ReturnType<typeof createKioskService>;
     pairings: ReturnType<typeof createPairingService>;
     polls: ReturnType<typeof createPollService>;
+    idlePolls: ReturnType<typeof createIdlePolls>;
     uploads: ReturnType<typeof createUploadService>;
     records: ReturnType<typeof createRecordService>;
     exports: ReturnType<typeof createExportService>;
@@ -31,6 +33,7 @@ export const createServices = (dependencies: Dependencies): Services => ({
     kiosks: createKioskService(dependencies),
     pairings: createPairingService(dependencies),
     polls: createPollService(dependencies),
+    idlePolls: createIdlePolls(dependencies.changeNotifier),
     uploads: createUploadService(dependencies),
     records: createRecordService(dependencies),
     exports: createExportService(dependencies),

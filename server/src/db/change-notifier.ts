@@ -18,6 +18,10 @@ export const createPostgresChangeNotifier = (
     onError: ErrorListener,
 ): PostgresChangeNotifier => {
     const localNotifier = createLocalChangeNotifier();
+    const notifyStatement = db
+        .select({})
+        .from(sql`pg_notify(${CHANNEL}, ${sql.placeholder('userId')})`)
+        .prepare('publish_change');
     let client: pg.Client | undefined;
     let reconnectTimer: NodeJS.Timeout | undefined;
     let isClosed = false;
@@ -49,7 +53,7 @@ export const createPostgresChangeNotifier = (
     return {
         subscribeToChanges: localNotifier.subscribeToChanges,
         publishChange: (userId) => {
-            db.execute(sql`select pg_notify(${CHANNEL}, ${userId})`).catch(onError);
+            notifyStatement.execute({ userId }).catch(onError);
         },
         close: async () => {
             isClosed = true;

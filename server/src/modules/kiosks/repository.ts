@@ -1,6 +1,7 @@
-import { eq, sql } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 
-import { type Database, getFirstRow, prepareLazily } from '../../db/database';
+import { createBatchLookup } from '../../db/batch-lookup';
+import { type Database, getFirstRow } from '../../db/database';
 import { type KioskRow, kiosks, type NonceRow, nonces } from '../../db/schema';
 
 export interface KioskRepository {
@@ -15,40 +16,33 @@ export interface KioskRepository {
     deleteNonce(nonceHash: string): Promise<NonceRow | undefined>;
 }
 
-export const createKioskRepository = (db: Database): KioskRepository => {
-    const getKioskByKeyStatement = prepareLazily(() =>
-        db
-            .select({ id: kiosks.id, lastSeenAt: kiosks.lastSeenAt })
-            .from(kiosks)
-            .where(eq(kiosks.keyHash, sql.placeholder('keyHash')))
-            .prepare('find_kiosk_by_key'),
-    );
-
-    return {
-        insertKiosk: async (kiosk) => {
-            await db.insert(kiosks).values(kiosk);
-        },
-        listKiosks: () => db.select().from(kiosks).orderBy(kiosks.createdAt),
-        findKioskByKey: (keyHash) =>
-            getKioskByKeyStatement().execute({ keyHash }).then(getFirstRow),
-        lockKiosk: (kioskId) =>
+export const createKioskRepository = (db: Database): KioskRepository => ({
+    insertKiosk: async (kiosk) => {
+        await db.insert(kiosks).values(kiosk);
+    },
+    listKiosks: () => db.select().from(kiosks).orderBy(kiosks.createdAt),
+    findKioskByKey: createBatchLookup(db, {
+        name: 'find_kiosks_by_key',
+        keyType: 'text',
+        selectRow: (keyHash) =>
             db
-                .select()
+                .select({ id: kiosks.id, lastSeenAt: kiosks.lastSeenAt })
                 .from(kiosks)
-                .where(eq(kiosks.id, kioskId))
-                .for('no key update')
-                .then(getFirstRow),
-        updateKiosk: (kioskId, changes) =>
-            db
-                .update(kiosks)
-                .set(changes)
-                .where(eq(kiosks.id, kioskId))
-                .returning()
-                .then(getFirstRow),
-        insertNonce: async (nonce) => {
-            await db.insert(nonces).values(nonce);
-        },
-        deleteNonce: (nonceHash) =>
-            db.delete(nonces).where(eq(nonces.nonceHash, nonceHash)).returning().then(getFirstRow),
-    };
-};
+                .where(eq(kiosks.keyHash, keyHash))
+                .limit(1),
+    }),
+    lockKiosk: (kioskId) =>
+        db
+            .select()
+            .from(kiosks)
+            .where(eq(kiosks.id, kioskId))
+            .for('no key update')
+            .then(getFirstRow),
+    updateKiosk: (kioskId, changes) =>
+        db.update(kiosks).set(changes).where(eq(kiosks.id, kioskId)).returning().then(getFirstRow),
+    insertNonce: async (nonce) => {
+        await db.insert(nonces).values(nonce);
+    },
+    deleteNonce: (nonceHash) =>
+        db.delete(nonces).where(eq(nonces.nonceHash, nonceHash)).returning().then(getFirstRow),
+});

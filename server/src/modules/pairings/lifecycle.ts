@@ -69,9 +69,8 @@ export const recordPhoneHeartbeat = async <Row extends PairingRow>(
 ): Promise<Row> => {
     const isDue = getElapsedMs(pairing.lastPhoneHeartbeatAt, now) >= HEARTBEAT_WRITE_INTERVAL_MS;
     if (!isDue || getEndedAt(pairing, now)) return pairing;
-    const changes = { lastHeartbeatAt: now, lastPhoneHeartbeatAt: now };
-    await pairings.updateUnendedPairing(pairing.id, changes);
-    return { ...pairing, ...changes };
+    await pairings.setPhoneHeartbeat(pairing.id, now);
+    return { ...pairing, lastHeartbeatAt: now, lastPhoneHeartbeatAt: now };
 };
 
 export const recordKioskHeartbeat = async (

@@ -31,12 +31,12 @@ describe.each(STORAGE_KINDS)('the workout poll on %s storage', (kind) => {
     it('answers 204 at the timeout without reading a session or writing a heartbeat', async () => {
         const { storage, sendPoll, clock } = await startWorkout();
         const listSessions = vi.spyOn(storage.repositories.sessions, 'listWorkoutSessions');
-        const updatePairing = vi.spyOn(storage.repositories.pairings, 'updateUnendedPairing');
+        const setHeartbeat = vi.spyOn(storage.repositories.pairings, 'setPhoneHeartbeat');
         clock.advanceTime(29_999);
 
         expect(await getOutcome(sendPoll(20))).toBe('204');
         expect(listSessions).not.toHaveBeenCalled();
-        expect(updatePairing).not.toHaveBeenCalled();
+        expect(setHeartbeat).not.toHaveBeenCalled();
     });
 
     it('keeps the cursor when only the heartbeat changes', async () => {

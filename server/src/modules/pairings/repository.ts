@@ -1,5 +1,6 @@
 import { and, desc, eq, getTableColumns, gt, isNull, or, type SQL, sql } from 'drizzle-orm';
 
+import { createBatchLookup } from '../../db/batch-lookup';
 import { type Database, getFirstRow, prepareLazily } from '../../db/database';
 import {
     kiosks,
@@ -21,6 +22,8 @@ export interface PairingRepository {
     incrementWorkoutRevision(workoutId: string): Promise<void>;
     insertPairing(pairing: Omit<PairingRow, 'sequence'>): Promise<void>;
     updateUnendedPairing(pairingId: string, changes: Partial<PairingRow>): Promise<void>;
+    /** Sets both heartbeat instants, unless the pairing has a stored `endedAt`. */
+    setPhoneHeartbeat(pairingId: string, now: Date): Promise<void>;
     lockPairing(owner: PairingOwner, pairingId: string): Promise<PairingRecord | undefined>;
     /** Locks in creation order, so that two users who swap kiosks cannot deadlock. */
     lockUnendedPairings(...owners: PairingOwner[]): Promise<PairingRow[]>;
@@ -40,22 +43,6 @@ const isOwnedBy = (owner: PairingOwner): SQL =>
     'userId' in owner ? eq(pairings.userId, owner.userId) : eq(pairings.kioskId, owner.kioskId);
 
 export const createPairingRepository = (db: Database): PairingRepository => {
-    const getLatestPairingStatement = prepareLazily(() =>
-        db
-            .select({ ...recordColumns, workoutRevision: workouts.revision })
-            .from(pairings)
-            .innerJoin(kiosks, isPairingKiosk)
-            .innerJoin(workouts, eq(workouts.id, pairings.workoutId))
-            // A literal limit lets PostgreSQL reuse one plan; Drizzle's `limit` is a parameter.
-            .where(
-                sql`${pairings.id} = (
-                    select ${pairings.id} from ${pairings}
-                    where ${pairings.userId} = ${sql.placeholder('userId')}
-                    order by ${desc(pairings.sequence)} limit 1
-                )`,
-            )
-            .prepare('find_latest_pairing'),
-    );
     const getKioskPairingStatement = prepareLazily(() =>
         db
             .select()
@@ -68,14 +55,14 @@ export const createPairingRepository = (db: Database): PairingRepository => {
             )
             .prepare('find_kiosk_pairing'),
     );
-    const getUnendedKioskPairingStatement = prepareLazily(() =>
-        db
-            .select({ ...pairingColumns, displayName: users.displayName })
-            .from(pairings)
-            .innerJoin(users, eq(users.id, pairings.userId))
-            .where(and(eq(pairings.kioskId, sql.placeholder('kioskId')), isUnended))
-            .prepare('find_unended_kiosk_pairing'),
-    );
+    const getHeartbeatStatement = prepareLazily(() => {
+        const now = sql`${sql.placeholder('now')}`;
+        return db
+            .update(pairings)
+            .set({ lastHeartbeatAt: now, lastPhoneHeartbeatAt: now })
+            .where(and(eq(pairings.id, sql.placeholder('pairingId')), isUnended))
+            .prepare('set_phone_heartbeat');
+    });
 
     return {
         insertWorkout: async (workout) => {
@@ -96,6 +83,9 @@ export const createPairingRepository = (db: Database): PairingRepository => {
                 .set(changes)
                 .where(and(eq(pairings.id, pairingId), isUnended));
         },
+        setPhoneHeartbeat: async (pairingId, now) => {
+            await getHeartbeatStatement().execute({ pairingId, now });
+        },
         lockPairing: (owner, pairingId) =>
             db
                 .select(recordColumns)
@@ -111,8 +101,25 @@ export const createPairingRepository = (db: Database): PairingRepository => {
                 .where(and(or(...owners.map(isOwnedBy)), isUnended))
                 .orderBy(pairings.sequence)
                 .for('no key update'),
-        findLatestPairing: (userId) =>
-            getLatestPairingStatement().execute({ userId }).then(getFirstRow),
+        findLatestPairing: createBatchLookup(db, {
+            name: 'find_latest_pairings',
+            keyType: 'uuid',
+            selectRow: (userId) =>
+                db
+                    .select({ ...recordColumns, workoutRevision: workouts.revision })
+                    .from(pairings)
+                    .innerJoin(kiosks, isPairingKiosk)
+                    .innerJoin(workouts, eq(workouts.id, pairings.workoutId))
+                    // A literal limit lets PostgreSQL reuse one plan; Drizzle's is a parameter.
+                    .where(
+                        sql`${pairings.id} = (
+                            select ${pairings.id} from ${pairings}
+                            where ${pairings.userId} = ${userId}
+                            order by ${desc(pairings.sequence)} limit 1
+                        )`,
+                    )
+                    .limit(1),
+        }),
         findPairingByRequest: (userId, requestId) =>
             db
                 .select(recordColumns)
@@ -122,8 +129,17 @@ export const createPairingRepository = (db: Database): PairingRepository => {
                 .then(getFirstRow),
         findKioskPairing: (kioskId, pairingId) =>
             getKioskPairingStatement().execute({ kioskId, pairingId }).then(getFirstRow),
-        findUnendedKioskPairing: (kioskId) =>
-            getUnendedKioskPairingStatement().execute({ kioskId }).then(getFirstRow),
+        findUnendedKioskPairing: createBatchLookup(db, {
+            name: 'find_unended_kiosk_pairings',
+            keyType: 'uuid',
+            selectRow: (kioskId) =>
+                db
+                    .select({ ...pairingColumns, displayName: users.displayName })
+                    .from(pairings)
+                    .innerJoin(users, eq(users.id, pairings.userId))
+                    .where(and(eq(pairings.kioskId, kioskId), isUnended))
+                    .limit(1),
+        }),
         findNextKioskPairing: ({ kioskId, sequence }) =>
             db
                 .select()

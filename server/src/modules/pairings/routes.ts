@@ -1,6 +1,7 @@
 import {
     activePairingResponseSchema,
     createPairingRequestSchema,
+    MAX_POLL_TIMEOUT_MS,
     pairingSchema,
     updatePairingRequestSchema,
     workoutPollQuerySchema,
@@ -13,8 +14,11 @@ import {
     idParamsSchema,
     type RoutePlugin,
 } from '../../routing';
+import { getRemainingTimeoutMs } from './idle-polls';
 
-export const pairingRoutes: RoutePlugin = async (app, { services: { pairings, polls } }) => {
+export const pairingRoutes: RoutePlugin = async (app, { services }) => {
+    const { pairings, polls, idlePolls } = services;
+
     app.addHook('preClose', async () => polls.stopWaiting());
 
     app.post(
@@ -51,9 +55,13 @@ export const pairingRoutes: RoutePlugin = async (app, { services: { pairings, po
                 response: { 200: workoutSnapshotSchema, 204: emptyResponseSchema },
             },
         },
-        async ({ principal, query }, reply) => {
-            const snapshot = await polls.pollWorkout(principal.userId, query);
-            return snapshot ?? reply.code(204).send();
+        async (request, reply) => {
+            const { principal, query } = request;
+            const timeoutMs = getRemainingTimeoutMs(query.timeoutMs, reply.elapsedTime);
+            const snapshot = await polls.pollWorkout(principal.userId, { ...query, timeoutMs });
+            if (snapshot) return snapshot;
+            if (query.timeoutMs === MAX_POLL_TIMEOUT_MS) idlePolls.markIdle(request);
+            return reply.code(204).send();
         },
     );
 

@@ -1,4 +1,4 @@
-import { gunzipSync, gzipSync } from 'node:zlib';
+import { constants, gunzipSync, gzipSync } from 'node:zlib';
 
 import {
     decodeFrames,
@@ -8,7 +8,9 @@ import {
     toFrames,
 } from '@solemap/core';
 
-export const compressFrames = (channels: FrameChannels): Buffer => gzipSync(encodeFrames(channels));
+/** Packed frames repeat only in runs, so a search for other matches would find none. */
+export const compressFrames = (channels: FrameChannels): Buffer =>
+    gzipSync(encodeFrames(channels), { strategy: constants.Z_RLE });
 
 export const decompressFrames = (compressedFrames: Buffer): Frame[] =>
     toFrames(decodeFrames(gunzipSync(compressedFrames)));

@@ -5,6 +5,9 @@ import type { UploadReceipt } from '@solemap/core';
 import { type Database, getFirstRow, prepareLazily } from '../../db/database';
 import { isUniqueViolation } from '../../db/errors';
 import {
+    kiosks,
+    type PairingRow,
+    pairings,
     type SessionRow,
     sessions,
     setFrames,
@@ -23,8 +26,16 @@ type NewSet = Omit<SetRow, 'id' | 'sequence' | 'sessionId'> &
         newSessionId: string;
     };
 
+type UploadIds = Record<'kioskId' | 'uploadId' | 'pairingId', string>;
+
+interface UploadState {
+    receipt: UploadReceipt | null;
+    pairing: PairingRow | null;
+}
+
 export interface UploadRepository {
-    findReceipt(kioskId: string, uploadId: string): Promise<UploadReceipt | undefined>;
+    /** Reads the kiosk's receipt for `uploadId` and its pairing `pairingId`. */
+    findUploadState(ids: UploadIds): Promise<UploadState | undefined>;
     /**
      * Atomically increments the workout's revision and stores the session, set, frames and
      * receipt. If the kiosk has a receipt for `uploadId`, stores nothing and returns `undefined`.
@@ -39,12 +50,20 @@ const setId = sql.placeholder('setId');
 const receiptColumns = { setId: uploadReceipts.setId, sessionId: uploadReceipts.sessionId };
 
 export const createUploadRepository = (db: Database): UploadRepository => {
-    const getReceiptStatement = prepareLazily(() =>
+    const getStateStatement = prepareLazily(() =>
         db
-            .select(receiptColumns)
-            .from(uploadReceipts)
-            .where(and(eq(uploadReceipts.kioskId, kioskId), eq(uploadReceipts.uploadId, uploadId)))
-            .prepare('find_receipt'),
+            .select({ receipt: receiptColumns, pairing: pairings })
+            .from(kiosks)
+            .leftJoin(
+                uploadReceipts,
+                and(eq(uploadReceipts.kioskId, kioskId), eq(uploadReceipts.uploadId, uploadId)),
+            )
+            .leftJoin(
+                pairings,
+                and(eq(pairings.kioskId, kioskId), eq(pairings.id, sql.placeholder('pairingId'))),
+            )
+            .where(eq(kiosks.id, kioskId))
+            .prepare('find_upload_state'),
     );
 
     const getInsertStatement = prepareLazily(() => {
@@ -101,8 +120,7 @@ export const createUploadRepository = (db: Database): UploadRepository => {
     });
 
     return {
-        findReceipt: (kioskId, uploadId) =>
-            getReceiptStatement().execute({ kioskId, uploadId }).then(getFirstRow),
+        findUploadState: (ids) => getStateStatement().execute(ids).then(getFirstRow),
         insertSet: async (set) => {
             try {
                 return getFirstRow(await getInsertStatement().execute(set));

@@ -25,12 +25,13 @@ export const createUploadService = ({
     clock,
 }: Dependencies): UploadService => ({
     storeUpload: async (kioskId, upload) => {
-        const { uploads, pairings } = repositories;
+        const { uploads } = repositories;
         const { uploadId, channels, repBoundaries } = upload;
-        const originalReceipt = await uploads.findReceipt(kioskId, uploadId);
-        if (originalReceipt) return { receipt: originalReceipt, isRepeat: true };
+        const ids = { kioskId, uploadId, pairingId: upload.pairingId };
+        const state = await uploads.findUploadState(ids);
+        if (state?.receipt) return { receipt: state.receipt, isRepeat: true };
 
-        const pairing = requireFound(await pairings.findKioskPairing(kioskId, upload.pairingId));
+        const pairing = requireFound(state?.pairing);
         if (!pairing.mode)
             throw new ApiError('pairing_ended', { message: 'The pairing was never active' });
         const now = clock.now();
@@ -60,8 +61,8 @@ export const createUploadService = ({
             compressedFrames: compressFrames(channels),
         });
         if (!receipt) {
-            const concurrentReceipt = requireFound(await uploads.findReceipt(kioskId, uploadId));
-            return { receipt: concurrentReceipt, isRepeat: true };
+            const concurrentState = await uploads.findUploadState(ids);
+            return { receipt: requireFound(concurrentState?.receipt), isRepeat: true };
         }
         changeNotifier.publishChange(pairing.userId);
         return { receipt, isRepeat: false };
