@@ -14,6 +14,8 @@ export const createMaintenanceRepository = (tables: Tables): MaintenanceReposito
         }
         tables.tokenPairs.deleteRows(({ refreshExpiresAt }) => refreshExpiresAt <= now);
     },
+    // RateLimiterMemory expires its own keys.
+    deleteExpiredRateLimits: async () => {},
     deleteEmptyTokenFamilies: async () => {
         tables.tokenFamilies.deleteRows(
             ({ id }) => !tables.tokenPairs.findRow(({ familyId }) => familyId === id),

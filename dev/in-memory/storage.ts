@@ -46,17 +46,21 @@ const createExclusiveRepositories = (tables: Tables, runExclusively: Mutex): Rep
 /** Storage for one process, which keeps nothing after it exits. */
 export const createInMemoryStorage = (tables: Tables = createTables()): Storage => {
     const runExclusively = createMutex();
+    const rateLimiter = createRateLimiter((options) => new RateLimiterMemory(options));
     return {
         repositories: createExclusiveRepositories(tables, runExclusively),
         runInTransaction: (operation) =>
             runExclusively(async () => {
                 const uncommittedTables = createTables(tables);
-                const result = await operation(createRepositories(uncommittedTables));
+                const result = await operation({
+                    ...createRepositories(uncommittedTables),
+                    rateLimiter,
+                });
                 Object.assign(tables, uncommittedTables);
                 return result;
             }),
         changeNotifier: createLocalChangeNotifier(),
-        rateLimiter: createRateLimiter((options) => new RateLimiterMemory(options)),
+        rateLimiter,
         close: async () => {},
     };
 };
