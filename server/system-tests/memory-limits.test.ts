@@ -11,6 +11,16 @@ import { setUpDeployment } from '../testing/deployment';
 
 const GZIP = { headers: { 'content-encoding': 'gzip' } };
 
+const createLargestMeasurement = () => {
+    const measurement = createMeasurement(MAX_REP_COUNT);
+    const frames = Array.from({ length: MAX_FRAME_COUNT }, (_, index) => ({
+        ...measurement.frames[0],
+        t: index * 20,
+        cogY: Math.sin(index),
+    }));
+    return { ...measurement, frames };
+};
+
 /** Sends the headers of a largest upload, and none of its body. */
 const startStalledUpload = (instance, key) =>
     request(`${instance.url}/kiosk/sets`, {
@@ -55,17 +65,10 @@ describe('an instance with its heap capped at 256 MB', () => {
     it('stores 20 concurrent largest sets, or asks for a retry', { timeout: 180_000 }, async () => {
         const { user, kiosk } = await startService();
         const pairing = await user.scanKiosk(kiosk);
-        const measurement = createMeasurement(MAX_REP_COUNT);
-        const frames = Array.from({ length: MAX_FRAME_COUNT }, (_, index) => ({
-            ...measurement.frames[0],
-            t: index * 20,
-            cogY: Math.sin(index),
-        }));
+        const measurement = createLargestMeasurement();
         let bodies = Array.from({ length: 20 }, () =>
             Buffer.from(
-                JSON.stringify(createUpload(pairing.id, { ...measurement, frames })).padEnd(
-                    MAX_UPLOAD_BYTES,
-                ),
+                JSON.stringify(createUpload(pairing.id, measurement)).padEnd(MAX_UPLOAD_BYTES),
             ),
         );
 
@@ -78,6 +81,26 @@ describe('an instance with its heap capped at 256 MB', () => {
         }
 
         expect((await user.pollWorkout()).sessions[0].setCount).toBe(20);
+    });
+
+    it('serves 20 concurrent JSON exports of largest sets', { timeout: 180_000 }, async () => {
+        const { instance, user, kiosk } = await startService();
+        const pairing = await user.scanKiosk(kiosk);
+        const measurement = createLargestMeasurement();
+        for (let count = 0; count < 3; count++) await kiosk.storeSet(pairing.id, measurement);
+        const path = await user.createExportPath('json');
+        const countExportBytes = async () => {
+            let byteCount = 0;
+            for await (const chunk of (await fetch(instance.url + path)).body)
+                byteCount += chunk.length;
+            return byteCount;
+        };
+
+        const byteCounts = await Promise.all(Array.from({ length: 20 }, countExportBytes));
+
+        const { body, bytes } = await user.get(path);
+        expect(body.sets).toHaveLength(3);
+        expect(byteCounts).toEqual(Array(20).fill(bytes.length));
     });
 
     it('limits the bodies that one kiosk has in flight, until they are aborted', async () => {

@@ -5,13 +5,22 @@ import type { MeasuredSet, User } from '@solemap/core';
 import type { Repositories } from '../../dependencies';
 import { decompressFrames } from '../records/compressed-frames';
 import { toSetSummary, toTrainingSession } from '../records/mappers';
-import { iterateSessions, iterateSets } from './history';
+import { type ExportedSet, iterateSessions, iterateSets } from './history';
+
+/** A suspended generator keeps its locals alive, so the frame objects must not be among them. */
+const serializeSet = (record: ExportedSet, compressedFrames: Buffer): Buffer => {
+    const set: MeasuredSet = {
+        ...toSetSummary(record),
+        frames: decompressFrames(compressedFrames),
+    };
+    return Buffer.from(JSON.stringify(set));
+};
 
 async function* iterateChunks(
     repositories: Repositories,
     user: User,
     now: Date,
-): AsyncGenerator<string> {
+): AsyncGenerator<string | Buffer> {
     yield `{"user":${JSON.stringify(user)},"sessions":[`;
     let separator = '';
     for await (const record of iterateSessions(repositories, user.id)) {
@@ -25,11 +34,8 @@ async function* iterateChunks(
         const compressedFrames = await repositories.sets.findCompressedFrames(user.id, record.id);
         // The set was deleted after its page was read.
         if (!compressedFrames) continue;
-        const set: MeasuredSet = {
-            ...toSetSummary(record),
-            frames: decompressFrames(compressedFrames),
-        };
-        yield separator + JSON.stringify(set);
+        yield separator;
+        yield serializeSet(record, compressedFrames);
         separator = ',';
     }
     yield ']}';
