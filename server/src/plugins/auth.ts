@@ -13,7 +13,7 @@ declare module 'fastify' {
     }
 }
 
-const getBearerToken = ({ headers }: FastifyRequest): string => {
+export const getBearerToken = ({ headers }: FastifyRequest): string => {
     const token = /^Bearer +(\S+)$/i.exec(headers.authorization ?? '')?.[1];
     if (!token) throw new ApiError('unauthorized');
     return token;

@@ -20,6 +20,12 @@ describe('request bodies', () => {
             GZIP,
             '413 payload_too_large',
         ],
+        ['GZIP', gzipSync(createBody(100)), { 'content-encoding': 'GZIP' }, '200'],
+        ['x-gzip', gzipSync(createBody(100)), { 'content-encoding': 'x-gzip' }, '200'],
+        ['a byte order mark', Buffer.from('\uFEFF{"unit":"lb"}'), {}, '200'],
+        ['Latin-1', Buffer.from('{"displayName":"ü"}', 'latin1'), {}, '400 invalid_request'],
+        ['an empty Content-Type', createBody(100), { 'content-type': '' }, '200'],
+        ['an empty body', Buffer.alloc(0), {}, '200'],
         ['truncated gzip', gzipSync(createBody(100)).subarray(0, 15), GZIP, '400 invalid_request'],
         [
             'an unknown encoding',
@@ -42,5 +48,12 @@ describe('request bodies', () => {
     it('treats an empty body as none', async () => {
         const { kiosk } = await startServer();
         expect(await getOutcome(kiosk.post('/kiosk/nonces', Buffer.alloc(0)))).toBe('201');
+        const headers = { 'content-type': '' };
+        expect(await getOutcome(kiosk.post('/kiosk/nonces', undefined, { headers }))).toBe('201');
+    });
+
+    it('names the required field that an empty body lacks', async () => {
+        const { user } = await startServer();
+        expect((await user.post('/pairings')).body.fields).toMatchObject([{ path: 'nonce' }]);
     });
 });

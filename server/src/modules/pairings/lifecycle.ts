@@ -1,11 +1,18 @@
-import type { EndReason, Exercise, Mode, Pairing, PairingState } from '@solemap/core';
+import {
+    type EndReason,
+    type Exercise,
+    type Mode,
+    type Pairing,
+    PAIRING_TIMEOUT_MINUTES,
+    type PairingState,
+} from '@solemap/core';
 
 import type { PairingRow } from '../../db/schema';
 import type { Repositories } from '../../dependencies';
-import { addMs, getElapsedMs, HOUR_MS, SECOND_MS } from '../../time';
+import { addMs, getElapsedMs, HOUR_MS, MINUTE_MS, SECOND_MS } from '../../time';
 import type { PairingRecord } from './repository';
 
-const HEARTBEAT_TIMEOUT_MS = 600 * SECOND_MS;
+const HEARTBEAT_TIMEOUT_MS = PAIRING_TIMEOUT_MINUTES * MINUTE_MS;
 const HEARTBEAT_WRITE_INTERVAL_MS = 30 * SECOND_MS;
 /** Bounds how long other people on the platform can keep a forgotten pairing open. */
 const KIOSK_HEARTBEAT_WINDOW_MS = HOUR_MS;

@@ -103,6 +103,20 @@ describe.each(STORAGE_KINDS)('the workout poll on %s storage', (kind) => {
         expect((await poll).body).toMatchObject(expected);
     });
 
+    it('sends no snapshot to a token that was revoked while it waited', async () => {
+        const { storage, user, sendPoll } = await startWorkout();
+        const { findLatestPairing } = storage.repositories.pairings;
+        vi.spyOn(storage.repositories.pairings, 'findLatestPairing').mockImplementationOnce(
+            async (userId) => {
+                const record = await findLatestPairing(userId);
+                await user.post('/auth/logout', { refreshToken: user.tokens.refreshToken });
+                return record;
+            },
+        );
+
+        expect(await getOutcome(sendPoll(3000))).toBe('401 unauthorized');
+    });
+
     it('sees a change that is committed between its read and its wait', async () => {
         const { storage, kiosk, pairingId, sendPoll } = await startWorkout();
         const { findLatestPairing } = storage.repositories.pairings;

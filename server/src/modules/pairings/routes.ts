@@ -8,6 +8,7 @@ import {
     workoutSnapshotSchema,
 } from '@solemap/core';
 
+import { getBearerToken } from '../../plugins/auth';
 import {
     describeError,
     emptyResponseSchema,
@@ -17,7 +18,7 @@ import {
 import { getRemainingTimeoutMs } from './idle-polls';
 
 export const pairingRoutes: RoutePlugin = async (app, { services }) => {
-    const { pairings, polls, idlePolls } = services;
+    const { pairings, polls, idlePolls, tokens } = services;
 
     app.addHook('preClose', async () => polls.stopWaiting());
 
@@ -59,7 +60,11 @@ export const pairingRoutes: RoutePlugin = async (app, { services }) => {
             const { principal, query } = request;
             const timeoutMs = getRemainingTimeoutMs(query.timeoutMs, reply.elapsedTime);
             const snapshot = await polls.pollWorkout(principal.userId, { ...query, timeoutMs });
-            if (snapshot) return snapshot;
+            if (snapshot) {
+                // The token may have been revoked while the poll waited.
+                if (timeoutMs > 0) await tokens.authenticateUser(getBearerToken(request));
+                return snapshot;
+            }
             if (query.timeoutMs === MAX_POLL_TIMEOUT_MS) idlePolls.markIdle(request);
             return reply.code(204).send();
         },

@@ -48,8 +48,10 @@ const toFieldError = (error: ErrorObject): FieldError => ({
  * references no object of `body`, whose frames are thus garbage before the first query is awaited.
  */
 export const parseUpload = (body: unknown): ParsedUpload => {
-    if (!isSetUpload(body))
-        throw createValidationError((isSetUpload.errors ?? []).map(toFieldError));
+    if (!isSetUpload(body)) {
+        // A nullable field reports one error for each alternative, and its own type comes first.
+        throw createValidationError((isSetUpload.errors ?? []).slice(0, 1).map(toFieldError));
+    }
     const measurementError = findMeasurementError(body);
     if (measurementError) throw createValidationError([measurementError]);
 

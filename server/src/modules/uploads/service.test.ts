@@ -105,6 +105,21 @@ describe.each(STORAGE_KINDS)('uploads on %s storage', (kind) => {
         expect(await getStoredTime(undefined)).toBe(getInstant(MINUTE_MS));
     });
 
+    it.each([
+        ['2026-03-02T11:01:00+0100', MINUTE_MS],
+        ['2026-03-02T11:01:00+01', MINUTE_MS],
+        ['2026-03-02T10:01Z', MINUTE_MS],
+        ['2026-03-02T10:01:00', 2 * MINUTE_MS],
+        ['2026-02-30T10:01:00Z', 2 * MINUTE_MS],
+        ['yesterday', 2 * MINUTE_MS],
+        [null, 2 * MINUTE_MS],
+    ])('stores a set with the recordedAt %s', async (recordedAt, expectedOffsetMs) => {
+        const { clock, storeAndReadSet } = await startPairing();
+        clock.advanceTime(2 * MINUTE_MS);
+        const set = await storeAndReadSet({ recordedAt });
+        expect(set.recordedAt).toBe(getInstant(expectedOffsetMs));
+    });
+
     it('gives a delayed upload to the person who lifted, not the next one', async () => {
         const { user, kiosk, clock, signUp, postSetAt } = await startPairing();
         const nextUser = await signUp();

@@ -1,3 +1,5 @@
+import { instantInputSchema } from '@solemap/core';
+
 import type { PairingRow } from '../../db/schema';
 import type { Repositories } from '../../dependencies';
 import { DAY_MS, getElapsedMs, HOUR_MS, SECOND_MS } from '../../time';
@@ -9,13 +11,16 @@ const END_TOLERANCE_MS = 5 * SECOND_MS;
 /** A network outage expires a pairing while its user goes on lifting. */
 const EXPIRY_TOLERANCE_MS = HOUR_MS;
 
-/** Replaces a `recordedAt` that is missing or impossible, as from a kiosk with a wrong clock. */
+const reportedInstantSchema = instantInputSchema.nullish();
+
+/** Replaces a `recordedAt` that is missing, unreadable or impossible, as from a wrong clock. */
 export const resolveRecordedAt = (
     pairing: PairingRow,
-    reportedInstant: string | undefined,
+    reportedInstant: string | null | undefined,
     now: Date,
 ): Date => {
-    const reportedAt = reportedInstant && new Date(reportedInstant);
+    const { data: instant } = reportedInstantSchema.safeParse(reportedInstant);
+    const reportedAt = instant && new Date(instant);
     return reportedAt && reportedAt >= pairing.startedAt && reportedAt <= now
         ? reportedAt
         : (getEndedAt(pairing, now) ?? now);
