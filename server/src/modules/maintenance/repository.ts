@@ -14,8 +14,9 @@ import {
 
 export interface MaintenanceRepository {
     checkConnection(): Promise<void>;
-    /** Deletes expired nonces, reset codes, export links, rate limit counters and tokens. */
+    /** Deletes expired nonces, reset codes, export links and tokens. */
     deleteExpiredRows(now: Date): Promise<void>;
+    deleteExpiredRateLimits(now: Date): Promise<void>;
     deleteEmptyTokenFamilies(): Promise<void>;
     /** Deletes workouts of users who requested deletion by `requestedBy`. Returns the row count. */
     eraseWorkouts(requestedBy: Date, limit: number): Promise<number>;
@@ -28,18 +29,17 @@ export const createMaintenanceRepository = (db: Database): MaintenanceRepository
         await db.execute(sql`select 1`);
     },
     deleteExpiredRows: async (now) => {
-        const deletions = [
-            nonces.expiresAt,
-            resetCodes.expiresAt,
-            exportLinks.expiresAt,
-            rateLimits.expire,
-        ].map((column, index) =>
-            db.$with(`deletion_${index}`).as(db.delete(column.table).where(lte(column, now))),
+        const deletions = [nonces.expiresAt, resetCodes.expiresAt, exportLinks.expiresAt].map(
+            (column, index) =>
+                db.$with(`deletion_${index}`).as(db.delete(column.table).where(lte(column, now))),
         );
         await db
             .with(...deletions)
             .delete(tokenPairs)
             .where(lte(tokenPairs.refreshExpiresAt, now));
+    },
+    deleteExpiredRateLimits: async (now) => {
+        await db.delete(rateLimits).where(lte(rateLimits.expire, now));
     },
     deleteEmptyTokenFamilies: async () => {
         const pairs = db.select().from(tokenPairs).where(eq(tokenPairs.familyId, tokenFamilies.id));

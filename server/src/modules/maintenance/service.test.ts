@@ -82,3 +82,19 @@ describe.each(STORAGE_KINDS)('the cleanup on %s storage', (kind) => {
         expect((await dumpTables()).users).toEqual([]);
     });
 });
+
+describe('the cleanup of rate limit counters', () => {
+    const startServer = setUpServer('PostgreSQL');
+
+    it('follows the system clock, which sets their expiry', async () => {
+        const { clock, services, dumpTables } = await startServer();
+        clock.advanceTime(Date.now() - clock.now().getTime() + DAY_MS);
+        await services.maintenance.runCleanup();
+        expect((await dumpTables()).rateLimits).toHaveLength(1);
+
+        vi.setSystemTime(Date.now() + HOUR_MS);
+        onTestFinished(() => vi.useRealTimers());
+        await services.maintenance.runCleanup();
+        expect((await dumpTables()).rateLimits).toEqual([]);
+    });
+});

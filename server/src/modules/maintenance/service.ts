@@ -1,5 +1,5 @@
 import type { Dependencies } from '../../dependencies';
-import { addMs } from '../../time';
+import { addMs, systemClock } from '../../time';
 import { ERASURE_DELAY_MS } from '../accounts/account-service';
 
 /** Keeps each statement far below the query timeout, however long a user's history is. */
@@ -27,6 +27,8 @@ export const createMaintenanceService = ({
         const erasedUserCount = await maintenance.eraseUsers(requestedBy);
 
         await maintenance.deleteExpiredRows(now);
+        // rate-limiter-flexible takes no clock, so the system's governs all of its rows.
+        await maintenance.deleteExpiredRateLimits(systemClock.now());
         await maintenance.deleteEmptyTokenFamilies();
         return { erasedUserCount };
     },
