@@ -27,12 +27,16 @@ export interface Repositories {
     maintenance: MaintenanceRepository;
 }
 
+export interface Transaction extends Repositories {
+    rateLimiter: RateLimiter;
+}
+
 /** The state that server instances share. */
 export interface Storage {
     repositories: Repositories;
     /** `operation` must query through its argument only; a second connection could deadlock. */
     runInTransaction<Result>(
-        operation: (transaction: Repositories) => Promise<Result>,
+        operation: (transaction: Transaction) => Promise<Result>,
     ): Promise<Result>;
     changeNotifier: ChangeNotifier;
     rateLimiter: RateLimiter;

@@ -12,7 +12,7 @@ import { createPairingRepository } from '../modules/pairings/repository';
 import { createSessionRepository } from '../modules/records/session-repository';
 import { createSetRepository } from '../modules/records/set-repository';
 import { createUploadRepository } from '../modules/uploads/repository';
-import { createRateLimiter } from '../rate-limiter';
+import { createRateLimiter, type RateLimiter } from '../rate-limiter';
 import { createPostgresChangeNotifier } from './change-notifier';
 import { createDatabase, createPool, type Database, type ErrorListener } from './database';
 import { isDatabaseUnavailable } from './errors';
@@ -32,6 +32,17 @@ const createRepositories = (db: Database): Repositories => ({
     maintenance: createMaintenanceRepository(db),
 });
 
+const createPostgresRateLimiter = (db: Database): RateLimiter =>
+    createRateLimiter(
+        (options) =>
+            new RateLimiterDrizzle({
+                ...options,
+                storeClient: db,
+                schema: rateLimits,
+                clearExpiredByTimeout: false,
+            }),
+    );
+
 /** Migrates the database at `databaseUrl` and connects to it. */
 export const createPostgresStorage = async (
     databaseUrl: string,
@@ -47,22 +58,17 @@ export const createPostgresStorage = async (
     return {
         repositories: createRepositories(db),
         changeNotifier,
-        rateLimiter: createRateLimiter(
-            (options) =>
-                new RateLimiterDrizzle({
-                    ...options,
-                    storeClient: db,
-                    schema: rateLimits,
-                    clearExpiredByTimeout: false,
-                }),
-        ),
+        rateLimiter: createPostgresRateLimiter(db),
         runInTransaction: async (operation) => {
             const client = await pool.connect().catch((cause: unknown) => {
                 throw new ApiError('unavailable', { cause });
             });
             try {
                 const result = await createDatabase(client).transaction((transaction) =>
-                    operation(createRepositories(transaction)),
+                    operation({
+                        ...createRepositories(transaction),
+                        rateLimiter: createPostgresRateLimiter(transaction),
+                    }),
                 );
                 client.release();
                 return result;

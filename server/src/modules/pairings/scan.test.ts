@@ -139,6 +139,19 @@ describe.each(STORAGE_KINDS)('scanning on %s storage', (kind) => {
         expect(await postScan(await signUp(), nonce)).toBe('201');
     });
 
+    it('applies the limit to concurrent scans, of which only refused ones count', async () => {
+        const { user, kiosk } = await startServer();
+        await Promise.all(Array.from({ length: 15 }, () => user.scanKiosk(kiosk)));
+        const nonces = [...Array(50).fill('0000000000'), await kiosk.createNonce()];
+
+        const outcomes = await Promise.all(nonces.map((nonce) => postScan(user, nonce)));
+
+        expect(outcomes.sort()).toEqual([
+            ...Array(10).fill('410 expired'),
+            ...Array(41).fill('429 rate_limited'),
+        ]);
+    });
+
     it.each([
         ['kiosk', 30 * MINUTE_MS - 1, 1],
         ['kiosk', 30 * MINUTE_MS, 0],

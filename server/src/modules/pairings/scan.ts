@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { type CreatePairingRequest, normalizeNonce, type Pairing } from '@solemap/core';
 
 import type { KioskRow } from '../../db/schema';
-import type { Repositories } from '../../dependencies';
+import type { Repositories, Transaction } from '../../dependencies';
 import { hashText } from '../../secrets';
 import { type Clock, getElapsedMs, MINUTE_MS } from '../../time';
 import { lockPrincipal, type Principal } from '../accounts/token-service';
@@ -55,7 +55,7 @@ const findOrCreateWorkout = async (
  * The lock order is user, kiosk, pairings; any other order deadlocks with a crossing scan.
  */
 export const applyScan = async (
-    transaction: Repositories,
+    transaction: Transaction,
     clock: Clock,
     principal: Principal,
     { nonce, mode, loadKg, requestId }: CreatePairingRequest,
@@ -66,8 +66,13 @@ export const applyScan = async (
         requestId && (await transaction.pairings.findPairingByRequest(userId, requestId));
     if (original) return { pairing: toPairing(original, clock.now()), affectedUserIds: new Set() };
 
+    // Under the user's lock, each of several concurrent scans sees the refusals before it.
+    await transaction.rateLimiter.checkLimit('refusedNoncesPerUser', userId);
     const kiosk = await consumeNonce(transaction, nonce, clock.now());
-    if (!kiosk) return null;
+    if (!kiosk) {
+        await transaction.rateLimiter.consumePoint('refusedNoncesPerUser', userId);
+        return null;
+    }
 
     const conflicts = await transaction.pairings.lockUnendedPairings(
         { userId },

@@ -36,18 +36,14 @@ export const createPairingService = ({
     repositories,
     runInTransaction,
     changeNotifier,
-    rateLimiter,
     clock,
 }: Dependencies): PairingService => ({
     createPairing: async (principal, request) => {
-        await rateLimiter.checkLimit('refusedNoncesPerUser', principal.userId);
         const result = await runInTransaction((transaction) =>
             applyScan(transaction, clock, principal, request),
         );
-        if (!result) {
-            await rateLimiter.consumePoint('refusedNoncesPerUser', principal.userId);
-            throw new ApiError('expired');
-        }
+        // Thrown after the commit, which keeps the count of refused nonces.
+        if (!result) throw new ApiError('expired');
         for (const userId of result.affectedUserIds) changeNotifier.publishChange(userId);
         return result.pairing;
     },
