@@ -73,6 +73,29 @@ export default defineConfig([
             'import/namespace': 'off',
             'import/no-named-as-default': 'off',
             'import/no-named-as-default-member': 'off',
+
+            curly: ['error', 'multi-line'],
+            'import/order': [
+                'error',
+                {
+                    groups: ['builtin', 'external', 'internal', ['parent', 'sibling', 'index']],
+                    pathGroups: [
+                        { pattern: '@solemap/**', group: 'external' },
+                        { pattern: '@/**', group: 'internal' },
+                        // `**` matches no ".." segment, so each depth is listed.
+                        {
+                            pattern: '{..,../..,../../..,../../../..}/**',
+                            group: 'sibling',
+                            position: 'before',
+                        },
+                    ],
+                    distinctGroup: false,
+                    pathGroupsExcludedImportTypes: ['builtin'],
+                    'newlines-between': 'always',
+                    alphabetize: { order: 'asc', caseInsensitive: true },
+                    named: true,
+                },
+            ],
         },
     },
     {

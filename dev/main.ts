@@ -1,8 +1,7 @@
-import closeWithGrace from 'close-with-grace';
-import * as z from 'zod';
-
 import { exitWithError } from '@solemap/server/fatal-error';
 import { parseSettings, serverSettingsSchema } from '@solemap/server/settings';
+import closeWithGrace from 'close-with-grace';
+import * as z from 'zod';
 
 import { DEMO_LOGIN } from './demo/demo-account';
 import { assertPortAvailable, getUrlHost } from './server/addresses';

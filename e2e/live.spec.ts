@@ -1,5 +1,6 @@
-import { convertToKg } from '@solemap/core';
 import type { Page } from '@playwright/test';
+import { convertToKg } from '@solemap/core';
+
 import {
     applyFontScale,
     expect,

@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import { DAY_MS } from '@solemap/server/time';
+
 import { expect, expectScreen, getOfflineBanner, listUserStorageKeys, test } from './support';
 
 const expectSavedHome = async (page: Page) => {

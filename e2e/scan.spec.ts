@@ -1,4 +1,5 @@
 import { formatNonce } from '@solemap/core';
+
 import {
     expect,
     expectNoAxeViolations,

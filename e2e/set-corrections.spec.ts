@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+
 import { expect, getButton, getExactButton, getField, getMetric, test } from './support';
 
 const chooseSetAction = async (page: Page, name: string) => {

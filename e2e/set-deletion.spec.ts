@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+
 import { expect, expectScreen, getButton, getMetric, openTab, test } from './support';
 
 const openDeletionDialog = async (page: Page) => {

@@ -1,4 +1,5 @@
 import type { Locator, Page } from '@playwright/test';
+
 import { expect, expectNoAxeViolations, getButton, getExactButton, test } from './support';
 
 const SLIDER_THUMB_SIZE = 20;

@@ -2,9 +2,9 @@ import type { Storage } from '@solemap/server/dependencies';
 import { createServices } from '@solemap/server/services';
 
 import { FakeClock } from '../fake-clock';
+import { LOOPBACK_HOST } from '../server/addresses';
 import { seedSessions } from './seed-sessions';
 import { planDemoSessions } from './training-plan';
-import { LOOPBACK_HOST } from '../server/addresses';
 
 export const DEMO_LOGIN = { email: 'demo@solemap.test', password: 'solemap-demo' };
 

@@ -1,6 +1,5 @@
-import { expect, it } from 'vitest';
-
 import { getDayKey, getMean } from '@solemap/core';
+import { expect, it } from 'vitest';
 
 import { planDemoSessions } from './training-plan';
 

@@ -1,11 +1,11 @@
 import { EventEmitter, once } from 'node:events';
 import type { AddressInfo } from 'node:net';
 
+import { normalizeNonce } from '@solemap/core';
+import { createSmtpMailer, type Mail, type Mailer } from '@solemap/server/mailer';
 import { simpleParser } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
 
-import { normalizeNonce } from '@solemap/core';
-import { createSmtpMailer, type Mail, type Mailer } from '@solemap/server/mailer';
 import { LOOPBACK_HOST } from '../server/addresses';
 
 const DELIVERY_TIMEOUT_MS = 15_000;

@@ -16,8 +16,9 @@ const renderIfChanged = <Value>(render: (value: Value) => unknown, value: Value)
 };
 
 const renderSwitches = (switches: Record<string, boolean>): void => {
-    for (const [id, isChecked] of Object.entries(switches))
+    for (const [id, isChecked] of Object.entries(switches)) {
         getElement<HTMLInputElement>(id).checked = isChecked;
+    }
 };
 
 const refreshState = async (): Promise<void> => {

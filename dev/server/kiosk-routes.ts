@@ -1,6 +1,3 @@
-import type { FastifyPluginAsync } from 'fastify';
-import * as z from 'zod';
-
 import {
     exerciseSchema,
     MAX_FRAME_TIME_MS,
@@ -10,6 +7,8 @@ import {
 } from '@solemap/core';
 import { ApiError, createValidationError } from '@solemap/server/api-error';
 import { resolveExercise } from '@solemap/server/modules/pairings/lifecycle';
+import type { FastifyPluginAsync } from 'fastify';
+import * as z from 'zod';
 
 import type { KioskSimulator } from '../kiosk/kiosk-simulator';
 import { generateSet } from '../sets/generate-set';

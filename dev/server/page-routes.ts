@@ -1,10 +1,9 @@
 import path from 'node:path';
 
-import { build, type OutputFile } from 'esbuild';
-import type { FastifyPluginAsync, FastifyReply } from 'fastify';
-
 import { requireFound } from '@solemap/server/api-error';
 import type { Mail } from '@solemap/server/mailer';
+import { build, type OutputFile } from 'esbuild';
+import type { FastifyPluginAsync, FastifyReply } from 'fastify';
 
 import type { KioskSimulator, KioskState } from '../kiosk/kiosk-simulator';
 import type { Mailbox } from '../mailbox/mailbox';

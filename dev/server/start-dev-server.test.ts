@@ -1,11 +1,12 @@
+import { randomUUID } from 'node:crypto';
+
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 
 import { createScratchDatabase, type ScratchDatabase } from '../database/scratch-database';
 import { DEMO_LOGIN } from '../demo/demo-account';
-import { type DevServer, startDevServer } from './start-dev-server';
-import { randomUUID } from 'node:crypto';
 import { createAccount } from '../testing/account';
 import { KioskDriver } from '../testing/kiosk-driver';
+import { type DevServer, startDevServer } from './start-dev-server';
 
 let database: ScratchDatabase;
 let server: DevServer;

@@ -79,8 +79,9 @@ export const generateSet = (options: GenerateSetOptions): SetMeasurement => {
         const loads = getFootLoads(pattern, posture, getRightFootContact(pattern, timeline, t));
         const left = readLeftFoot(t, posture, loads.left);
         const right = readRightFoot(t, posture, loads.right);
-        if (fault === 'deadZone')
+        if (fault === 'deadZone') {
             left[profile.shares.inner < profile.shares.outer ? 'inner' : 'outer'] = 0;
+        }
         return { t, left, right, ...getCenterOfPressure(left, right) };
     });
     return { reps, frameRateHz: FRAME_RATE_HZ, frames, repBoundaries: timeline.repBoundaries };

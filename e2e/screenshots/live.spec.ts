@@ -1,4 +1,5 @@
 import { convertToKg } from '@solemap/core';
+
 import { captureScreen, createAccount, expect, getButton, test } from '../support';
 
 const REST_MS = 180_000;

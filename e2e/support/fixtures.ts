@@ -2,22 +2,22 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
-import { test as baseTest, expect } from '@playwright/test';
+import { expect, test as baseTest } from '@playwright/test';
+import type { SetSummary } from '@solemap/core';
 import { require as requireWithTsx } from 'tsx/cjs/api';
 
 import { getChromiumPath } from '../../dev/checks/chromium';
 import { runQuery } from '../../dev/database/run-query';
 import { createScratchDatabase } from '../../dev/database/scratch-database';
+import type { SeedSession, SeedSet } from '../../dev/demo/seed-sessions';
 import type * as DevServerModule from '../../dev/server/start-dev-server';
 import { createAccount, type TestAccount } from '../../dev/testing/account';
+import { KioskDriver } from '../../dev/testing/kiosk-driver';
 import { AppDriver } from './app-driver';
 import { BrowserMonitor } from './browser-monitor';
 import { FakeCamera } from './fake-camera';
 import { FakeNetwork } from './fake-network';
-import { KioskDriver } from '../../dev/testing/kiosk-driver';
 import { TestClock } from './test-clock';
-import type { SetSummary } from '@solemap/core';
-import type { SeedSession, SeedSet } from '../../dev/demo/seed-sessions';
 
 interface WorkerFixtures {
     databaseUrl: string;

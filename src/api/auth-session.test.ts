@@ -1,3 +1,5 @@
+import { FAULTS } from '@solemap/dev/app/testing';
+import { createAccount } from '@solemap/dev/testing/account';
 import { onlineManager } from '@tanstack/react-query';
 import { waitFor } from '@testing-library/react-native';
 import { CanceledError } from 'axios';
@@ -5,14 +7,12 @@ import { CanceledError } from 'axios';
 import { accountStorage, clearUserStorage } from '@/storage';
 import { useAuthStore } from '@/stores/auth';
 
-import { createAccount } from '@solemap/dev/testing/account';
 import { fetchUser, updateUser } from './accounts';
 import { restoreAuthSession, signOut, startAuthSession } from './auth-session';
 import { probeServer } from './connectivity';
 import { createPairing } from './pairings';
 import { deleteSet } from './records';
 import { signInAs, startHeadlessApp, UNKNOWN_ID } from './testing/headless-app';
-import { FAULTS } from '@solemap/dev/app/testing';
 
 const REFRESH_ROUTE = 'POST /auth/refresh';
 

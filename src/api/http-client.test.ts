@@ -1,5 +1,6 @@
 import { inspect } from 'node:util';
 
+import { FAULTS } from '@solemap/dev/app/testing';
 import { onlineManager } from '@tanstack/react-query';
 import { type AxiosAdapter, getAdapter } from 'axios';
 
@@ -9,7 +10,6 @@ import { probeServer } from './connectivity';
 import { publicClient } from './http-client';
 import { fetchPackedFrames, fetchSet, updateSession } from './records';
 import { startHeadlessApp, UNKNOWN_ID } from './testing/headless-app';
-import { FAULTS } from '@solemap/dev/app/testing';
 
 describe('online status', () => {
     test.each([

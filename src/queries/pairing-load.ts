@@ -3,7 +3,7 @@ import type { Pairing } from '@solemap/core';
 import { type LoadRequest, usePairingStore } from '@/stores/pairing';
 
 import { savePairing } from './pairing';
-import { getCachedWorkout, useWorkout } from './workout';
+import { getCachedWorkout, useWorkoutSnapshot } from './workout';
 
 type FailureListener = (loadKg: number) => void;
 
@@ -13,7 +13,7 @@ const resolveLoadKg = (pairing: Pairing | null, pendingLoad: LoadRequest | null)
 /** The load for the next set: the user's latest request, or else the server's value. */
 export const useNextLoadKg = (): number =>
     resolveLoadKg(
-        useWorkout().data?.pairing ?? null,
+        useWorkoutSnapshot().data?.pairing ?? null,
         usePairingStore((state) => state.pendingLoad),
     );
 

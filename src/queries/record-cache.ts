@@ -11,6 +11,7 @@ import {
 } from '@solemap/core';
 
 import { removeCachedFrames } from '@/storage/frame-cache';
+import { removeCoachNoteDraft } from '@/stores/coach-note-drafts';
 
 import {
     getCachedData,
@@ -21,7 +22,6 @@ import {
 } from './cache';
 import { queryClient } from './client';
 import { queryKeys } from './keys';
-import { removeCoachNoteDraft } from '@/stores/coach-note-drafts';
 
 // These edits reach the saved queries too, so a change holds even if the network drops right after.
 

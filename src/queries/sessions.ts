@@ -8,12 +8,12 @@ import {
 
 import { ignoreNotFound } from '@/api/errors';
 import { deleteSession, fetchSession, updateSession } from '@/api/records';
+import { readCoachNoteDraft, removeCoachNoteDraft } from '@/stores/coach-note-drafts';
 
 import { createPersistedQuery } from './cache';
+import { STALE_TIME_MS } from './client';
 import { queryKeys } from './keys';
 import { applySessionUpdate, applySetsDeletion, findCachedSession } from './record-cache';
-import { readCoachNoteDraft, removeCoachNoteDraft } from '@/stores/coach-note-drafts';
-import { STALE_TIME_MS } from './client';
 
 /** A session that is deleted while it is on screen remains in `data`, with no sets. */
 export const useSession = (sessionId: string): UseQueryResult<TrainingSession> =>

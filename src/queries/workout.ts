@@ -52,7 +52,7 @@ const workoutQuery = {
 } as const;
 
 /** The user's latest pairing, open or not, and the sessions of its workout. */
-export const useWorkout = (): UseQueryResult<WorkoutSnapshot> =>
+export const useWorkoutSnapshot = (): UseQueryResult<WorkoutSnapshot> =>
     useQuery({ ...workoutQuery, refetchInterval: false });
 
 /** Runs the one long poll, and carries each change over to the other caches. */

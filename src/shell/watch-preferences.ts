@@ -29,8 +29,9 @@ const applyTheme = (): void => {
 const overrideColorScheme = (): void => {
     const { theme } = usePreferenceStore.getState();
     // react-native-web has no setColorScheme.
-    if (Platform.OS !== 'web')
+    if (Platform.OS !== 'web') {
         Appearance.setColorScheme(theme === 'system' ? 'unspecified' : theme);
+    }
 };
 
 const applyPreferences = (): void => {

@@ -1,8 +1,7 @@
 import { readdirSync, readFileSync } from 'node:fs';
 
-import { screen } from '@testing-library/react-native';
-
 import { createTestApp, FAULTS, startFakeGateway } from '@solemap/dev/app/testing';
+import { screen } from '@testing-library/react-native';
 
 import { FIXTURE_DIRECTORY, freezeDate, restoreStorage } from './testing/storage-fixture';
 

@@ -43,9 +43,9 @@ export const startFakeGateway = async (services: { apiUrl: string }) => {
         const route = `${incoming.method} ${incoming.url}`;
         const forward = () => forwardRequest(incoming, response);
         routeLog.push(route);
-        if (activeFault && (activeFault.route ?? route) === route)
+        if (activeFault && (activeFault.route ?? route) === route) {
             activeFault.fault(response, forward);
-        else forward();
+        } else forward();
     });
     services.apiUrl = await listenOnLoopback(server);
     closeGateway = () => server.close().closeAllConnections();

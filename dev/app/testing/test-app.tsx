@@ -10,10 +10,10 @@ import { queryClient } from '@/queries/client';
 import { accountStorage, deviceStorage } from '@/storage';
 import { useAuthStore } from '@/stores/auth';
 
-import { createAccount } from '../../testing/account';
-import { KioskDriver } from '../../testing/kiosk-driver';
 import type { FakeClock } from '../../fake-clock';
 import type { DevServer } from '../../server/start-dev-server';
+import { createAccount } from '../../testing/account';
+import { KioskDriver } from '../../testing/kiosk-driver';
 
 declare const startTestServer: () => Promise<DevServer & { clock: FakeClock }>;
 

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/buttons/button';
 import { InlineError } from '@/components/feedback/inline-error';
+import { OfflineHint } from '@/components/feedback/offline-hint';
 import { FormScreen } from '@/components/layout/form-screen';
 import { ScreenHeader } from '@/components/layout/screen-header';
-import { OfflineHint } from '@/components/feedback/offline-hint';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { navigateBack } from '@/navigation/navigate-back';
 

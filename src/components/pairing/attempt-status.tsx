@@ -7,9 +7,9 @@ import { useTranslation } from 'react-i18next';
 import { hasErrorCode } from '@/api/errors';
 import { LoadingState } from '@/components/feedback/loading-state';
 import { StateMessage } from '@/components/feedback/state-message';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { describeError } from '@/locale/describe-error';
 import { MAX_RETRY_COUNT, type PairingAttempt } from '@/queries/pairing-attempt';
-import { useAnnouncement } from '@/hooks/use-announcement';
 
 /** The progress or the failure of an attempt that has started, with guidance. */
 export const AttemptStatus: FC<{ attempt: PairingAttempt }> = ({ attempt }) => {

@@ -6,11 +6,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
+import { ExerciseField } from '@/components/forms/exercise-field';
 import { Icon } from '@/components/primitives/icon';
 import { Pressable } from '@/components/primitives/pressable';
 import { Text } from '@/components/primitives/text';
 import type { ModeChoice } from '@/stores/pairing';
-import { ExerciseField } from '@/components/forms/exercise-field';
 
 const styles = StyleSheet.create((theme) => ({
     column: { gap: theme.space(2) },

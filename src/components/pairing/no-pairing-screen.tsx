@@ -6,7 +6,7 @@ import { QueryFallback } from '@/components/feedback/query-fallback';
 import { StateMessage } from '@/components/feedback/state-message';
 import { ScreenFooter } from '@/components/layout/screen';
 import { StackScreen } from '@/components/layout/stack-screen';
-import { useWorkout } from '@/queries/workout';
+import { useWorkoutSnapshot } from '@/queries/workout';
 
 import { ScanButton } from './scan-button';
 import { useEndReasonText } from './use-end-reason-text';
@@ -14,7 +14,7 @@ import { useEndReasonText } from './use-end-reason-text';
 /** Replaces a screen that needs a pairing, while the workout is loading or has none to show. */
 export const NoPairingScreen: FC<{ title: string }> = ({ title }) => {
     const { t } = useTranslation('live');
-    const workout = useWorkout();
+    const workout = useWorkoutSnapshot();
     const endReasonText = useEndReasonText(workout.data?.pairing);
 
     if (!workout.data) {

@@ -4,9 +4,8 @@ import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/buttons/button';
-import { useIsOnline } from '@/hooks/use-is-online';
-
 import { OfflineHint } from '@/components/feedback/offline-hint';
+import { useIsOnline } from '@/hooks/use-is-online';
 
 export const ScanButton: FC<{ isRescan?: boolean }> = ({ isRescan = false }) => {
     const { t } = useTranslation(['scan', 'common']);

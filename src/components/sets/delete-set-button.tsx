@@ -1,8 +1,9 @@
 import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { DeleteSetDialog, type SetActionProps } from './delete-set-dialog';
 import { DeleteButton } from '@/components/buttons/delete-button';
+
+import { DeleteSetDialog, type SetActionProps } from './delete-set-dialog';
 
 export const DeleteSetButton: FC<SetActionProps> = (props) => {
     const { t } = useTranslation('setActions');

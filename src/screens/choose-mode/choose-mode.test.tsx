@@ -1,6 +1,5 @@
-import { screen } from '@testing-library/react-native';
-
 import { createTestApp, fillFields, pressButton, selectOption } from '@solemap/dev/app/testing';
+import { screen } from '@testing-library/react-native';
 
 import * as pairingApi from '@/api/pairings';
 

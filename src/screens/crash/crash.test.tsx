@@ -1,7 +1,6 @@
+import { createTestApp, pressButton } from '@solemap/dev/app/testing';
 import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
-
-import { createTestApp, pressButton } from '@solemap/dev/app/testing';
 
 import { accountStorage } from '@/storage';
 

@@ -1,6 +1,5 @@
-import { screen } from '@testing-library/react-native';
-
 import { createTestApp, fillFields, pressButton, startFakeGateway } from '@solemap/dev/app/testing';
+import { screen } from '@testing-library/react-native';
 
 test('sets a new password with the mailed code, and signs in', async () => {
     const { account, server, launch } = await createTestApp();

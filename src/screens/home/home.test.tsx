@@ -1,8 +1,7 @@
 import { getDayKey, parseDayKey, shiftDay } from '@solemap/core';
+import { createTestApp } from '@solemap/dev/app/testing';
 import { focusManager } from '@tanstack/react-query';
 import { act, screen } from '@testing-library/react-native';
-
-import { createTestApp } from '@solemap/dev/app/testing';
 
 test('starts Today from zero after a midnight in the background', async () => {
     const app = await createTestApp();

@@ -7,18 +7,18 @@ import { ButtonRow } from '@/components/buttons/button-row';
 import { WeekStrip } from '@/components/calendar/week-strip';
 import { TabScreen } from '@/components/layout/tab-screen';
 import { ScanButton } from '@/components/pairing/scan-button';
-import { useWorkout } from '@/queries/workout';
+import { useWorkoutSnapshot } from '@/queries/workout';
 
 import { LatestAnalysis } from './components/latest-analysis';
+import { NoPairingCard } from './components/no-pairing-card';
 import { PairingCard } from './components/pairing-card';
 import { TodayCard } from './components/today-card';
-import { NoPairingCard } from './components/no-pairing-card';
 
 const SHORTCUT_TABS = ['history', 'reports'] as const;
 
 export const HomeScreen: FC = () => {
     const { t } = useTranslation();
-    const pairing = useWorkout().data?.pairing;
+    const pairing = useWorkoutSnapshot().data?.pairing;
     const isPaired = pairing && isPairingOpen(pairing);
 
     const shortcuts = (

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { OfflineBanner } from '@/components/feedback/offline-banner';
 import { Screen } from '@/components/layout/screen';
 import { NoPairingScreen } from '@/components/pairing/no-pairing-screen';
-import { findNewestSet, useWorkout } from '@/queries/workout';
+import { findNewestSet, useWorkoutSnapshot } from '@/queries/workout';
 
 import { KeepAwake } from './components/keep-awake';
 import { LiveFooter } from './components/live-footer';
@@ -16,7 +16,7 @@ import { useNewSetFeedback } from './hooks/use-new-set-feedback';
 export const LiveScreen: FC = () => {
     const { t } = useTranslation('live');
     const isFocused = useIsFocused();
-    const { data: workout } = useWorkout();
+    const { data: workout } = useWorkoutSnapshot();
     useNewSetFeedback(workout?.sessions);
 
     if (!workout?.pairing) return <NoPairingScreen title={t('title')} />;

@@ -1,11 +1,10 @@
+import { createTestApp, pressButton } from '@solemap/dev/app/testing';
 import { focusManager } from '@tanstack/react-query';
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { notificationAsync } from 'expo-haptics';
 import { StatusBar } from 'expo-status-bar';
 import { AccessibilityInfo } from 'react-native';
 import { toast } from 'sonner-native';
-
-import { createTestApp, pressButton } from '@solemap/dev/app/testing';
 
 import * as pairingApi from '@/api/pairings';
 

@@ -1,4 +1,4 @@
-import { formatRestTime, getRestStartMs } from './rest-time';
+import { formatRestDuration, getRestStartMs } from './rest-time';
 
 const recordedAt = '2027-01-07T18:00:00.000Z';
 const startMs = Date.parse(recordedAt);
@@ -19,5 +19,5 @@ test.each([
     [3_599_999, '59:59'],
     [3_600_000, null],
 ])('formats a rest of %d ms as %s', (restMs, expectedText) => {
-    expect(formatRestTime(restMs)).toBe(expectedText);
+    expect(formatRestDuration(restMs)).toBe(expectedText);
 });

@@ -16,7 +16,7 @@ export const getRestStartMs = ({ recordedAt, durationMs, arrivalMs }: SetTiming)
     Math.min(Date.parse(recordedAt) + (durationMs ?? Infinity), arrivalMs);
 
 /** Returns "m:ss", or `null` from an hour on. */
-export const formatRestTime = (restMs: number): string | null => {
+export const formatRestDuration = (restMs: number): string | null => {
     if (restMs >= MAX_REST_MS) return null;
     const seconds = Math.floor(Math.max(restMs, 0) / SECOND_MS);
     const minutes = Math.floor(seconds / SECONDS_PER_MINUTE);

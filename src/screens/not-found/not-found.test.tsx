@@ -1,6 +1,5 @@
-import { screen } from '@testing-library/react-native';
-
 import { createTestApp, pressButton } from '@solemap/dev/app/testing';
+import { screen } from '@testing-library/react-native';
 
 test('leads from an unknown link to Home', async () => {
     const app = await createTestApp();

@@ -1,7 +1,6 @@
+import { createTestApp, fillFields, pressButton } from '@solemap/dev/app/testing';
 import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
-
-import { createTestApp, fillFields, pressButton } from '@solemap/dev/app/testing';
 
 test('links after a tap from inside the app, and leaves a single Home behind Live', async () => {
     const app = await createTestApp();

@@ -1,8 +1,7 @@
+import { createTestApp, pressButton, selectOption } from '@solemap/dev/app/testing';
 import { focusManager } from '@tanstack/react-query';
 import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { Platform } from 'react-native';
-
-import { createTestApp, pressButton, selectOption } from '@solemap/dev/app/testing';
 
 const mockGetPermission = jest.fn();
 const mockRequestPermission = jest.fn();

@@ -1,7 +1,6 @@
+import { createTestApp, fillFields, pressButton, selectOption } from '@solemap/dev/app/testing';
 import { screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
-
-import { createTestApp, fillFields, pressButton, selectOption } from '@solemap/dev/app/testing';
 
 jest.mock('expo-application', () => ({
     nativeApplicationVersion: '1.2.3',

@@ -1,6 +1,5 @@
-import { screen } from '@testing-library/react-native';
-
 import { createTestApp, fillFields, pressButton } from '@solemap/dev/app/testing';
+import { screen } from '@testing-library/react-native';
 
 test('signs in after a wrong password, and gives password managers their hints', async () => {
     const app = await createTestApp();

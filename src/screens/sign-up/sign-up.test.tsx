@@ -1,6 +1,5 @@
-import { screen } from '@testing-library/react-native';
-
 import { createTestApp, fillFields, pressButton } from '@solemap/dev/app/testing';
+import { screen } from '@testing-library/react-native';
 
 test('names what is wrong with each field, then creates the account', async () => {
     const app = await createTestApp();

@@ -2,8 +2,6 @@
 //     npx jest --selectProjects iOS --testMatch '**/write-fixture.ts'
 import { writeFileSync } from 'node:fs';
 
-import { waitFor } from '@testing-library/react-native';
-
 import {
     createTestApp,
     FAULTS,
@@ -12,6 +10,7 @@ import {
     selectOption,
     startFakeGateway,
 } from '@solemap/dev/app/testing';
+import { waitFor } from '@testing-library/react-native';
 
 import { version } from '../../../package.json';
 import { accountStorage, frameStorage } from '..';

@@ -2,8 +2,8 @@ import { getShareValue, SHARE_METRICS, type ShareMetric } from '../analysis/shar
 import type { LoadDistribution } from '../analysis/shares';
 import type { Zones } from '../contract';
 import { mapZones } from '../frames/channels';
-import { getMinShareDifference, reachesThreshold } from './thresholds';
 import { toPercentage } from '../units/shares';
+import { getMinShareDifference, reachesThreshold } from './thresholds';
 
 export interface ShareDifference {
     metric: ShareMetric;

@@ -6,12 +6,12 @@ import { Button } from '@/components/buttons/button';
 import { UnitSwitch } from '@/components/buttons/unit-switch';
 import { InlineError } from '@/components/feedback/inline-error';
 import { OfflineBanner } from '@/components/feedback/offline-banner';
+import { OfflineHint } from '@/components/feedback/offline-hint';
 import { MassField } from '@/components/forms/mass-field';
 import { FormScreen } from '@/components/layout/form-screen';
 import { ScreenHeader } from '@/components/layout/screen-header';
-import { ModePicker } from '@/components/pairing/mode-picker';
-import { OfflineHint } from '@/components/feedback/offline-hint';
 import { EndPairingButton } from '@/components/pairing/end-pairing-button';
+import { ModePicker } from '@/components/pairing/mode-picker';
 import { useIsOnline } from '@/hooks/use-is-online';
 
 import { useSetupForm } from '../hooks/use-setup-form';

@@ -1,5 +1,5 @@
 import { useLatestSet, useRecentSets } from '@/queries/sets';
-import { useWorkout } from '@/queries/workout';
+import { useWorkoutSnapshot } from '@/queries/workout';
 import { type ModeChoice, usePairingStore } from '@/stores/pairing';
 
 interface SetupDefaults {
@@ -18,7 +18,7 @@ export const useSetupDefaults = (
     );
     const recentSets = useRecentSets().data ?? [];
     const { sessionId, exercise: lastExercise = 'squat' } = recentSets.at(0) ?? {};
-    const openSession = useWorkout().data?.sessions.find(({ id }) => id === sessionId);
+    const openSession = useWorkoutSnapshot().data?.sessions.find(({ id }) => id === sessionId);
     const lastChoice = { mode: openSession?.mode ?? lastExercise, exercise: lastExercise };
     const { mode, exercise } = userChoice ?? draft ?? lastChoice;
 

@@ -4,12 +4,12 @@ import * as z from 'zod';
 
 import type { MassInput } from '@/components/forms/mass-input';
 import { useMassSchemas } from '@/components/forms/use-mass-schemas';
+import { type MutationForm, useMutationForm } from '@/components/forms/use-mutation-form';
 import { savePairing } from '@/queries/pairing';
 import { useUpdateUser, useUser } from '@/queries/user';
 import type { ModeChoice } from '@/stores/pairing';
 
 import { useSetupDefaults } from './use-setup-defaults';
-import { type MutationForm, useMutationForm } from '@/components/forms/use-mutation-form';
 
 interface Masses {
     loadKg: number;

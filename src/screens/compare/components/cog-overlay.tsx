@@ -14,9 +14,9 @@ import { CogPlot } from '@/components/charts/cog-plot';
 import { type LineStyle, LineSwatch } from '@/components/charts/line-swatch';
 import { Text } from '@/components/primitives/text';
 import { useAppTheme } from '@/hooks/use-app-theme';
+import { useCardWidth } from '@/hooks/use-card-width';
 import { useFormat } from '@/hooks/use-format';
 
-import { useCardWidth } from '@/hooks/use-card-width';
 import { PAIR_ORDER, type SetPair } from '../set-pair';
 
 const MAX_PLOT_SIZE = 340;

@@ -9,10 +9,10 @@ import { SOLE_HEIGHT, SOLE_WIDTH } from '@/components/charts/sole-geometry';
 import { SolePair } from '@/components/charts/sole-pair';
 import { Card } from '@/components/primitives/card';
 import { Text, type TextProps } from '@/components/primitives/text';
+import { useCardWidth } from '@/hooks/use-card-width';
 import { useFormat } from '@/hooks/use-format';
 import { joinFacts } from '@/locale/join-facts';
 
-import { useCardWidth } from '@/hooks/use-card-width';
 import { PAIR_ORDER, type PairPosition, type SetPair } from '../set-pair';
 
 const COLUMN_GAP = 24;

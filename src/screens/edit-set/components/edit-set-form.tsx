@@ -10,6 +10,8 @@ import { Controller, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { showToast } from '@/components/feedback/show-toast';
+import { ChoiceField } from '@/components/forms/choice-field';
+import { ExerciseField } from '@/components/forms/exercise-field';
 import { MassField } from '@/components/forms/mass-field';
 import { SaveFormScreen } from '@/components/forms/save-form-screen';
 import { useMassSchemas } from '@/components/forms/use-mass-schemas';
@@ -18,9 +20,6 @@ import { Card } from '@/components/primitives/card';
 import { SetPreview } from '@/components/sets/set-preview';
 import { useFormat } from '@/hooks/use-format';
 import { useUpdateSet } from '@/queries/sets';
-
-import { ChoiceField } from '@/components/forms/choice-field';
-import { ExerciseField } from '@/components/forms/exercise-field';
 
 export const EditSetForm: FC<{ set: SessionSet }> = ({ set }) => {
     const { t } = useTranslation(['setActions', 'common']);

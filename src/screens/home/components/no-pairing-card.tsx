@@ -8,13 +8,13 @@ import { StyleSheet } from 'react-native-unistyles';
 
 import { IconButton } from '@/components/buttons/icon-button';
 import { ScanButton } from '@/components/pairing/scan-button';
+import { useEndReasonText } from '@/components/pairing/use-end-reason-text';
 import { Card } from '@/components/primitives/card';
 import { Heading } from '@/components/primitives/heading';
 import { Text } from '@/components/primitives/text';
 import { useToday } from '@/hooks/use-today';
 import { useRecentSets } from '@/queries/sets';
-import { useWorkout } from '@/queries/workout';
-import { useEndReasonText } from '@/components/pairing/use-end-reason-text';
+import { useWorkoutSnapshot } from '@/queries/workout';
 
 const styles = StyleSheet.create((theme) => ({
     status: { flexDirection: 'row', alignItems: 'center', gap: theme.space(3) },
@@ -25,7 +25,7 @@ const styles = StyleSheet.create((theme) => ({
 export const NoPairingCard: FC = () => {
     const { t } = useTranslation(['home', 'live']);
     const today = useToday();
-    const { data: workout, errorUpdateCount } = useWorkout();
+    const { data: workout, errorUpdateCount } = useWorkoutSnapshot();
     const hasNoSets = useRecentSets().data?.length === 0;
 
     const endReasonText = useEndReasonText(workout?.pairing);

@@ -4,13 +4,13 @@ import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/buttons/button';
-import { ScreenFooter } from '@/components/layout/screen';
 import { OfflineHint } from '@/components/feedback/offline-hint';
-import { ScanButton } from '@/components/pairing/scan-button';
+import { ScreenFooter } from '@/components/layout/screen';
 import { EndPairingButton } from '@/components/pairing/end-pairing-button';
+import { ScanButton } from '@/components/pairing/scan-button';
+import { useEndReasonText } from '@/components/pairing/use-end-reason-text';
 
 import { PairingNotice } from './pairing-notice';
-import { useEndReasonText } from '@/components/pairing/use-end-reason-text';
 
 export const LiveFooter: FC<{ pairing: Pairing }> = ({ pairing }) => {
     const { t } = useTranslation(['live', 'chooseMode']);

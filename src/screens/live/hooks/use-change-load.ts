@@ -14,8 +14,9 @@ export const useChangeLoad = (pairingId: string): ((loadKg: number) => void) => 
     // Live shows the failure inline, so the toast is for a user who has left it.
     const reportFailure = (loadKg: number): void => {
         void notificationAsync(NotificationFeedbackType.Error);
-        if (!navigation.isFocused())
+        if (!navigation.isFocused()) {
             showToast(t('load.failed', { load: formatMass(loadKg) }), 'error');
+        }
     };
 
     return (loadKg) => requestLoad({ pairingId, loadKg }, reportFailure);

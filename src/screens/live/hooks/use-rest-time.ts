@@ -5,7 +5,7 @@ import { getCachedData } from '@/queries/cache';
 import { queryKeys } from '@/queries/keys';
 import { usePairingStore } from '@/stores/pairing';
 
-import { formatRestTime, getRestStartMs } from '../rest-time';
+import { formatRestDuration, getRestStartMs } from '../rest-time';
 
 /** Several checks a second keep the display from skipping one. Only a new text renders. */
 const TICK_INTERVAL_MS = 250;
@@ -20,7 +20,7 @@ const readRestTime = (set: SessionSet | undefined): string | null => {
         durationMs: getCachedData<SetSummary>(queryKeys.set(set.id))?.repBoundaries.at(-1)?.endT,
         arrivalMs: setArrival?.setId === set.id ? setArrival.timeMs : nowMs,
     });
-    return formatRestTime(nowMs - restStartMs);
+    return formatRestDuration(nowMs - restStartMs);
 };
 
 /** The time since the last rep of `set` as "m:ss", or `null` when there is no rest to show. */

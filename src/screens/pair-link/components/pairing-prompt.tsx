@@ -5,11 +5,11 @@ import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/buttons/button';
+import { OfflineHint } from '@/components/feedback/offline-hint';
 import { StateMessage } from '@/components/feedback/state-message';
 import { ScreenFooter } from '@/components/layout/screen';
 import { StackScreen } from '@/components/layout/stack-screen';
 import { AttemptStatus } from '@/components/pairing/attempt-status';
-import { OfflineHint } from '@/components/feedback/offline-hint';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { usePairingAttempt } from '@/queries/pairing-attempt';
 

@@ -1,3 +1,4 @@
+import { RESET_CODE_LIFETIME_MINUTES } from '@solemap/core';
 import { router } from 'expo-router';
 import MailCheck from 'lucide-react-native/icons/mail-check';
 import type { FC } from 'react';
@@ -16,7 +17,6 @@ import { FormScreen } from '@/components/layout/form-screen';
 import { ScreenHeader } from '@/components/layout/screen-header';
 import { describeError } from '@/locale/describe-error';
 import { useConfirmPasswordReset, useRequestPasswordReset, useSignIn } from '@/queries/auth';
-import { RESET_CODE_LIFETIME_MINUTES } from '@solemap/core';
 
 export const ResetPasswordForm: FC<{ email: string }> = ({ email }) => {
     const { t } = useTranslation('auth');

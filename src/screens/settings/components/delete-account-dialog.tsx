@@ -1,3 +1,4 @@
+import { ERASURE_DELAY_DAYS } from '@solemap/core';
 import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -6,7 +7,6 @@ import { StyleSheet } from 'react-native-unistyles';
 import { ConfirmDialog } from '@/components/overlays/confirm-dialog';
 import { Text } from '@/components/primitives/text';
 import { useRequestDeletion } from '@/queries/auth';
-import { ERASURE_DELAY_DAYS } from '@solemap/core';
 
 const STEPS = ['signOut', 'gracePeriod', 'erasure'] as const;
 

@@ -11,8 +11,8 @@ import { Icon } from '@/components/primitives/icon';
 import { useAppTheme } from '@/hooks/use-app-theme';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { describeError } from '@/locale/describe-error';
-
 import { useExport } from '@/queries/exports';
+
 import { ActionRow } from './action-row';
 import { Section } from './section';
 

@@ -5,9 +5,9 @@ import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { Text } from '@/components/primitives/text';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { useFormat } from '@/hooks/use-format';
 import type { SignOutNotice } from '@/stores/auth';
-import { useAnnouncement } from '@/hooks/use-announcement';
 
 const styles = StyleSheet.create((theme) => ({
     card: {
