@@ -1,6 +1,13 @@
 import { randomUUID } from 'node:crypto';
 
-import type { Exercise, KioskNonce, KioskStatus, SetMeasurement, SetUpload } from '@solemap/core';
+import {
+    type Exercise,
+    type KioskNonce,
+    type KioskStatus,
+    PAIRING_TIMEOUT_MINUTES,
+    type SetMeasurement,
+    type SetUpload,
+} from '@solemap/core';
 
 import { createKioskClient, type KioskClient, type KioskClientOptions } from './kiosk-client';
 import { UploadQueue, type UploadRecord } from './upload-queue';
@@ -9,7 +16,7 @@ const SYNC_INTERVAL_MS = 1000;
 const HEARTBEAT_INTERVAL_MS = 30_000;
 /** A nonce is replaced when it has this long left, so a code just seen can still be typed. */
 const NONCE_RENEWAL_MARGIN_MS = 30_000;
-const OFFLINE_PAIRING_TIMEOUT_MS = 600_000;
+const OFFLINE_PAIRING_TIMEOUT_MS = PAIRING_TIMEOUT_MINUTES * 60_000;
 
 export interface KioskSwitches {
     isNetworkEnabled: boolean;

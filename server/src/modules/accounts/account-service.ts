@@ -1,12 +1,13 @@
 import { randomUUID } from 'node:crypto';
 
-import type {
-    AuthResponse,
-    DeletionResponse,
-    LoginRequest,
-    SignUpRequest,
-    UpdateUserRequest,
-    User,
+import {
+    type AuthResponse,
+    type DeletionResponse,
+    ERASURE_DELAY_DAYS,
+    type LoginRequest,
+    type SignUpRequest,
+    type UpdateUserRequest,
+    type User,
 } from '@solemap/core';
 
 import { ApiError, requireFound } from '../../api-error';
@@ -19,7 +20,7 @@ import { hashPassword } from './passwords';
 import { createTokenFamily, lockPrincipal, type Principal } from './token-service';
 
 /** The time in which a login can cancel a deletion request. */
-export const ERASURE_DELAY_MS = 7 * DAY_MS;
+export const ERASURE_DELAY_MS = ERASURE_DELAY_DAYS * DAY_MS;
 
 interface AccountService {
     signUp(request: SignUpRequest, clientAddress: string): Promise<AuthResponse>;

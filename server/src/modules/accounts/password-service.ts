@@ -2,6 +2,7 @@ import {
     type ChangePasswordRequest,
     type ConfirmPasswordResetRequest,
     normalizeNonce,
+    RESET_CODE_LIFETIME_MINUTES,
 } from '@solemap/core';
 
 import { ApiError, requireFound } from '../../api-error';
@@ -12,7 +13,6 @@ import { verifyLoginAttempt } from './login-attempts';
 import { hashPassword, verifyPassword } from './passwords';
 import { lockPrincipal, type Principal } from './token-service';
 
-export const RESET_CODE_LIFETIME_MINUTES = 15;
 const MAX_RESET_ATTEMPT_COUNT = 5;
 
 interface PasswordService {

@@ -1,7 +1,6 @@
-import { formatNonce } from '@solemap/core';
+import { formatNonce, RESET_CODE_LIFETIME_MINUTES as MINUTES } from '@solemap/core';
 
 import type { Mail } from '../../mailer';
-import { RESET_CODE_LIFETIME_MINUTES as MINUTES } from './password-service';
 
 const TRANSLATIONS = {
     en: {
