@@ -1,13 +1,12 @@
-import { afterEach, beforeEach, expect, it, onTestFinished, vi } from 'vitest';
-
 import { MINUTE_MS, SECOND_MS } from '@solemap/server/time';
+import { afterEach, beforeEach, expect, it, onTestFinished, vi } from 'vitest';
 
 import { FakeClock } from '../fake-clock';
 import { type DevServer, startDevServer } from '../server/start-dev-server';
 import { generateSet } from '../sets/generate-set';
-import { KioskSimulator } from './kiosk-simulator';
 import { createAccount, type TestAccount } from '../testing/account';
 import { KioskDriver } from '../testing/kiosk-driver';
+import { KioskSimulator } from './kiosk-simulator';
 
 const START_TIME = '2026-06-01T10:00:00.000Z';
 

@@ -1,8 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
-import fastify, { type FastifyInstance, type FastifyServerOptions } from 'fastify';
-
 import { MAX_BODY_BYTES } from '@solemap/core';
+import fastify, { type FastifyInstance, type FastifyServerOptions } from 'fastify';
 
 import { apiPlugin } from './api';
 import type { Dependencies } from './dependencies';

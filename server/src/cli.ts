@@ -1,6 +1,5 @@
-import { Argument, Command, InvalidArgumentError } from 'commander';
-
 import { countCodePoints, idSchema } from '@solemap/core';
+import { Argument, Command, InvalidArgumentError } from 'commander';
 
 import { createPostgresStorage } from './db/storage';
 import { exitWithError } from './fatal-error';

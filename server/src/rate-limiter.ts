@@ -46,8 +46,9 @@ export const createRateLimiter = (
     return {
         checkLimit: async (name, key) => {
             const usage = await getCounter(name).get(hashText(key));
-            if (usage?.remainingPoints === 0 && usage.msBeforeNext > 0)
+            if (usage?.remainingPoints === 0 && usage.msBeforeNext > 0) {
                 throw createLimitError(usage);
+            }
         },
         consumePoint: async (name, key) => {
             const usage = await getCounter(name).penalty(hashText(key));

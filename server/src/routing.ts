@@ -1,7 +1,6 @@
+import { type ErrorCode, errorResponseSchema, idSchema } from '@solemap/core';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import * as z from 'zod';
-
-import { type ErrorCode, errorResponseSchema, idSchema } from '@solemap/core';
 
 import type { Services } from './services';
 

@@ -11,8 +11,9 @@ type TrustProxy = boolean | string[] | ((address: string, hopIndex: number) => b
 const parseTrustProxy = (text: string, context: z.RefinementCtx): TrustProxy => {
     if (/^(false|off)$/i.test(text)) return false;
     const hopCount = /^(true|on)$/i.test(text) ? 1 : Number(text);
-    if (Number.isInteger(hopCount) && hopCount >= 0)
+    if (Number.isInteger(hopCount) && hopCount >= 0) {
         return (_address, hopIndex) => hopIndex < hopCount;
+    }
 
     const addresses = text.split(',').map((address) => address.trim());
     if (!addresses.every((address) => proxyAddressSchema.safeParse(address).success)) {

@@ -34,8 +34,9 @@ describe('the commands in the manual', () => {
 
             const { nonce, pairing, serverTime } = JSON.parse(output);
             if (nonce) await user.post('/pairings', { nonce, mode: 'squat', loadKg: 60 });
-            if (pairing)
+            if (pairing) {
                 Object.assign(variables, { PAIRING_ID: pairing.id, SERVER_TIME: serverTime });
+            }
         }
 
         expect(await user.pollWorkout()).toMatchObject({

@@ -104,8 +104,9 @@ describe.runIf(hasPostgresPrograms)(`${UPLOAD_COUNT} uploads over two instances`
                         recovery = recovery.then(crashes[crashCount++ % crashes.length]);
                         await previousRecovery;
                     }
-                    if (expectedSets.length % UPLOADS_PER_CRASH >= UPLOADS_PER_CRASH / 2)
+                    if (expectedSets.length % UPLOADS_PER_CRASH >= UPLOADS_PER_CRASH / 2) {
                         await recovery;
+                    }
                 }
             };
             await Promise.all(kiosks.map(runKiosk)).finally(() => recovery);

@@ -2,9 +2,8 @@ import { once } from 'node:events';
 import { request } from 'node:http';
 import { gzipSync } from 'node:zlib';
 
-import { describe, expect, it } from 'vitest';
-
 import { MAX_FRAME_COUNT, MAX_REP_COUNT, MAX_UPLOAD_BYTES } from '@solemap/core';
+import { describe, expect, it } from 'vitest';
 
 import { createKioskActor, createMeasurement, createUpload, getOutcome } from '../testing';
 import { setUpDeployment } from '../testing/deployment';
@@ -91,8 +90,9 @@ describe('an instance with its heap capped at 256 MB', () => {
         const path = await user.createExportPath('json');
         const countExportBytes = async () => {
             let byteCount = 0;
-            for await (const chunk of (await fetch(instance.url + path)).body)
+            for await (const chunk of (await fetch(instance.url + path)).body) {
                 byteCount += chunk.length;
+            }
             return byteCount;
         };
 

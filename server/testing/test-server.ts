@@ -1,8 +1,7 @@
+import { errorResponseSchema } from '@solemap/core';
 import type { FastifyInstance, RouteOptions } from 'fastify';
 import { expect, onTestFinished } from 'vitest';
 import * as z from 'zod';
-
-import { errorResponseSchema } from '@solemap/core';
 
 import { FakeClock } from '../../dev/fake-clock';
 import { type AppOptions, createApp } from '../src/app';

@@ -69,8 +69,9 @@ export class WorkoutModel {
     /** Returns the user's latest pairing. */
     pollWorkout(userIndex: number) {
         const pairing = this.pairings.findLast((candidate) => candidate.userIndex === userIndex);
-        if (pairing && !pairing.endReason)
+        if (pairing && !pairing.endReason) {
             pairing.heartbeatAt = pairing.phoneHeartbeatAt = this.now;
+        }
         return pairing;
     }
 

@@ -1,8 +1,7 @@
 import type { Socket } from 'node:net';
 
-import type { ConnectionError } from 'fastify';
-
 import type { ErrorResponse } from '@solemap/core';
+import type { ConnectionError } from 'fastify';
 
 const isMalformedRequest = ({ code }: ConnectionError): boolean =>
     /^HPE_/.test(code) && code !== 'HPE_INVALID_EOF_STATE';

@@ -1,7 +1,6 @@
+import type { ErrorResponse } from '@solemap/core';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { hasZodFastifySchemaValidationErrors } from 'fastify-type-provider-zod';
-
-import type { ErrorResponse } from '@solemap/core';
 
 import { ApiError, createValidationError } from '../api-error';
 import { isDatabaseUnavailable } from '../db/errors';

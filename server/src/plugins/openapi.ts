@@ -1,8 +1,7 @@
 import swagger from '@fastify/swagger';
+import { errorResponseSchema } from '@solemap/core';
 import fastifyPlugin from 'fastify-plugin';
 import { jsonSchemaTransform, jsonSchemaTransformObject } from 'fastify-type-provider-zod';
-
-import { errorResponseSchema } from '@solemap/core';
 
 import { describeDownload } from '../routing';
 

@@ -1,6 +1,5 @@
-import { customType, pgEnum } from 'drizzle-orm/pg-core';
-
 import { END_REASONS, EXERCISES, EXPORT_FORMATS, MODES, UNITS } from '@solemap/core';
+import { customType, pgEnum } from 'drizzle-orm/pg-core';
 
 export const bytea = customType<{ data: Buffer }>({ dataType: () => 'bytea' });
 

@@ -1,3 +1,4 @@
+import type { Analysis, RepSpan, SetOverview } from '@solemap/core';
 import {
     bigint,
     boolean,
@@ -9,8 +10,6 @@ import {
     timestamp,
     uuid,
 } from 'drizzle-orm/pg-core';
-
-import type { Analysis, RepSpan, SetOverview } from '@solemap/core';
 
 import { exerciseEnum } from './columns';
 import { sessions } from './sessions';

@@ -77,8 +77,9 @@ export const createAccountService = ({
         return runInTransaction(async (transaction) => {
             // The row may have changed while the password was verified.
             const user = await transaction.users.lockUser(account.id);
-            if (!user || user.passwordHash !== passwordHash)
+            if (!user || user.passwordHash !== passwordHash) {
                 throw new ApiError('invalid_credentials');
+            }
             const now = clock.now();
             if (user.deletionRequestedAt) {
                 if (getElapsedMs(user.deletionRequestedAt, now) >= ERASURE_DELAY_MS) {

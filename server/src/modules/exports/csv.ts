@@ -1,8 +1,7 @@
 import { pipeline, type Readable } from 'node:stream';
 
-import { stringify } from 'csv-stringify';
-
 import { getSetVolumeKg, ZONE_NAMES, type Zones } from '@solemap/core';
+import { stringify } from 'csv-stringify';
 
 import type { ExportedSet } from './history';
 

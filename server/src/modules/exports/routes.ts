@@ -1,6 +1,5 @@
-import * as z from 'zod';
-
 import { type ExportFormat, exportRequestSchema, exportResponseSchema } from '@solemap/core';
+import * as z from 'zod';
 
 import { describeDownload, type RoutePlugin } from '../../routing';
 

@@ -43,8 +43,9 @@ export const createExportService = ({
         if (!link || link.expiresAt <= now) throw new ApiError('not_found');
 
         const { format, userId } = link;
-        if (format === 'csv')
+        if (format === 'csv') {
             return { format, stream: createCsvStream(iterateSets(repositories, userId)) };
+        }
         const user = toUser(requireFound(await repositories.users.findUser(userId)));
         return { format, stream: createJsonStream(repositories, user, now) };
     },

@@ -1,8 +1,7 @@
 import { gunzipSync } from 'node:zlib';
 
-import { describe, expect, it } from 'vitest';
-
 import { analyzeSet, encodeFrames, toFrameChannels, toFrames, toSessionSet } from '@solemap/core';
+import { describe, expect, it } from 'vitest';
 
 import { generateSet } from '../../../../dev/sets/generate-set';
 import { getInstant, getOutcome, setUpServer, STORAGE_KINDS } from '../../../testing';
