@@ -140,13 +140,14 @@ test('COG colors: the path has the descent color up to bottomT and the ascent co
     page,
 }) => {
     // The COG moves straight toward the toes until bottomT, and straight to the right after it.
+    // It holds for two frames on each side of bottomT, or smoothing would round the corner.
     const zones = { toe: 0.3, heel: 0.4, inner: 0.15, outer: 0.15 };
     const frames = Array.from({ length: 401 }, (_, index) => ({
         t: index * 20,
         left: zones,
         right: zones,
-        cogX: Math.max(index - 200, 0) / 1000,
-        cogY: Math.min(index, 200) / 1000,
+        cogX: Math.max(index - 202, 0) / 1000,
+        cogY: Math.min(index, 198) / 1000,
     }));
     await kiosk.linkAccount(account);
     const { setId } = await kiosk.postSet({
