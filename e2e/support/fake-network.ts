@@ -3,8 +3,8 @@ import { pipeline } from 'node:stream';
 
 import type { Page } from '@playwright/test';
 
+import { listenOnLoopback } from '../../dev/server/addresses';
 import type { BrowserMonitor } from './browser-monitor';
-import { listenOnLoopback } from './loopback';
 
 /** Runs in the page. */
 const setOnlineStatus = (isOnline: boolean): void => {
