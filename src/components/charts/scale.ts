@@ -1,6 +1,12 @@
 export type Interval = readonly [start: number, end: number];
 export type Scale = (value: number) => number;
 
+/** `values` can be too many to spread into the arguments of `Math.min`. */
+export const getExtent = (values: number[]): Interval => [
+    values.reduce((min, value) => Math.min(min, value)),
+    values.reduce((max, value) => Math.max(max, value)),
+];
+
 /** Maps `domain` onto `range`. A domain of no length maps to the middle of the range. */
 export const createLinearScale = ([from, to]: Interval, [start, end]: Interval): Scale =>
     from === to

@@ -1,10 +1,11 @@
 import { type Foot, ZONE_NAMES, type ZoneName } from '@solemap/core';
 import { type FC, type PropsWithChildren, useId } from 'react';
-import Svg, { ClipPath, Defs, G, Path } from 'react-native-svg';
+import Svg, { ClipPath, type ColumnMajorTransformMatrix, Defs, G, Path } from 'react-native-svg';
 
 import { SOLE_HEIGHT, SOLE_OUTLINE, SOLE_WIDTH, ZONE_REGIONS } from './sole-geometry';
 
-const MIRROR_TRANSFORM = `translate(${SOLE_WIDTH} 0) scale(-1 1)`;
+/** A matrix, since react-native-svg would parse a string on every render. */
+const MIRROR_TRANSFORM: ColumnMajorTransformMatrix = [-1, 0, 0, 1, SOLE_WIDTH, 0];
 
 // A component of its own, so that playback updates only the zones whose fill has changed.
 const ZoneRegion: FC<{ foot: Foot; zone: ZoneName; fill: string }> = ({ foot, zone, fill }) => (

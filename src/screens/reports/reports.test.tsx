@@ -1,6 +1,11 @@
 import { createTestApp } from '@solemap/dev/app/testing';
 import { fireEventAsync, screen, userEvent } from '@testing-library/react-native';
 
+import { freezeDate } from '@/storage/testing/storage-fixture';
+
+beforeEach(() => void freezeDate());
+afterEach(() => void jest.useRealTimers());
+
 test("shows the month's totals, and opens the day of a bar", async () => {
     const app = await createTestApp();
     await app.account.seedSessions([{ sets: [{ recordedAt: new Date(), loadKg: 60 }] }]);

@@ -1,6 +1,5 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
-
 import { createTestApp } from '@solemap/dev/app/testing';
+import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 
 test('draws a set, narrows it to a rep, seeks by screen reader and plays', async () => {
     const app = await createTestApp();

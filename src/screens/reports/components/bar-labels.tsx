@@ -6,7 +6,7 @@ import { useAppTheme } from '@/hooks/use-app-theme';
 import { useFormat } from '@/hooks/use-format';
 import { useToday } from '@/hooks/use-today';
 
-import { type BarLayout, BASELINE_Y, CHART_HEIGHT } from './bar-layout';
+import { type BarLayout, BASELINE_Y, CHART_HEIGHT } from '../bar-layout';
 
 const DAY_LABEL_Y = CHART_HEIGHT - 4;
 const VALUE_LABEL_GAP = 6;

@@ -8,14 +8,14 @@ import { StyleSheet } from 'react-native-unistyles';
 import { openHistoryDay } from '@/components/calendar/open-history-day';
 import { useAppTheme } from '@/hooks/use-app-theme';
 
-import { MonthLabels, WeekLabels } from './bar-labels';
 import {
     BASELINE_Y,
     CHART_HEIGHT,
     type DayValue,
     getBarLayout,
     listBarTargets,
-} from './bar-layout';
+} from '../bar-layout';
+import { MonthLabels, WeekLabels } from './bar-labels';
 
 const VALUE_AXIS_WIDTH = 44;
 /** The date under a month's first or last bar is wider than the bar. */

@@ -9,7 +9,7 @@ import { Text } from '@/components/primitives/text';
 import { useFormat } from '@/hooks/use-format';
 import { joinFacts } from '@/locale/join-facts';
 
-import { BASELINE_Y, CHART_HEIGHT, type DayValue } from './bar-layout';
+import { BASELINE_Y, CHART_HEIGHT, type DayValue } from '../bar-layout';
 import { BarPlot } from './bar-plot';
 
 export type BarMeasure = 'volume' | 'reps';

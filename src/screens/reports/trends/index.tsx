@@ -57,15 +57,17 @@ export const Trends: FC = () => {
         <View role="region" aria-label={t('title')} style={styles.section}>
             <View style={styles.header}>
                 <Heading>{t('title')}</Heading>
-                <SegmentedControl
-                    label={t('range.label')}
-                    options={MONTH_COUNTS.map((count) => ({
-                        value: count,
-                        label: t('range.months', { count }),
-                    }))}
-                    value={monthCount}
-                    onChange={setMonthCount}
-                />
+                <View>
+                    <SegmentedControl
+                        label={t('range.label')}
+                        options={MONTH_COUNTS.map((count) => ({
+                            value: count,
+                            label: t('range.months', { count }),
+                        }))}
+                        value={monthCount}
+                        onChange={setMonthCount}
+                    />
+                </View>
             </View>
             <SegmentedControl
                 label={t('common:exercise')}

@@ -12,7 +12,13 @@ import {
     type Unit,
 } from '@solemap/core';
 
-import { createLinearScale, type Interval, listTicks, type Scale } from '@/components/charts/scale';
+import {
+    createLinearScale,
+    getExtent,
+    type Interval,
+    listTicks,
+    type Scale,
+} from '@/components/charts/scale';
 
 import type { TrendSeries } from './trend-series';
 
@@ -43,12 +49,6 @@ export interface PlotLayout {
     positions: Point[];
     meanPositions: Point[];
 }
-
-/** `values` can be too many to spread into the arguments of `Math.min`. */
-export const getExtent = (values: number[]): Interval => [
-    values.reduce((min, value) => Math.min(min, value)),
-    values.reduce((max, value) => Math.max(max, value)),
-];
 
 const createValueAxis = (values: number[], minLength: number, limit: number): Axis => {
     const [min, max] = getExtent(values);

@@ -4,18 +4,19 @@ import {
     getCogAt,
     getCogSegments,
     getCogZoomStep,
-    type Point,
     PHASE_ORDERS,
+    type Point,
     type SetSummary,
 } from '@solemap/core';
 import { type FC, useMemo } from 'react';
-import { useWindowDimensions, View } from 'react-native';
-import { StyleSheet } from 'react-native-unistyles';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
 
 import { CogPlot, type CogTrace, createCogProjection } from '@/components/charts/cog-plot';
 import { Text } from '@/components/primitives/text';
 import { useAppTheme } from '@/hooks/use-app-theme';
+import { useCardWidth } from '@/hooks/use-card-width';
 import { useFormat } from '@/hooks/use-format';
 
 import { MAX_DISTINCT_REP_COUNT } from '../layout';
@@ -59,8 +60,7 @@ export const CogPath: FC<CogPathProps> = ({
     const { t } = useTranslation('setDetail');
     const theme = useAppTheme();
     const { formatNumber } = useFormat();
-    const { width } = useWindowDimensions();
-    const size = Math.min(width - 2 * (theme.size.screenPadding + theme.space(5)), MAX_PLOT_SIZE);
+    const size = Math.min(useCardWidth(), MAX_PLOT_SIZE);
     const selectedRep = usePlayback((state) => state.selectedRep);
 
     // This reads every frame, so selecting a rep must not repeat it.

@@ -8,7 +8,6 @@ import { Text } from '@/components/primitives/text';
 import { useFormat } from '@/hooks/use-format';
 import { joinFacts } from '@/locale/join-facts';
 import { NO_VALUE } from '@/locale/number-formatters';
-import { splitBalance } from '@/locale/set-formatters';
 
 import { usePhaseLabels } from '../hooks/use-phase-labels';
 import { ExplainButton } from './explain-button';
@@ -79,20 +78,13 @@ interface MeasurementsCardProps {
 
 export const MeasurementsCard: FC<MeasurementsCardProps> = ({ exercise, selectionAnalysis }) => {
     const { t } = useTranslation('setDetail');
-    const { formatNumber, formatSeconds } = useFormat();
+    const { formatNumber, formatSeconds, formatShortBalance } = useFormat();
     const phaseLabels = usePhaseLabels(exercise);
     const { metrics } = selectionAnalysis;
     const phases = PHASE_ORDERS[exercise].map((phase) => ({
         phase,
         ...getPhaseMeans(selectionAnalysis, phase),
     }));
-
-    const formatSplit = (leftShare: number | null): string => {
-        const { left, right } = splitBalance(leftShare);
-        return left === null || right === null
-            ? NO_VALUE
-            : `${formatNumber(left * 100)} / ${formatNumber(right * 100)}`;
-    };
 
     return (
         <SectionCard followsSelection title={t('measures.title')} testID="measurements-card">
@@ -101,12 +93,12 @@ export const MeasurementsCard: FC<MeasurementsCardProps> = ({ exercise, selectio
                 measurements={[
                     {
                         label: t('measures.overall'),
-                        value: formatSplit(metrics.leftShare),
+                        value: formatShortBalance(metrics.leftShare),
                         explanation: t('explanation.balance'),
                     },
                     ...phases.map(({ phase, leftShare }) => ({
                         label: phaseLabels[phase],
-                        value: formatSplit(leftShare),
+                        value: formatShortBalance(leftShare),
                         explanation: t(`explanation.${phase}Balance`),
                     })),
                 ]}

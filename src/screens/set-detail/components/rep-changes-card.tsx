@@ -11,6 +11,7 @@ import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { ChartFrame } from '@/components/charts/chart-frame';
+import { getExtent } from '@/components/charts/scale';
 import { Text } from '@/components/primitives/text';
 import { useFormat } from '@/hooks/use-format';
 
@@ -30,12 +31,13 @@ const MetricChart: FC<{ analysis: Analysis; metric: RepMetric }> = ({ analysis, 
     const formatValue = metric === 'durationMs' ? formatSeconds : formatPercent;
     const label = t(`common:repMetric.${metric}`);
     const values = series.map((rep) => rep.value);
+    const [min, max] = getExtent(values);
     const summary = t('repCharts.summary', {
         metric: label,
         first: formatValue(values[0]),
         last: formatValue(values[values.length - 1]),
-        min: formatValue(Math.min(...values)),
-        max: formatValue(Math.max(...values)),
+        min: formatValue(min),
+        max: formatValue(max),
     });
 
     return (

@@ -5,7 +5,7 @@ import Svg from 'react-native-svg';
 import { XAxis, YAxis } from '@/components/charts/axes';
 import { ChartLine } from '@/components/charts/chart-line';
 import { toPathData } from '@/components/charts/path-data';
-import { createLinearScale, type Interval, listTicks } from '@/components/charts/scale';
+import { createLinearScale, getExtent, type Interval, listTicks } from '@/components/charts/scale';
 import { useAppTheme } from '@/hooks/use-app-theme';
 import { useFormat } from '@/hooks/use-format';
 
@@ -31,7 +31,7 @@ const AXIS_RESOLUTIONS: Record<RepMetric, number> = {
 };
 
 const getValueDomain = (metric: RepMetric, values: number[]): Interval => {
-    const [min, max] = [Math.min(...values), Math.max(...values)];
+    const [min, max] = getExtent(values);
     const center = getMean([min, max]);
     const radius = Math.max(max - min, MIN_AXIS_SPANS[metric]) / 2;
     const resolution = AXIS_RESOLUTIONS[metric];

@@ -6,11 +6,10 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { Pressable } from '@/components/primitives/pressable';
-import { Text } from '@/components/primitives/text';
+import { MAX_PINNED_FONT_SCALE, Text } from '@/components/primitives/text';
 import { useAppTheme } from '@/hooks/use-app-theme';
 import { useFormat } from '@/hooks/use-format';
 
-import { COMPACT_MAX_FONT_SCALE } from '../layout';
 import { usePlayback, usePlaybackActions } from '../playback/playback-context';
 
 const styles = StyleSheet.create((theme) => ({
@@ -36,11 +35,16 @@ const styles = StyleSheet.create((theme) => ({
     }),
 }));
 
-/** Segments that overflow are sized so that the last visible one is cut, which shows that they scroll. */
+/** When the segments overflow, the last visible one is cut, which shows that they scroll. */
+const CUT_FRACTION = 0.6;
+
 const getSegmentWidth = (trackWidth: number, segmentCount: number, minWidth: number): number => {
     const capacity = trackWidth / minWidth;
     return (
-        trackWidth / (segmentCount <= capacity ? segmentCount : Math.floor(capacity - 0.6) + 0.6)
+        trackWidth /
+        (segmentCount <= capacity
+            ? segmentCount
+            : Math.floor(capacity - CUT_FRACTION) + CUT_FRACTION)
     );
 };
 
@@ -73,7 +77,7 @@ const RepSegment: FC<RepSegmentProps> = ({ rep, width, isSelected, disabled }) =
                     numberOfLines={1}
                     variant="label"
                     tone={isSelected ? 'inverse' : 'muted'}
-                    maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+                    maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
                 >
                     {rep ? formatNumber(rep.repIndex) : t('repSelector.all')}
                 </Text>

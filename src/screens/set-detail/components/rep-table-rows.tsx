@@ -10,7 +10,7 @@ import { useAppTheme } from '@/hooks/use-app-theme';
 import { useFormat } from '@/hooks/use-format';
 import { NO_VALUE } from '@/locale/number-formatters';
 
-import { COMPACT_MAX_FONT_SCALE } from '../layout';
+import { MAX_COLUMN_FONT_SCALE } from '../layout';
 import { ExplainButton } from './explain-button';
 
 const COLUMNS = ['heel', 'apShift', 'mlShift', 'duration'] as const;
@@ -56,7 +56,7 @@ const CellText: FC<TextProps> = (props) => (
         adjustsFontSizeToFit
         numberOfLines={1}
         variant="caption"
-        maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+        maxFontSizeMultiplier={MAX_COLUMN_FONT_SCALE}
         {...props}
     />
 );

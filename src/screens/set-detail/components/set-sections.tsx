@@ -8,6 +8,7 @@ import { useEarlierSets } from '@/queries/history';
 
 import { useGuide } from '../hooks/use-guide';
 import { usePlayback } from '../playback/playback-context';
+import { AfterFirstFrame } from './after-first-frame';
 import { CogCard } from './cog-card';
 import { CompareCard } from './compare-card';
 import { GuideCard } from './guide-card';
@@ -43,22 +44,32 @@ export const SetSections: FC<SetSectionsProps> = ({ set, channels, framesFallbac
                 channels={channels}
                 onToggleGuide={() => setIsGuideOpen(!isGuideOpen)}
             />
-            {channels ? (
-                <>
-                    <ZoneGraphCard channels={channels} repBoundaries={set.repBoundaries} />
-                    <CogCard set={set} selectionAnalysis={selectionAnalysis} channels={channels} />
-                </>
-            ) : (
-                framesFallback
-            )}
-            <RepTableCard key={set.exercise} set={set} isSelectable={channels !== undefined} />
-            <ReferenceNotesCard analysis={set.analysis} />
-            <CoachNote sessionId={set.sessionId} />
-            <RepChangesCard analysis={set.analysis} />
-            <CompareCard set={sessionSet} earlierSets={earlierSets} />
-            <MeasurementsCard exercise={set.exercise} selectionAnalysis={selectionAnalysis} />
-            <UsualRangeCard set={sessionSet} earlierSets={earlierSets} />
-            <DeleteSetButton set={sessionSet} sessionId={set.sessionId} onDeleted={navigateBack} />
+            <AfterFirstFrame>
+                {channels ? (
+                    <>
+                        <ZoneGraphCard channels={channels} repBoundaries={set.repBoundaries} />
+                        <CogCard
+                            set={set}
+                            selectionAnalysis={selectionAnalysis}
+                            channels={channels}
+                        />
+                    </>
+                ) : (
+                    framesFallback
+                )}
+                <RepTableCard key={set.exercise} set={set} isSelectable={channels !== undefined} />
+                <ReferenceNotesCard analysis={set.analysis} />
+                <CoachNote sessionId={set.sessionId} />
+                <RepChangesCard analysis={set.analysis} />
+                <CompareCard set={sessionSet} earlierSets={earlierSets} />
+                <MeasurementsCard exercise={set.exercise} selectionAnalysis={selectionAnalysis} />
+                <UsualRangeCard set={sessionSet} earlierSets={earlierSets} />
+                <DeleteSetButton
+                    set={sessionSet}
+                    sessionId={set.sessionId}
+                    onDeleted={navigateBack}
+                />
+            </AfterFirstFrame>
         </>
     );
 };

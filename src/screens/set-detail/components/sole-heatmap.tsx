@@ -6,6 +6,7 @@ import {
     getFrameIndexAt,
     type LoadDistribution,
     mapZones,
+    roundShareForDisplay,
 } from '@solemap/core';
 import type { FC, PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -17,15 +18,22 @@ import { Text } from '@/components/primitives/text';
 import { useFormat } from '@/hooks/use-format';
 import { splitBalance } from '@/locale/set-formatters';
 
-import { COMPACT_MAX_FONT_SCALE } from '../layout';
+import { MAX_COLUMN_FONT_SCALE } from '../layout';
+import { LayoutBoundary } from '../playback/layout-boundary';
 import { usePlayback } from '../playback/playback-context';
 
 const SOLE_HEIGHT = { max: 340, windowWidthRatio: 0.8 };
+const SHARE_TEXT_PROPS = {
+    isCentered: true,
+    isTabular: true,
+    variant: 'strong',
+    maxFontSizeMultiplier: MAX_COLUMN_FONT_SCALE,
+} as const;
 
 const styles = StyleSheet.create((theme) => ({
     feet: { flexDirection: 'row', alignSelf: 'center', width: '100%', maxWidth: theme.space(80) },
-    foot: { flex: 1, alignItems: 'center', gap: theme.space(2) },
-    footShare: { alignSelf: 'stretch' },
+    foot: { flex: 1, gap: theme.space(2) },
+    sole: { alignSelf: 'center' },
 }));
 
 interface FootProps {
@@ -38,17 +46,19 @@ interface FootProps {
 const PlaybackSole: FC<FootProps & { height: number }> = ({ foot, getDistribution, height }) => {
     const roundedShares = usePlayback(({ renderTimesMs }) => {
         const shares = getDistribution(renderTimesMs[foot])[`${foot}MeanShares`];
-        return shares && mapZones((zone) => Math.round(shares[zone] * 100) / 100);
+        return shares && mapZones((zone) => roundShareForDisplay(shares[zone]));
     });
     return <Sole hasLabels foot={foot} shares={roundedShares} height={height} />;
 };
 
-/** Speaks the means during playback: a label that changes on every frame cannot be heard. */
+/** Speaks the means while the time moves: a label that changes on every frame cannot be heard. */
 const SoleSummary: FC<PropsWithChildren<FootProps>> = ({ foot, getDistribution, children }) => {
     const { formatSoleSummary } = useFormat();
     const shares = usePlayback(
-        ({ isPlaying, renderTimesMs }) =>
-            getDistribution(isPlaying ? null : renderTimesMs[foot])[`${foot}MeanShares`],
+        ({ isPlaying, isScrubbing, renderTimesMs }) =>
+            getDistribution(isPlaying || isScrubbing ? null : renderTimesMs[foot])[
+                `${foot}MeanShares`
+            ],
     );
     return (
         <View accessible role="img" aria-label={formatSoleSummary(foot, shares)}>
@@ -64,6 +74,19 @@ const FootShareText: FC<FootProps> = ({ foot, getDistribution }) => {
         ({ renderTimesMs }) => splitBalance(getDistribution(renderTimesMs[foot]).leftShare)[foot],
     );
     return t(`soles.${foot}`, { share: formatPercent(share) });
+};
+
+const FootShare: FC<FootProps> = ({ foot, getDistribution }) => {
+    const { t } = useTranslation('setDetail');
+    const { formatPercent } = useFormat();
+    const longestText = t(`soles.${foot}`, { share: formatPercent(1) });
+    return (
+        <LayoutBoundary placeholder={<Text {...SHARE_TEXT_PROPS}>{longestText}</Text>}>
+            <Text {...SHARE_TEXT_PROPS}>
+                <FootShareText foot={foot} getDistribution={getDistribution} />
+            </Text>
+        </LayoutBoundary>
+    );
 };
 
 interface SoleHeatmapProps {
@@ -84,22 +107,18 @@ export const SoleHeatmap: FC<SoleHeatmapProps> = ({ means, channels }) => {
         <View style={styles.feet}>
             {FEET.map((foot) => (
                 <View key={foot} style={styles.foot}>
-                    <SoleSummary foot={foot} getDistribution={getDistribution}>
-                        <PlaybackSole
-                            foot={foot}
-                            getDistribution={getDistribution}
-                            height={height}
-                        />
-                    </SoleSummary>
-                    <Text
-                        isCentered
-                        isTabular
-                        variant="strong"
-                        maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
-                        style={styles.footShare}
-                    >
-                        <FootShareText foot={foot} getDistribution={getDistribution} />
-                    </Text>
+                    <LayoutBoundary height={height}>
+                        <View style={styles.sole}>
+                            <SoleSummary foot={foot} getDistribution={getDistribution}>
+                                <PlaybackSole
+                                    foot={foot}
+                                    getDistribution={getDistribution}
+                                    height={height}
+                                />
+                            </SoleSummary>
+                        </View>
+                    </LayoutBoundary>
+                    <FootShare foot={foot} getDistribution={getDistribution} />
                 </View>
             ))}
         </View>

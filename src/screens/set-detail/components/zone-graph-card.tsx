@@ -2,9 +2,8 @@ import {
     type FootSelection,
     type FrameChannels,
     getShareSeries,
-    mapZones,
     type RepSpan,
-    smoothSeries,
+    smoothShares,
     ZONE_NAMES,
 } from '@solemap/core';
 import { type FC, useMemo, useState } from 'react';
@@ -18,9 +17,9 @@ import { Text } from '@/components/primitives/text';
 import { useFormat } from '@/hooks/use-format';
 
 import { usePlayback } from '../playback/playback-context';
+import { getZoneGraphData } from '../zone-graph-data';
 import { SectionCard } from './section-card';
 import { ZONE_GRAPH_HEIGHT, ZoneGraph } from './zone-graph';
-import { getZoneGraphData } from './zone-graph-data';
 
 const styles = StyleSheet.create({
     emptyGraph: { minHeight: ZONE_GRAPH_HEIGHT, justifyContent: 'center' },
@@ -38,10 +37,10 @@ export const ZoneGraphCard: FC<ZoneGraphCardProps> = ({ channels, repBoundaries 
     const [feet, setFeet] = useState<FootSelection>('both');
 
     // This reads every frame, so selecting a rep must not repeat it.
-    const series = useMemo(() => {
-        const shares = getShareSeries(channels, feet);
-        return mapZones((zone) => smoothSeries(channels, shares[zone]));
-    }, [channels, feet]);
+    const series = useMemo(
+        () => smoothShares(channels, getShareSeries(channels, feet)),
+        [channels, feet],
+    );
     const data = getZoneGraphData(channels, series, repBoundaries, selectedRep);
 
     const rangeTexts = ZONE_NAMES.flatMap((zone) => {

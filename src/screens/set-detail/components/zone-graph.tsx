@@ -21,7 +21,7 @@ import { useAppTheme } from '@/hooks/use-app-theme';
 import { useFormat } from '@/hooks/use-format';
 
 import { PlaybackMarker } from '../playback/playback-marker';
-import type { ZoneGraphData } from './zone-graph-data';
+import type { ZoneGraphData } from '../zone-graph-data';
 
 export const ZONE_GRAPH_HEIGHT = 196;
 

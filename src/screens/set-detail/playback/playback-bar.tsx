@@ -10,8 +10,10 @@ import { StyleSheet } from 'react-native-unistyles';
 import { IconButton } from '@/components/buttons/icon-button';
 import { Pressable } from '@/components/primitives/pressable';
 import { Text } from '@/components/primitives/text';
+import { useAppTheme } from '@/hooks/use-app-theme';
 import { useFormat } from '@/hooks/use-format';
 
+import { LayoutBoundary } from './layout-boundary';
 import { usePlayback, usePlaybackActions } from './playback-context';
 import { PlaybackSlider } from './playback-slider';
 import { PlaybackStatus } from './playback-status';
@@ -29,6 +31,8 @@ const styles = StyleSheet.create((theme) => ({
         backgroundColor: theme.colors.card,
     }),
     timeline: { flex: 1 },
+    // The status overlaps the empty top of the slider's touch target.
+    slider: { marginTop: -theme.space(2) },
     speedButton: (isSlow: boolean) => ({
         width: theme.space(12),
         height: theme.size.touchTarget,
@@ -69,6 +73,7 @@ export const PlaybackBar: FC<{ set: SetSummary; channels: FrameChannels }> = ({
     channels,
 }) => {
     const { t } = useTranslation('setDetail');
+    const { size } = useAppTheme();
     const { bottom } = useSafeAreaInsets();
     const span = usePlayback((state) => state.selectedRep ?? getSetSpan(channels));
     const isPlaying = usePlayback((state) => state.isPlaying);
@@ -84,7 +89,11 @@ export const PlaybackBar: FC<{ set: SetSummary; channels: FrameChannels }> = ({
             />
             <View style={styles.timeline}>
                 <PlaybackStatus set={set} span={span} />
-                <PlaybackSlider span={span} />
+                <View style={styles.slider}>
+                    <LayoutBoundary height={size.touchTarget}>
+                        <PlaybackSlider span={span} />
+                    </LayoutBoundary>
+                </View>
             </View>
             <SpeedButton />
         </View>

@@ -26,7 +26,9 @@ export const PlaybackMarker: FC<PlaybackMarkerProps> = ({ getPosition, testID, c
         const updatePosition = ({ timeMs }: PlaybackState): void =>
             position.set(timeMs === null ? null : getPosition(timeMs));
         updatePosition(store.getState());
-        return store.subscribe(updatePosition);
+        return store.subscribe((state, previousState) => {
+            if (state.timeMs !== previousState.timeMs) updatePosition(state);
+        });
     }, [store, position, getPosition]);
 
     const animatedStyle = useAnimatedStyle(() => {

@@ -1,6 +1,6 @@
 import Slider from '@react-native-community/slider';
 import { clampValue, type TimeSpan } from '@solemap/core';
-import type { FC } from 'react';
+import { type FC, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type AccessibilityActionEvent, View } from 'react-native';
 
@@ -23,16 +23,23 @@ export const PlaybackSlider: FC<{ span: TimeSpan }> = ({ span: { startT, endT } 
     const { t } = useTranslation('setDetail');
     const theme = useAppTheme();
     const { formatSeconds } = useFormat();
-    const { seekTo, pausePlayback } = usePlaybackActions();
+    const { seekToTime, setScrubbing } = usePlaybackActions();
+    // The control moves its own thumb under a finger, so it needs no render until the release.
+    const [scrubStartStep, setScrubStartStep] = useState(0);
 
     const toStep = createLinearScale([startT, endT], [0, STEP_COUNT]);
-    const step = usePlayback(({ renderTimesMs: { controls: timeMs } }) =>
-        timeMs === null ? 0 : Math.round(toStep(timeMs)),
+    const step = usePlayback(({ isScrubbing, renderTimesMs: { controls: timeMs } }) =>
+        isScrubbing ? scrubStartStep : Math.round(toStep(timeMs ?? startT)),
     );
     const stepMs = (endT - startT) / STEP_COUNT;
 
     const seekToStep = (targetStep: number): void =>
-        seekTo(Math.round(startT + clampValue(targetStep, 0, STEP_COUNT) * stepMs));
+        seekToTime(Math.round(startT + clampValue(targetStep, 0, STEP_COUNT) * stepMs));
+
+    const handleSlidingStart = (): void => {
+        setScrubStartStep(step);
+        setScrubbing(true);
+    };
 
     const handleAccessibilityAction = ({ nativeEvent }: AccessibilityActionEvent): void =>
         seekToStep(
@@ -65,7 +72,8 @@ export const PlaybackSlider: FC<{ span: TimeSpan }> = ({ span: { startT, endT } 
                 minimumTrackTintColor={theme.colors.accentText}
                 maximumTrackTintColor={theme.colors.outline}
                 style={{ height: theme.size.touchTarget }}
-                onSlidingStart={pausePlayback}
+                onSlidingStart={handleSlidingStart}
+                onSlidingComplete={() => setScrubbing(false)}
                 onValueChange={seekToStep}
             />
         </View>

@@ -1,67 +1,73 @@
-import type { SetSummary, TimeSpan } from '@solemap/core';
+import { type Phase, PHASES, type SetSummary, type TimeSpan } from '@solemap/core';
 import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
-import { Text } from '@/components/primitives/text';
-import { useAppTheme } from '@/hooks/use-app-theme';
+import { MAX_PINNED_FONT_SCALE, Text } from '@/components/primitives/text';
 import { useFormat } from '@/hooks/use-format';
 
-import { COMPACT_MAX_FONT_SCALE } from '../layout';
 import { usePhaseLabels } from '../hooks/use-phase-labels';
+import { LayoutBoundary } from './layout-boundary';
 import { usePlayback } from './playback-context';
-import { getRepPosition } from './playback-store';
+import { getRepPosition, type PlaybackState } from './playback-store';
 
+const LABEL_PROPS = { variant: 'label', maxFontSizeMultiplier: MAX_PINNED_FONT_SCALE } as const;
 const CLOCK_RESOLUTION_MS = 100;
 /** In a narrower window, the clock leaves out the duration to make room for the phase. */
 const MIN_FULL_CLOCK_WINDOW_WIDTH = 360;
 
 const styles = StyleSheet.create((theme) => ({
-    // The row overlaps the empty top of the slider's touch target.
-    row: {
-        flexDirection: 'row',
-        alignItems: 'center',
-        gap: theme.space(1),
-        marginBottom: -theme.space(2),
-    },
+    row: { flexDirection: 'row', alignItems: 'center', gap: theme.space(1) },
     position: { flex: 1 },
+    phase: (phase: Phase) => ({ color: theme.colors.phaseText[phase] }),
 }));
 
-const PositionLabel: FC<{ set: SetSummary }> = ({ set }) => {
-    const { t } = useTranslation('setDetail');
-    const { colors } = useAppTheme();
-    const phaseLabels = usePhaseLabels(set.exercise);
-    const position = usePlayback((state) => getRepPosition(state, set.repBoundaries));
-    const { selectedRep, isStarted, isAtBottom } = usePlayback((state) => ({
-        selectedRep: state.selectedRep,
-        isStarted: state.renderTimesMs.controls !== null,
-        isAtBottom: !state.isPlaying && state.timeMs === state.selectedRep?.bottomT,
-    }));
-    const rep = position ?? selectedRep;
-    const textProps = { variant: 'label', maxFontSizeMultiplier: COMPACT_MAX_FONT_SCALE } as const;
+const isAtBottom = ({ isPlaying, timeMs, selectedRep }: PlaybackState): boolean =>
+    !isPlaying && timeMs === selectedRep?.bottomT;
 
-    return (
-        <Text
-            {...textProps}
-            adjustsFontSizeToFit
-            numberOfLines={1}
-            testID="playback-position"
-            style={styles.position}
-        >
-            {rep ? t('rep', { index: rep.repIndex }) : t(isStarted ? 'playback.rest' : 'wholeSet')}
-            {position ? ' · ' : null}
-            {position ? (
-                <Text
-                    {...textProps}
-                    style={{ color: isAtBottom ? colors.text : colors.phaseText[position.phase] }}
-                >
-                    {isAtBottom ? t('playback.bottom') : phaseLabels[position.phase]}
-                </Text>
-            ) : null}
-        </Text>
-    );
+const RepText: FC<{ set: SetSummary }> = ({ set }) => {
+    const { t } = useTranslation('setDetail');
+    const { repIndex, hasPhase, hasBottomLabel, isStarted } = usePlayback((state) => {
+        const position = getRepPosition(state, set.repBoundaries);
+        return {
+            repIndex: (position ?? state.selectedRep)?.repIndex,
+            hasPhase: position !== null,
+            hasBottomLabel: isAtBottom(state),
+            isStarted: state.renderTimesMs.controls !== null,
+        };
+    });
+
+    if (repIndex === undefined) return t(isStarted ? 'playback.rest' : 'wholeSet');
+    const repLabel = t('rep', { index: repIndex });
+    return hasPhase ? `${repLabel} · ${hasBottomLabel ? t('playback.bottom') : ''}` : repLabel;
 };
+
+const PhaseText: FC<{ set: SetSummary; phase: Phase }> = ({ set, phase }) => {
+    const label = usePhaseLabels(set.exercise)[phase];
+    const isCurrent = usePlayback(
+        (state) => !isAtBottom(state) && getRepPosition(state, set.repBoundaries)?.phase === phase,
+    );
+    return isCurrent ? label : null;
+};
+
+/** Only its strings follow playback, since a styled element is far more costly to render. */
+const PositionLabel: FC<{ set: SetSummary }> = ({ set }) => (
+    <Text
+        {...LABEL_PROPS}
+        adjustsFontSizeToFit
+        numberOfLines={1}
+        testID="playback-position"
+        style={styles.position}
+    >
+        <RepText set={set} />
+        {PHASES.map((phase) => (
+            <Text key={phase} {...LABEL_PROPS} style={styles.phase(phase)}>
+                <PhaseText set={set} phase={phase} />
+            </Text>
+        ))}
+    </Text>
+);
 
 const ClockText: FC<{ span: TimeSpan }> = ({ span: { startT, endT } }) => {
     const { t } = useTranslation('setDetail');
@@ -80,16 +86,18 @@ const ClockText: FC<{ span: TimeSpan }> = ({ span: { startT, endT } }) => {
 };
 
 export const PlaybackStatus: FC<{ set: SetSummary; span: TimeSpan }> = ({ set, span }) => (
-    <View style={styles.row}>
-        <PositionLabel set={set} />
-        <Text
-            isTabular
-            variant="caption"
-            tone="muted"
-            maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
-            testID="playback-clock"
-        >
-            <ClockText span={span} />
-        </Text>
-    </View>
+    <LayoutBoundary placeholder={<Text {...LABEL_PROPS}>0</Text>}>
+        <View style={styles.row}>
+            <PositionLabel set={set} />
+            <Text
+                isTabular
+                variant="caption"
+                tone="muted"
+                maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
+                testID="playback-clock"
+            >
+                <ClockText span={span} />
+            </Text>
+        </View>
+    </LayoutBoundary>
 );

@@ -50,7 +50,7 @@ test('resumes where it paused, without the time in between', () => {
 
 test('restarts after a seek to the end', () => {
     const player = createPlayer();
-    player.seekTo(SPAN.endT);
+    player.seekToTime(SPAN.endT);
     player.startPlayback(SPAN);
     expect(player.getState().timeMs).toBe(SPAN.startT);
 });
@@ -68,14 +68,14 @@ test('shows a selected rep at its bottom position, and plays it from its start',
 test('keeps the last instant of a selected rep that touches the next one', () => {
     const player = createPlayer();
     player.selectRep(REPS[0]);
-    player.seekTo(2000);
+    player.seekToTime(2000);
     player.runFrames(0, 16, 32);
     expect(getRepPosition(player.getState(), REPS)).toEqual({ repIndex: 1, phase: 'ascent' });
 });
 
 test('updates one render group per frame after a seek, and all of them on a pause', () => {
     const player = createPlayer();
-    player.seekTo(300);
+    player.seekToTime(300);
     player.runFrames(0);
     expect(player.getState().renderTimesMs).toEqual({ left: 300, right: null, controls: null });
     player.runFrames(16, 32);
@@ -86,4 +86,22 @@ test('updates one render group per frame after a seek, and all of them on a paus
     player.runFrames(100, 116);
     player.pausePlayback();
     expect(player.getState().renderTimesMs).toEqual({ left: 316, right: 316, controls: 316 });
+});
+
+test('pauses for scrubbing, renders one group per frame, and all of them on release', () => {
+    const player = createPlayer();
+    player.startPlayback(SPAN);
+    player.setScrubbing(true);
+    expect(player.getState()).toMatchObject({ isPlaying: false, isScrubbing: true });
+
+    player.seekToTime(300);
+    player.seekToTime(400);
+    player.runFrames(0);
+    expect(player.getState().renderTimesMs).toEqual({ left: 100, right: 300, controls: 100 });
+
+    player.setScrubbing(false);
+    expect(player.getState()).toMatchObject({
+        isScrubbing: false,
+        renderTimesMs: { left: 400, right: 400, controls: 400 },
+    });
 });

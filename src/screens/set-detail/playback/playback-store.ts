@@ -18,6 +18,8 @@ export interface PlaybackState {
      */
     renderTimesMs: RenderTimes;
     isPlaying: boolean;
+    /** A finger is on the slider. */
+    isScrubbing: boolean;
     speed: number;
     actions: PlaybackActions;
 }
@@ -27,7 +29,9 @@ export interface PlaybackActions {
     /** Plays to the end of `span`, then returns to the means. */
     startPlayback: (span: TimeSpan) => void;
     pausePlayback: () => void;
-    seekTo: (timeMs: number) => void;
+    seekToTime: (timeMs: number) => void;
+    /** Pauses playback too. */
+    setScrubbing: (isScrubbing: boolean) => void;
     showMeans: () => void;
     cycleSpeed: () => void;
 }
@@ -50,17 +54,28 @@ export const createPlaybackStore = (): StoreApi<PlaybackState> =>
         let frameRequestId: number | undefined;
         let previousTimestamp: number | undefined;
         let endTimeMs = 0;
-        let frameCount = 0;
+        let renderCount = 0;
+        let hasRenderedInFrame = false;
 
-        const pauseAt = (timeMs: number | null, selectedRep = getState().selectedRep): void => {
+        const pauseAtTime = (timeMs: number | null, changes?: Partial<PlaybackState>): void => {
             if (frameRequestId !== undefined) cancelAnimationFrame(frameRequestId);
             frameRequestId = undefined;
+            hasRenderedInFrame = false;
             setState({
                 isPlaying: false,
-                selectedRep,
+                isScrubbing: false,
                 timeMs,
                 renderTimesMs: createRenderTimes(timeMs),
+                ...changes,
             });
+        };
+
+        const advanceRenderTimes = (timeMs: number): RenderTimes => {
+            const { renderTimesMs } = getState();
+            if (hasRenderedInFrame) return renderTimesMs;
+            hasRenderedInFrame = true;
+            const renderGroup = RENDER_GROUPS[renderCount++ % RENDER_GROUPS.length];
+            return { ...renderTimesMs, [renderGroup]: timeMs };
         };
 
         const handleFrame = (timestamp: number): void => {
@@ -68,20 +83,21 @@ export const createPlaybackStore = (): StoreApi<PlaybackState> =>
             const elapsedMs = isPlaying ? timestamp - (previousTimestamp ?? timestamp) : 0;
             previousTimestamp = timestamp;
             const timeMs = (state.timeMs ?? 0) + elapsedMs * speed;
-            if (isPlaying && timeMs > endTimeMs) return pauseAt(null);
+            if (isPlaying && timeMs > endTimeMs) return pauseAtTime(null);
 
-            const renderGroup = RENDER_GROUPS[frameCount++ % RENDER_GROUPS.length];
-            const renderTimesMs = { ...state.renderTimesMs, [renderGroup]: timeMs };
+            const renderTimesMs = advanceRenderTimes(timeMs);
+            hasRenderedInFrame = false;
             const needsFrame =
                 isPlaying || RENDER_GROUPS.some((group) => renderTimesMs[group] !== timeMs);
             frameRequestId = needsFrame ? requestAnimationFrame(handleFrame) : undefined;
-            setState({ timeMs, renderTimesMs });
+            if (renderTimesMs !== state.renderTimesMs) setState({ timeMs, renderTimesMs });
         };
 
-        const moveTo = (timeMs: number, isPlaying: boolean): void => {
+        // The slider renders itself on each move, and the frame's render group shares that commit.
+        const moveToTime = (timeMs: number, isPlaying: boolean): void => {
             previousTimestamp = undefined;
             frameRequestId ??= requestAnimationFrame(handleFrame);
-            setState({ isPlaying, timeMs });
+            setState({ isPlaying, timeMs, renderTimesMs: advanceRenderTimes(timeMs) });
         };
 
         const startPlayback = ({ startT, endT }: TimeSpan): void => {
@@ -89,7 +105,8 @@ export const createPlaybackStore = (): StoreApi<PlaybackState> =>
             // A rep that was just selected rests at its bottom position, and plays in full.
             const canResume = timeMs !== null && timeMs < endT && timeMs !== selectedRep?.bottomT;
             endTimeMs = endT;
-            moveTo(canResume ? timeMs : startT, true);
+            setState({ isScrubbing: false });
+            moveToTime(canResume ? timeMs : startT, true);
         };
 
         return {
@@ -97,13 +114,15 @@ export const createPlaybackStore = (): StoreApi<PlaybackState> =>
             timeMs: null,
             renderTimesMs: createRenderTimes(null),
             isPlaying: false,
+            isScrubbing: false,
             speed: SPEEDS[0],
             actions: {
-                selectRep: (rep) => pauseAt(rep && rep.bottomT, rep),
+                selectRep: (rep) => pauseAtTime(rep && rep.bottomT, { selectedRep: rep }),
                 startPlayback,
-                pausePlayback: () => pauseAt(getState().timeMs),
-                seekTo: (timeMs) => moveTo(timeMs, false),
-                showMeans: () => pauseAt(null),
+                pausePlayback: () => pauseAtTime(getState().timeMs),
+                seekToTime: (timeMs) => moveToTime(timeMs, false),
+                setScrubbing: (isScrubbing) => pauseAtTime(getState().timeMs, { isScrubbing }),
+                showMeans: () => pauseAtTime(null),
                 cycleSpeed: () =>
                     setState(({ speed }) => ({
                         speed: SPEEDS[(SPEEDS.indexOf(speed) + 1) % SPEEDS.length],

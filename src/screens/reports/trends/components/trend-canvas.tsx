@@ -1,7 +1,7 @@
 import {
+    clampValue,
     convertFromKg,
     type DaySpan,
-    clampValue,
     getDayKey,
     getMonthSpan,
     type MonthKey,

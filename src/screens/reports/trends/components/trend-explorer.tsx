@@ -36,7 +36,7 @@ export const TrendExplorer: FC<TrendCanvasProps & { sets: SessionSet[] }> = ({
     const { formatSetTitle, formatDayAndTime } = useFormat();
     const { describeSeries, formatValue } = useTrendText();
     const { chart, points } = series;
-    const { figure, sentence } = describeSeries(series);
+    const { valueText, sentence } = describeSeries(series);
 
     // The selection follows its set from one chart to the next, and defaults to the last point.
     const [selectedSetId, setSelectedSetId] = useState<string>();
@@ -53,7 +53,7 @@ export const TrendExplorer: FC<TrendCanvasProps & { sets: SessionSet[] }> = ({
         <>
             <View>
                 <Text aria-hidden variant="title">
-                    {figure}
+                    {valueText}
                 </Text>
                 <Text tone="muted">{sentence}</Text>
             </View>

@@ -6,11 +6,12 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { ChartFrame } from '@/components/charts/chart-frame';
+import { getExtent } from '@/components/charts/scale';
 import { useFormat } from '@/hooks/use-format';
 
 import { useChartColor } from '../hooks/use-chart-color';
 import { useTrendText } from '../hooks/use-trend-text';
-import { createPlotLayout, findNearestIndex, getExtent, PLOT_HEIGHT } from '../plot-layout';
+import { createPlotLayout, findNearestIndex, PLOT_HEIGHT } from '../plot-layout';
 import { TrendCanvas, type TrendCanvasProps } from './trend-canvas';
 
 const MARKER_SIZE = 16;

@@ -7,7 +7,7 @@ import type { TrendChart, TrendSeries } from '../trend-series';
 
 interface TrendFinding {
     /** The large answer, such as "52% → 41%". */
-    figure: string;
+    valueText: string;
     sentence: string;
 }
 
@@ -27,7 +27,7 @@ export const useTrendText = (): TrendText => {
             const top = points.reduce((best, point) => (point.value >= best.value ? point : best));
             const load = formatMass(top.value);
             return {
-                figure: load,
+                valueText: load,
                 sentence: t('finding.topLoad', { load, day: formatDate(top.timeMs) }),
             };
         }
@@ -38,7 +38,7 @@ export const useTrendText = (): TrendText => {
             const after = formatPercent(change.meanAfter);
             const split = (chart.axis === 'timeMs' ? formatDate : formatMass)(change.splitAt);
             return {
-                figure: `${before} → ${after}`,
+                valueText: `${before} → ${after}`,
                 sentence: t(`finding.${chart.axis}`, { metric, before, after, split }),
             };
         }
@@ -46,7 +46,7 @@ export const useTrendText = (): TrendText => {
         const mean = formatPercent(getMean(points.map((point) => point.value)));
         const count = points.length;
         return {
-            figure: mean,
+            valueText: mean,
             sentence: t('finding.mean', { metric, mean, count, setCount: formatNumber(count) }),
         };
     };

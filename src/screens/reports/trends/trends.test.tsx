@@ -2,6 +2,11 @@ import { createTestApp } from '@solemap/dev/app/testing';
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 import dayjs from 'dayjs';
 
+import { freezeDate } from '@/storage/testing/storage-fixture';
+
+beforeEach(() => void freezeDate());
+afterEach(() => void jest.useRealTimers());
+
 test('names the load at which a share moves, and lets a screen reader open a set', async () => {
     const app = await createTestApp();
     await app.account.seedSessions(

@@ -11,9 +11,9 @@ import {
     type ZoneName,
 } from '@solemap/core';
 
-import type { Interval } from '@/components/charts/scale';
+import { getExtent, type Interval } from '@/components/charts/scale';
 
-import { MAX_DISTINCT_REP_COUNT } from '../layout';
+import { MAX_DISTINCT_REP_COUNT } from './layout';
 
 /** About one column per two points of the plot, which is the width of a line. */
 const COLUMN_COUNT = 160;
@@ -70,8 +70,7 @@ export const getZoneGraphData = (
     const lines = mapZones((zone): ZoneLine => {
         const polylines = downsampleSeries(channels, series[zone], span, COLUMN_COUNT);
         const shares = polylines.flat().map((point) => point.y);
-        const shareRange: Interval | null =
-            shares.length === 0 ? null : [Math.min(...shares), Math.max(...shares)];
+        const shareRange = shares.length === 0 ? null : getExtent(shares);
         if (isAveraged) {
             const means = averageSeries(channels, series[zone], repBoundaries, MAX_MEAN_COUNT);
             return { polylines: [means], backgroundPolylines: polylines, shareRange };
