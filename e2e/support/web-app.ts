@@ -5,7 +5,7 @@ import { join } from 'node:path';
 
 import express from 'express';
 
-import { listenOnLoopback } from './loopback';
+import { listenOnLoopback } from '../../dev/server/addresses';
 import { ARTIFACTS_DIRECTORY, ROOT_DIRECTORY } from './paths';
 
 /** Exports the dev entry's production web bundle and serves it as a single-page app. */
