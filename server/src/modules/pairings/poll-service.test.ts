@@ -8,7 +8,7 @@ afterEach(() => vi.restoreAllMocks());
 describe.each(STORAGE_KINDS)('the workout poll on %s storage', (kind) => {
     const startServer = setUpServer(kind);
 
-    const startWorkout = async () => {
+    const createWorkoutFixture = async () => {
         const server = await startServer();
         const { user, kiosk } = server;
         const { id: pairingId } = await user.scanKiosk(kiosk, { mode: 'pt', loadKg: 60 });
@@ -29,7 +29,7 @@ describe.each(STORAGE_KINDS)('the workout poll on %s storage', (kind) => {
     });
 
     it('answers 204 at the timeout without reading a session or writing a heartbeat', async () => {
-        const { storage, sendPoll, clock } = await startWorkout();
+        const { storage, sendPoll, clock } = await createWorkoutFixture();
         const listSessions = vi.spyOn(storage.repositories.sessions, 'listWorkoutSessions');
         const setHeartbeat = vi.spyOn(storage.repositories.pairings, 'setPhoneHeartbeat');
         clock.advanceTime(29_999);
@@ -40,14 +40,14 @@ describe.each(STORAGE_KINDS)('the workout poll on %s storage', (kind) => {
     });
 
     it('keeps the cursor when only the heartbeat changes', async () => {
-        const { user, pairingId, sendPoll, clock } = await startWorkout();
+        const { user, pairingId, sendPoll, clock } = await createWorkoutFixture();
         clock.advanceTime(MINUTE_MS);
         await user.patch(`/pairings/${pairingId}`, { loadKg: 60 });
         expect(await getOutcome(sendPoll(0))).toBe('204');
     });
 
     it('changes the cursor when the pairing expires', async () => {
-        const { sendPoll, clock } = await startWorkout();
+        const { sendPoll, clock } = await createWorkoutFixture();
         clock.advanceTime(10 * MINUTE_MS);
         expect((await sendPoll(0)).body.pairing.state).toBe('expired');
     });
@@ -90,7 +90,7 @@ describe.each(STORAGE_KINDS)('the workout poll on %s storage', (kind) => {
             { pairing: { endReason: 'kiosk' } },
         ],
     ])('returns from waiting at %s', async (_, applyChange, expected) => {
-        const workout = await startWorkout();
+        const workout = await createWorkoutFixture();
         const findPairing = vi.spyOn(workout.storage.repositories.pairings, 'findLatestPairing');
         const poll = workout.sendPoll(3000);
         await vi.waitFor(() => expect(findPairing).toHaveResolved(), {
@@ -104,7 +104,7 @@ describe.each(STORAGE_KINDS)('the workout poll on %s storage', (kind) => {
     });
 
     it('sends no snapshot to a token that was revoked while it waited', async () => {
-        const { storage, user, sendPoll } = await startWorkout();
+        const { storage, user, sendPoll } = await createWorkoutFixture();
         const { findLatestPairing } = storage.repositories.pairings;
         vi.spyOn(storage.repositories.pairings, 'findLatestPairing').mockImplementationOnce(
             async (userId) => {
@@ -118,7 +118,7 @@ describe.each(STORAGE_KINDS)('the workout poll on %s storage', (kind) => {
     });
 
     it('sees a change that is committed between its read and its wait', async () => {
-        const { storage, kiosk, pairingId, sendPoll } = await startWorkout();
+        const { storage, kiosk, pairingId, sendPoll } = await createWorkoutFixture();
         const { findLatestPairing } = storage.repositories.pairings;
         vi.spyOn(storage.repositories.pairings, 'findLatestPairing').mockImplementationOnce(
             async (userId) => {
@@ -132,7 +132,7 @@ describe.each(STORAGE_KINDS)('the workout poll on %s storage', (kind) => {
     });
 
     it('answers 204 without its timer when the server closes', async () => {
-        const { app, storage, sendPoll } = await startWorkout();
+        const { app, storage, sendPoll } = await createWorkoutFixture();
         const isSubscribed = new Promise((resolve) =>
             vi.spyOn(storage.changeNotifier, 'subscribeToChanges').mockImplementation(() => {
                 vi.spyOn(globalThis, 'setTimeout').mockImplementationOnce(() => undefined);
@@ -149,7 +149,7 @@ describe.each(STORAGE_KINDS)('the workout poll on %s storage', (kind) => {
     });
 
     it('refuses a timeoutMs over 3000', async () => {
-        const { sendPoll } = await startWorkout();
+        const { sendPoll } = await createWorkoutFixture();
         expect((await sendPoll(3001)).body.fields).toMatchObject([{ path: 'timeoutMs' }]);
     });
 });

@@ -1,3 +1,4 @@
+import type { SetListQuery, UpdateSetRequest } from '@solemap/core';
 import {
     and,
     count,
@@ -9,8 +10,6 @@ import {
     sql,
 } from 'drizzle-orm';
 import { alias, QueryBuilder } from 'drizzle-orm/pg-core';
-
-import type { SetListQuery, UpdateSetRequest } from '@solemap/core';
 
 import { type Database, getFirstRow, prepareLazily } from '../../db/database';
 import { sessions, setFrames, type SetRow, sets } from '../../db/schema';

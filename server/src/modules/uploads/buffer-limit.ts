@@ -1,8 +1,7 @@
 import type { IncomingHttpHeaders } from 'node:http';
 
-import type { onRequestHookHandler } from 'fastify';
-
 import { MAX_UPLOAD_BYTES } from '@solemap/core';
+import type { onRequestHookHandler } from 'fastify';
 
 import { ApiError } from '../../api-error';
 

@@ -1,6 +1,3 @@
-import { Ajv, type ErrorObject } from 'ajv';
-import * as z from 'zod';
-
 import {
     type FieldError,
     findMeasurementError,
@@ -9,6 +6,8 @@ import {
     setUploadSchema,
     toFrameChannels,
 } from '@solemap/core';
+import { Ajv, type ErrorObject } from 'ajv';
+import * as z from 'zod';
 
 import { createValidationError } from '../../api-error';
 

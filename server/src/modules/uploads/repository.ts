@@ -1,6 +1,5 @@
-import { and, eq, sql } from 'drizzle-orm';
-
 import type { UploadReceipt } from '@solemap/core';
+import { and, eq, sql } from 'drizzle-orm';
 
 import { type Database, getFirstRow, prepareLazily } from '../../db/database';
 import { isUniqueViolation } from '../../db/errors';

@@ -32,8 +32,9 @@ export const createUploadService = ({
         if (state?.receipt) return { receipt: state.receipt, isRepeat: true };
 
         const pairing = requireFound(state?.pairing);
-        if (!pairing.mode)
+        if (!pairing.mode) {
             throw new ApiError('pairing_ended', { message: 'The pairing was never active' });
+        }
         const now = clock.now();
         const recordedAt = resolveRecordedAt(pairing, upload.recordedAt, now);
         const violation = await findTimingViolation(repositories, pairing, recordedAt, now);
