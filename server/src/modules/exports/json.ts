@@ -5,7 +5,14 @@ import type { MeasuredSet, User } from '@solemap/core';
 import type { Repositories } from '../../dependencies';
 import { decompressFrames } from '../records/compressed-frames';
 import { toSetSummary, toTrainingSession } from '../records/mappers';
-import { type ExportedSet, iterateSessions, iterateSets } from './history';
+import type { SessionRecord } from '../records/session-repository';
+import { type ExportedSet, openSessions, openSets } from './history';
+
+interface ExportContent {
+    user: User;
+    sessions: AsyncIterable<SessionRecord>;
+    sets: AsyncIterable<ExportedSet>;
+}
 
 /** A suspended generator keeps its locals alive, so the frame objects must not be among them. */
 const serializeSet = (record: ExportedSet, compressedFrames: Buffer): Buffer => {
@@ -18,19 +25,19 @@ const serializeSet = (record: ExportedSet, compressedFrames: Buffer): Buffer => 
 
 async function* iterateChunks(
     repositories: Repositories,
-    user: User,
+    { user, sessions, sets }: ExportContent,
     now: Date,
 ): AsyncGenerator<string | Buffer> {
     yield `{"user":${JSON.stringify(user)},"sessions":[`;
     let separator = '';
-    for await (const record of iterateSessions(repositories, user.id)) {
+    for await (const record of sessions) {
         yield separator + JSON.stringify(toTrainingSession(record, now));
         separator = ',';
     }
 
     yield '],"sets":[';
     separator = '';
-    for await (const record of iterateSets(repositories, user.id)) {
+    for await (const record of sets) {
         const compressedFrames = await repositories.sets.findCompressedFrames(user.id, record.id);
         // The set was deleted after its page was read.
         if (!compressedFrames) continue;
@@ -42,5 +49,13 @@ async function* iterateChunks(
 }
 
 /** A byte stream applies backpressure by size, so it holds the frames of one set at a time. */
-export const createJsonStream = (repositories: Repositories, user: User, now: Date): Readable =>
-    Readable.from(iterateChunks(repositories, user, now), { objectMode: false });
+export const createJsonStream = async (
+    repositories: Repositories,
+    user: User,
+    now: Date,
+): Promise<Readable> => {
+    const sessions = await openSessions(repositories, user.id);
+    const sets = await openSets(repositories, user.id);
+    const chunks = iterateChunks(repositories, { user, sessions, sets }, now);
+    return Readable.from(chunks, { objectMode: false });
+};

@@ -117,7 +117,9 @@ describe.each(STORAGE_KINDS)('exports on %s storage', (kind) => {
     });
 
     it.each(['csv', 'json'])('aborts a %s download whose query fails midway', async (format) => {
-        const { app, user, storage } = await startServer({ logLevel: 'silent' });
+        const { app, user, kiosk, storage } = await startServer({ logLevel: 'silent' });
+        await kiosk.storeSet((await user.scanKiosk(kiosk)).id);
+        const readPage = storage.repositories.exports.listSetPage;
         const url =
             (await app.listen({ host: '127.0.0.1', port: 0 })) +
             (await user.createExportPath(format));
@@ -125,27 +127,31 @@ describe.each(STORAGE_KINDS)('exports on %s storage', (kind) => {
         const query = new Promise((_, reject) => (rejectQuery = reject));
         const listSetPage = vi
             .spyOn(storage.repositories.exports, 'listSetPage')
+            .mockImplementationOnce(readPage)
             .mockReturnValue(query);
 
         const response = await fetch(url, { headers: { 'accept-encoding': 'identity' } });
-        await vi.waitFor(() => expect(listSetPage).toHaveBeenCalled(), 10_000);
+        await vi.waitFor(() => expect(listSetPage).toHaveBeenCalledTimes(2), 10_000);
         rejectQuery(new Error('read ECONNRESET'));
 
         await expect(response.text()).rejects.toThrow('terminated');
     });
 
-    it.each(['csv', 'json'])('answers 503 if a %s query fails before any byte', async (format) => {
-        const { app, user, storage } = await startServer({ logLevel: 'silent' });
-        const origin = await app.listen({ host: '127.0.0.1', port: 0 });
-        vi.spyOn(storage.repositories.exports, 'listSetPage').mockRejectedValue(
-            new DrizzleQueryError('select', [], new Error('read ECONNRESET')),
-        );
+    it.each(['csv', 'json'])(
+        'answers 503 if the first page of a %s export fails',
+        async (format) => {
+            const { app, user, storage } = await startServer({ logLevel: 'silent' });
+            const origin = await app.listen({ host: '127.0.0.1', port: 0 });
+            vi.spyOn(storage.repositories.exports, 'listSetPage').mockRejectedValue(
+                new DrizzleQueryError('select', [], new Error('read ECONNRESET')),
+            );
 
-        const response = await fetch(origin + (await user.createExportPath(format)));
+            const response = await fetch(origin + (await user.createExportPath(format)));
 
-        expect(response.headers.get('content-disposition')).toBeNull();
-        expect(await response.json()).toMatchObject({ code: 'unavailable' });
-    });
+            expect(response.headers.get('content-disposition')).toBeNull();
+            expect(await response.json()).toMatchObject({ code: 'unavailable' });
+        },
+    );
 
     it('answers 404 after 5 minutes, and once the token family is revoked', async () => {
         const { anonymous, user, clock } = await startServer();

@@ -9,7 +9,7 @@ import { addMs, MINUTE_MS } from '../../time';
 import { toUser } from '../accounts/account-service';
 import { lockPrincipal, type Principal } from '../accounts/token-service';
 import { createCsvStream } from './csv';
-import { iterateSets } from './history';
+import { openSets } from './history';
 import { createJsonStream } from './json';
 
 const LINK_LIFETIME_MS = 5 * MINUTE_MS;
@@ -44,9 +44,9 @@ export const createExportService = ({
 
         const { format, userId } = link;
         if (format === 'csv') {
-            return { format, stream: createCsvStream(iterateSets(repositories, userId)) };
+            return { format, stream: createCsvStream(await openSets(repositories, userId)) };
         }
         const user = toUser(requireFound(await repositories.users.findUser(userId)));
-        return { format, stream: createJsonStream(repositories, user, now) };
+        return { format, stream: await createJsonStream(repositories, user, now) };
     },
 });
