@@ -1,5 +1,5 @@
 import { type Mode, type SessionSet, sumTotals } from '@solemap/core';
-import type { FC } from 'react';
+import { type FC, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
@@ -8,6 +8,9 @@ import { Heading } from '@/components/primitives/heading';
 import { SetRow } from '@/components/sets/set-row';
 import { useFormat } from '@/hooks/use-format';
 import { joinFacts } from '@/locale/join-facts';
+
+/** About what fits under the newest set. The other rows render once Live is on screen. */
+const INITIAL_ROW_COUNT = 4;
 
 const styles = StyleSheet.create((theme) => ({
     heading: { padding: theme.space(1) },
@@ -24,6 +27,7 @@ export const EarlierSets: FC<EarlierSetsProps> = ({ sets, mode }) => {
     const { t } = useTranslation();
     const { formatMass } = useFormat();
     const { setCount, volumeKg } = sumTotals(sets);
+    const rowCount = useDeferredValue(Infinity, INITIAL_ROW_COUNT);
 
     if (setCount === 0) return null;
     return (
@@ -37,9 +41,12 @@ export const EarlierSets: FC<EarlierSetsProps> = ({ sets, mode }) => {
                     )}
                 </Heading>
             ) : null}
-            {[...sets].reverse().map((set) => (
-                <SetRow key={set.id} set={set} listKind="session" />
-            ))}
+            {sets
+                .slice(-rowCount)
+                .reverse()
+                .map((set) => (
+                    <SetRow key={set.id} set={set} listKind="session" />
+                ))}
         </View>
     );
 };
