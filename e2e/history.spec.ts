@@ -12,6 +12,7 @@ import {
     openTab,
     readStorage,
     test,
+    waitForInteractiveScreen,
 } from './support';
 
 const SESSIONS = [
@@ -27,6 +28,7 @@ const SESSIONS = [
 
 const swipeLeft = async (row: Locator) => {
     await row.scrollIntoViewIfNeeded();
+    await waitForInteractiveScreen(row.page());
     const { x, y, width, height } = (await row.boundingBox())!;
     const { mouse } = row.page();
     await mouse.move(x + width - 20, y + height / 2);

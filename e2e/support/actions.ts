@@ -2,6 +2,10 @@ import { expect, type Page } from '@playwright/test';
 
 import { getButton, getField } from './locators';
 
+/** A locator's `click` waits for this by itself. Input at coordinates does not. */
+export const waitForInteractiveScreen = (page: Page): Promise<void> =>
+    page.getByTestId('double-tap-guard').waitFor({ state: 'detached' });
+
 export const openTab = (page: Page, name: string): Promise<void> =>
     page.getByRole('tab', { name }).click();
 

@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native-unistyles';
 import { useIsOverlayOpen } from '@/components/overlays/overlay-state';
 import { useAuthStore } from '@/stores/auth';
 
+import { DoubleTapGuard } from './double-tap-guard';
 import { useStackOptions } from './use-stack-options';
 
 const styles = StyleSheet.create({
@@ -27,6 +28,7 @@ export const RootNavigator: FC = () => {
                     <Stack.Screen name="(auth)" />
                 </Stack.Protected>
             </Stack>
+            <DoubleTapGuard />
         </View>
     );
 };
