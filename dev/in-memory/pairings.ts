@@ -68,6 +68,10 @@ export const createPairingRepositories = (
             },
             findPairingByRequest: async (userId, requestId) =>
                 findLastRecord((row) => row.userId === userId && row.requestId === requestId),
+            findPairedKiosk: async (userId, pairingId) => {
+                const row = tables.pairings.get(pairingId);
+                return row?.userId === userId ? tables.kiosks.getRow(row.kioskId) : undefined;
+            },
             findKioskPairing: async (kioskId, pairingId) =>
                 tables.pairings.findRow((row) => row.id === pairingId && row.kioskId === kioskId),
             findUnendedKioskPairing: async (kioskId) => {

@@ -6,11 +6,13 @@ import { ApiError } from '../../api-error';
 import type { KioskRow } from '../../db/schema';
 import type { Dependencies, Repositories } from '../../dependencies';
 import { generateNonce, generateSecret, hashText } from '../../secrets';
-import { addMs, getElapsedMs, MINUTE_MS, SECOND_MS } from '../../time';
+import { addMs, getElapsedMs, SECOND_MS } from '../../time';
 import { endPairing } from '../pairings/lifecycle';
 
 const NONCE_LIFETIME_MS = 60 * SECOND_MS;
-const LAST_SEEN_RESOLUTION_MS = MINUTE_MS;
+
+/** The minimum interval between two writes of a kiosk's `lastSeenAt`. */
+export const LAST_SEEN_RESOLUTION_MS = 15 * SECOND_MS;
 
 export interface KioskCredentials {
     id: string;

@@ -3,6 +3,7 @@ import { and, desc, eq, getTableColumns, gt, isNull, or, type SQL, sql } from 'd
 import { createBatchLookup } from '../../db/batch-lookup';
 import { type Database, getFirstRow, prepareLazily } from '../../db/database';
 import {
+    type KioskRow,
     kiosks,
     type PairingRow,
     pairings,
@@ -29,6 +30,10 @@ export interface PairingRepository {
     lockUnendedPairings(...owners: PairingOwner[]): Promise<PairingRow[]>;
     findLatestPairing(userId: string): Promise<LatestPairingRecord | undefined>;
     findPairingByRequest(userId: string, requestId: string): Promise<PairingRecord | undefined>;
+    findPairedKiosk(
+        userId: string,
+        pairingId: string,
+    ): Promise<Pick<KioskRow, 'lastSeenAt'> | undefined>;
     findKioskPairing(kioskId: string, pairingId: string): Promise<PairingRow | undefined>;
     findUnendedKioskPairing(kioskId: string): Promise<KioskPairingRecord | undefined>;
     findNextKioskPairing(pairing: PairingRow): Promise<PairingRow | undefined>;
@@ -54,6 +59,19 @@ export const createPairingRepository = (db: Database): PairingRepository => {
                 ),
             )
             .prepare('find_kiosk_pairing'),
+    );
+    const getPairedKioskStatement = prepareLazily(() =>
+        db
+            .select({ lastSeenAt: kiosks.lastSeenAt })
+            .from(pairings)
+            .innerJoin(kiosks, isPairingKiosk)
+            .where(
+                and(
+                    eq(pairings.id, sql.placeholder('pairingId')),
+                    eq(pairings.userId, sql.placeholder('userId')),
+                ),
+            )
+            .prepare('find_paired_kiosk'),
     );
     const getHeartbeatStatement = prepareLazily(() => {
         const now = sql`${sql.placeholder('now')}`;
@@ -127,6 +145,8 @@ export const createPairingRepository = (db: Database): PairingRepository => {
                 .innerJoin(kiosks, isPairingKiosk)
                 .where(and(eq(pairings.requestId, requestId), isOwnedBy({ userId })))
                 .then(getFirstRow),
+        findPairedKiosk: (userId, pairingId) =>
+            getPairedKioskStatement().execute({ userId, pairingId }).then(getFirstRow),
         findKioskPairing: (kioskId, pairingId) =>
             getKioskPairingStatement().execute({ kioskId, pairingId }).then(getFirstRow),
         findUnendedKioskPairing: createBatchLookup(db, {

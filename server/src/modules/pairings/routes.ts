@@ -1,6 +1,7 @@
 import {
     activePairingResponseSchema,
     createPairingRequestSchema,
+    kioskConnectionSchema,
     MAX_POLL_TIMEOUT_MS,
     pairingSchema,
     updatePairingRequestSchema,
@@ -68,6 +69,19 @@ export const pairingRoutes: RoutePlugin = async (app, { services }) => {
             if (query.timeoutMs === MAX_POLL_TIMEOUT_MS) idlePolls.markIdle(request);
             return reply.code(204).send();
         },
+    );
+
+    app.get(
+        '/pairings/:id/kiosk',
+        {
+            config: { isPolled: true },
+            schema: {
+                summary: "Read whether a pairing's kiosk is online",
+                params: idParamsSchema,
+                response: { 200: kioskConnectionSchema },
+            },
+        },
+        ({ principal, params }) => pairings.getKioskConnection(principal.userId, params.id),
     );
 
     app.patch(

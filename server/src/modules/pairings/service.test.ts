@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 
 import { getInstant, getOutcome, setUpServer, STORAGE_KINDS } from '../../../testing';
-import { MINUTE_MS } from '../../time';
+import { MINUTE_MS, SECOND_MS } from '../../time';
 
 describe.each(STORAGE_KINDS)('pairings on %s storage', (kind) => {
     const startServer = setUpServer(kind);
@@ -43,6 +43,25 @@ describe.each(STORAGE_KINDS)('pairings on %s storage', (kind) => {
                 displayName: 'Lifter',
             },
         });
+    });
+
+    it('reports the kiosk as offline 30 s after it was last seen, with the same cursor', async () => {
+        const { user, kiosk, clock } = await startServer();
+        const { id } = await user.scanKiosk(kiosk);
+        const { cursor } = await user.pollWorkout();
+        const fetchConnection = async () => (await user.get(`/pairings/${id}/kiosk`)).body;
+
+        clock.advanceTime(15 * SECOND_MS);
+        await kiosk.get('/kiosk/pairing');
+        clock.advanceTime(30 * SECOND_MS - 1);
+        expect(await fetchConnection()).toEqual({ isOnline: true });
+
+        clock.advanceTime(1);
+        expect(await fetchConnection()).toEqual({ isOnline: false });
+        expect((await user.pollWorkout()).cursor).toBe(cursor);
+
+        await kiosk.get('/kiosk/pairing');
+        expect(await fetchConnection()).toEqual({ isOnline: true });
     });
 
     it('keeps the first end of a pairing that is ended twice', async () => {

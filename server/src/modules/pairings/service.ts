@@ -1,5 +1,6 @@
 import type {
     CreatePairingRequest,
+    KioskConnection,
     KioskStatus,
     Pairing,
     UpdatePairingRequest,
@@ -7,7 +8,9 @@ import type {
 
 import { ApiError, requireFound } from '../../api-error';
 import type { Dependencies } from '../../dependencies';
+import { getElapsedMs } from '../../time';
 import type { Principal } from '../accounts/token-service';
+import { LAST_SEEN_RESOLUTION_MS } from '../kiosks/service';
 import {
     endPairing,
     getEndedAt,
@@ -19,6 +22,8 @@ import {
 import type { PairingOwner } from './repository';
 import { applyScan } from './scan';
 
+const KIOSK_OFFLINE_TIMEOUT_MS = 2 * LAST_SEEN_RESOLUTION_MS;
+
 interface PairingService {
     createPairing(principal: Principal, request: CreatePairingRequest): Promise<Pairing>;
     updatePairing(
@@ -27,6 +32,7 @@ interface PairingService {
         request: UpdatePairingRequest,
     ): Promise<Pairing>;
     getOpenPairing(userId: string): Promise<Pairing | null>;
+    getKioskConnection(userId: string, pairingId: string): Promise<KioskConnection>;
     closePairing(owner: PairingOwner, pairingId: string): Promise<void>;
     getKioskStatus(kioskId: string): Promise<KioskStatus>;
     receiveKioskHeartbeat(kioskId: string, pairingId: string): Promise<void>;
@@ -74,6 +80,14 @@ export const createPairingService = ({
         const record = await repositories.pairings.findLatestPairing(userId);
         const now = clock.now();
         return record && !getEndedAt(record, now) ? toPairing(record, now) : null;
+    },
+
+    getKioskConnection: async (userId, pairingId) => {
+        const { lastSeenAt } = requireFound(
+            await repositories.pairings.findPairedKiosk(userId, pairingId),
+        );
+        const elapsedMs = lastSeenAt ? getElapsedMs(lastSeenAt, clock.now()) : Infinity;
+        return { isOnline: elapsedMs < KIOSK_OFFLINE_TIMEOUT_MS };
     },
 
     closePairing: async (owner, pairingId) => {
