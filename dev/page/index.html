@@ -29,6 +29,10 @@
                         <p id="headline" class="headline"></p>
                         <p id="load" class="load" hidden></p>
                         <p id="instruction" class="instruction"></p>
+                        <p id="offline-notice" class="instruction offline" hidden>
+                            Offline: this kiosk cannot take a new lifter or a new load. Wait until
+                            it is back before you scan.
+                        </p>
                     </div>
                     <button id="unlink" type="button" hidden>Not you? Unlink</button>
                 </div>

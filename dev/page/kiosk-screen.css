@@ -77,6 +77,10 @@
     font-size: 17px;
 }
 
+.instruction.offline {
+    color: var(--warning);
+}
+
 .kiosk-code {
     display: grid;
     grid-area: 1 / 2 / 3;

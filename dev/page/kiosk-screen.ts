@@ -37,6 +37,7 @@ export const renderPairing = (pairing: KioskState['pairing']): void => {
 export const renderConnection = (isConnected: boolean): void => {
     setText('connection', isConnected ? 'Online' : 'Offline: sets are kept and sent later');
     getElement('connection').classList.toggle('offline', !isConnected);
+    getElement('offline-notice').hidden = isConnected;
 };
 
 export const renderNonce = async (nonce: KioskNonce | null): Promise<void> => {
