@@ -126,12 +126,18 @@ export const applySessionUpdate = (session: TrainingSession): void =>
     updateSessionCopies(session.id, session.sets, () => session);
 
 /** Refetches the queries that list `sessions` or their sets. */
-export const invalidateSessions = (sessions: TrainingSession[]): void => {
+export const invalidateSessions = (sessions: Pick<TrainingSession, 'id' | 'sets'>[]): void => {
     if (sessions.length === 0) return;
     const sessionIds = [...new Set(sessions.map((session) => session.id))];
     [
         ...RECENT_SET_KEYS,
-        ...listSetMonths(listSessionSets(sessions)).map(queryKeys.month),
+        ...listSetMonths(sessions.flatMap((session) => session.sets)).map(queryKeys.month),
         ...sessionIds.map(queryKeys.session),
     ].forEach(invalidateCachedData);
+};
+
+/** Refetches `sets` and their lists after a failed mutation, which the server may have applied. */
+export const invalidateSets = (sessionId: string, sets: SessionSet[]): void => {
+    invalidateSessions([{ id: sessionId, sets }]);
+    [queryKeys.workout, ...sets.map((set) => queryKeys.set(set.id))].forEach(invalidateCachedData);
 };

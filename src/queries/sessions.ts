@@ -10,10 +10,15 @@ import { ignoreNotFound } from '@/api/errors';
 import { deleteSession, fetchSession, updateSession } from '@/api/records';
 import { readCoachNoteDraft, removeCoachNoteDraft } from '@/stores/coach-note-drafts';
 
-import { createPersistedQuery } from './cache';
+import { createPersistedQuery, invalidateCachedData } from './cache';
 import { STALE_TIME_MS } from './client';
 import { queryKeys } from './keys';
-import { applySessionUpdate, applySetsDeletion, findCachedSession } from './record-cache';
+import {
+    applySessionUpdate,
+    applySetsDeletion,
+    findCachedSession,
+    invalidateSets,
+} from './record-cache';
 
 /** A session that is deleted while it is on screen remains in `data`, with no sets. */
 export const useSession = (sessionId: string): UseQueryResult<TrainingSession> =>
@@ -36,6 +41,7 @@ export const useSaveCoachNote = (
             applySessionUpdate(session);
             if (readCoachNoteDraft(sessionId) === text) removeCoachNoteDraft(sessionId);
         },
+        onError: () => invalidateCachedData(queryKeys.session(sessionId)),
     });
 
 /** `onDeleted` runs before the session leaves the caches, while its caller is still mounted. */
@@ -48,4 +54,5 @@ export const useDeleteSession = (
             onDeleted();
             applySetsDeletion(session.id, session.sets);
         },
+        onError: (_, session) => invalidateSets(session.id, session.sets),
     });

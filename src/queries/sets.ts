@@ -25,7 +25,7 @@ import { createPersistedQuery, getCachedData, type PersistedQuery } from './cach
 import { queryClient } from './client';
 import { queryKeys } from './keys';
 import { removePersistedData } from './persistence';
-import { applySetsDeletion, applySetUpdate, findListedSet } from './record-cache';
+import { applySetsDeletion, applySetUpdate, findListedSet, invalidateSets } from './record-cache';
 
 /** Decoded frames are large and quick to decode again, so they leave memory early. */
 const FRAMES_GC_TIME_MS = 30_000;
@@ -53,6 +53,7 @@ const createFramesQuery = (setId: string): FetchQueryOptions<FrameChannels> => (
     // Frames never change, and the query reads the frame cache when the phone is offline.
     staleTime: 'static',
     networkMode: 'offlineFirst',
+    meta: { isPersisted: false },
     structuralSharing: false,
     gcTime: FRAMES_GC_TIME_MS,
 });
@@ -108,25 +109,31 @@ export const useLatestSet = (exercise: Exercise): UseQueryResult<SetSummary[]> =
         ),
     );
 
-export const useUpdateSet = (
-    setId: string,
-): UseMutationResult<SetSummary, Error, UpdateSetRequest> =>
-    useMutation({
-        mutationFn: (changes: UpdateSetRequest) => updateSet(setId, changes),
-        onSuccess: applySetUpdate,
-    });
-
-interface SetDeletion {
+interface SetTarget {
     sessionId: string;
     set: SessionSet;
 }
 
-/** `onDeleted` runs before the set leaves the caches, while its caller is still mounted. */
-export const useDeleteSet = (onDeleted: () => void): UseMutationResult<void, Error, SetDeletion> =>
+export const useUpdateSet = ({
+    sessionId,
+    set,
+}: SetTarget): UseMutationResult<SetSummary, Error, UpdateSetRequest> =>
     useMutation({
-        mutationFn: ({ set }: SetDeletion) => deleteSet(set.id).catch(ignoreNotFound),
+        mutationFn: (changes: UpdateSetRequest) => updateSet(set.id, changes),
+        onSuccess: applySetUpdate,
+        onError: (error) => {
+            if (hasErrorCode(error, 'not_found')) applySetsDeletion(sessionId, [set]);
+            invalidateSets(sessionId, [set]);
+        },
+    });
+
+/** `onDeleted` runs before the set leaves the caches, while its caller is still mounted. */
+export const useDeleteSet = (onDeleted: () => void): UseMutationResult<void, Error, SetTarget> =>
+    useMutation({
+        mutationFn: ({ set }: SetTarget) => deleteSet(set.id).catch(ignoreNotFound),
         onSuccess: (_, { sessionId, set }) => {
             onDeleted();
             applySetsDeletion(sessionId, [set]);
         },
+        onError: (_, { sessionId, set }) => invalidateSets(sessionId, [set]),
     });

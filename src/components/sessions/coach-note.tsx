@@ -1,5 +1,5 @@
 import { countCodePoints, MAX_COACH_NOTE_LENGTH } from '@solemap/core';
-import { type FC, useRef } from 'react';
+import { type FC, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type TextInput as NativeTextInput, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
@@ -43,6 +43,15 @@ const CoachNoteEditor: FC<CoachNoteProps & { savedText: string }> = ({ sessionId
     const length = countCodePoints(text);
     const isTooLong = length > MAX_COACH_NOTE_LENGTH;
     const lengths = { length: formatNumber(length), max: formatNumber(MAX_COACH_NOTE_LENGTH) };
+
+    // A save whose response was lost has succeeded once the server's text equals the typed one.
+    const isSavedDespiteError = mutation.isError && text.trim() === savedText;
+    const { reset: resetMutation } = mutation;
+    useEffect(() => {
+        if (!isSavedDespiteError) return;
+        removeCoachNoteDraft(sessionId);
+        resetMutation();
+    }, [isSavedDespiteError, resetMutation, sessionId]);
 
     const handleChangeText = (nextText: string): void => {
         if (mutation.isError) mutation.reset();

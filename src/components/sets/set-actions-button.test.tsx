@@ -47,3 +47,19 @@ test('drops the saved copy of a set that another phone deleted', async () => {
     expect(await screen.findByText('Not found')).toBeOnTheScreen();
     expect(getSavedParts()).toEqual({ hasFrames: false, hasSummary: false });
 });
+
+test('drops a set whose change reveals that another phone deleted it', async () => {
+    const { account, launchSignedIn } = await createTestApp();
+    const [{ id, sets }] = await account.seedSessions([
+        { sets: [{ recordedAt: new Date(2026, 5, 10, 18), loadKg: 60 }] },
+    ]);
+    await launchSignedIn(`/sets/${sets[0].id}`);
+    await pressButton('Set actions');
+    await waitFor(() => expect(hasCachedFrames(sets[0].id)).toBe(true));
+    await account.api.delete(`/sessions/${id}`);
+
+    await pressButton(/Mark as warm-up/);
+
+    expect(await screen.findByText('This set was deleted')).toBeOnTheScreen();
+    expect(hasCachedFrames(sets[0].id)).toBe(false);
+});

@@ -35,7 +35,7 @@ export const SetActionsButton: FC<SetActionsButtonProps> = ({
             {target ? (
                 <>
                     <SetActionsSheet
-                        set={target.set}
+                        {...target}
                         isOpen={overlay === 'sheet'}
                         onDelete={() => setOverlay('deletion')}
                         onClose={closeOverlay}

@@ -21,16 +21,23 @@ import { useUpdateSet } from '@/queries/sets';
 
 interface SetActionsSheetProps {
     set: SessionSet;
+    sessionId: string;
     isOpen: boolean;
     onDelete: () => void;
     onClose: () => void;
 }
 
-export const SetActionsSheet: FC<SetActionsSheetProps> = ({ set, isOpen, onDelete, onClose }) => {
+export const SetActionsSheet: FC<SetActionsSheetProps> = ({
+    set,
+    sessionId,
+    isOpen,
+    onDelete,
+    onClose,
+}) => {
     const { t } = useTranslation(['setActions', 'common']);
     const { formatSetTitle } = useFormat();
     const isOnline = useIsOnline();
-    const update = useUpdateSet(set.id);
+    const update = useUpdateSet({ sessionId, set });
     const offlineHint = isOnline ? undefined : t('common:offline.needsNetwork');
 
     const handleClose = (): void => {

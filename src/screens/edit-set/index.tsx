@@ -13,8 +13,9 @@ export const EditSetScreen: FC = () => {
     const { t } = useTranslation('setActions');
     const { id } = useLocalSearchParams<{ id: string }>();
     const setQuery = useSet(id);
+    const { data: set } = setQuery;
 
-    if (setQuery.data) return <EditSetForm set={toSessionSet(setQuery.data)} />;
+    if (set) return <EditSetForm set={toSessionSet(set)} sessionId={set.sessionId} />;
     return (
         <StackScreen title={t('edit.title')}>
             <QueryFallback query={setQuery} />

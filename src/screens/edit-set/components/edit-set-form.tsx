@@ -21,11 +21,11 @@ import { SetPreview } from '@/components/sets/set-preview';
 import { useFormat } from '@/hooks/use-format';
 import { useUpdateSet } from '@/queries/sets';
 
-export const EditSetForm: FC<{ set: SessionSet }> = ({ set }) => {
+export const EditSetForm: FC<{ set: SessionSet; sessionId: string }> = ({ set, sessionId }) => {
     const { t } = useTranslation(['setActions', 'common']);
     const { unit, formatMass } = useFormat();
     const { loadSchema } = useMassSchemas();
-    const mutation = useUpdateSet(set.id);
+    const mutation = useUpdateSet({ sessionId, set });
     const [initialSet] = useState(set);
 
     // Loads are compared as displayed: retyping 132.3 lb must leave a stored 60 kg as it is.
