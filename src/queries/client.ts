@@ -31,3 +31,9 @@ export const refetchActiveQueries = (): Promise<void> =>
     onlineManager.isOnline()
         ? queryClient.refetchQueries({ type: 'active', fetchStatus: 'idle' })
         : probeServer();
+
+/** Tabs stay mounted, so a tab that gains focus has no mount that would refetch its queries. */
+export const refetchStaleQueries = (): void => {
+    if (!onlineManager.isOnline()) return;
+    void queryClient.refetchQueries({ type: 'active', stale: true, fetchStatus: 'idle' });
+};

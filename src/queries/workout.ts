@@ -3,6 +3,7 @@ import {
     isPairingOpen,
     listSessionSets,
     MAX_POLL_TIMEOUT_MS,
+    type Pairing,
     type SessionSet,
     type TrainingSession,
     type WorkoutSnapshot,
@@ -26,6 +27,17 @@ const EMPTY_WORKOUT: WorkoutSnapshot = { cursor: '', pairing: null, sessions: []
 
 /** TanStack Query reads an interval of 0 as "never". */
 const IMMEDIATE_INTERVAL_MS = 1;
+
+/** A kiosk that was offline uploads its sets late, so a closed pairing is polled for a while. */
+const LATE_UPLOAD_WINDOW_MS = 30 * 60_000;
+const LATE_UPLOAD_INTERVAL_MS = 15_000;
+
+const getPollIntervalMs = (pairing: Pairing | null | undefined): number | false => {
+    if (isPairingOpen(pairing)) return IMMEDIATE_INTERVAL_MS;
+    if (!pairing?.endedAt) return false;
+    const elapsedMs = Date.now() - Date.parse(pairing.endedAt);
+    return elapsedMs < LATE_UPLOAD_WINDOW_MS && LATE_UPLOAD_INTERVAL_MS;
+};
 
 export const getCachedWorkout = (): WorkoutSnapshot =>
     getCachedData<WorkoutSnapshot>(queryKeys.workout) ?? EMPTY_WORKOUT;
@@ -67,7 +79,7 @@ export const useWorkoutSync = (): void => {
         refetchInterval: ({ state }) => {
             if (!isForeground || state.fetchStatus !== 'idle') return false;
             if (state.status === 'error') return RETRY_DELAY_MS;
-            return isPairingOpen(state.data?.pairing) && IMMEDIATE_INTERVAL_MS;
+            return getPollIntervalMs(state.data?.pairing);
         },
     });
 
