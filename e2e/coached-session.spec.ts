@@ -49,7 +49,7 @@ test('a trainer gives a cue, sees what it changed, and exports the sets', async 
 
     const evenSet = await postSet('even');
     await test.step('compare the even set that follows', async () => {
-        await expect(newestSet).toContainText(`set 1: ${forefootSet.toePercent}%`);
+        await expect(newestSet).toContainText(`was ${forefootSet.toePercent}% in set 1`);
         await getExactButton(page, 'Set actions').click();
         await getButton(page, /^Compare/).click();
         const change = `from ${forefootSet.toePercent}% to ${evenSet.toePercent}%`;

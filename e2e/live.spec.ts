@@ -38,7 +38,7 @@ test('keeps the link and every set through leaving Live and a relaunch', async (
 
     await app.launch();
     await getButton(page, 'Linked to Rack 2').click();
-    await expect(newestSet).toContainText(/Toe share · set\s1:\s\d+%/);
+    await expect(newestSet).toContainText(/Toe share · was\s\d+% in set\s1/);
     await expect(getButton(page, /^Set 1 /)).toBeVisible();
     await expectNoAxeViolations(page);
 

@@ -1,5 +1,6 @@
 import {
     findMainDifference,
+    findOneFootFlags,
     findReferenceSet,
     findRepChange,
     type Flag,
@@ -24,13 +25,14 @@ const FLAG_ZONES: Partial<Record<Flag, ZoneName>> = {
     outerRoll: 'outer',
 };
 
-/** The zone that the headline names, or else the one with the largest share. */
-const getLeadingZone = ({ flags, meanShares }: SessionSet): ZoneName =>
-    FLAG_ZONES[flags[0]] ??
+const findHeadlineZone = (set: SessionSet): ZoneName | undefined =>
+    FLAG_ZONES[set.flags[0] ?? findOneFootFlags(set)[0]?.flag];
+
+const getLargestZone = ({ meanShares }: SessionSet): ZoneName =>
     ZONE_NAMES.reduce((maxZone, zone) => (meanShares[zone] > meanShares[maxZone] ? zone : maxZone));
 
 interface SetHighlights {
-    /** A zone's share and the balance. The main difference also quotes the reference set. */
+    /** A zone's share and the balance. The kind that changed more also quotes the reference set. */
     metrics: { value: string; label: string }[];
     repChangeText: string | undefined;
 }
@@ -51,23 +53,29 @@ export const useSetHighlights = (set: SessionSet, session: TrainingSession): Set
             ? t('card.referenceSet', { index, value })
             : t('card.referenceDate', { date: formatRecency(recordedAt), value });
 
-    const createMetric = (metric: ShareMetric): SetHighlights['metrics'][number] => {
+    const createMetric = (
+        metric: ShareMetric,
+        hasChanged: boolean,
+    ): SetHighlights['metrics'][number] => {
         const formatValue = metric === 'leftShare' ? formatShortBalance : formatPercent;
         return {
             value: formatValue(getShareValue(set, metric)),
             label: joinFacts(
                 metric === 'leftShare' ? t('card.balance') : t(`common:share.${metric}`),
                 referenceSet &&
-                    difference?.metric === metric &&
-                    formatReference(referenceSet, formatValue(difference.referenceValue)),
+                    hasChanged &&
+                    formatReference(referenceSet, formatValue(getShareValue(referenceSet, metric))),
             ),
         };
     };
 
-    const zone =
-        difference && difference.metric !== 'leftShare' ? difference.metric : getLeadingZone(set);
+    const changedZone = ZONE_NAMES.find((zoneName) => zoneName === difference?.metric);
+    const zone = findHeadlineZone(set) ?? changedZone ?? getLargestZone(set);
     return {
-        metrics: [createMetric(zone), createMetric('leftShare')],
+        metrics: [
+            createMetric(zone, changedZone !== undefined),
+            createMetric('leftShare', difference?.metric === 'leftShare'),
+        ],
         repChangeText: repChange ? formatRepChange(repChange) : undefined,
     };
 };
