@@ -1,6 +1,7 @@
 import type { CreatePairingRequest, KioskNonce, Pairing, UploadReceipt } from '@solemap/core';
 import type { AxiosInstance } from 'axios';
 
+import type { KioskSwitches } from '../kiosk/kiosk-simulator';
 import type { SetRequest } from '../server/kiosk-routes';
 import type { TestAccount } from './account';
 import { createApiClient } from './api-client';
@@ -30,6 +31,11 @@ export class KioskDriver {
     /** By default, 5 reps at the pairing's load. */
     async postSet(request: SetRequest = {}): Promise<UploadReceipt> {
         return (await this.api.post('/sets', request)).data;
+    }
+
+    /** Resolves once the kiosk has tried to read its pairing and to send its queued uploads. */
+    async setSwitches(switches: Partial<KioskSwitches>): Promise<void> {
+        await this.api.patch('/switches', switches);
     }
 
     async endPairing(): Promise<void> {

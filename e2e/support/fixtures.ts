@@ -95,6 +95,8 @@ export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
     },
     server: async ({ databaseUrl, clock }, use) => {
         const server = await startDevServer({ databaseUrl, clock, port: 0 });
+        // Without a request after a jump in time, the kiosk would count as offline.
+        clock.onServerTimeChange = () => new KioskDriver(server.url).setSwitches({});
         await use(server);
         await server.close();
         await runQuery(databaseUrl, TRUNCATE_TABLES_SQL);

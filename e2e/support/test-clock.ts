@@ -5,6 +5,8 @@ import { FakeClock } from '../../dev/fake-clock';
 /** Moves the server's and the browser's clocks together. Both run at real speed in between. */
 export class TestClock {
     readonly serverClock = new FakeClock();
+    /** Runs after the server's clock has moved, and before the browser's. */
+    onServerTimeChange?: () => Promise<void>;
 
     constructor(private readonly context: BrowserContext) {}
 
@@ -14,12 +16,14 @@ export class TestClock {
 
     async setTime(instant: Date | string): Promise<void> {
         this.serverClock.setTime(instant);
+        await this.onServerTimeChange?.();
         await this.context.clock.setSystemTime(instant);
     }
 
     /** Each browser timer that falls due fires once, as when a phone wakes from sleep. */
     async advanceTime(durationMs: number): Promise<void> {
         this.serverClock.advanceTime(durationMs);
+        await this.onServerTimeChange?.();
         await this.context.clock.fastForward(durationMs);
     }
 }

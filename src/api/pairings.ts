@@ -1,5 +1,6 @@
 import type {
     CreatePairingRequest,
+    KioskConnection,
     Pairing,
     UpdatePairingRequest,
     WorkoutSnapshot,
@@ -21,6 +22,12 @@ export const updatePairing = async (
 export const endPairing = async (pairingId: string): Promise<void> => {
     await getAuthorizedClient().delete(`/pairings/${pairingId}`);
 };
+
+export const fetchKioskConnection = async (
+    pairingId: string,
+    signal?: AbortSignal,
+): Promise<KioskConnection> =>
+    (await getAuthorizedClient().get(`/pairings/${pairingId}/kiosk`, { signal })).data;
 
 /** Resolves to `null` when nothing changed since the cursor `since` within `timeoutMs`. */
 export const pollWorkout = async (

@@ -4,12 +4,12 @@ import type { Exercise, MonthKey } from '@solemap/core';
 export const queryKeys = {
     user: ['user'],
     workout: ['workout'],
+    kioskConnection: (pairingId: string): readonly string[] => ['kioskConnection', pairingId],
     recentSets: ['recentSets'],
     latestSet: (exercise: Exercise): readonly string[] => ['recentSets', exercise],
     months: ['month'],
     month: (monthKey: MonthKey): readonly string[] => ['month', monthKey],
     session: (sessionId: string): readonly string[] => ['session', sessionId],
     set: (setId: string): readonly string[] => ['set', setId],
-    allFrames: ['frames'],
     frames: (setId: string): readonly string[] => ['frames', setId],
 } as const;

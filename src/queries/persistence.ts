@@ -1,8 +1,6 @@
-import { partialMatchKey, type QueryCache, type QueryKey } from '@tanstack/react-query';
+import type { QueryCache, QueryKey } from '@tanstack/react-query';
 
 import { accountStorage, readJson, writeJson } from '@/storage';
-
-import { queryKeys } from './keys';
 
 const KEY_PREFIX = 'query:';
 
@@ -23,13 +21,13 @@ export const clearPersistedData = (): void =>
         .filter((key) => key.startsWith(KEY_PREFIX))
         .forEach((key) => accountStorage.remove(key));
 
-/** Saves the data of every query when it changes. Frames have their own, bounded cache. */
+/** Saves the data of every query when it changes, unless its `meta.isPersisted` is false. */
 export const persistQueries = (queryCache: QueryCache): (() => void) => {
     const savedData = new WeakMap<object, unknown>();
     return queryCache.subscribe((event) => {
         if (event.type !== 'updated' || event.action.type !== 'success') return;
-        const { queryKey, state } = event.query;
-        if (partialMatchKey(queryKey, queryKeys.allFrames)) return;
+        const { meta, queryKey, state } = event.query;
+        if (meta?.isPersisted === false) return;
         if (savedData.get(event.query) === state.data) return;
         savedData.set(event.query, state.data);
         writeJson(accountStorage, getStorageKey(queryKey), state.data);

@@ -11,14 +11,17 @@ import { MassField } from '@/components/forms/mass-field';
 import { FormScreen } from '@/components/layout/form-screen';
 import { ScreenHeader } from '@/components/layout/screen-header';
 import { EndPairingButton } from '@/components/pairing/end-pairing-button';
+import { KioskOfflineNotice } from '@/components/pairing/kiosk-offline-notice';
 import { ModePicker } from '@/components/pairing/mode-picker';
 import { useIsOnline } from '@/hooks/use-is-online';
+import { useIsKioskOffline } from '@/queries/kiosk-connection';
 
 import { useSetupForm } from '../hooks/use-setup-form';
 
 export const SetupForm: FC<{ pairing: Pairing }> = ({ pairing }) => {
     const { t } = useTranslation(['chooseMode', 'common']);
     const isOnline = useIsOnline();
+    const isKioskOffline = useIsKioskOffline(pairing);
     const { control, choice, setChoice, submitForm, isSaving, errorMessage } = useSetupForm(
         pairing.id,
     );
@@ -44,6 +47,7 @@ export const SetupForm: FC<{ pairing: Pairing }> = ({ pairing }) => {
                 </>
             }
         >
+            {isKioskOffline ? <KioskOfflineNotice pairing={pairing} /> : null}
             <ModePicker value={choice} onChange={setChoice} />
             <MassField control={control} name="loadKg" kind="load" hint={t('loadHint')} />
             <MassField

@@ -11,8 +11,10 @@ import { StyleSheet } from 'react-native-unistyles';
 
 import { StateMessage } from '@/components/feedback/state-message';
 import { ScrollContent } from '@/components/layout/scroll-content';
+import { KioskOfflineNotice } from '@/components/pairing/kiosk-offline-notice';
 import { CoachNote } from '@/components/sessions/coach-note';
 import { TotalsRow } from '@/components/sets/totals-row';
+import { useIsKioskOffline } from '@/queries/kiosk-connection';
 import { usePairingStore } from '@/stores/pairing';
 
 import { EarlierSets } from './earlier-sets';
@@ -33,7 +35,8 @@ export const WorkoutSets: FC<WorkoutSetsProps> = ({ pairing, sessions }) => {
     const { t } = useTranslation('live');
     const session = sessions.find(({ mode }) => mode === (pairing.mode ?? mode));
     const newestSet = session?.sets.at(-1);
-    const isActive = pairing.state === 'active';
+    const isKioskOffline = useIsKioskOffline(pairing);
+    const isKioskReady = pairing.state === 'active' && !isKioskOffline;
 
     const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
     const newestSetId = newestSet?.id;
@@ -45,6 +48,7 @@ export const WorkoutSets: FC<WorkoutSetsProps> = ({ pairing, sessions }) => {
 
     return (
         <ScrollContent ref={scrollRef}>
+            {isKioskOffline ? <KioskOfflineNotice pairing={pairing} /> : null}
             <LoadError pairing={pairing} />
             <View style={styles.totals}>
                 <TotalsRow
@@ -60,8 +64,8 @@ export const WorkoutSets: FC<WorkoutSetsProps> = ({ pairing, sessions }) => {
             ) : (
                 <StateMessage
                     icon={Footprints}
-                    title={t(isActive ? 'waiting.title' : 'noSets')}
-                    description={isActive ? t('waiting.description') : undefined}
+                    title={t(isKioskReady ? 'waiting.title' : 'noSets')}
+                    description={isKioskReady ? t('waiting.description') : undefined}
                 />
             )}
             {session ? <EarlierSets sets={session.sets.slice(0, -1)} /> : null}
