@@ -6,16 +6,20 @@ import {
     roundShareForDisplay,
     type SessionSet,
     toPercentage,
+    type TrainingSession,
     ZONE_NAMES,
     type Zones,
 } from '@solemap/core';
 import type { TFunction } from 'i18next';
 
+import { joinFacts } from './join-facts';
 import { NO_VALUE, type NumberFormatters } from './number-formatters';
 
 export interface SetFormatters {
     /** "60 kg × 5", or "Body weight × 5" for a set with no load. */
     formatSetTitle: (set: Pick<SessionSet, 'loadKg' | 'reps'>) => string;
+    /** "PT", or else the exercises of the sets, which a correction can make differ from the mode. */
+    formatSessionTitle: (session: Pick<TrainingSession, 'mode' | 'sets'>) => string;
     /** One line on where the load went: the first flag, else a flag of one foot. */
     formatSetHeadline: (set: LoadDistribution & Pick<SessionSet, 'flags'>) => string;
     /** "Left 48% · Right 52%". */
@@ -42,8 +46,16 @@ export const createSetFormatters = (
     formatSetTitle: ({ loadKg, reps }) =>
         t('set.title', { load: loadKg === 0 ? t('mass.bodyWeight') : formatMass(loadKg), reps }),
 
+    formatSessionTitle: ({ mode, sets }) =>
+        mode === 'pt' || sets.length === 0
+            ? t(`mode.${mode}`)
+            : joinFacts(...new Set(sets.map((set) => t(`mode.${set.exercise}`)))),
+
     formatSetHeadline: (set) => {
         if (set.leftShare === null) return t('set.noLoad');
+        if (set.flags[0] === 'asymmetry') {
+            return t(`heavierFoot.${set.leftShare > 0.5 ? 'left' : 'right'}`);
+        }
         if (set.flags.length > 0) return t(`flag.${set.flags[0]}`);
         const [footFlag] = findOneFootFlags(set);
         return footFlag

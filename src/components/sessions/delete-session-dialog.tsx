@@ -19,7 +19,7 @@ interface DeleteSessionDialogProps {
 
 export const DeleteSessionDialog: FC<DeleteSessionDialogProps> = ({ session, isOpen, onClose }) => {
     const { t } = useTranslation(['history', 'common']);
-    const { formatDayAndTime, formatMass } = useFormat();
+    const { formatDayAndTime, formatMass, formatSessionTitle } = useFormat();
     const noteDraft = useCoachNoteDraft(session.id);
     const mutation = useDeleteSession(() => {
         showToast(t('deletion.done'));
@@ -41,7 +41,7 @@ export const DeleteSessionDialog: FC<DeleteSessionDialogProps> = ({ session, isO
             onClose={onClose}
         >
             <Text variant="strong">
-                {joinFacts(t(`common:mode.${session.mode}`), formatDayAndTime(session.startedAt))}
+                {joinFacts(formatSessionTitle(session), formatDayAndTime(session.startedAt))}
             </Text>
             <Text tone="muted">{t('deletion.message', { count: setCount, amount })}</Text>
             {groupSetsByDay(session.sets).size > 1 ? (

@@ -1,5 +1,7 @@
-import { createTestApp } from '@solemap/dev/app/testing';
+import { createTestApp, pressButton } from '@solemap/dev/app/testing';
 import { fireEventAsync, screen, userEvent } from '@testing-library/react-native';
+
+import * as recordApi from '@/api/records';
 
 test("deletes a session through a screen reader's action and the confirm step", async () => {
     const app = await createTestApp();
@@ -20,4 +22,34 @@ test("deletes a session through a screen reader's action and the confirm step", 
 
     expect(await screen.findByText('No workouts in this month')).toBeOnTheScreen();
     expect((await app.account.api.get('/sets')).data.sets).toHaveLength(0);
+});
+
+test('drops a session when only the response to its deletion is lost', async () => {
+    const { account, launchSignedIn } = await createTestApp();
+    await account.seedSessions([{ sets: [{ recordedAt: new Date(2026, 5, 10, 18), loadKg: 60 }] }]);
+    jest.spyOn(recordApi, 'deleteSession').mockImplementationOnce(async (sessionId) => {
+        await account.api.delete(`/sessions/${sessionId}`);
+        throw new Error('DELETE /sessions/:id timed out');
+    });
+    await launchSignedIn('/history?day=2026-06-10');
+
+    await pressButton(/^Delete.*Squat/);
+    await pressButton('Delete');
+
+    expect(
+        await screen.findByText('No workouts in this month', { includeHiddenElements: true }),
+    ).toBeOnTheScreen();
+});
+
+test('names a session after the corrected exercise of its set', async () => {
+    const { account, launchSignedIn } = await createTestApp();
+    const [{ sets }] = await account.seedSessions([
+        { mode: 'squat', sets: [{ recordedAt: new Date(2026, 5, 10, 18), loadKg: 60 }] },
+    ]);
+    await account.api.patch(`/sets/${sets[0].id}`, { exercise: 'deadlift' });
+
+    await launchSignedIn('/history?day=2026-06-10');
+    await pressButton(/^Deadlift · 1 set/);
+
+    expect(await screen.findByRole('heading', { name: 'Deadlift' })).toBeOnTheScreen();
 });

@@ -89,3 +89,16 @@ test('catches up on return from the background, and says that the kiosk unlinked
     expect(screen.getByLabelText(/^Session volume: 500\skg/)).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Scan again' })).toBeEnabled();
 });
+
+test('shows the share of the zone that the headline names, and names the heavier foot', async () => {
+    const app = await launchLive();
+
+    await app.kiosk.postSet({ pattern: 'heel' });
+    await app.kiosk.postSet({ pattern: 'inner' });
+    expect(
+        await screen.findByLabelText(/inner edge · 3\d% Inner share · was\s\d% in set\s2/),
+    ).toBeOnTheScreen();
+
+    await app.kiosk.postSet({ pattern: 'asymmetry' });
+    expect(await screen.findByText('More load on the left foot')).toBeOnTheScreen();
+});

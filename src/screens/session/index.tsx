@@ -15,8 +15,8 @@ import { SessionContent } from './components/session-content';
 import { useCloseWhenDeleted } from './hooks/use-close-when-deleted';
 
 export const SessionScreen: FC = () => {
-    const { t } = useTranslation(['common', 'history']);
-    const { formatDayAndTime } = useFormat();
+    const { t } = useTranslation('history');
+    const { formatDayAndTime, formatSessionTitle } = useFormat();
     const { id } = useLocalSearchParams<{ id: string }>();
     const query = useSession(id);
     const session = query.data;
@@ -24,7 +24,7 @@ export const SessionScreen: FC = () => {
 
     if (!session) {
         return (
-            <StackScreen title={t('history:session.title')}>
+            <StackScreen title={t('session.title')}>
                 <QueryFallback query={query} />
             </StackScreen>
         );
@@ -33,7 +33,7 @@ export const SessionScreen: FC = () => {
     return (
         <Screen>
             <ScreenHeader
-                title={t(`mode.${session.mode}`)}
+                title={formatSessionTitle(session)}
                 subtitle={joinFacts(formatDayAndTime(session.startedAt), session.kioskName)}
             />
             <OfflineBanner />

@@ -57,13 +57,13 @@ interface SessionRowProps {
 export const SessionRow: FC<SessionRowProps> = ({ session, canDelete, onDelete }) => {
     const { t } = useTranslation(['common', 'history']);
     const theme = useAppTheme();
-    const { formatMass, formatTime } = useFormat();
+    const { formatMass, formatSessionTitle, formatTime } = useFormat();
     const swipeableRef = useRef<SwipeableMethods>(null);
     // In a browser, the end of a swipe is also a press on the row.
     const isSwipingRef = useRef(false);
 
     const { setCount, repCount, volumeKg } = sumTotals(session.sets);
-    const mode = t(`mode.${session.mode}`);
+    const title = formatSessionTitle(session);
     const time = formatTime(session.startedAt);
     const totals = joinFacts(
         t('count.sets', { count: setCount }),
@@ -85,14 +85,14 @@ export const SessionRow: FC<SessionRowProps> = ({ session, canDelete, onDelete }
             <View style={styles.card}>
                 <View style={styles.row}>
                     <ListRow
-                        aria-label={joinFacts(mode, totals, time, session.kioskName)}
+                        aria-label={joinFacts(title, totals, time, session.kioskName)}
                         accessibilityActions={
                             canDelete
                                 ? [{ name: 'delete', label: t('history:deletion.action') }]
                                 : []
                         }
                         overline={joinFacts(time, session.kioskName)}
-                        title={mode}
+                        title={title}
                         description={totals}
                         leading={
                             <SolePair shares={session.sets[setCount - 1]} height={SOLE_HEIGHT} />
@@ -106,7 +106,9 @@ export const SessionRow: FC<SessionRowProps> = ({ session, canDelete, onDelete }
                     />
                 </View>
                 <Pressable
-                    aria-label={t('history:deletion.rowAction', { session: joinFacts(mode, time) })}
+                    aria-label={t('history:deletion.rowAction', {
+                        session: joinFacts(title, time),
+                    })}
                     disabled={!canDelete}
                     style={styles.deleteButton}
                     onPress={onDelete}
