@@ -1,4 +1,4 @@
-import { toSessionSet } from '@solemap/core';
+import { type SessionSet, toSessionSet } from '@solemap/core';
 import { Stack, useLocalSearchParams } from 'expo-router';
 import Trash from 'lucide-react-native/icons/trash';
 import type { FC } from 'react';
@@ -10,7 +10,7 @@ import { OfflineBanner } from '@/components/feedback/offline-banner';
 import { QueryFallback } from '@/components/feedback/query-fallback';
 import { StateMessage } from '@/components/feedback/state-message';
 import { Screen } from '@/components/layout/screen';
-import { ScreenHeader } from '@/components/layout/screen-header';
+import { ScreenHeader, type ScreenHeaderProps } from '@/components/layout/screen-header';
 import { ScrollContent } from '@/components/layout/scroll-content';
 import { StackScreen } from '@/components/layout/stack-screen';
 import { Card } from '@/components/primitives/card';
@@ -18,7 +18,7 @@ import { SetActionsButton } from '@/components/sets/set-actions-button';
 import { useFormat } from '@/hooks/use-format';
 import { joinFacts } from '@/locale/join-facts';
 import { navigateBack } from '@/navigation/navigate-back';
-import { useFrames, useSet } from '@/queries/sets';
+import { useFrames, useListedSet, useSet } from '@/queries/sets';
 
 import { RepSelector } from './components/rep-selector';
 import { SetSections } from './components/set-sections';
@@ -36,6 +36,17 @@ export const SetDetailScreen: FC = () => {
     const framesQuery = useFrames(id);
     const { data: set } = setQuery;
     const { data: channels } = framesQuery;
+    const { data: listedSet } = useListedSet(id);
+
+    const formatHeader = (headerSet: SessionSet): ScreenHeaderProps => ({
+        title: formatSetTitle(headerSet),
+        subtitle: joinFacts(
+            t(`common:mode.${headerSet.exercise}`),
+            t('common:set.number', { index: headerSet.index }),
+            headerSet.isWarmup && t('common:set.warmup'),
+            formatDayAndTime(headerSet.recordedAt),
+        ),
+    });
 
     // A set that was deleted on another phone may still have saved data on this one.
     if ([setQuery, framesQuery].some(({ error }) => hasErrorCode(error, 'not_found'))) {
@@ -57,7 +68,7 @@ export const SetDetailScreen: FC = () => {
     }
     if (!set) {
         return (
-            <StackScreen title={t('title')}>
+            <StackScreen {...(listedSet ? formatHeader(listedSet) : { title: t('title') })}>
                 <QueryFallback query={setQuery} />
             </StackScreen>
         );
@@ -68,13 +79,7 @@ export const SetDetailScreen: FC = () => {
             <Stack.Screen options={SCREEN_OPTIONS} />
             <Screen>
                 <ScreenHeader
-                    title={formatSetTitle(set)}
-                    subtitle={joinFacts(
-                        t(`common:mode.${set.exercise}`),
-                        t('common:set.number', { index: set.index }),
-                        set.isWarmup && t('common:set.warmup'),
-                        formatDayAndTime(set.recordedAt),
-                    )}
+                    {...formatHeader(toSessionSet(set))}
                     trailing={
                         <SetActionsButton
                             set={toSessionSet(set)}
