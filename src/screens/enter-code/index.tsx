@@ -64,7 +64,7 @@ export const EnterCodeScreen: FC = () => {
                 hint={
                     isSubmitting && retryCount > 0
                         ? t('linking.retry', { retryCount, maxRetryCount: MAX_RETRY_COUNT })
-                        : t('code.hint')
+                        : t(status === 'expired' ? 'code.refusedHint' : 'code.hint')
                 }
                 autoCapitalize="characters"
                 autoComplete="off"

@@ -1,4 +1,4 @@
-import { createTestApp, pressButton, selectOption } from '@solemap/dev/app/testing';
+import { createTestApp, fillFields, pressButton, selectOption } from '@solemap/dev/app/testing';
 import { focusManager } from '@tanstack/react-query';
 import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { Platform } from 'react-native';
@@ -58,6 +58,9 @@ test('starts the camera on return from the settings, and stops it under Enter co
     expect(await screen.findByTestId('camera')).toBeOnTheScreen();
 
     await pressButton('Enter code');
+    await fillFields({ Code: 'ABCDE-12345' });
+    await pressButton('Link kiosk');
+    expect(await screen.findByText(/^Check each character/)).toBeOnTheScreen();
     await userEvent.paste(
         await screen.findByLabelText('Code'),
         (await app.kiosk.createNonce()).nonce,
