@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { MutateOptions, UseMutationResult } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 import {
     type DefaultValues,
     type FieldPath,
@@ -38,7 +38,7 @@ export interface MutationForm<Values extends FieldValues, Body> extends Pick<
 export const useMutationForm = <Values extends FieldValues, Body, Data>({
     schema,
     defaultValues,
-    mutation: { mutate, reset, error, isPending },
+    mutation: { mutateAsync, reset, error },
     fieldApiError,
     onSuccess,
 }: MutationFormOptions<Values, Body, Data>): MutationForm<Values, Body> => {
@@ -67,9 +67,14 @@ export const useMutationForm = <Values extends FieldValues, Body, Data>({
         setError(name, { message }, { shouldFocus: true });
     };
 
-    const submitValues = handleSubmit((body) => {
-        if (!isPending) mutate(body, { onSuccess, onError: showFieldApiError });
-    });
+    // A second tap can arrive before the render in which `isPending` is true.
+    const isSubmittingRef = useRef(false);
+    const submitBody = async (body: Body): Promise<void> => {
+        if (isSubmittingRef.current) return;
+        isSubmittingRef.current = true;
+        await Promise.allSettled([mutateAsync(body, { onSuccess, onError: showFieldApiError })]);
+        isSubmittingRef.current = false;
+    };
 
     const isShownAtField = fieldApiError && hasErrorCode(error, fieldApiError.code);
     return {
@@ -80,6 +85,6 @@ export const useMutationForm = <Values extends FieldValues, Body, Data>({
         setValue,
         isDirty,
         errorMessage: isShownAtField ? undefined : describeError(error),
-        submitForm: () => void submitValues(),
+        submitForm: () => void handleSubmit(submitBody)(),
     };
 };

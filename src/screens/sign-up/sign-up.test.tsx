@@ -1,5 +1,5 @@
-import { createTestApp, fillFields, pressButton } from '@solemap/dev/app/testing';
-import { screen } from '@testing-library/react-native';
+import { createTestApp, fillFields, pressButton, startFakeGateway } from '@solemap/dev/app/testing';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 test('names what is wrong with each field, then creates the account', async () => {
     const app = await createTestApp();
@@ -18,4 +18,18 @@ test('names what is wrong with each field, then creates the account', async () =
     await pressButton('Create account');
 
     expect(await screen.findByRole('heading', { name: 'Home' })).toBeOnTheScreen();
+});
+
+test('sends one request for two presses without a render between them', async () => {
+    const app = await createTestApp();
+    const gateway = await startFakeGateway(app.services);
+    await app.launch('/sign-up');
+    await fillFields({ 'E-mail': 'new@solemap.test', Password: 'p'.repeat(8) });
+    const button = screen.getByRole('button', { name: 'Create account' });
+
+    fireEvent.press(button);
+    fireEvent.press(button);
+
+    await screen.findByRole('heading', { name: 'Home' });
+    expect(gateway.countRequests('POST /auth/signup')).toBe(1);
 });
