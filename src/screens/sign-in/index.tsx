@@ -1,4 +1,5 @@
-import type { FC } from 'react';
+import { useNavigation } from 'expo-router';
+import { type FC, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
@@ -48,6 +49,9 @@ export const SignInScreen: FC = () => {
         mutation: signIn,
     });
     const isDeletionPending = hasErrorCode(signIn.error, 'deletion_pending');
+
+    const navigation = useNavigation();
+    useEffect(() => navigation.addListener('blur', signIn.reset), [navigation, signIn.reset]);
 
     return (
         <FormScreen

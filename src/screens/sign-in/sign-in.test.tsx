@@ -1,5 +1,5 @@
 import { createTestApp, fillFields, pressButton } from '@solemap/dev/app/testing';
-import { screen } from '@testing-library/react-native';
+import { screen, userEvent } from '@testing-library/react-native';
 
 test('signs in after a wrong password, and gives password managers their hints', async () => {
     const app = await createTestApp();
@@ -16,4 +16,18 @@ test('signs in after a wrong password, and gives password managers their hints',
 
     expect(await screen.findByRole('heading', { name: 'Home' })).toBeOnTheScreen();
     expect(app.services.crashReporter.setUserId).toHaveBeenLastCalledWith(app.account.user.id);
+});
+
+test('clears the error when the user leaves the screen', async () => {
+    const app = await createTestApp();
+    await app.launch();
+    await fillFields({ 'E-mail': app.account.email, Password: 'wrong-password' });
+    await pressButton('Sign in');
+    await screen.findByText('Wrong e-mail or password.');
+
+    await userEvent.press(screen.getByText('Create account'));
+    await pressButton('Back');
+
+    await screen.findByRole('button', { name: 'Sign in' });
+    expect(screen.queryByText('Wrong e-mail or password.')).toBeNull();
 });
