@@ -52,7 +52,6 @@ export const AppProviders: FC<PropsWithChildren> = ({ children }) => {
                 theme={isDark ? 'dark' : 'light'}
                 // The overlay window would take VoiceOver's focus for as long as a toast shows.
                 fullWindowOverlay={false}
-                duration={2500}
                 visibleToasts={1}
                 toastOptions={{
                     style: { borderRadius: theme.radius.tile, backgroundColor: colors.raised },

@@ -23,3 +23,13 @@ jest.mock('expo-localization', () => {
     return { getLocales, useLocales: getLocales, useCalendars: () => [{ uses24hourClock: true }] };
 });
 jest.mock('expo-splash-screen', () => ({ setOptions: jest.fn() }));
+// A toast stays until the next one replaces it, so that no assertion races its timeout.
+jest.mock('sonner-native', () => {
+    const { createElement: createReactElement } = jest.requireActual('react');
+    const sonner = jest.requireActual('sonner-native');
+    return {
+        ...sonner,
+        Toaster: (props: object) =>
+            createReactElement(sonner.Toaster, { ...props, duration: Infinity }),
+    };
+});
