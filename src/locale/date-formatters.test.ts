@@ -39,3 +39,11 @@ test('follows a change of time zone while the app runs', () => {
 
     expect(times).toEqual(['19:30', '10:30']);
 });
+
+test('capitalizes date headings, but not dates within a sentence', () => {
+    const { formatDay } = createFormatters('es-ES');
+
+    expect(formatDay('2027-01-07', 'monthYear')).toBe('Enero de 2027');
+    expect(formatDay('2027-01-07', 'full')).toBe('Jueves, 7 de enero');
+    expect(formatDay('2027-01-07', 'long')).toBe('7 de enero');
+});

@@ -12,6 +12,9 @@ const DAY_STYLES = {
     full: { weekday: 'long', day: 'numeric', month: 'long' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
+/** These styles start a line, and some languages write weekdays and months in lowercase. */
+const HEADING_STYLES: (keyof typeof DAY_STYLES)[] = ['monthYear', 'full'];
+
 export interface DateFormatters {
     formatTime: (instant: string) => string;
     /** A style that names the day adds the year when it is not the current one. */
@@ -73,10 +76,11 @@ export const createDateFormatters = (
     const formatDay: DateFormatters['formatDay'] = (dayKey, style) => {
         const options = DAY_STYLES[style];
         const needsYear = 'day' in options && !isInCurrentYear(dayKey);
-        return formatUtcDate(
+        const text = formatUtcDate(
             new Date(`${dayKey}T00:00:00Z`),
             needsYear ? { ...options, year: 'numeric' } : options,
         );
+        return HEADING_STYLES.includes(style) ? text[0].toUpperCase() + text.slice(1) : text;
     };
 
     const formatDaySpan = ({ firstDay, lastDay }: DaySpan): string => {
