@@ -33,15 +33,15 @@ const LOCALES = [
     {
         locale: 'es-ES',
         reportsTab: 'Informes',
-        monday: 'lunes, 4 de enero · 1 serie',
-        thursday: 'jueves, 7 de enero · Hoy · 2 series',
+        monday: 'Lunes, 4 de enero · 1 serie',
+        thursday: 'Jueves, 7 de enero · Hoy · 2 series',
         weekVolume: 'Volumen: 1112,5 kg',
     },
     {
         locale: 'es-MX',
         reportsTab: 'Informes',
-        monday: 'lunes, 4 de enero · 1 serie',
-        thursday: 'jueves, 7 de enero · Hoy · 2 series',
+        monday: 'Lunes, 4 de enero · 1 serie',
+        thursday: 'Jueves, 7 de enero · Hoy · 2 series',
         weekVolume: 'Volumen: 1,112.5 kg',
     },
     {
