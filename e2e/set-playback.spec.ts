@@ -125,3 +125,22 @@ test('the table and the selector reach any of 200 reps', async ({ openSet, page 
 
     await expect(page.getByRole('radio', { name: 'All reps' })).toBeInViewport();
 });
+
+test('the two feet add up to 100% on every frame of playback', async ({ openSet, page }) => {
+    await openSet({ durationMs: 60_000 });
+    await getExactButton(page, 'Play').click();
+
+    const sums = await page.getByTestId('soles-card').evaluate(async (card) => {
+        const frameSums = new Set<number>();
+        for (let frameIndex = 0; frameIndex < 60; frameIndex++) {
+            await new Promise(requestAnimationFrame);
+            const [, left, right] = /Left (\d+)%(?!Left).*Right (\d+)%(?!Right)/.exec(
+                card.textContent,
+            )!;
+            frameSums.add(Number(left) + Number(right));
+        }
+        return [...frameSums];
+    });
+
+    expect(sums).toEqual([100]);
+});

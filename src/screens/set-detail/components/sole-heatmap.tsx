@@ -70,8 +70,9 @@ const SoleSummary: FC<PropsWithChildren<FootProps>> = ({ foot, getDistribution, 
 const FootShareText: FC<FootProps> = ({ foot, getDistribution }) => {
     const { t } = useTranslation('setDetail');
     const { formatPercent } = useFormat();
+    // Both labels read one render group's frame, so that they add up to 100%.
     const share = usePlayback(
-        ({ renderTimesMs }) => splitBalance(getDistribution(renderTimesMs[foot]).leftShare)[foot],
+        ({ renderTimesMs }) => splitBalance(getDistribution(renderTimesMs.left).leftShare)[foot],
     );
     return t(`soles.${foot}`, { share: formatPercent(share) });
 };
