@@ -93,7 +93,7 @@ test('Set arrives: Live shows 5 reps at 60 kg and a volume of 300 kg within 6 s'
     kiosk,
     page,
 }) => {
-    await kiosk.linkAccount(account);
+    await kiosk.pairAccount(account);
     await app.launchSignedIn(account, '/live');
     await expect(page.getByText('Ready when you are')).toBeVisible();
 
@@ -110,7 +110,7 @@ test('Heatmap: a toe share of 0.6 is the hottest zone, with its note and the dis
     page,
 }) => {
     const zones = { toe: 0.6, heel: 0.2, inner: 0.1, outer: 0.1 };
-    await kiosk.linkAccount(account);
+    await kiosk.pairAccount(account);
     const { setId } = await kiosk.postSet({
         reps: 1,
         frames: [0, 1000, 2000].map((t) => ({ t, left: zones, right: zones, cogX: 0, cogY: 0.3 })),
@@ -149,7 +149,7 @@ test('COG colors: the path has the descent color up to bottomT and the ascent co
         cogX: Math.max(index - 202, 0) / 1000,
         cogY: Math.min(index, 198) / 1000,
     }));
-    await kiosk.linkAccount(account);
+    await kiosk.pairAccount(account);
     const { setId } = await kiosk.postSet({
         reps: 1,
         frames,
@@ -275,7 +275,7 @@ test('PT coach note: 501 characters are refused with a length message', async ({
     kiosk,
     page,
 }) => {
-    await kiosk.linkAccount(account, { mode: 'pt' });
+    await kiosk.pairAccount(account, { mode: 'pt' });
     const { setId, sessionId } = await kiosk.postSet();
     await app.launchSignedIn(account, `/sets/${setId}`);
 

@@ -26,7 +26,7 @@ test('fills in the last load of each exercise and keeps a typed one', async ({
             })),
         },
     ]);
-    await kiosk.linkAccount(account, { mode: undefined });
+    await kiosk.pairAccount(account, { mode: undefined });
     await app.launchSignedIn(account, '/choose-mode');
     const loadField = getField(page, 'Load');
     const exerciseGroup = page.getByRole('radiogroup', { name: 'Exercise' });
@@ -72,7 +72,7 @@ test('reads pounds back exactly, and survives a failed confirmation', async ({
     page,
 }) => {
     await account.api.patch('/me', { bodyWeightKg: 80 });
-    const { id } = await kiosk.linkAccount(account, { mode: undefined });
+    const { id } = await kiosk.pairAccount(account, { mode: undefined });
     monitor.allowFailures(503);
     await page.route(
         `${network.apiUrl}/pairings/${id}`,
@@ -110,14 +110,14 @@ for (const [endReason, expectedText] of [
         page,
         server,
     }) => {
-        const { id } = await kiosk.linkAccount(account, { mode: 'pt', loadKg: 100 });
+        const { id } = await kiosk.pairAccount(account, { mode: 'pt', loadKg: 100 });
         await account.api.patch(`/pairings/${id}`, { exercise: 'deadlift' });
         await kiosk.postSet({ loadKg: 80 });
         await app.launchSignedIn(account, '/live');
         await expect(page.getByTestId('newest-set')).toBeVisible();
 
         if (endReason === 'timeout') clock.serverClock.advanceTime(601_000);
-        else await kiosk.linkAccount(await createAccount(server, 'friend@solemap.test'));
+        else await kiosk.pairAccount(await createAccount(server, 'friend@solemap.test'));
         await expect(page.getByRole('status')).toContainText(expectedText);
         await expect(page.getByTestId('newest-set')).toContainText('80 kg × 5');
         await expect(page.getByText(/rest \d+:\d\d/)).toBeVisible();

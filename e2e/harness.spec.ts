@@ -66,7 +66,7 @@ test('the clock moves for the browser and the kiosk', async ({
     page,
 }) => {
     await clock.advanceTime(31 * 24 * 60 * 60_000);
-    await kiosk.linkAccount(account);
+    await kiosk.pairAccount(account);
     const { setId } = await kiosk.postSet();
     await app.launchSignedIn(account);
 

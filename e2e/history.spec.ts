@@ -136,7 +136,7 @@ test('a deleted session leaves every screen and the offline cache', async ({
     page,
 }) => {
     await account.seedSessions(SESSIONS.slice(0, 2));
-    await kiosk.linkAccount(account);
+    await kiosk.pairAccount(account);
     const { sessionId, setId } = await kiosk.postSet();
     const setTitle = page.getByText('60 kg × 5');
     await app.launchSignedIn(account);

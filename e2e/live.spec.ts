@@ -21,7 +21,7 @@ test('keeps the link and every set through leaving Live and a relaunch', async (
     page,
 }) => {
     const newestSet = page.getByTestId('newest-set');
-    await kiosk.linkAccount(account);
+    await kiosk.pairAccount(account);
     await app.launchSignedIn(account, '/live');
     await expect(page.getByText('Ready when you are')).toBeVisible();
     await expectNoAxeViolations(page);
@@ -56,7 +56,7 @@ test('keeps its sets offline and catches up by itself', async ({
     page,
 }) => {
     const banner = getOfflineBanner(page);
-    await kiosk.linkAccount(account);
+    await kiosk.pairAccount(account);
     await kiosk.postSet();
     await app.launchSignedIn(account, '/live');
     await expect(page.getByTestId('newest-set')).toBeVisible();
@@ -78,7 +78,7 @@ test('keeps its sets offline and catches up by itself', async ({
 
 test('changes the load and the mode without a new scan', async ({ account, app, kiosk, page }) => {
     const getPairing = async () => (await account.api.get('/pairings/active')).data.pairing;
-    await kiosk.linkAccount(account, { loadKg: 40 });
+    await kiosk.pairAccount(account, { loadKg: 40 });
     await kiosk.postSet();
     await app.launchSignedIn(account, '/live');
 
@@ -134,7 +134,7 @@ for (const [unit, load, reps, expectedVolume] of [
         page,
     }) => {
         await account.api.patch('/me', { unit });
-        await kiosk.linkAccount(account, { loadKg: convertToKg(load, unit) });
+        await kiosk.pairAccount(account, { loadKg: convertToKg(load, unit) });
         await kiosk.postSet({ reps });
         await page.setViewportSize({ width: 320, height: 568 });
         await app.launchSignedIn(account, '/live');

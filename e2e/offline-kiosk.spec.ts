@@ -17,7 +17,7 @@ test('Choose mode and Live say that the kiosk is offline until it is back', asyn
     page,
 }) => {
     const notice = page.getByRole('status').filter({ hasText: 'The kiosk is offline' });
-    await kiosk.linkAccount(account, { mode: undefined });
+    await kiosk.pairAccount(account, { mode: undefined });
     await kiosk.setSwitches({ isNetworkEnabled: false });
     clock.serverClock.advanceTime(30_000);
 
@@ -44,7 +44,7 @@ test('a set that the kiosk delivers after End session appears on Home', async ({
     kiosk,
     page,
 }) => {
-    await kiosk.linkAccount(account);
+    await kiosk.pairAccount(account);
     await kiosk.postSet();
     await kiosk.setSwitches({ isNetworkEnabled: false });
     await kiosk.postSet();

@@ -18,7 +18,7 @@ for (const { unit, typedLoad, load, volume } of [
         page,
     }) => {
         await account.api.patch('/me', { unit });
-        await kiosk.linkAccount(account);
+        await kiosk.pairAccount(account);
         const { setId } = await kiosk.postSet();
         await app.launchSignedIn(account, '/live');
         await expect(page.getByTestId('newest-set')).toContainText(unit);
@@ -58,7 +58,7 @@ test('opens a set from Live offline after a relaunch, with corrections disabled'
     network,
     page,
 }) => {
-    await kiosk.linkAccount(account);
+    await kiosk.pairAccount(account);
     await app.launchSignedIn(account, '/live');
     await expect(page.getByText('Ready when you are')).toBeVisible();
     const { setId } = await kiosk.postSet({ pattern: 'forefoot' });

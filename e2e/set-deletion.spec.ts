@@ -27,7 +27,7 @@ test('removes a set from Live, Home, History, Reports and the offline cache', as
     network,
     page,
 }) => {
-    await kiosk.linkAccount(account);
+    await kiosk.pairAccount(account);
     await kiosk.postSet({ loadKg: 40 });
     const { setId } = await kiosk.postSet({ loadKg: 60 });
     await app.launchSignedIn(account, '/reports');
@@ -84,7 +84,7 @@ test('deletes the confirmed set when a newer one arrives meanwhile', async ({
     kiosk,
     page,
 }) => {
-    await kiosk.linkAccount(account);
+    await kiosk.pairAccount(account);
     await kiosk.postSet({ loadKg: 40 });
     await app.launchSignedIn(account, '/live');
     const dialog = await openDeletionDialog(page);

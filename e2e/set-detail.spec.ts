@@ -161,7 +161,7 @@ for (const [recording, expectedSentence, changeCount] of [
 ] as const) {
     test(`${recording} gets its sentence`, async ({ account, app, kiosk, page }) => {
         test.skip(!listRecordingNames().includes(recording), 'Needs RECORDINGS_DIR');
-        await kiosk.linkAccount(account);
+        await kiosk.pairAccount(account);
         const { setId } = await kiosk.postSet({ recording });
         await app.launchSignedIn(account, `/sets/${setId}`);
 

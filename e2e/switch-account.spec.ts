@@ -45,7 +45,7 @@ test('the next account sees nothing of the previous one', async ({
     monitor.allowFailures(401);
     const nextAccount = await createAccount(server, 'next@solemap.test');
     await account.api.patch('/me', { displayName: 'Previous name', bodyWeightKg: 93.75 });
-    await kiosk.linkAccount(account, { mode: 'pt', loadKg: 137.25 });
+    await kiosk.pairAccount(account, { mode: 'pt', loadKg: 137.25 });
     const { setId, sessionId } = await kiosk.postSet();
     await account.api.patch(`/sessions/${sessionId}`, { coachNote: 'Previous note' });
 

@@ -1,10 +1,9 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
-import { describe, expect, it, onTestFinished } from 'vitest';
-
 import { createApp } from '@solemap/server/app';
 import { createPostgresStorage } from '@solemap/server/db/storage';
+import { describe, expect, it, onTestFinished } from 'vitest';
 
 import {
     createInjectTransport,

@@ -1,8 +1,7 @@
-import { RateLimiterMemory } from 'rate-limiter-flexible';
-
 import { createLocalChangeNotifier } from '@solemap/server/change-notifier';
 import type { Repositories, Storage } from '@solemap/server/dependencies';
 import { createRateLimiter } from '@solemap/server/rate-limiter';
+import { RateLimiterMemory } from 'rate-limiter-flexible';
 
 import { createAccountRepositories } from './accounts';
 import { createMaintenanceRepository } from './maintenance';

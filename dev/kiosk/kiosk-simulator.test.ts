@@ -35,7 +35,7 @@ beforeEach(async () => {
         getMonotonicMs: () => clock.now().getTime() - Date.parse(START_TIME),
     });
     account = await createAccount(server, 'lifter@solemap.test');
-    await new KioskDriver(server.url).linkAccount(account, { loadKg: 40 });
+    await new KioskDriver(server.url).pairAccount(account, { loadKg: 40 });
     await kiosk.synchronize();
 });
 afterEach(() => server.close());
@@ -62,7 +62,7 @@ it('delivers a set recorded offline to its lifter, after another user has taken 
 
     await advanceTime(MINUTE_MS);
     const nextAccount = await createAccount(server, 'next@solemap.test');
-    await new KioskDriver(server.url).linkAccount(nextAccount, { mode: 'deadlift', loadKg: 100 });
+    await new KioskDriver(server.url).pairAccount(nextAccount, { mode: 'deadlift', loadKg: 100 });
     await kiosk.setSwitches({ isNetworkEnabled: true });
     expect(await listSets(account)).toMatchObject([
         { loadKg: 40, exercise: 'squat', recordedAt: '2026-06-01T10:01:00.000Z' },

@@ -33,7 +33,7 @@ const postSet = (body?: object) => postJson('/dev/kiosk/sets', body);
 
 const createPairedAccount = async (request: object = { loadKg: 40 }) => {
     const account = await createAccount(server, `${randomUUID()}@solemap.test`);
-    await new KioskDriver(server.url).linkAccount(account, request);
+    await new KioskDriver(server.url).pairAccount(account, request);
     return account;
 };
 

@@ -19,7 +19,7 @@ export class KioskDriver {
     }
 
     /** Creates an active pairing through the API, without the app. */
-    async linkAccount(
+    async pairAccount(
         account: TestAccount,
         request: Omit<CreatePairingRequest, 'nonce'> = {},
     ): Promise<Pairing> {

@@ -9,13 +9,13 @@ test('home, new account', async ({ account, app, page }) => {
 
 test('home, with history', async ({ account, app, clock, kiosk, network, page }) => {
     await account.seedSessions(planDemoSessions(clock.now()).slice(-3));
-    await kiosk.linkAccount(account);
+    await kiosk.pairAccount(account);
     await kiosk.postSet({ pattern: 'forefoot' });
     await app.launchSignedIn(account);
     await expect(page.getByText('More load on the forefoot')).toBeVisible();
     await captureScreen(page, 'home-linked');
 
-    await kiosk.linkAccount(account, { mode: undefined });
+    await kiosk.pairAccount(account, { mode: undefined });
     await expect(page.getByText('Rack 2 is waiting for you')).toBeVisible();
     await captureScreen(page, 'home-pending');
 

@@ -9,7 +9,7 @@ for (const language of LANGUAGES.filter((code) => code !== DEFAULT_LANGUAGE)) {
         test.use({ locale: language });
 
         test('workout', async ({ account, app, kiosk, page }) => {
-            await kiosk.linkAccount(account, { loadKg: 102.5 });
+            await kiosk.pairAccount(account, { loadKg: 102.5 });
             await kiosk.postSet();
             await kiosk.postSet({ pattern: 'forefoot' });
             await app.writeStorage({ 'device\\hasSeenSetGuide': 'true' });

@@ -5,7 +5,7 @@ import { captureScreen, createAccount, expect, getButton, test } from '../suppor
 const REST_MS = 180_000;
 
 test('live, squat', async ({ account, app, clock, kiosk, page, server }) => {
-    await kiosk.linkAccount(account);
+    await kiosk.pairAccount(account);
     await app.launchSignedIn(account, '/live');
     await expect(page.getByText('Ready when you are')).toBeVisible();
     await captureScreen(page, 'live-waiting');
@@ -18,13 +18,13 @@ test('live, squat', async ({ account, app, clock, kiosk, page, server }) => {
     await expect(page.getByTestId('newest-set')).toContainText('Set 3');
     await captureScreen(page, 'live');
 
-    await kiosk.linkAccount(await createAccount(server, 'friend@solemap.test'));
+    await kiosk.pairAccount(await createAccount(server, 'friend@solemap.test'));
     await expect(getButton(page, 'Scan again')).toBeVisible();
     await captureScreen(page, 'live-taken-over');
 });
 
 test('live, overlays', async ({ account, app, kiosk, page }) => {
-    await kiosk.linkAccount(account, { loadKg: 102.5 });
+    await kiosk.pairAccount(account, { loadKg: 102.5 });
     await kiosk.postSet();
     await app.launchSignedIn(account, '/live');
 
@@ -39,7 +39,7 @@ test('live, overlays', async ({ account, app, kiosk, page }) => {
 
 test('live, PT in pounds', async ({ account, app, kiosk, network, page }) => {
     await account.api.patch('/me', { unit: 'lb' });
-    const pairing = await kiosk.linkAccount(account, { loadKg: convertToKg(1097.3, 'lb') });
+    const pairing = await kiosk.pairAccount(account, { loadKg: convertToKg(1097.3, 'lb') });
     await kiosk.postSet();
     await account.api.patch(`/pairings/${pairing.id}`, { mode: 'pt', exercise: 'deadlift' });
     await kiosk.postSet({ reps: 6 });
@@ -55,4 +55,21 @@ test('live, PT in pounds', async ({ account, app, kiosk, network, page }) => {
     await getButton(page, 'Increase load').click();
     await expect(page.getByText('The load was not changed')).toBeVisible();
     await captureScreen(page, 'live-offline');
+});
+
+test('live, pending pairing and offline kiosk', async ({ account, app, clock, kiosk, page }) => {
+    await kiosk.pairAccount(account, { mode: undefined });
+    await app.launchSignedIn(account, '/live');
+    await expect(getButton(page, 'Choose mode')).toBeVisible();
+    await captureScreen(page, 'live-pending');
+
+    await kiosk.setSwitches({ isNetworkEnabled: false });
+    clock.serverClock.advanceTime(30_000);
+    await app.launch('/choose-mode');
+    await expect(page.getByRole('status')).toContainText('The kiosk is offline');
+    await captureScreen(page, 'choose-mode-kiosk-offline');
+
+    await getButton(page, 'Confirm').click();
+    await expect(getButton(page, 'End session')).toBeVisible();
+    await captureScreen(page, 'live-kiosk-offline');
 });

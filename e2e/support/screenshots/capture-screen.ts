@@ -3,6 +3,7 @@ import { join } from 'node:path';
 
 import type { Page, ViewportSize } from '@playwright/test';
 
+import { expectNoAxeViolations } from '../accessibility';
 import { ARTIFACTS_DIRECTORY } from '../paths';
 import { type Screenshot, writeContactSheet } from './contact-sheet';
 import { applyFontScale } from './font-scale';
@@ -64,6 +65,7 @@ const expandToContent = async (page: Page, display: Display): Promise<Display> =
 /**
  * Writes the current state to artifacts/screenshots/<name>/ for each theme and display, with a
  * "-full" image where content scrolls, and a contact sheet to artifacts/screenshots/<name>.png.
+ * Then checks the state with axe.
  */
 export const captureScreen = async (page: Page, name: string): Promise<void> => {
     const outputDirectory = join(ARTIFACTS_DIRECTORY, 'screenshots', name);
@@ -99,4 +101,5 @@ export const captureScreen = async (page: Page, name: string): Promise<void> => 
         [...viewportScreenshots, ...fullScreenshots],
         `${outputDirectory}.png`,
     );
+    await expectNoAxeViolations(page);
 };

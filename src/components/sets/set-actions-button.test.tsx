@@ -7,7 +7,7 @@ import { hasCachedFrames } from '@/storage/frame-cache';
 
 const launchLive = async () => {
     const app = await createTestApp();
-    await app.kiosk.linkAccount(app.account);
+    await app.kiosk.pairAccount(app.account);
     const { setId } = await app.kiosk.postSet();
     await app.launchSignedIn('/live');
     const getSavedParts = () => ({

@@ -6,12 +6,12 @@ import * as pairingApi from '@/api/pairings';
 test('keeps stored kilograms exact through ten unchanged confirmations in pounds', async () => {
     const { account, kiosk, launchSignedIn } = await createTestApp();
     await account.api.patch('/me', { unit: 'lb', bodyWeightKg: 80 });
-    await kiosk.linkAccount(account, { loadKg: 61.25 });
+    await kiosk.pairAccount(account, { loadKg: 61.25 });
     await kiosk.postSet();
     await launchSignedIn('/live');
 
     for (let index = 0; index < 10; index++) {
-        await kiosk.linkAccount(account, { mode: undefined });
+        await kiosk.pairAccount(account, { mode: undefined });
         await pressButton('Choose mode');
         await screen.findByDisplayValue('176.4');
         await screen.findByDisplayValue('135.0');
@@ -25,7 +25,7 @@ test('keeps stored kilograms exact through ten unchanged confirmations in pounds
 
 test('moves on to Live when only the response to Confirm is lost', async () => {
     const { account, kiosk, launchSignedIn } = await createTestApp();
-    await kiosk.linkAccount(account, { mode: undefined });
+    await kiosk.pairAccount(account, { mode: undefined });
     jest.spyOn(pairingApi, 'updatePairing').mockImplementationOnce(async (pairingId, changes) => {
         await account.api.patch(`/pairings/${pairingId}`, changes);
         throw new Error('PATCH /pairings/:id timed out');

@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 
 const createLinkedApp = async () => {
     const app = await createTestApp();
-    await app.kiosk.linkAccount(app.account);
+    await app.kiosk.pairAccount(app.account);
     return app;
 };
 

@@ -6,7 +6,7 @@ import * as recordApi from '@/api/records';
 const launchEditSet = async (unit = 'kg') => {
     const app = await createTestApp();
     await app.account.api.patch('/me', { unit });
-    await app.kiosk.linkAccount(app.account);
+    await app.kiosk.pairAccount(app.account);
     const { setId } = await app.kiosk.postSet();
     await app.launchSignedIn(`/sets/${setId}/edit`);
     await screen.findByText(new RegExp(`^Volume of this set: .* ${unit}`));

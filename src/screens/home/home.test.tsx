@@ -5,7 +5,7 @@ import { act, screen } from '@testing-library/react-native';
 
 test('starts Today from zero after a midnight in the background', async () => {
     const app = await createTestApp();
-    await app.kiosk.linkAccount(app.account);
+    await app.kiosk.pairAccount(app.account);
     const { setId } = await app.kiosk.postSet({ pattern: 'heel' });
     const { recordedAt } = (await app.account.api.get(`/sets/${setId}?frames=false`)).data;
     await app.launchSignedIn();

@@ -21,7 +21,7 @@ jest.mock('expo-keep-awake', () => ({
 
 const launchLive = async () => {
     const app = await createTestApp();
-    await app.kiosk.linkAccount(app.account);
+    await app.kiosk.pairAccount(app.account);
     await app.kiosk.postSet({ loadKg: 40 });
     await app.launchSignedIn('/live');
     await screen.findByTestId('newest-set');

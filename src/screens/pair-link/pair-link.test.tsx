@@ -4,7 +4,7 @@ import { router } from 'expo-router';
 
 test('links after a tap from inside the app, and leaves a single Home behind Live', async () => {
     const app = await createTestApp();
-    const { id } = await app.kiosk.linkAccount(app.account, { loadKg: 80 });
+    const { id } = await app.kiosk.pairAccount(app.account, { loadKg: 80 });
     await app.launchSignedIn('/live');
     await screen.findByText('Ready when you are');
 

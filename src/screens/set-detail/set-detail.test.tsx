@@ -3,7 +3,7 @@ import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 
 test('draws a set, narrows it to a rep, seeks by screen reader and plays', async () => {
     const app = await createTestApp();
-    await app.kiosk.linkAccount(app.account);
+    await app.kiosk.pairAccount(app.account);
     const { setId } = await app.kiosk.postSet({ pattern: 'forefoot', seed: 1 });
     await app.launchSignedIn(`/sets/${setId}`);
 

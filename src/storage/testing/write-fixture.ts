@@ -22,7 +22,7 @@ test('writes the storage fixture of this version', async () => {
     const gateway = await startFakeGateway(services);
     server.clock.setTime(FIXTURE_TIME);
     await account.api.patch('/me', { displayName: '리프터', bodyWeightKg: 80 });
-    await kiosk.linkAccount(account, { mode: 'pt', loadKg: 60 });
+    await kiosk.pairAccount(account, { mode: 'pt', loadKg: 60 });
     const { setId, sessionId } = await kiosk.postSet({
         reps: 2,
         pattern: 'forefoot',
