@@ -25,6 +25,8 @@ const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 const styles = StyleSheet.create((theme) => ({
     bar: (bottomInset: number) => ({
         paddingBottom: bottomInset,
+        borderTopWidth: 1,
+        borderTopColor: theme.colors.raised,
         backgroundColor: theme.colors.card,
     }),
     tabs: { flexDirection: 'row' },

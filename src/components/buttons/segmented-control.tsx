@@ -5,6 +5,9 @@ import { StyleSheet } from 'react-native-unistyles';
 import { Pressable } from '@/components/primitives/pressable';
 import { Text } from '@/components/primitives/text';
 
+/** Above this scale, three segments no longer share one line. */
+const MAX_FONT_SCALE = 1.5;
+
 const styles = StyleSheet.create((theme) => ({
     track: (isOnCard: boolean) => ({
         flexDirection: 'row',
@@ -59,7 +62,12 @@ export const SegmentedControl = <Value extends string | number>({
                     onPress={() => onChange(option.value)}
                 >
                     <View style={styles.thumb(isSelected)}>
-                        <Text isCentered variant="label" tone={isSelected ? 'inverse' : 'muted'}>
+                        <Text
+                            isCentered
+                            variant="label"
+                            maxFontSizeMultiplier={MAX_FONT_SCALE}
+                            tone={isSelected ? 'inverse' : 'muted'}
+                        >
                             {option.label}
                         </Text>
                     </View>
