@@ -5,6 +5,7 @@ import { runQuery } from '../../../dev/database/run-query';
 import { createScratchDatabase } from '../../../dev/database/scratch-database';
 import { FakeClock } from '../../../dev/fake-clock';
 import { createAccountService } from '../modules/accounts/account-service';
+import { createKioskService } from '../modules/kiosks/service';
 import { createPostgresStorage } from './storage';
 
 const createDatabaseWith = async (...statements) => {
@@ -45,4 +46,18 @@ it('refuses a database whose encoding is not UTF8', async () => {
     await expect(createPostgresStorage(url)).rejects.toMatchObject({
         cause: { message: 'server_encoding must be UTF8, but is LATIN1' },
     });
+});
+
+it('stores any text in a SQL_ASCII database', async () => {
+    const url = await createDatabaseWith(
+        'drop database :name',
+        "create database :name template template0 encoding 'SQL_ASCII' locale 'C'",
+    );
+    const storage = await createPostgresStorage(url);
+    onTestFinished(storage.close);
+    const kiosks = createKioskService({ ...storage, clock: new FakeClock() });
+
+    await kiosks.createKiosk({ name: '랙 2 🏋️', location: 'Südhalle' });
+
+    expect(await kiosks.listKiosks()).toMatchObject([{ name: '랙 2 🏋️', location: 'Südhalle' }]);
 });
