@@ -37,7 +37,7 @@
     font-weight: 600;
 }
 
-.badge.offline {
+.kiosk .offline {
     background: #431407;
     color: var(--warning);
 }
@@ -78,7 +78,8 @@
 }
 
 .instruction.offline {
-    color: var(--warning);
+    padding: 8px 16px;
+    border-radius: 16px;
 }
 
 .kiosk-code {
