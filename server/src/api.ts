@@ -1,6 +1,5 @@
 import compress from '@fastify/compress';
 import cors from '@fastify/cors';
-import helmet from '@fastify/helmet';
 import { validatorCompiler } from 'fastify-type-provider-zod';
 
 import { ApiError } from './api-error';
@@ -16,6 +15,7 @@ import { setRoutes } from './modules/records/set-routes';
 import { uploadRoutes } from './modules/uploads/routes';
 import { requireKiosk, requireUser } from './plugins/auth';
 import { openApiPlugin } from './plugins/openapi';
+import { addSecurityHeaders } from './plugins/security-headers';
 import type { RoutePlugin } from './routing';
 
 const PUBLIC_ROUTES = [healthRoutes, authRoutes, exportDownloadRoutes];
@@ -26,15 +26,8 @@ export const apiPlugin: RoutePlugin = async (api, context) => {
     api.setValidatorCompiler(validatorCompiler);
     // Responses are built field by field from typed rows, so they are not parsed a second time.
     api.setSerializerCompiler(() => JSON.stringify);
-    api.addHook('onRequest', (_request, reply, done) => {
-        // Keeps a user's data out of the phone's HTTP cache, which signing out does not clear.
-        reply.header('cache-control', 'no-store');
-        done();
-    });
 
-    await api.register(helmet, {
-        contentSecurityPolicy: { useDefaults: false, directives: { defaultSrc: ["'none'"] } },
-    });
+    addSecurityHeaders(api);
     // Any origin may call: credentials are bearer tokens, which a browser never adds by itself.
     await api.register(cors, {
         methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],

@@ -1,0 +1,15 @@
+import type { FastifyInstance } from 'fastify';
+import helmet from 'helmet';
+
+// Built once: `@fastify/helmet` would build this middleware anew for each request.
+const setHelmetHeaders = helmet({
+    contentSecurityPolicy: { useDefaults: false, directives: { defaultSrc: ["'none'"] } },
+});
+
+export const addSecurityHeaders = (api: FastifyInstance): void => {
+    api.addHook('onRequest', (request, reply, done) => {
+        // Keeps a user's data out of the phone's HTTP cache, which signing out does not clear.
+        reply.header('cache-control', 'no-store');
+        setHelmetHeaders(request.raw, reply.raw, (error) => done(error as Error | undefined));
+    });
+};
