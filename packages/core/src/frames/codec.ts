@@ -44,7 +44,8 @@ const listChannels = (channels: FrameChannels): Channel[] => {
 
 const getVarintLength = (residual: number): number => {
     const zigzag = (residual << 1) ^ (residual >> 31);
-    return zigzag < 0x80 ? 1 : zigzag < 0x4000 ? 2 : 3;
+    // Branchless: on a noisy signal, a branch here is often mispredicted.
+    return 1 + Number(zigzag >= 0x80) + Number(zigzag >= 0x4000);
 };
 
 /** Second-order deltas are smaller for smooth signals, first-order ones for noisy signals. */
