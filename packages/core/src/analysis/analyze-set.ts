@@ -8,7 +8,7 @@ import { getPhaseSpan } from './phases';
 import { getShareValue } from './share-metrics';
 import { getLeftShare, getLoadDistribution, type LoadDistribution } from './shares';
 
-export const getRepDistribution = (channels: FrameChannels, rep: RepSpan): LoadDistribution =>
+const getRepDistribution = (channels: FrameChannels, rep: RepSpan): LoadDistribution =>
     getLoadDistribution(channels, [getFrameRange(channels, rep)]);
 
 const analyzeRep = (channels: FrameChannels, rep: RepSpan): RepAnalysis => {

@@ -1,3 +1,3 @@
 export { type FrameChannels, mapZones, toFrameChannels, toFrames } from './channels';
-export { decodeFrames, encodeFrames, FrameDecodeError } from './codec';
+export { decodeFrames, encodeFrames } from './codec';
 export { getFrameIndexAt, getSetSpan, type TimeSpan } from './frame-ranges';
