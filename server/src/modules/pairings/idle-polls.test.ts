@@ -46,7 +46,7 @@ describe('the repeat of a poll that timed out', () => {
     it('finds a change whose notification was lost', async () => {
         const { storage, pairingId, poll } = await startHeldPoll();
         await storage.repositories.pairings.updateUnendedPairing(pairingId, { loadKg: 75 });
-        vi.advanceTimersByTime(500);
+        vi.advanceTimersByTime(1000);
         expect((await poll).body.pairing.loadKg).toBe(75);
     });
 

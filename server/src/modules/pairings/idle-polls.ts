@@ -2,7 +2,7 @@ import type { FastifyInstance, FastifyRequest } from 'fastify';
 
 import type { ChangeNotifier } from '../../change-notifier';
 
-const RELEASE_INTERVAL_MS = 500;
+const RELEASE_INTERVAL_MS = 1000;
 const TIMEOUT_RESOLUTION_MS = 100;
 
 /**
