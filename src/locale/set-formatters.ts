@@ -6,6 +6,7 @@ import {
     roundShareForDisplay,
     type SessionSet,
     toPercentage,
+    type Totals,
     type TrainingSession,
     ZONE_NAMES,
     type Zones,
@@ -18,6 +19,8 @@ import { NO_VALUE, type NumberFormatters } from './number-formatters';
 export interface SetFormatters {
     /** "60 kg × 5", or "Body weight × 5" for a set with no load. */
     formatSetTitle: (set: Pick<SessionSet, 'loadKg' | 'reps'>) => string;
+    /** The volume, or the rep count of sets that had no load. */
+    formatVolumeOrReps: (totals: Totals) => string;
     /** "PT", or else the exercises of the sets, which a correction can make differ from the mode. */
     formatSessionTitle: (session: Pick<TrainingSession, 'mode' | 'sets'>) => string;
     /** One line on where the load went: the first flag, else a flag of one foot. */
@@ -50,6 +53,9 @@ export const createSetFormatters = (
         mode === 'pt' || sets.length === 0
             ? t(`mode.${mode}`)
             : joinFacts(...new Set(sets.map((set) => t(`mode.${set.exercise}`)))),
+
+    formatVolumeOrReps: ({ volumeKg, repCount }) =>
+        volumeKg > 0 ? formatMass(volumeKg) : t('count.reps', { count: repCount }),
 
     formatSetHeadline: (set) => {
         if (set.leftShare === null) return t('set.noLoad');

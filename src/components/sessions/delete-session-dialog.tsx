@@ -19,16 +19,15 @@ interface DeleteSessionDialogProps {
 
 export const DeleteSessionDialog: FC<DeleteSessionDialogProps> = ({ session, isOpen, onClose }) => {
     const { t } = useTranslation(['history', 'common']);
-    const { formatDayAndTime, formatMass, formatSessionTitle } = useFormat();
+    const { formatDayAndTime, formatSessionTitle, formatVolumeOrReps } = useFormat();
     const noteDraft = useCoachNoteDraft(session.id);
     const mutation = useDeleteSession(() => {
         showToast(t('deletion.done'));
         onClose();
     });
 
-    const { setCount, repCount, volumeKg } = sumTotals(session.sets);
-    const amount =
-        volumeKg > 0 ? formatMass(volumeKg) : t('common:count.reps', { count: repCount });
+    const totals = sumTotals(session.sets);
+    const amount = formatVolumeOrReps(totals);
 
     return (
         <ConfirmDialog
@@ -43,7 +42,7 @@ export const DeleteSessionDialog: FC<DeleteSessionDialogProps> = ({ session, isO
             <Text variant="strong">
                 {joinFacts(formatSessionTitle(session), formatDayAndTime(session.startedAt))}
             </Text>
-            <Text tone="muted">{t('deletion.message', { count: setCount, amount })}</Text>
+            <Text tone="muted">{t('deletion.message', { count: totals.setCount, amount })}</Text>
             {groupSetsByDay(session.sets).size > 1 ? (
                 <Text tone="muted">{t('deletion.otherDay')}</Text>
             ) : null}

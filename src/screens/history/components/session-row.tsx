@@ -57,17 +57,18 @@ interface SessionRowProps {
 export const SessionRow: FC<SessionRowProps> = ({ session, canDelete, onDelete }) => {
     const { t } = useTranslation(['common', 'history']);
     const theme = useAppTheme();
-    const { formatMass, formatSessionTitle, formatTime } = useFormat();
+    const { formatSessionTitle, formatTime, formatVolumeOrReps } = useFormat();
     const swipeableRef = useRef<SwipeableMethods>(null);
     // In a browser, the end of a swipe is also a press on the row.
     const isSwipingRef = useRef(false);
 
-    const { setCount, repCount, volumeKg } = sumTotals(session.sets);
+    const sessionTotals = sumTotals(session.sets);
+    const { setCount } = sessionTotals;
     const title = formatSessionTitle(session);
     const time = formatTime(session.startedAt);
     const totals = joinFacts(
         t('count.sets', { count: setCount }),
-        volumeKg > 0 ? formatMass(volumeKg) : t('count.reps', { count: repCount }),
+        formatVolumeOrReps(sessionTotals),
     );
 
     return (
