@@ -160,6 +160,20 @@ export default defineConfig([
         },
     },
     {
+        files: ['src/**/*.test.tsx'],
+        rules: {
+            'no-restricted-syntax': [
+                'error',
+                {
+                    selector:
+                        'CallExpression[callee.name="expect"] > AwaitExpression > CallExpression[callee.property.name=/^find(All)?By/]',
+                    message:
+                        'React can replace the element before expect() runs. Use expectOnScreen or waitFor.',
+                },
+            ],
+        },
+    },
+    {
         files: ['e2e/**'],
         rules: {
             // A Playwright fixture must destructure its first parameter, and it calls `use`.

@@ -1,6 +1,6 @@
 import { readdirSync, readFileSync } from 'node:fs';
 
-import { createTestApp, FAULTS, startFakeGateway } from '@solemap/dev/app/testing';
+import { createTestApp, expectOnScreen, FAULTS, startFakeGateway } from '@solemap/dev/app/testing';
 import { screen } from '@testing-library/react-native';
 
 import { FIXTURE_DIRECTORY, freezeDate, restoreStorage } from './testing/storage-fixture';
@@ -16,25 +16,25 @@ test.each(readdirSync(FIXTURE_DIRECTORY))('opens the storage in %s offline', asy
     restoreStorage(fixture.instances);
 
     await launch('/');
-    expect(await screen.findByText('Offline — showing saved data')).toBeOnTheScreen();
+    await expectOnScreen(() => screen.getByText('Offline — showing saved data'));
     expect(screen.getByText('Linked to Rack 2')).toBeOnTheScreen();
     expect(screen.getByText('132.3 lb × 2')).toBeOnTheScreen();
 
     await launch('/history');
-    expect(await screen.findByRole('button', { name: /PT · 1 set · 264.6/ })).toBeOnTheScreen();
+    await expectOnScreen(() => screen.getByRole('button', { name: /PT · 1 set · 264.6/ }));
 
     await launch('/reports');
-    expect(await screen.findByLabelText(/^Volume: 264.6/)).toBeOnTheScreen();
+    await expectOnScreen(() => screen.getByLabelText(/^Volume: 264.6/));
 
     await launch(`/sets/${fixture.setId}`);
-    expect(await screen.findByRole('button', { name: 'Play' })).toBeOnTheScreen();
+    await expectOnScreen(() => screen.getByRole('button', { name: 'Play' }));
     expect(screen.queryByRole('button', { name: 'Close the guide' })).toBeNull();
 
     await launch(`/sessions/${fixture.sessionId}`);
-    expect(await screen.findByDisplayValue('Unsaved draft text')).toBeOnTheScreen();
+    await expectOnScreen(() => screen.getByDisplayValue('Unsaved draft text'));
 
     await launch('/settings');
-    expect(await screen.findByText('리프터')).toBeOnTheScreen();
+    await expectOnScreen(() => screen.getByText('리프터'));
     expect(screen.getByText('176.4 lb')).toBeOnTheScreen();
     expect(screen.getByText('English')).toBeOnTheScreen();
     expect(screen.getByRole('radio', { name: 'Dark' })).toBeChecked();

@@ -1,4 +1,4 @@
-import { createTestApp, pressButton } from '@solemap/dev/app/testing';
+import { createTestApp, expectOnScreen, pressButton } from '@solemap/dev/app/testing';
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { queryKeys } from '@/queries/keys';
@@ -23,17 +23,17 @@ test('marks a set as a warm-up, then deletes it with its session', async () => {
 
     await pressButton('Set actions');
     await pressButton(/Mark as warm-up/);
-    expect(await screen.findByText('Marked as warm-up')).toBeOnTheScreen();
+    await expectOnScreen(() => screen.getByText('Marked as warm-up'));
     expect((await app.account.api.get('/sets')).data.sets).toMatchObject([
         { id: setId, isWarmup: true },
     ]);
 
     await pressButton('Set actions');
     await pressButton('Delete set');
-    expect(await screen.findByText(/so the session will be deleted too/)).toBeOnTheScreen();
+    await expectOnScreen(() => screen.getByText(/so the session will be deleted too/));
     await pressButton('Delete');
 
-    expect(await screen.findByText('Set and session deleted')).toBeOnTheScreen();
+    await expectOnScreen(() => screen.getByText('Set and session deleted'));
     expect((await app.account.api.get('/sets')).data.sets).toEqual([]);
     expect(getSavedParts()).toEqual({ hasFrames: false, hasSummary: false });
 });
@@ -44,7 +44,7 @@ test('drops the saved copy of a set that another phone deleted', async () => {
 
     await app.launch(`/sets/${setId}/edit`);
 
-    expect(await screen.findByText('Not found')).toBeOnTheScreen();
+    await expectOnScreen(() => screen.getByText('Not found'));
     expect(getSavedParts()).toEqual({ hasFrames: false, hasSummary: false });
 });
 
@@ -60,6 +60,6 @@ test('drops a set whose change reveals that another phone deleted it', async () 
 
     await pressButton(/Mark as warm-up/);
 
-    expect(await screen.findByText('This set was deleted')).toBeOnTheScreen();
+    await expectOnScreen(() => screen.getByText('This set was deleted'));
     expect(hasCachedFrames(sets[0].id)).toBe(false);
 });

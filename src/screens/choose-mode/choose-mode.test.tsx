@@ -1,4 +1,10 @@
-import { createTestApp, fillFields, pressButton, selectOption } from '@solemap/dev/app/testing';
+import {
+    createTestApp,
+    expectOnScreen,
+    fillFields,
+    pressButton,
+    selectOption,
+} from '@solemap/dev/app/testing';
 import { screen } from '@testing-library/react-native';
 
 import * as pairingApi from '@/api/pairings';
@@ -36,5 +42,5 @@ test('moves on to Live when only the response to Confirm is lost', async () => {
     await fillFields({ Load: '100' });
     await pressButton('Confirm');
 
-    expect(await screen.findByLabelText(/^Load for the next set: 100\skg/)).toBeOnTheScreen();
+    await expectOnScreen(() => screen.getByLabelText(/^Load for the next set: 100\skg/));
 });

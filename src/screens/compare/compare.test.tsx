@@ -1,4 +1,4 @@
-import { createTestApp, pressButton } from '@solemap/dev/app/testing';
+import { createTestApp, expectOnScreen, pressButton } from '@solemap/dev/app/testing';
 import { screen } from '@testing-library/react-native';
 
 const createLinkedApp = async () => {
@@ -12,16 +12,16 @@ test('reads forward in time when a later set is chosen', async () => {
     const { setId } = await app.kiosk.postSet({ pattern: 'forefoot' });
     await app.kiosk.postSet({ pattern: 'even', loadKg: 62.5 });
     await app.launchSignedIn(`/sets/${setId}/compare`);
-    expect(await screen.findByText('No earlier set to compare with')).toBeOnTheScreen();
+    await expectOnScreen(() => screen.getByText('No earlier set to compare with'));
 
     await pressButton('Choose a set');
     await pressButton(/62\.5 kg × 5/);
 
-    expect(await screen.findByRole('heading', { name: /^Toe share fell/ })).toBeOnTheScreen();
+    await expectOnScreen(() => screen.getByRole('heading', { name: /^Toe share fell/ }));
     expect(screen.getByRole('img', { name: /^Left foot: Toe −\d+, Heel \+\d+/ })).toBeOnTheScreen();
     expect(screen.getByLabelText('Volume: from 300 kg to 312.5 kg, +12.5 kg')).toBeOnTheScreen();
     expect(screen.getByLabelText('Reps: from 5 to 5, Same')).toBeOnTheScreen();
-    expect(await screen.findByRole('img', { name: /^Center of gravity paths/ })).toBeOnTheScreen();
+    await expectOnScreen(() => screen.getByRole('img', { name: /^Center of gravity paths/ }));
 });
 
 test('shows dashes for a set on an empty platform', async () => {

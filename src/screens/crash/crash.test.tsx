@@ -1,4 +1,4 @@
-import { createTestApp, pressButton } from '@solemap/dev/app/testing';
+import { createTestApp, expectOnScreen, pressButton } from '@solemap/dev/app/testing';
 import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
@@ -14,7 +14,7 @@ jest.mock('@/screens/change-password', () => ({
 beforeEach(() => void jest.spyOn(console, 'error').mockImplementation(() => {}));
 
 const expectHome = async () =>
-    expect(await screen.findByRole('heading', { name: 'Home' })).toBeOnTheScreen();
+    await expectOnScreen(() => screen.getByRole('heading', { name: 'Home' }));
 
 test('drops the saved data after a second crash, and keeps unsent input', async () => {
     const app = await createTestApp();

@@ -1,4 +1,10 @@
-import { createTestApp, fillFields, pressButton, selectOption } from '@solemap/dev/app/testing';
+import {
+    createTestApp,
+    expectOnScreen,
+    fillFields,
+    pressButton,
+    selectOption,
+} from '@solemap/dev/app/testing';
 import { screen } from '@testing-library/react-native';
 
 import * as recordApi from '@/api/records';
@@ -19,14 +25,14 @@ test('saves the load, exercise and warm-up, and the totals follow', async () => 
 
     await fillFields({ Load: '501' });
     await pressButton('Save');
-    expect(await screen.findByText('Enter a value from 0 to 500 kg.')).toBeOnTheScreen();
+    await expectOnScreen(() => screen.getByText('Enter a value from 0 to 500 kg.'));
 
     await fillFields({ Load: '62,5' });
     await selectOption('Deadlift');
     await selectOption('Warm-up');
     await pressButton('Save');
 
-    expect(await screen.findByLabelText('Volume: 312.5 kg')).toBeOnTheScreen();
+    await expectOnScreen(() => screen.getByLabelText('Volume: 312.5 kg'));
     expect(await fetchSet()).toMatchObject({ loadKg: 62.5, exercise: 'deadlift', isWarmup: true });
 });
 
@@ -40,7 +46,7 @@ test.each([
     if (text) await fillFields({ Load: text });
     await pressButton('Save');
 
-    expect(await screen.findByRole('heading', { name: 'Home' })).toBeOnTheScreen();
+    await expectOnScreen(() => screen.getByRole('heading', { name: 'Home' }));
     expect((await fetchSet()).loadKg).toBe(60);
 });
 
@@ -51,8 +57,8 @@ test('keeps the typed load after a failed save, and asks before discarding it', 
 
     await pressButton('Save');
 
-    expect(await screen.findByRole('alert')).toBeOnTheScreen();
+    await expectOnScreen(() => screen.getByRole('alert'));
     expect(screen.getByLabelText('Load')).toHaveDisplayValue('70');
     await pressButton('Back');
-    expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+    await expectOnScreen(() => screen.getByText('Discard your changes?'));
 });

@@ -1,4 +1,10 @@
-import { createTestApp, fillFields, pressButton, startFakeGateway } from '@solemap/dev/app/testing';
+import {
+    createTestApp,
+    expectOnScreen,
+    fillFields,
+    pressButton,
+    startFakeGateway,
+} from '@solemap/dev/app/testing';
 import { screen } from '@testing-library/react-native';
 
 test('sets a new password with the mailed code, and signs in', async () => {
@@ -7,12 +13,12 @@ test('sets a new password with the mailed code, and signs in', async () => {
 
     await fillFields({ 'E-mail': account.email });
     await pressButton('Send code');
-    expect(await screen.findByText(/It works for 15\sminutes/)).toBeOnTheScreen();
+    await expectOnScreen(() => screen.getByText(/It works for 15\sminutes/));
     const [resetCode] = (await server.mailbox.takeMail(account.email)).text.match(/\w{5}-\w{5}/)!;
     await fillFields({ Code: resetCode, 'New password': 'another-password' });
     await pressButton('Set password');
 
-    expect(await screen.findByRole('heading', { name: 'Home' })).toBeOnTheScreen();
+    await expectOnScreen(() => screen.getByRole('heading', { name: 'Home' }));
 });
 
 test('says that reset is unavailable when the server cannot send mail', async () => {
@@ -26,5 +32,5 @@ test('says that reset is unavailable when the server cannot send mail', async ()
     await fillFields({ 'E-mail': account.email });
     await pressButton('Send code');
 
-    expect(await screen.findByText(/^Password reset is unavailable/)).toBeOnTheScreen();
+    await expectOnScreen(() => screen.getByText(/^Password reset is unavailable/));
 });

@@ -1,4 +1,4 @@
-import { createTestApp, pressButton } from '@solemap/dev/app/testing';
+import { createTestApp, expectOnScreen, pressButton } from '@solemap/dev/app/testing';
 import { fireEventAsync, screen, userEvent } from '@testing-library/react-native';
 
 import * as recordApi from '@/api/records';
@@ -11,16 +11,14 @@ test("deletes a session through a screen reader's action and the confirm step", 
     await app.launchSignedIn('/history?day=2026-06-01');
 
     await userEvent.press(await screen.findByRole('button', { name: /10 June 2026 · 1 set$/ }));
-    expect(
-        await screen.findByRole('button', { name: /10 June/, selected: true }),
-    ).toBeOnTheScreen();
+    await expectOnScreen(() => screen.getByRole('button', { name: /10 June/, selected: true }));
     const row = screen.getByRole('button', { name: /^Squat · 1 set · 300\skg · 18:00/ });
     expect(row).toHaveProp('accessibilityActions', [{ name: 'delete', label: 'Delete session' }]);
 
     await fireEventAsync(row, 'accessibilityAction', { nativeEvent: { actionName: 'delete' } });
     await userEvent.press(await screen.findByRole('button', { name: 'Delete' }));
 
-    expect(await screen.findByText('No workouts in this month')).toBeOnTheScreen();
+    await expectOnScreen(() => screen.getByText('No workouts in this month'));
     expect((await app.account.api.get('/sets')).data.sets).toHaveLength(0);
 });
 
@@ -36,9 +34,9 @@ test('drops a session when only the response to its deletion is lost', async () 
     await pressButton(/^Delete.*Squat/);
     await pressButton('Delete');
 
-    expect(
-        await screen.findByText('No workouts in this month', { includeHiddenElements: true }),
-    ).toBeOnTheScreen();
+    await expectOnScreen(() =>
+        screen.getByText('No workouts in this month', { includeHiddenElements: true }),
+    );
 });
 
 test('names a session after the corrected exercise of its set', async () => {
@@ -51,5 +49,5 @@ test('names a session after the corrected exercise of its set', async () => {
     await launchSignedIn('/history?day=2026-06-10');
     await pressButton(/^Deadlift · 1 set/);
 
-    expect(await screen.findByRole('heading', { name: 'Deadlift' })).toBeOnTheScreen();
+    await expectOnScreen(() => screen.getByRole('heading', { name: 'Deadlift' }));
 });

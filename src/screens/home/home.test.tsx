@@ -1,5 +1,5 @@
 import { getDayKey, parseDayKey, shiftDay } from '@solemap/core';
-import { createTestApp } from '@solemap/dev/app/testing';
+import { createTestApp, expectOnScreen } from '@solemap/dev/app/testing';
 import { focusManager } from '@tanstack/react-query';
 import { act, screen } from '@testing-library/react-native';
 
@@ -19,10 +19,10 @@ test('starts Today from zero after a midnight in the background', async () => {
     };
 
     resumeAppAt(midnightMs - 60_000);
-    expect(await screen.findByLabelText(/^Volume: 300\skg/)).toBeOnTheScreen();
+    await expectOnScreen(() => screen.getByLabelText(/^Volume: 300\skg/));
 
     resumeAppAt(midnightMs + 60_000);
-    expect(await screen.findByLabelText(/^Volume: 0\skg/)).toBeOnTheScreen();
+    await expectOnScreen(() => screen.getByLabelText(/^Volume: 0\skg/));
     expect(screen.getByText('Yesterday')).toBeOnTheScreen();
     getNow.mockRestore();
 });

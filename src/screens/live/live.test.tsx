@@ -1,4 +1,4 @@
-import { createTestApp, pressButton } from '@solemap/dev/app/testing';
+import { createTestApp, expectOnScreen, pressButton } from '@solemap/dev/app/testing';
 import { focusManager } from '@tanstack/react-query';
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { notificationAsync } from 'expo-haptics';
@@ -65,7 +65,7 @@ test('reports a load that fails after the user has left, and retries it', async 
     await pressButton('Increase load');
     await screen.findByText('Sending to the kiosk…');
     await pressButton('Leave Live');
-    expect(await screen.findByText('Squat · 62.5 kg')).toBeOnTheScreen();
+    await expectOnScreen(() => screen.getByText('Squat · 62.5 kg'));
     rejectRequest(new Error('PATCH /pairings/:id failed'));
     await pressButton(/^Linked to Rack 2 · Squat · 60\skg/);
     expect(showErrorToast).toHaveBeenCalledWith('The load was not changed to 62.5\u00a0kg.');
@@ -85,7 +85,7 @@ test('catches up on return from the background, and says that the kiosk unlinked
 
     act(() => focusManager.setFocused(true));
 
-    expect(await screen.findByText('The link was ended at Rack 2.')).toBeOnTheScreen();
+    await expectOnScreen(() => screen.getByText('The link was ended at Rack 2.'));
     expect(screen.getByLabelText(/^Session volume: 500\skg/)).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Scan again' })).toBeEnabled();
 });
@@ -95,10 +95,10 @@ test('shows the share of the zone that the headline names, and names the heavier
 
     await app.kiosk.postSet({ pattern: 'heel' });
     await app.kiosk.postSet({ pattern: 'inner' });
-    expect(
-        await screen.findByLabelText(/inner edge · 3\d% Inner share · was\s\d% in set\s2/),
-    ).toBeOnTheScreen();
+    await expectOnScreen(() =>
+        screen.getByLabelText(/inner edge · 3\d% Inner share · was\s\d% in set\s2/),
+    );
 
     await app.kiosk.postSet({ pattern: 'asymmetry' });
-    expect(await screen.findByText('More load on the left foot')).toBeOnTheScreen();
+    await expectOnScreen(() => screen.getByText('More load on the left foot'));
 });

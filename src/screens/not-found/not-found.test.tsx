@@ -1,4 +1,4 @@
-import { createTestApp, pressButton } from '@solemap/dev/app/testing';
+import { createTestApp, expectOnScreen, pressButton } from '@solemap/dev/app/testing';
 import { screen } from '@testing-library/react-native';
 
 test('leads from an unknown link to Home', async () => {
@@ -7,5 +7,5 @@ test('leads from an unknown link to Home', async () => {
 
     await pressButton('Go to Home');
 
-    expect(await screen.findByRole('heading', { name: 'Home' })).toBeOnTheScreen();
+    await expectOnScreen(() => screen.getByRole('heading', { name: 'Home' }));
 });

@@ -1,5 +1,5 @@
-import { createTestApp, fillFields, pressButton } from '@solemap/dev/app/testing';
-import { act, screen } from '@testing-library/react-native';
+import { createTestApp, expectOnScreen, fillFields, pressButton } from '@solemap/dev/app/testing';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 test('links after a tap from inside the app, and leaves a single Home behind Live', async () => {
@@ -14,11 +14,11 @@ test('links after a tap from inside the app, and leaves a single Home behind Liv
     expect((await app.account.api.get('/pairings/active')).data.pairing.id).toBe(id);
 
     await pressButton('Link kiosk');
-    expect(await screen.findByLabelText('Load')).toHaveDisplayValue('80');
+    await waitFor(() => expect(screen.getByLabelText('Load')).toHaveDisplayValue('80'));
     await pressButton('Confirm');
     await pressButton('Leave Live');
 
-    expect(await screen.findByText('Linked to Rack 2')).toBeOnTheScreen();
+    await expectOnScreen(() => screen.getByText('Linked to Rack 2'));
     expect(router.canGoBack()).toBe(false);
 });
 
@@ -26,7 +26,7 @@ test('calls a malformed link expired without offering to link', async () => {
     const app = await createTestApp();
     await app.launchSignedIn('/pair/not-a-nonce');
 
-    expect(await screen.findByText('Code expired — refresh the kiosk screen')).toBeOnTheScreen();
+    await expectOnScreen(() => screen.getByText('Code expired — refresh the kiosk screen'));
     expect(screen.queryByRole('button', { name: 'Link kiosk' })).toBeNull();
 });
 
@@ -41,5 +41,5 @@ test('keeps a link that arrives on Sign-in, and Back from it leads to Home', asy
     await screen.findByText('Link to this kiosk?');
     await pressButton('Back');
 
-    expect(await screen.findByText('Not linked')).toBeOnTheScreen();
+    await expectOnScreen(() => screen.getByText('Not linked'));
 });

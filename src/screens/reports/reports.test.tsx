@@ -1,4 +1,4 @@
-import { createTestApp } from '@solemap/dev/app/testing';
+import { createTestApp, expectOnScreen } from '@solemap/dev/app/testing';
 import { fireEventAsync, screen, userEvent } from '@testing-library/react-native';
 
 import { freezeDate } from '@/storage/testing/storage-fixture';
@@ -12,11 +12,11 @@ test("shows the month's totals, and opens the day of a bar", async () => {
     await app.launchSignedIn('/reports');
 
     await userEvent.press(await screen.findByRole('radio', { name: 'Month' }));
-    expect(await screen.findByLabelText(/^Volume: 300\skg$/)).toBeOnTheScreen();
+    await expectOnScreen(() => screen.getByLabelText(/^Volume: 300\skg$/));
     await fireEventAsync(screen.getByLabelText(/^Volume per day/), 'layout', {
         nativeEvent: { layout: { width: 300 } },
     });
     await userEvent.press(await screen.findByRole('button', { name: /: 300\skg$/ }));
 
-    expect(await screen.findByRole('button', { name: /^Squat · 1 set/ })).toBeOnTheScreen();
+    await expectOnScreen(() => screen.getByRole('button', { name: /^Squat · 1 set/ }));
 });

@@ -1,4 +1,10 @@
-import { createTestApp, fillFields, pressButton, selectOption } from '@solemap/dev/app/testing';
+import {
+    createTestApp,
+    expectOnScreen,
+    fillFields,
+    pressButton,
+    selectOption,
+} from '@solemap/dev/app/testing';
 import { focusManager } from '@tanstack/react-query';
 import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { Platform } from 'react-native';
@@ -37,7 +43,7 @@ test('leads from Home through one scan and Choose mode to Live, and back', async
     await pressButton('Confirm');
     await pressButton('Leave Live');
 
-    expect(await screen.findByText('Linked to Rack 2')).toBeOnTheScreen();
+    await expectOnScreen(() => screen.getByText('Linked to Rack 2'));
     expect((await app.account.api.get('/pairings/active')).data.pairing).toMatchObject({
         state: 'active',
         mode: 'deadlift',
@@ -55,12 +61,12 @@ test('starts the camera on return from the settings, and stops it under Enter co
     act(() => focusManager.setFocused(false));
     mockGetPermission.mockResolvedValue({ status: 'granted' });
     act(() => focusManager.setFocused(true));
-    expect(await screen.findByTestId('camera')).toBeOnTheScreen();
+    await expectOnScreen(() => screen.getByTestId('camera'));
 
     await pressButton('Enter code');
     await fillFields({ Code: 'ABCDE-12345' });
     await pressButton('Link kiosk');
-    expect(await screen.findByText(/^Check each character/)).toBeOnTheScreen();
+    await expectOnScreen(() => screen.getByText(/^Check each character/));
     await userEvent.paste(
         await screen.findByLabelText('Code'),
         (await app.kiosk.createNonce()).nonce,
@@ -68,7 +74,7 @@ test('starts the camera on return from the settings, and stops it under Enter co
     expect(screen.queryByTestId('camera', { includeHiddenElements: true })).toBeNull();
     await pressButton('Link kiosk');
 
-    expect(await screen.findByRole('heading', { name: 'Choose mode' })).toBeOnTheScreen();
+    await expectOnScreen(() => screen.getByRole('heading', { name: 'Choose mode' }));
 });
 
 test('offers Retry when the camera does not start', async () => {
@@ -80,7 +86,7 @@ test('offers Retry when the camera does not start', async () => {
     await screen.findByText('The camera did not start');
     await pressButton('Retry');
 
-    expect(await screen.findByTestId('camera')).toBeOnTheScreen();
+    await expectOnScreen(() => screen.getByTestId('camera'));
 });
 
 test('offers a new prompt beside the settings link where Android allows one', async () => {

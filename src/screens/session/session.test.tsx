@@ -1,5 +1,6 @@
 import {
     createTestApp,
+    expectOnScreen,
     FAULTS,
     fillFields,
     pressButton,
@@ -16,13 +17,13 @@ test('lists the sets, and saves a coach note that was drafted before a relaunch'
         { mode: 'pt', sets: [{ recordedAt: new Date(2026, 5, 10, 18), loadKg: 60 }] },
     ]);
     await app.launchSignedIn(`/sessions/${id}`);
-    expect(await screen.findByRole('button', { name: /^Set 1 · 60\skg/ })).toBeOnTheScreen();
+    await expectOnScreen(() => screen.getByRole('button', { name: /^Set 1 · 60\skg/ }));
 
     await userEvent.paste(screen.getByLabelText('Coach note for this session'), ' Heels down ');
     await app.launch(`/sessions/${id}`);
     await pressButton('Save');
 
-    expect(await screen.findByText('Coach note saved')).toBeOnTheScreen();
+    await expectOnScreen(() => screen.getByText('Coach note saved'));
     expect((await app.account.api.get(`/sessions/${id}`)).data.coachNote).toBe('Heels down');
 });
 
@@ -58,5 +59,5 @@ test('titles a set from its row while the set loads', async () => {
 
     await pressButton(/^Set 1 · 60\skg/);
 
-    expect(await screen.findByRole('heading', { name: /^60\skg ×\s5/ })).toBeOnTheScreen();
+    await expectOnScreen(() => screen.getByRole('heading', { name: /^60\skg ×\s5/ }));
 });

@@ -1,4 +1,4 @@
-import { createTestApp } from '@solemap/dev/app/testing';
+import { createTestApp, expectOnScreen } from '@solemap/dev/app/testing';
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 
 test('draws a set, narrows it to a rep, seeks by screen reader and plays', async () => {
@@ -7,18 +7,16 @@ test('draws a set, narrows it to a rep, seeks by screen reader and plays', async
     const { setId } = await app.kiosk.postSet({ pattern: 'forefoot', seed: 1 });
     await app.launchSignedIn(`/sets/${setId}`);
 
-    expect(
-        await screen.findByRole('heading', { name: 'More load on the forefoot' }),
-    ).toBeOnTheScreen();
+    await expectOnScreen(() => screen.getByRole('heading', { name: 'More load on the forefoot' }));
     fireEvent(await screen.findByLabelText(/^Zone shares over/), 'layout', {
         nativeEvent: { layout: { width: 320 } },
     });
-    expect(
-        await screen.findByTestId('zone-line-toe', { includeHiddenElements: true }),
-    ).toBeOnTheScreen();
+    await expectOnScreen(() =>
+        screen.getByTestId('zone-line-toe', { includeHiddenElements: true }),
+    );
 
     await userEvent.press(screen.getByRole('radio', { name: 'Rep 2' }));
-    expect(await screen.findByText('Rep 2 · Bottom')).toBeOnTheScreen();
+    await expectOnScreen(() => screen.getByText('Rep 2 · Bottom'));
 
     fireEvent(
         screen.getByRole('adjustable', { name: 'Playback position' }),
@@ -27,8 +25,8 @@ test('draws a set, narrows it to a rep, seeks by screen reader and plays', async
             nativeEvent: { actionName: 'increment' },
         },
     );
-    expect(await screen.findByText('Rep 2 · Ascent')).toBeOnTheScreen();
+    await expectOnScreen(() => screen.getByText('Rep 2 · Ascent'));
 
     await userEvent.press(screen.getByRole('button', { name: 'Play' }));
-    expect(await screen.findByText('Average of rep 2')).toBeOnTheScreen();
+    await expectOnScreen(() => screen.getByText('Average of rep 2'));
 });

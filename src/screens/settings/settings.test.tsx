@@ -1,4 +1,10 @@
-import { createTestApp, fillFields, pressButton, selectOption } from '@solemap/dev/app/testing';
+import {
+    createTestApp,
+    expectOnScreen,
+    fillFields,
+    pressButton,
+    selectOption,
+} from '@solemap/dev/app/testing';
 import { screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
@@ -21,7 +27,7 @@ test('shows the disclaimer and the installed version, and signs out', async () =
 
     await pressButton('Sign out');
 
-    expect(await screen.findByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
+    await expectOnScreen(() => screen.getByRole('button', { name: 'Sign in' }));
 });
 
 test('saves the name, the body weight and the unit', async () => {
@@ -32,7 +38,7 @@ test('saves the name, the body weight and the unit', async () => {
     await pressButton('Save');
     await selectOption('lb');
 
-    expect(await screen.findByText('177.5 lb')).toBeOnTheScreen();
+    await expectOnScreen(() => screen.getByText('177.5 lb'));
     await waitFor(async () =>
         expect(await fetchUser()).toMatchObject({
             displayName: 'Lifter',
@@ -49,7 +55,7 @@ test('changes the password', async () => {
     await fillFields({ 'Current password': account.password, 'New password': 'another-password' });
     await pressButton('Save');
 
-    expect(await screen.findByRole('heading', { name: 'Settings' })).toBeOnTheScreen();
+    await expectOnScreen(() => screen.getByRole('heading', { name: 'Settings' }));
     await expect(account.createTokens()).rejects.toThrow('invalid_credentials');
 });
 
@@ -60,7 +66,7 @@ test('opens an export in the system browser, and says when that fails', async ()
 
     await pressButton(/^Export JSON/);
 
-    expect(await screen.findByText(/^Something went wrong on this phone/)).toBeOnTheScreen();
+    await expectOnScreen(() => screen.getByText(/^Something went wrong on this phone/));
     expect((await account.api.get(openUrl.mock.lastCall![0])).data.user).toEqual(account.user);
     // The URL is a credential.
     expect(services.crashReporter.recordError).not.toHaveBeenCalled();
@@ -72,6 +78,6 @@ test('requests deletion after a confirm step', async () => {
     await pressButton('Request data deletion');
     await pressButton('Delete account');
 
-    expect(await screen.findByText('Deletion requested')).toBeOnTheScreen();
+    await expectOnScreen(() => screen.getByText('Deletion requested'));
     await expect(account.createTokens()).rejects.toThrow('deletion_pending');
 });

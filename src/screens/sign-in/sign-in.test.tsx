@@ -1,4 +1,4 @@
-import { createTestApp, fillFields, pressButton } from '@solemap/dev/app/testing';
+import { createTestApp, expectOnScreen, fillFields, pressButton } from '@solemap/dev/app/testing';
 import { screen, userEvent } from '@testing-library/react-native';
 
 test('signs in after a wrong password, and gives password managers their hints', async () => {
@@ -7,14 +7,14 @@ test('signs in after a wrong password, and gives password managers their hints',
 
     await fillFields({ 'E-mail': 'Lifter@solemap.test ', Password: 'wrong-password' });
     await pressButton('Sign in');
-    expect(await screen.findByText('Wrong e-mail or password.')).toBeOnTheScreen();
+    await expectOnScreen(() => screen.getByText('Wrong e-mail or password.'));
     expect(screen.getByLabelText('E-mail')).toHaveProp('autoComplete', 'username');
     expect(screen.getByLabelText('Password')).toHaveProp('autoComplete', 'current-password');
 
     await fillFields({ Password: app.account.password });
     await pressButton('Sign in');
 
-    expect(await screen.findByRole('heading', { name: 'Home' })).toBeOnTheScreen();
+    await expectOnScreen(() => screen.getByRole('heading', { name: 'Home' }));
     expect(app.services.crashReporter.setUserId).toHaveBeenLastCalledWith(app.account.user.id);
 });
 

@@ -1,4 +1,10 @@
-import { createTestApp, fillFields, pressButton, startFakeGateway } from '@solemap/dev/app/testing';
+import {
+    createTestApp,
+    expectOnScreen,
+    fillFields,
+    pressButton,
+    startFakeGateway,
+} from '@solemap/dev/app/testing';
 import { fireEvent, screen } from '@testing-library/react-native';
 
 test('names what is wrong with each field, then creates the account', async () => {
@@ -7,17 +13,17 @@ test('names what is wrong with each field, then creates the account', async () =
 
     await fillFields({ Name: 'n'.repeat(101), 'E-mail': 'new@', Password: '🏋'.repeat(7) });
     await pressButton('Create account');
-    expect(await screen.findByText('Use at most 100 characters.')).toBeOnTheScreen();
+    await expectOnScreen(() => screen.getByText('Use at most 100 characters.'));
     expect(screen.getByText(/^Enter an e-mail address/)).toBeOnTheScreen();
     expect(screen.getByText('Use at least 8 characters.')).toBeOnTheScreen();
 
     await fillFields({ Password: 'p'.repeat(129) });
-    expect(await screen.findByText('Use at most 128 characters.')).toBeOnTheScreen();
+    await expectOnScreen(() => screen.getByText('Use at most 128 characters.'));
 
     await fillFields({ Name: '', 'E-mail': 'new@solemap.test', Password: '🏋'.repeat(8) });
     await pressButton('Create account');
 
-    expect(await screen.findByRole('heading', { name: 'Home' })).toBeOnTheScreen();
+    await expectOnScreen(() => screen.getByRole('heading', { name: 'Home' }));
 });
 
 test('sends one request for two presses without a render between them', async () => {

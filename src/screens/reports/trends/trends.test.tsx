@@ -1,4 +1,4 @@
-import { createTestApp } from '@solemap/dev/app/testing';
+import { createTestApp, expectOnScreen } from '@solemap/dev/app/testing';
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 import dayjs from 'dayjs';
 
@@ -28,8 +28,8 @@ test('names the load at which a share moves, and lets a screen reader open a set
 
     await userEvent.press(screen.getByRole('button', { name: /Choose another chart/ }));
     await userEvent.press(await screen.findByRole('radio', { name: /Toe share by load/ }));
-    expect(await screen.findByRole('img', { name: /^Toe share by load/ })).toBeOnTheScreen();
-    expect(await screen.findByText(/^Toe share averaged \d+% below 80 kg/)).toBeOnTheScreen();
+    await expectOnScreen(() => screen.getByRole('img', { name: /^Toe share by load/ }));
+    await expectOnScreen(() => screen.getByText(/^Toe share averaged \d+% below 80 kg/));
 
     const selection = screen.getByRole('adjustable', { name: 'Selected set' });
     fireEvent(selection, 'accessibilityAction', { nativeEvent: { actionName: 'decrement' } });
@@ -37,5 +37,5 @@ test('names the load at which a share moves, and lets a screen reader open a set
     expect(selection).toHaveAccessibilityValue({ text: /80\skg ×\s4.*4 of 6/ });
 
     await userEvent.press(screen.getByRole('button', { name: /80 kg × 4/ }));
-    expect(await screen.findByRole('heading', { name: '80 kg × 4' })).toBeOnTheScreen();
+    await expectOnScreen(() => screen.getByRole('heading', { name: '80 kg × 4' }));
 });
