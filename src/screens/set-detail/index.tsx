@@ -12,21 +12,29 @@ import { StateMessage } from '@/components/feedback/state-message';
 import { Screen } from '@/components/layout/screen';
 import { ScreenHeader, type ScreenHeaderProps } from '@/components/layout/screen-header';
 import { ScrollContent } from '@/components/layout/scroll-content';
-import { StackScreen } from '@/components/layout/stack-screen';
-import { Card } from '@/components/primitives/card';
 import { SetActionsButton } from '@/components/sets/set-actions-button';
 import { useFormat } from '@/hooks/use-format';
 import { joinFacts } from '@/locale/join-facts';
 import { navigateBack } from '@/navigation/navigate-back';
 import { useFrames, useListedSet, useSet } from '@/queries/sets';
 
-import { RepSelector } from './components/rep-selector';
-import { SetSections } from './components/set-sections';
-import { PlaybackBar } from './playback/playback-bar';
-import { PlaybackProvider } from './playback/playback-context';
+import { SetContent } from './components/set-content';
 
 // From iOS 26, a swipe anywhere on the screen goes back by default, even one on the slider.
 const SCREEN_OPTIONS = { fullScreenGestureEnabled: false };
+
+const DeletedMessage: FC = () => {
+    const { t } = useTranslation(['setDetail', 'common']);
+    return (
+        <StateMessage
+            icon={Trash}
+            title={t('deleted.title')}
+            description={t('deleted.description')}
+        >
+            <Button variant="secondary" label={t('common:action.close')} onPress={navigateBack} />
+        </StateMessage>
+    );
+};
 
 export const SetDetailScreen: FC = () => {
     const { t } = useTranslation(['setDetail', 'common']);
@@ -34,8 +42,6 @@ export const SetDetailScreen: FC = () => {
     const { id } = useLocalSearchParams<{ id: string }>();
     const setQuery = useSet(id);
     const framesQuery = useFrames(id);
-    const { data: set } = setQuery;
-    const { data: channels } = framesQuery;
     const { data: listedSet } = useListedSet(id);
 
     const formatHeader = (headerSet: SessionSet): ScreenHeaderProps => ({
@@ -49,63 +55,32 @@ export const SetDetailScreen: FC = () => {
     });
 
     // A set that was deleted on another phone may still have saved data on this one.
-    if ([setQuery, framesQuery].some(({ error }) => hasErrorCode(error, 'not_found'))) {
-        return (
-            <StackScreen title={t('title')}>
-                <StateMessage
-                    icon={Trash}
-                    title={t('deleted.title')}
-                    description={t('deleted.description')}
-                >
-                    <Button
-                        variant="secondary"
-                        label={t('common:action.close')}
-                        onPress={navigateBack}
-                    />
-                </StateMessage>
-            </StackScreen>
-        );
-    }
-    if (!set) {
-        return (
-            <StackScreen {...(listedSet ? formatHeader(listedSet) : { title: t('title') })}>
-                <QueryFallback query={setQuery} />
-            </StackScreen>
-        );
-    }
+    const isDeleted = [setQuery, framesQuery].some(({ error }) => hasErrorCode(error, 'not_found'));
+    const set = isDeleted ? undefined : setQuery.data;
 
     return (
-        <PlaybackProvider key={set.id}>
+        <Screen>
             <Stack.Screen options={SCREEN_OPTIONS} />
-            <Screen>
-                <ScreenHeader
-                    {...formatHeader(toSessionSet(set))}
-                    trailing={
+            <ScreenHeader
+                {...(listedSet && !isDeleted ? formatHeader(listedSet) : { title: t('title') })}
+                trailing={
+                    set && (
                         <SetActionsButton
                             set={toSessionSet(set)}
                             sessionId={set.sessionId}
                             onDeleted={navigateBack}
                         />
-                    }
-                />
-                <OfflineBanner />
-                <RepSelector repBoundaries={set.repBoundaries} disabled={!channels} />
-                <ScrollContent hasBottomInset={!channels}>
-                    <SetSections
-                        set={set}
-                        channels={channels}
-                        framesFallback={
-                            <Card>
-                                <QueryFallback
-                                    query={framesQuery}
-                                    offlineTitle={t('frames.notSaved')}
-                                />
-                            </Card>
-                        }
-                    />
+                    )
+                }
+            />
+            <OfflineBanner />
+            {set ? (
+                <SetContent key={set.id} set={set} framesQuery={framesQuery} />
+            ) : (
+                <ScrollContent hasBottomInset>
+                    {isDeleted ? <DeletedMessage /> : <QueryFallback query={setQuery} />}
                 </ScrollContent>
-                {channels ? <PlaybackBar set={set} channels={channels} /> : null}
-            </Screen>
-        </PlaybackProvider>
+            )}
+        </Screen>
     );
 };
