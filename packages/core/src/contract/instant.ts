@@ -1,16 +1,17 @@
 import * as z from 'zod';
 
-const INSTANT_PATTERN = /^([\d-]{10}T\d\d:\d\d)(:[\d.]+)?(?:Z|([+-]\d\d)(?::?(\d\d))?)$/;
+// An offset's sign may be a space, to which a query string decodes an unescaped `+`.
+const INSTANT_PATTERN = /^([\d-]{10})[T ](\d\d:\d\d)(:[\d.,]+)?(?:Z|([-+ ]\d\d)(?::?(\d\d))?)$/i;
 const INSTANT_ERROR =
-    'Must be an ISO 8601 instant with an offset, such as 2026-03-02T10:00:00+01:00; ' +
-    'in a URL, write + as %2B';
+    'Must be an ISO 8601 instant with an offset, such as 2026-03-02T10:00:00+01:00';
 
-/** Adds the seconds and the offset's colon and minutes, which ISO 8601 lets a client omit. */
+/** Normalizes the separators, and adds the seconds and offset minutes that a client may omit. */
 const toRfc3339 = (text: string): string =>
     text.replace(
         INSTANT_PATTERN,
-        (_match, dateTime, seconds = ':00', offsetHours = '+00', offsetMinutes = '00') =>
-            `${dateTime}${seconds}${offsetHours}:${offsetMinutes}`,
+        (_match, date, time, seconds = ':00', offsetHours = '+00', offsetMinutes = '00') =>
+            `${date}T${time}${seconds.replace(',', '.')}` +
+            `${offsetHours.replace(' ', '+')}:${offsetMinutes}`,
     );
 
 /** An instant from a client. The output is in the format that `new Date` is specified to read. */
