@@ -134,6 +134,14 @@ describe('HTTP conventions', () => {
         expect(headers['access-control-allow-methods']).toBe('GET, POST, PUT, PATCH, DELETE');
     });
 
+    it.each([
+        ['OPTIONS', '/me', 204],
+        ['HEAD', '/health', 200],
+    ])('answers a bare %s %s with %i', async (method, url, expected) => {
+        const { app } = await startServer();
+        expect((await app.inject({ method, url })).statusCode).toBe(expected);
+    });
+
     it('forbids caching and content sniffing of a response', async () => {
         const { user } = await startServer();
         expect((await user.get('/me')).headers).toMatchObject({

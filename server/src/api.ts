@@ -33,6 +33,8 @@ export const apiPlugin: RoutePlugin = async (api, context) => {
         methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
         exposedHeaders: ['retry-after', 'x-request-id'],
         maxAge: 7200,
+        // The plugin would refuse any other OPTIONS request with a plain-text body.
+        strictPreflight: false,
     });
     await api.register(compress, {
         encodings: ['gzip', 'identity'],

@@ -43,4 +43,14 @@ describe('displayNameSchema', () => {
         expect(displayNameSchema.parse(` ${name} `)).toBe(name);
         expect(displayNameSchema.safeParse(`${name}x`).success).toBe(false);
     });
+
+    it.each(['a\ud83c', '\udfcb\ud83c'])('refuses the lone surrogate in %j', (name) => {
+        expect(displayNameSchema.safeParse(name).error?.issues).toMatchObject([
+            { message: 'Must not contain a lone surrogate' },
+        ]);
+    });
+
+    it('keeps a surrogate pair', () => {
+        expect(displayNameSchema.parse('a\ud83c\udfcb')).toBe('a🏋');
+    });
 });

@@ -4,7 +4,7 @@ import { BODY_WEIGHT_RANGE_KG, LOAD_RANGE_KG } from './limits';
 
 export const countCodePoints = (text: string): number => Array.from(text).length;
 
-export const idSchema = z.guid();
+export const idSchema = z.guid('Must be a UUID');
 export const instantSchema = z.iso.datetime({ offset: true });
 export const loadKgSchema = z.number().min(LOAD_RANGE_KG.min).max(LOAD_RANGE_KG.max);
 export const bodyWeightKgSchema = z
@@ -31,6 +31,7 @@ export const createStoredTextSchema = (
 ): z.ZodString =>
     baseSchema
         .refine((text) => !text.includes('\0'), 'Must not contain a NUL character')
+        .refine((text) => !/[\ud800-\udfff]/u.test(text), 'Must not contain a lone surrogate')
         .refine(
             (text) => countCodePoints(text) <= maxLength,
             `Must have at most ${maxLength} characters`,
