@@ -23,11 +23,36 @@ describe('server settings', () => {
     it('normalizes letter case, spaces and a trailing slash', () => {
         expect(
             parseServerSettings({
+                DATABASE_URL: 'Postgres://database.example/Gym/ ',
                 HOST: '0.0.0.0',
                 LOG_LEVEL: ' WARN',
-                PUBLIC_URL: 'https://example.com/',
+                PUBLIC_URL: 'HTTPS://Example.com/',
+                TRUST_PROXY: 'Loopback 192.0.2.1,',
             }),
-        ).toMatchObject({ HOST: '0.0.0.0', LOG_LEVEL: 'warn', PUBLIC_URL: 'https://example.com' });
+        ).toMatchObject({
+            DATABASE_URL: 'Postgres://database.example/Gym',
+            HOST: '0.0.0.0',
+            LOG_LEVEL: 'warn',
+            PUBLIC_URL: 'https://example.com',
+            TRUST_PROXY: ['loopback', '192.0.2.1'],
+        });
+    });
+
+    it.each([
+        ['DATABASE_URL', 'postgres://user:a@b%2Fc@database.example/solemap'],
+        ['DATABASE_URL', 'postgres:///solemap?host=/run/postgresql&user=a@b'],
+        ['SMTP_URL', 'smtps://user@example.com:a%23b@mail.example.com'],
+    ])('keeps %s=%s', (name, url) => {
+        expect(parseServerSettings({ [name]: url })[name]).toBe(url);
+    });
+
+    it.each(['a/b=', '12#b', 'a?b'])('says how to escape the password %s', (password) => {
+        expect(() =>
+            parseServerSettings({
+                DATABASE_URL: `postgres://user:${password}@database.example/solemap`,
+                SMTP_URL: `smtps://user:${password}@mail.example.com`,
+            }),
+        ).toThrow(/^DATABASE_URL must be .*%23\nSMTP_URL must be .*%23$/);
     });
 
     it.each([
@@ -43,6 +68,7 @@ describe('server settings', () => {
         ['TRUST_PROXY', '0.0.0.0/0'],
         ['TRUST_PROXY', 'loopback, ::/0'],
         ['SMTP_URL', 'https://user:secret@host'],
+        ['SMTP_URL', 'smtp:mail.example.com'],
         ['MAIL_FROM', 'Solemap'],
         ['LOG_LEVEL', 'verbose'],
     ])('names %s when it is %s, and quotes no password', (name, value) => {
@@ -54,6 +80,8 @@ describe('server settings', () => {
     it.each([
         [undefined, '127.0.0.1'],
         ['true', '192.0.2.3'],
+        ['Yes', '192.0.2.3'],
+        ['No', '127.0.0.1'],
         ['2', '192.0.2.2'],
         ['loopback, 192.0.2.3/32', '192.0.2.2'],
     ])('with TRUST_PROXY=%s, takes %s as the client address', async (TRUST_PROXY, expected) => {

@@ -9,13 +9,13 @@ type TrustProxy = boolean | string[] | ((address: string, hopIndex: number) => b
 
 /** `true` counts as one hop: trusting every hop would let a client choose its own address. */
 const parseTrustProxy = (text: string, context: z.RefinementCtx): TrustProxy => {
-    if (/^(false|off)$/i.test(text)) return false;
-    const hopCount = /^(true|on)$/i.test(text) ? 1 : Number(text);
+    if (/^(false|off|no)$/.test(text)) return false;
+    const hopCount = /^(true|on|yes)$/.test(text) ? 1 : Number(text);
     if (Number.isInteger(hopCount) && hopCount >= 0) {
         return (_address, hopIndex) => hopIndex < hopCount;
     }
 
-    const addresses = text.split(',').map((address) => address.trim());
+    const addresses = text.split(/[\s,]+/).filter(Boolean);
     if (!addresses.every((address) => proxyAddressSchema.safeParse(address).success)) {
         context.addIssue(
             'must be true, false, a hop count, or a list of IP addresses or CIDR ranges other than /0',
@@ -26,10 +26,22 @@ const parseTrustProxy = (text: string, context: z.RefinementCtx): TrustProxy => 
 
 const LOG_LEVELS = ['fatal', 'error', 'warn', 'info', 'debug', 'trace', 'silent'] as const;
 
+/** An unescaped `/`, `?` or `#` ends a URL's authority, which makes the user name its host. */
+const escapedPasswordCheck = z.refine<string>(
+    (url) => !/^\w+:\/\/[^/?#]*(\/[^?]*|\?[^=]*|#.*)@/.test(url),
+    {
+        error: 'must be a URL whose password has /, ? and # written as %2F, %3F and %23',
+        abort: true,
+    },
+);
+
 export const databaseSettingsSchema = z.object({
     DATABASE_URL: z
         .string('must be set to a URL such as postgres://user:password@host:5432/solemap')
-        .regex(/^postgres(ql)?:\/\//),
+        .regex(/^postgres(ql)?:\/\//i)
+        .check(escapedPasswordCheck)
+        // pg would take a trailing slash for part of the database name.
+        .overwrite((url) => url.replace(/\b\/+$/, '')),
 });
 
 export const serverSettingsSchema = databaseSettingsSchema.extend({
@@ -43,13 +55,21 @@ export const serverSettingsSchema = databaseSettingsSchema.extend({
         .max(65_535)
         .default(4000),
     PUBLIC_URL: z
-        .url({ protocol: /^https?$/, error: 'must be an http:// or https:// URL' })
+        .url({ protocol: /^https?$/, normalize: true, error: 'must be an http:// or https:// URL' })
         .regex(/^[^?#]*$/, 'must be a URL without a query or a fragment')
         .transform((url) => url.replace(/\/+$/, ''))
         .optional(),
-    TRUST_PROXY: z.string().transform(parseTrustProxy).default(false),
+    TRUST_PROXY: z.string().toLowerCase().transform(parseTrustProxy).default(false),
     SMTP_URL: z
-        .url({ protocol: /^smtps?$/, error: 'must be an smtp:// or smtps:// URL' })
+        .string()
+        .check(
+            escapedPasswordCheck,
+            z.url({
+                protocol: /^smtps?$/,
+                hostname: /./,
+                error: 'must be an smtp:// or smtps:// URL with a host',
+            }),
+        )
         .optional(),
     MAIL_FROM: z
         .string()
