@@ -1,9 +1,12 @@
 import { randomUUID } from 'node:crypto';
 
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, onTestFinished } from 'vitest';
 
+import { FakeClock } from '../../dev/fake-clock';
 import { createKioskActor, getOutcome } from '../testing';
 import { setUpDeployment } from '../testing/deployment';
+import { createPostgresStorage } from './db/storage';
+import { createKioskService } from './modules/kiosks/service';
 
 describe('the built admin command', () => {
     const { createEnvironment, runToExit, startService } = setUpDeployment();
@@ -15,9 +18,6 @@ describe('the built admin command', () => {
         const runJsonCommand = async (...parameters) =>
             JSON.parse((await runKioskCommand(environment, ...parameters, '--json')).stdout);
 
-        expect((await runKioskCommand(environment, 'list')).stdout).toMatch(
-            /Rack 1.*Hall.*active.*never/,
-        );
         expect(await getOutcome(kiosk.get('/kiosk/pairing'))).toBe('200');
 
         await runJsonCommand('revoke', kiosk.id);
@@ -41,12 +41,33 @@ describe('the built admin command', () => {
         expect(await getOutcome(kiosk.get('/kiosk/pairing'))).toBe('401 unauthorized');
     });
 
-    it('fails with the cause for an unknown id, a malformed id and a blank name', async () => {
+    it('lists ids and names without quotes or escapes', async () => {
+        const environment = await createEnvironment();
+        const storage = await createPostgresStorage(environment.DATABASE_URL);
+        onTestFinished(storage.close);
+        const clock = new FakeClock('2026-03-02T10:00:20Z');
+        const kiosks = createKioskService({ ...storage, clock });
+        const first = await kiosks.createKiosk({ name: `Jo's "랙"`, location: 'A\\B' });
+        await kiosks.authenticateKiosk(first.key);
+        clock.advanceTime(1);
+        const second = await kiosks.createKiosk({ name: 'Rack 2', location: 'Hall' });
+        await kiosks.revokeKiosk(second.id);
+
+        expect((await runKioskCommand(environment, 'list')).stdout.split('\n')).toEqual([
+            'ID                                    STATUS   LAST SEEN (UTC)   NAME (LOCATION)',
+            `${first.id}  active   2026-03-02 10:00  Jo's "랙" (A\\B)`,
+            `${second.id}  revoked  never             Rack 2 (Hall)`,
+            '',
+        ]);
+    });
+
+    it('fails with the cause for a bad id, name or location', async () => {
         const environment = await createEnvironment();
         for (const [parameters, message] of [
             [['revoke', randomUUID()], 'No kiosk has the id'],
             [['rotate-key', '17'], 'Must be a UUID'],
-            [['create', '--name', ' ', '--location', 'Hall'], '--name'],
+            [['create', '--name', ' \u200b', '--location', 'Hall'], '--name'],
+            [['create', '--name', 'Rack 1', '--location', '--json'], '--location'],
         ]) {
             expect(await runKioskCommand(environment, ...parameters)).toEqual({
                 exitCode: 1,

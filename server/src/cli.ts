@@ -19,7 +19,10 @@ interface OutputOptions {
 
 const parseLabel = (text: string): string => {
     const label = text.trim();
-    if (!label || countCodePoints(label) > MAX_LABEL_LENGTH || /\p{Cc}/u.test(label)) {
+    // Commander takes the next option for the value, as after `--location $UNSET_VARIABLE`.
+    if (label.startsWith('--')) throw new InvalidArgumentError('Must not start with --.');
+    const isBlank = /^[\s\p{Default_Ignorable_Code_Point}]*$/u.test(label);
+    if (isBlank || countCodePoints(label) > MAX_LABEL_LENGTH || /\p{Cc}/u.test(label)) {
         throw new InvalidArgumentError(`Must be one line of 1 to ${MAX_LABEL_LENGTH} characters.`);
     }
     return label;
@@ -50,6 +53,10 @@ const printCredentials = ({ id, key }: KioskCredentials, { json }: OutputOptions
             : `id:  ${id}\nkey: ${key}\nStore the key on the kiosk now. It cannot be shown again.`,
     );
 
+/** The free text comes last, since the width of its characters depends on the terminal. */
+const printKioskRow = (id: string, status: string, lastSeen: string, label: string): void =>
+    console.log([id.padEnd(36), status.padEnd(7), lastSeen.padEnd(16), label].join('  '));
+
 const program = new Command('admin').description('Manage the Solemap database at DATABASE_URL');
 const kioskCommand = program.command('kiosk').description('manage kiosks and their keys');
 
@@ -71,15 +78,11 @@ kioskCommand
         const rows = await callKioskService((kiosks) => kiosks.listKiosks());
         if (json) return console.log(JSON.stringify(rows));
         if (rows.length === 0) return console.log('No kiosks. Add one with "kiosk create".');
-        console.table(
-            rows.map(({ id, name, location, isRevoked, lastSeenAt }) => ({
-                id,
-                name,
-                location,
-                status: isRevoked ? 'revoked' : 'active',
-                'last seen': lastSeenAt ?? 'never',
-            })),
-        );
+        printKioskRow('ID', 'STATUS', 'LAST SEEN (UTC)', 'NAME (LOCATION)');
+        for (const { id, name, location, isRevoked, lastSeenAt } of rows) {
+            const lastSeen = lastSeenAt?.toISOString().slice(0, 16).replace('T', ' ') ?? 'never';
+            printKioskRow(id, isRevoked ? 'revoked' : 'active', lastSeen, `${name} (${location})`);
+        }
     });
 
 kioskCommand
