@@ -1,4 +1,5 @@
-import type { SetUpload } from '@solemap/core';
+import { errorCodeSchema, type SetUpload, uploadReceiptSchema } from '@solemap/core';
+import * as z from 'zod';
 
 import type { KioskClient, UploadResponse } from './kiosk-client';
 
@@ -12,8 +13,17 @@ export interface UploadRecord extends Pick<
     response: UploadResponse | null;
 }
 
-/** Any other is retried, such as a proxy's 408 or the 401 around a key rotation. */
-const FINAL_STATUSES = [200, 201, 400, 404, 409, 413];
+/** Any other body is retried, such as a proxy's own 404 or the 401 around a key rotation. */
+const finalBodySchema = uploadReceiptSchema.or(
+    z.object({
+        code: errorCodeSchema.extract([
+            'invalid_request',
+            'not_found',
+            'pairing_ended',
+            'payload_too_large',
+        ]),
+    }),
+);
 
 /** Keeps each upload until the server stores or refuses it. A real kiosk keeps its queue on disk. */
 export class UploadQueue {
@@ -46,7 +56,7 @@ export class UploadQueue {
         while (this.entries.length > 0) {
             const { upload, record } = this.entries[0];
             const response = await this.client.uploadSet(upload).catch(() => null);
-            if (!response || !FINAL_STATUSES.includes(response.status)) return;
+            if (!finalBodySchema.safeParse(response?.body).success) return;
             record.response = response;
             this.entries.shift();
         }
