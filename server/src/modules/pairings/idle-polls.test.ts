@@ -24,7 +24,7 @@ describe('the repeat of a poll that timed out', () => {
         const pairing = await user.scanKiosk(kiosk);
         const { cursor } = await user.pollWorkout();
         const sendPoll = () => user.get(`/pairings/active/sets?since=${cursor}&timeoutMs=3000`);
-        vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout'] });
+        vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout', 'performance'] });
         const firstPoll = sendPoll();
         await runEventLoop();
         vi.advanceTimersByTime(3000);

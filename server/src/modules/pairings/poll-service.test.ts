@@ -3,7 +3,10 @@ import { afterEach, describe, expect, it, vi } from 'vitest';
 import { getOutcome, setUpServer, STORAGE_KINDS } from '../../../testing';
 import { MINUTE_MS } from '../../time';
 
-afterEach(() => vi.restoreAllMocks());
+afterEach(() => {
+    vi.useRealTimers();
+    vi.restoreAllMocks();
+});
 
 describe.each(STORAGE_KINDS)('the workout poll on %s storage', (kind) => {
     const startServer = setUpServer(kind);
@@ -16,7 +19,31 @@ describe.each(STORAGE_KINDS)('the workout poll on %s storage', (kind) => {
         const { cursor } = await user.pollWorkout();
         const sendPoll = (timeoutMs) =>
             user.get(`/pairings/active/sets?since=${cursor}&timeoutMs=${timeoutMs}`);
-        return { ...server, ...receipt, otherUser: await server.signUp(), pairingId, sendPoll };
+        /** Freezes the timers, so that the poll cannot time out on a slow machine. */
+        const sendLongPoll = () => {
+            vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout', 'performance'] });
+            return sendPoll(3000);
+        };
+        /** Runs `callback` after the next read of the pairing, before its reader continues. */
+        const runAfterNextRead = (callback) => {
+            const { pairings } = server.storage.repositories;
+            const { findLatestPairing } = pairings;
+            vi.spyOn(pairings, 'findLatestPairing').mockImplementationOnce(async (userId) => {
+                const record = await findLatestPairing(userId);
+                await callback();
+                return record;
+            });
+        };
+        const otherUser = await server.signUp();
+        return {
+            ...server,
+            ...receipt,
+            otherUser,
+            pairingId,
+            sendPoll,
+            sendLongPoll,
+            runAfterNextRead,
+        };
     };
 
     it('answers an empty snapshot before the first scan', async () => {
@@ -91,12 +118,9 @@ describe.each(STORAGE_KINDS)('the workout poll on %s storage', (kind) => {
         ],
     ])('returns from waiting at %s', async (_, applyChange, expected) => {
         const workout = await createWorkoutFixture();
-        const findPairing = vi.spyOn(workout.storage.repositories.pairings, 'findLatestPairing');
-        const poll = workout.sendPoll(3000);
-        await vi.waitFor(() => expect(findPairing).toHaveResolved(), {
-            interval: 5,
-            timeout: 10_000,
-        });
+        const firstRead = new Promise(workout.runAfterNextRead);
+        const poll = workout.sendLongPoll();
+        await firstRead;
 
         await applyChange(workout);
 
@@ -104,44 +128,24 @@ describe.each(STORAGE_KINDS)('the workout poll on %s storage', (kind) => {
     });
 
     it('sends no snapshot to a token that was revoked while it waited', async () => {
-        const { storage, user, sendPoll } = await createWorkoutFixture();
-        const { findLatestPairing } = storage.repositories.pairings;
-        vi.spyOn(storage.repositories.pairings, 'findLatestPairing').mockImplementationOnce(
-            async (userId) => {
-                const record = await findLatestPairing(userId);
-                await user.post('/auth/logout', { refreshToken: user.tokens.refreshToken });
-                return record;
-            },
-        );
+        const { user, sendLongPoll, runAfterNextRead } = await createWorkoutFixture();
+        runAfterNextRead(() => user.post('/auth/logout', user.tokens));
 
-        expect(await getOutcome(sendPoll(3000))).toBe('401 unauthorized');
+        expect(await getOutcome(sendLongPoll())).toBe('401 unauthorized');
     });
 
     it('sees a change that is committed between its read and its wait', async () => {
-        const { storage, kiosk, pairingId, sendPoll } = await createWorkoutFixture();
-        const { findLatestPairing } = storage.repositories.pairings;
-        vi.spyOn(storage.repositories.pairings, 'findLatestPairing').mockImplementationOnce(
-            async (userId) => {
-                const staleRecord = await findLatestPairing(userId);
-                await kiosk.storeSet(pairingId);
-                return staleRecord;
-            },
-        );
+        const { kiosk, pairingId, sendLongPoll, runAfterNextRead } = await createWorkoutFixture();
+        runAfterNextRead(() => kiosk.storeSet(pairingId));
 
-        expect((await sendPoll(3000)).body.sessions[0].setCount).toBe(2);
+        expect((await sendLongPoll()).body.sessions[0].setCount).toBe(2);
     });
 
     it('answers 204 without its timer when the server closes', async () => {
-        const { app, storage, sendPoll } = await createWorkoutFixture();
-        const isSubscribed = new Promise((resolve) =>
-            vi.spyOn(storage.changeNotifier, 'subscribeToChanges').mockImplementation(() => {
-                vi.spyOn(globalThis, 'setTimeout').mockImplementationOnce(() => undefined);
-                resolve(true);
-                return () => {};
-            }),
-        );
-        const poll = sendPoll(3000);
-        await isSubscribed;
+        const { app, sendLongPoll, runAfterNextRead } = await createWorkoutFixture();
+        const firstRead = new Promise(runAfterNextRead);
+        const poll = sendLongPoll();
+        await firstRead;
 
         await app.close();
 
