@@ -8,8 +8,6 @@ import { describe, expect, it } from 'vitest';
 import { createKioskActor, createMeasurement, createUpload, getOutcome } from '../testing';
 import { setUpDeployment } from '../testing/deployment';
 
-const GZIP = { headers: { 'content-encoding': 'gzip' } };
-
 const createLargestMeasurement = () => {
     const measurement = createMeasurement(MAX_REP_COUNT);
     const frames = Array.from({ length: MAX_FRAME_COUNT }, (_, index) => ({
@@ -21,35 +19,40 @@ const createLargestMeasurement = () => {
 };
 
 /** Sends the headers of a largest upload, and none of its body. */
-const startStalledUpload = (instance, key) =>
+const startStalledUpload = (instance, key, headers) =>
     request(`${instance.url}/kiosk/sets`, {
         method: 'POST',
         headers: {
             authorization: `Bearer ${key}`,
             'content-length': MAX_UPLOAD_BYTES,
             expect: '100-continue',
+            ...headers,
         },
     }).on('error', () => {});
 
 describe('an instance with its heap capped at 256 MB', () => {
     const { createKiosk, startService } = setUpDeployment();
 
-    it('refuses an oversized body, compressed or not, and stays up', async () => {
+    it('refuses an oversized body, and stays up', async () => {
         const { kiosk } = await startService();
-        const gzipOfOneGibibyte = Buffer.concat(
-            Array(64).fill(gzipSync(Buffer.alloc(MAX_UPLOAD_BYTES, ' '))),
-        );
         const fiveMillionFrames = Buffer.from(`{"frames":[${'{},'.repeat(5_000_000)}{}]}`);
 
-        for (const [body, options] of [
-            [Buffer.alloc(MAX_UPLOAD_BYTES + 1, ' ')],
-            [gzipOfOneGibibyte, GZIP],
-            [fiveMillionFrames],
-        ]) {
-            expect(await getOutcome(kiosk.post('/kiosk/sets', body, options))).toBe(
-                '413 payload_too_large',
-            );
+        for (const body of [Buffer.alloc(MAX_UPLOAD_BYTES + 1, ' '), fiveMillionFrames]) {
+            expect(await getOutcome(kiosk.post('/kiosk/sets', body))).toBe('413 payload_too_large');
         }
+        expect(await getOutcome(kiosk.get('/health'))).toBe('200');
+    });
+
+    it('refuses a compressed body as soon as it inflates past the limit', async () => {
+        const { instance, kiosk } = await startService();
+        const upload = startStalledUpload(instance, kiosk.key, { 'content-encoding': 'gzip' });
+
+        // The rest stays unsent: the refusal closes the connection, which would fail a pending write.
+        upload.write(gzipSync(Buffer.alloc(MAX_UPLOAD_BYTES + 1, ' ')));
+
+        const [response] = await once(upload, 'response');
+        expect(response.statusCode).toBe(413);
+        upload.destroy();
         expect(await getOutcome(kiosk.get('/health'))).toBe('200');
     });
 
