@@ -24,6 +24,9 @@ export const MODES = [...EXERCISES, 'pt'] as const;
 export const modeSchema = z.enum(MODES);
 export type Mode = z.infer<typeof modeSchema>;
 
+const hasLoneSurrogate = (text: string): boolean =>
+    Array.from(text).some((codePoint) => /^[\ud800-\udfff]$/.test(codePoint));
+
 /** Text that a PostgreSQL `text` column can hold, of at most `maxLength` code points. */
 export const createStoredTextSchema = (
     maxLength: number,
@@ -31,7 +34,7 @@ export const createStoredTextSchema = (
 ): z.ZodString =>
     baseSchema
         .refine((text) => !text.includes('\0'), 'Must not contain a NUL character')
-        .refine((text) => !/[\ud800-\udfff]/u.test(text), 'Must not contain a lone surrogate')
+        .refine((text) => !hasLoneSurrogate(text), 'Must not contain a lone surrogate')
         .refine(
             (text) => countCodePoints(text) <= maxLength,
             `Must have at most ${maxLength} characters`,
