@@ -31,7 +31,10 @@ export const createPairingRepositories = (
             findKioskByKey: async (keyHash) =>
                 tables.kiosks.findRow((kiosk) => kiosk.keyHash === keyHash),
             lockKiosk: async (kioskId) => tables.kiosks.get(kioskId),
-            updateKiosk: async (kioskId, changes) => tables.kiosks.updateRow(kioskId, changes),
+            setKeyHash: async (kioskId, keyHash) => tables.kiosks.updateRow(kioskId, { keyHash }),
+            setLastSeenAt: async (kioskId, lastSeenAt) => {
+                tables.kiosks.updateRow(kioskId, { lastSeenAt });
+            },
             insertNonce: async (nonce) => {
                 tables.nonces.set(nonce.nonceHash, nonce);
             },

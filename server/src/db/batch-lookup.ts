@@ -13,6 +13,16 @@ interface LookupDefinition<Row> {
     selectRow(key: SQL.Aliased): { execute(): Promise<Row[]>; as(alias: 'row'): Subquery<'row'> };
 }
 
+/** Passes the keys of one event loop iteration to `runBatch`, which returns a value for each. */
+export const createBatchLoader = <Key, Value>(
+    runBatch: DataLoader.BatchLoadFn<Key, Value>,
+): DataLoader<Key, Value> =>
+    new DataLoader(runBatch, {
+        cache: false,
+        maxBatchSize: MAX_BATCH_SIZE,
+        batchScheduleFn: (dispatch) => setImmediate(dispatch),
+    });
+
 /**
  * Merges the lookups of one event loop iteration into one query. Nothing is cached: a lookup's
  * query starts after the call, so it sees every earlier commit.
@@ -33,15 +43,10 @@ export const createBatchLookup = <Row>(
             .crossJoinLateral(selectRow(batch.key).as('row'))
             .prepare(name);
 
-        const loadRows = async (keys: readonly string[]): Promise<(Row | undefined)[]> => {
+        return createBatchLoader(async (keys: readonly string[]) => {
             const matches = await statement.execute({ keys });
             const rows = new Map(matches.map((match) => [match.batch.key, match.row as Row]));
             return keys.map((key) => rows.get(key));
-        };
-        return new DataLoader(loadRows, {
-            cache: false,
-            maxBatchSize: MAX_BATCH_SIZE,
-            batchScheduleFn: (dispatch) => setImmediate(dispatch),
         });
     });
     return (key) => getLoader().load(key);

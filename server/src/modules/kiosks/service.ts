@@ -37,7 +37,7 @@ const setKeyHash = async (
     kioskId: string,
     keyHash: string | null,
 ): Promise<void> => {
-    if (!(await kiosks.updateKiosk(kioskId, { keyHash }))) {
+    if (!(await kiosks.setKeyHash(kioskId, keyHash))) {
         throw new ApiError('not_found', { message: `No kiosk has the id ${kioskId}` });
     }
 };
@@ -88,7 +88,7 @@ export const createKioskService = ({
         if (!kiosk) throw new ApiError('unauthorized');
         const now = clock.now();
         if (!kiosk.lastSeenAt || getElapsedMs(kiosk.lastSeenAt, now) >= LAST_SEEN_RESOLUTION_MS) {
-            await repositories.kiosks.updateKiosk(kiosk.id, { lastSeenAt: now });
+            await repositories.kiosks.setLastSeenAt(kiosk.id, now);
         }
         return kiosk.id;
     },
