@@ -26,6 +26,12 @@ describe('request bodies', () => {
         ['Latin-1', Buffer.from('{"displayName":"ü"}', 'latin1'), {}, '400 invalid_request'],
         ['an empty Content-Type', createBody(100), { 'content-type': '' }, '200'],
         ['an empty body', Buffer.alloc(0), {}, '200'],
+        [
+            'an empty body marked as gzip',
+            Buffer.alloc(0),
+            { ...GZIP, 'content-length': '0' },
+            '200',
+        ],
         ['truncated gzip', gzipSync(createBody(100)).subarray(0, 15), GZIP, '400 invalid_request'],
         [
             'an unknown encoding',

@@ -23,6 +23,7 @@ export const addJsonBodyParser = (app: FastifyInstance): void => {
     app.addHook('onRequest', ({ raw: { headers } }, _reply, done) => {
         // Fastify refuses an empty or malformed media type before it selects a parser.
         if (headers['content-type'] !== undefined) headers['content-type'] = 'application/json';
+        if (headers['content-length'] === '0') delete headers['content-encoding'];
         if (/^(x-)?gzip$/i.test(headers['content-encoding'] ?? '')) {
             headers['content-encoding'] = 'gzip';
         }
