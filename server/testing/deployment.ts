@@ -11,12 +11,14 @@ import { promisify } from 'node:util';
 import { afterAll, beforeAll, onTestFinished } from 'vitest';
 
 import { createScratchDatabase } from '../../dev/database/scratch-database';
+import { SERVER_NODE_OPTIONS } from '../../dev/server/node-options';
 import { dependencies } from '../package.json';
 import type { KioskCredentials } from '../src/modules/kiosks/service';
 import { createKioskActor, signUpUser } from './actors';
 import { createHttpTransport } from './client';
 
 const WORKSPACE_DIRECTORY = join(import.meta.dirname, '..');
+const NODE_OPTIONS = [...SERVER_NODE_OPTIONS, '--max-old-space-size=256'];
 
 type Environment = Record<string, string>;
 
@@ -48,7 +50,7 @@ export const setUpDeployment = () => {
     afterAll(() => rm(directory, { recursive: true, force: true }));
 
     const spawnNode = (parameters: string[], environment: Environment) => {
-        const child = spawn(process.execPath, ['--max-old-space-size=256', ...parameters], {
+        const child = spawn(process.execPath, [...NODE_OPTIONS, ...parameters], {
             cwd: directory,
             env: { NODE_ENV: 'production', ...environment },
         });

@@ -1,0 +1,4 @@
+import { scripts } from '../../package.json';
+
+/** The options that `npm run server:start` passes to Node. */
+export const SERVER_NODE_OPTIONS: string[] = scripts['server:start'].match(/--\S+/g) ?? [];
