@@ -39,6 +39,8 @@ export const apiPlugin: RoutePlugin = async (api, context) => {
     await api.register(compress, {
         encodings: ['gzip', 'identity'],
         requestEncodings: ['gzip', 'identity'],
+        // On frames as JSON, the default level of 6 takes twice the time to save an eighth.
+        zlibOptions: { level: 4 },
     });
     await api.register(openApiPlugin);
     api.setNotFoundHandler(() => {

@@ -1,4 +1,4 @@
-import { createHash, randomBytes, randomInt } from 'node:crypto';
+import { hash, randomBytes, randomInt } from 'node:crypto';
 
 import { NONCE_ALPHABET, NONCE_LENGTH } from '@solemap/core';
 
@@ -11,5 +11,4 @@ export const generateNonce = (): string =>
     ).join('');
 
 /** SHA-256: enough for random secrets, not for passwords. */
-export const hashText = (text: string): string =>
-    createHash('sha256').update(text).digest('base64url');
+export const hashText = (text: string): string => hash('sha256', text, 'base64url');

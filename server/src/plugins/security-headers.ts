@@ -4,6 +4,13 @@ import helmet from 'helmet';
 // Built once: `@fastify/helmet` would build this middleware anew for each request.
 const setHelmetHeaders = helmet({
     contentSecurityPolicy: { useDefaults: false, directives: { defaultSrc: ["'none'"] } },
+    // These govern only HTML pages and browser plug-ins, and the API serves neither.
+    crossOriginOpenerPolicy: false,
+    originAgentCluster: false,
+    xDnsPrefetchControl: false,
+    xDownloadOptions: false,
+    xPermittedCrossDomainPolicies: false,
+    xXssProtection: false,
 });
 
 export const addSecurityHeaders = (api: FastifyInstance): void => {
