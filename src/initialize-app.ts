@@ -1,7 +1,7 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { addNetworkStateListener } from 'expo-network';
 import * as SplashScreen from 'expo-splash-screen';
-import { AppState } from 'react-native';
+import { AppState, type AppStateStatus } from 'react-native';
 
 import { restoreAuthSession } from '@/api/auth-session';
 import { probeServer } from '@/api/connectivity';
@@ -14,28 +14,29 @@ import { restorePreferences } from '@/stores/preferences';
 
 const SPLASH_FADE_MS = 200;
 
-const watchAppState = (): void =>
-    focusManager.setEventListener((setFocused) => {
-        const subscription = AppState.addEventListener('change', (status) => {
-            setFocused(status !== 'background');
-            // Suspension breaks the calls in flight, which leaves the app offline on its return.
-            if (status === 'active' && !onlineManager.isOnline()) void probeServer();
-        });
-        return () => subscription.remove();
-    });
+// `focusManager.setEventListener` would stop listening while no component is mounted, and so miss
+// the return to the foreground when Android has destroyed the activity but kept the process.
+const handleAppStateChange = (status: AppStateStatus): void => {
+    focusManager.setFocused(status !== 'background');
+    // Suspension breaks the calls in flight, which leaves the app offline on its return.
+    if (status === 'active' && !onlineManager.isOnline()) void probeServer();
+};
 
 // The system's network state is only a hint, since a captive Wi-Fi counts as connected. The
 // online status follows from whether the server answers.
 const watchNetworkState = (): void =>
     onlineManager.setEventListener(() => {
-        const subscription = addNetworkStateListener(() => void probeServer());
+        const subscription = addNetworkStateListener(() => {
+            // Android reports each change of a network's capabilities, in the background too.
+            if (focusManager.isFocused()) void probeServer();
+        });
         return () => subscription.remove();
     });
 
 /** Injects `services` and restores the saved state before the first render. Returns the cleanup. */
 export const initializeApp = (services: AppServices): (() => void) => {
     injectServices(services);
-    watchAppState();
+    const appStateSubscription = AppState.addEventListener('change', handleAppStateChange);
     watchNetworkState();
 
     restorePreferences();
@@ -52,6 +53,7 @@ export const initializeApp = (services: AppServices): (() => void) => {
     SplashScreen.setOptions({ fade: true, duration: SPLASH_FADE_MS });
 
     return () => {
+        appStateSubscription.remove();
         unsubscribeFromPreferences();
         unsubscribeFromUserId();
     };
