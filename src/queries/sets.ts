@@ -27,29 +27,30 @@ import { queryKeys } from './keys';
 import { removePersistedData } from './persistence';
 import { applySetsDeletion, applySetUpdate, findListedSet, invalidateSets } from './record-cache';
 
-/** Decoded frames are large and quick to decode again, so they leave memory early. */
+/** Frames are large and quick to read from the frame cache, so they leave memory early. */
 const FRAMES_GC_TIME_MS = 30_000;
 
 const createSetQuery = (setId: string): PersistedQuery<SetSummary> =>
     createPersistedQuery(queryKeys.set(setId), () => fetchSet(setId));
 
-const loadFrames = async (setId: string): Promise<FrameChannels> => {
-    const cachedFrames = readCachedFrames(setId);
-    if (cachedFrames) return decodeFrames(cachedFrames);
+const loadPackedFrames = async (setId: string): Promise<Uint8Array> => {
+    const queryKey = queryKeys.frames(setId);
+    // A query that has data runs again only on Retry, after that data has failed to decode.
+    const cachedFrames = queryClient.getQueryData(queryKey) ? undefined : readCachedFrames(setId);
+    if (cachedFrames) return cachedFrames;
 
     const packedFrames = await fetchPackedFrames(setId);
-    const channels = decodeFrames(packedFrames);
     // A deletion or sign-out during the download cancels the query, and nothing may be saved then.
-    if (!queryClient.isFetching({ queryKey: queryKeys.frames(setId) })) return channels;
+    if (!queryClient.isFetching({ queryKey })) return packedFrames;
 
     const evictedIds = writeCachedFrames(setId, packedFrames);
     evictedIds.forEach((evictedId) => removePersistedData(queryKeys.set(evictedId)));
-    return channels;
+    return packedFrames;
 };
 
-const createFramesQuery = (setId: string): FetchQueryOptions<FrameChannels> => ({
+const createFramesQuery = (setId: string): FetchQueryOptions<Uint8Array> => ({
     queryKey: queryKeys.frames(setId),
-    queryFn: () => loadFrames(setId),
+    queryFn: () => loadPackedFrames(setId),
     // Frames never change, and the query reads the frame cache when the phone is offline.
     staleTime: 'static',
     networkMode: 'offlineFirst',
@@ -84,8 +85,14 @@ export const useListedSet = (setId: string): SetResult<SessionSet> => {
     return { data: isDeleted ? undefined : findListedSet(setId), error, refetch };
 };
 
-export const useFrames = (setId: string): UseQueryResult<FrameChannels> =>
-    useQuery(createFramesQuery(setId));
+export const useFrames = (setId: string): SetResult<FrameChannels> => {
+    const { data, error, refetch } = useQuery({
+        ...createFramesQuery(setId),
+        select: decodeFrames,
+    });
+    // When `select` throws, `data` is its last result, which may belong to an earlier `setId`.
+    return { data: error ? undefined : data, error, refetch };
+};
 
 /** Saves a set for offline use, unless it is saved already. */
 export const prefetchSet = (setId: string): void => {

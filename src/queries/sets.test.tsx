@@ -1,20 +1,32 @@
 import { encodeFrames, type SetSummary, toFrameChannels } from '@solemap/core';
 import { generateSet } from '@solemap/dev/sets/generate-set';
+import { QueryClientProvider } from '@tanstack/react-query';
+import { cleanup, renderHook, waitFor } from '@testing-library/react-native';
+import type { PropsWithChildren } from 'react';
 
 import { fetchPackedFrames, fetchSet } from '@/api/records';
 import { clearUserStorage } from '@/storage';
 import { FRAME_CACHE_CAPACITY, hasCachedFrames, writeCachedFrames } from '@/storage/frame-cache';
 
+import * as codec from '../../packages/core/src/frames/codec';
 import { createSet } from '../../packages/core/src/testing/records';
 import { queryClient } from './client';
 import { queryKeys } from './keys';
 import { readPersistedData } from './persistence';
 import { applySetsDeletion } from './record-cache';
-import { prefetchSet } from './sets';
+import { prefetchSet, useFrames } from './sets';
 
 jest.mock('@/api/records');
 
-const PACKED_FRAMES = encodeFrames(toFrameChannels(generateSet({ seed: 1, reps: 1 }).frames));
+const CHANNELS = toFrameChannels(generateSet({ seed: 1, reps: 1 }).frames);
+const PACKED_FRAMES = encodeFrames(CHANNELS);
+
+const QueryProvider = ({ children }: PropsWithChildren) => (
+    <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>
+);
+
+const renderFrames = (setId: string) =>
+    renderHook(useFrames, { wrapper: QueryProvider, initialProps: setId });
 
 const flushPromises = () => new Promise((resolve) => setTimeout(resolve));
 
@@ -24,6 +36,7 @@ beforeEach(() => {
 });
 
 afterEach(() => {
+    cleanup();
     queryClient.clear();
     clearUserStorage();
 });
@@ -51,4 +64,33 @@ test('drops the summary of a set whose frames are evicted', async () => {
 
     expect(['old', 'new'].filter(hasCachedFrames)).toEqual(['new']);
     expect(readPersistedData(queryKeys.set('old'))).toBeUndefined();
+});
+
+test('decodes prefetched frames only when a screen reads them', async () => {
+    const decodeFrames = jest.spyOn(codec, 'decodeFrames');
+
+    prefetchSet('set');
+    await flushPromises();
+    expect(hasCachedFrames('set')).toBe(true);
+    expect(decodeFrames).not.toHaveBeenCalled();
+
+    const { result, rerender } = renderFrames('set');
+    rerender('set');
+    expect(result.current.data).toEqual(CHANNELS);
+    expect(decodeFrames).toHaveBeenCalledTimes(1);
+});
+
+test('has no data for saved frames that fail to decode, and downloads them on Retry', async () => {
+    writeCachedFrames('valid', PACKED_FRAMES);
+    writeCachedFrames('truncated', PACKED_FRAMES.slice(0, -1));
+    const { result, rerender } = renderFrames('valid');
+    await waitFor(() => expect(result.current.data).toBeDefined());
+
+    rerender('truncated');
+    await waitFor(() => expect(result.current.error?.name).toBe('FrameDecodeError'));
+    expect(result.current.data).toBeUndefined();
+
+    result.current.refetch();
+    await waitFor(() => expect(result.current.error).toBeNull());
+    expect(result.current.data).toEqual(CHANNELS);
 });
