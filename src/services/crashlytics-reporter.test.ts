@@ -1,19 +1,46 @@
-import { getCrashlytics, recordError, setUserId } from '@react-native-firebase/crashlytics';
+import {
+    type Crashlytics,
+    getCrashlytics,
+    recordError,
+    setUserId,
+} from '@react-native-firebase/crashlytics';
 
 import { createCrashlyticsReporter } from './crashlytics-reporter';
 
 jest.mock('@react-native-firebase/crashlytics', () => ({
-    getCrashlytics: jest.fn(() => 'instance'),
+    getCrashlytics: jest.fn(),
     recordError: jest.fn(),
     setUserId: jest.fn(async () => null),
 }));
 
-beforeEach(() => jest.clearAllMocks());
+const crashlytics = { isCrashlyticsCollectionEnabled: true } as Crashlytics;
+const enablePromiseRejectionTracker = jest.fn();
+Object.assign(globalThis, { HermesInternal: { enablePromiseRejectionTracker } });
 
-test('starts the SDK at once, so that it reports uncaught errors', () => {
+beforeEach(() => {
+    jest.clearAllMocks();
+    jest.mocked(getCrashlytics).mockReturnValue(crashlytics);
+});
+
+test('records an unhandled rejection once', () => {
+    const error = new Error('Unhandled rejection');
+    createCrashlyticsReporter();
+    const [{ allRejections, onUnhandled }] = enablePromiseRejectionTracker.mock.lastCall;
+
+    onUnhandled(0, error);
+
+    expect(allRejections).toBe(true);
+    expect(jest.mocked(recordError).mock.calls).toEqual([[crashlytics, error]]);
+});
+
+test("keeps React Native's rejection tracker while collection is off", () => {
+    jest.mocked(getCrashlytics).mockReturnValue({
+        isCrashlyticsCollectionEnabled: false,
+    } as Crashlytics);
+
     createCrashlyticsReporter();
 
-    expect(getCrashlytics).toHaveBeenCalledTimes(1);
+    expect(enablePromiseRejectionTracker).not.toHaveBeenCalled();
 });
 
 test('sets the user id, and clears it with an empty string', () => {
@@ -23,8 +50,8 @@ test('sets the user id, and clears it with an empty string', () => {
     reporter.setUserId(null);
 
     expect(jest.mocked(setUserId).mock.calls).toEqual([
-        ['instance', 'user-id'],
-        ['instance', ''],
+        [crashlytics, 'user-id'],
+        [crashlytics, ''],
     ]);
 });
 
@@ -33,5 +60,5 @@ test('records an error with nothing attached', () => {
 
     createCrashlyticsReporter().recordError(error);
 
-    expect(jest.mocked(recordError).mock.calls).toEqual([['instance', error]]);
+    expect(jest.mocked(recordError).mock.calls).toEqual([[crashlytics, error]]);
 });

@@ -2,9 +2,24 @@ import { getCrashlytics, recordError, setUserId } from '@react-native-firebase/c
 
 import type { CrashReporter } from '.';
 
-/** `getCrashlytics` also installs the global handler that reports uncaught errors. */
+declare const HermesInternal: {
+    enablePromiseRejectionTracker(options: {
+        allRejections: boolean;
+        onUnhandled: (rejectionId: number, error: Error) => void;
+    }): void;
+};
+
+/** The native SDK reports an uncaught error. firebase.json turns off a second report from here. */
 export const createCrashlyticsReporter = (): CrashReporter => {
     const crashlytics = getCrashlytics();
+    // The SDK tracks rejections in the `promise` package, while Hermes has a Promise of its own.
+    // A debug build collects nothing, and keeps the tracker that shows them on screen.
+    if (crashlytics.isCrashlyticsCollectionEnabled) {
+        HermesInternal.enablePromiseRejectionTracker({
+            allRejections: true,
+            onUnhandled: (_, error) => recordError(crashlytics, error),
+        });
+    }
     return {
         // The SDK throws on null; an empty string clears the id.
         setUserId: (userId) => void setUserId(crashlytics, userId ?? ''),
