@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import { CodeGenerator, type ConfigPlugin, withAppDelegate } from 'expo/config-plugins';
 
 import { version } from './package.json';
 
@@ -39,6 +40,27 @@ const ACCESSED_API_REASONS = {
     SystemBootTime: ['35F9.1'],
     UserDefaults: ['CA92.1'],
 };
+
+/** react-native-mmkv keeps its files in Documents/mmkv, which iOS backs up by default. */
+const BACKUP_EXCLUSION_SWIFT = `\
+    var mmkvDirectory = URL.documentsDirectory.appendingPathComponent("mmkv", isDirectory: true)
+    var resourceValues = URLResourceValues()
+    resourceValues.isExcludedFromBackup = true
+    try? FileManager.default.createDirectory(at: mmkvDirectory, withIntermediateDirectories: true)
+    try? mmkvDirectory.setResourceValues(resourceValues)`;
+
+const withBackupExclusion: ConfigPlugin = (expoConfig) =>
+    withAppDelegate(expoConfig, (modConfig) => {
+        modConfig.modResults.contents = CodeGenerator.mergeContents({
+            tag: 'backup-exclusion',
+            src: modConfig.modResults.contents,
+            newSrc: BACKUP_EXCLUSION_SWIFT,
+            anchor: /let delegate = ReactNativeDelegate\(\)/,
+            offset: 0,
+            comment: '//',
+        }).contents;
+        return modConfig;
+    });
 
 const assertHttpsApiUrl = (apiUrl: string): void => {
     if (!apiUrl.startsWith('https://') || !URL.canParse(apiUrl)) {
@@ -145,8 +167,17 @@ const config: ExpoConfig = {
         ],
         '@react-native-firebase/app',
         '@react-native-firebase/crashlytics',
-        // Firebase comes through Swift Package Manager, which requires dynamic frameworks.
-        ['expo-build-properties', { ios: { useFrameworks: 'dynamic' } }],
+        [
+            'expo-build-properties',
+            {
+                ios: {
+                    // Firebase comes through Swift Package Manager, which requires this.
+                    useFrameworks: 'dynamic',
+                    // Built with Xcode 27, an app without the scene life cycle aborts at launch.
+                    enableSceneSupport: true,
+                },
+            },
+        ],
     ],
 };
 
@@ -156,7 +187,7 @@ const getConfig = (): ExpoConfig => {
     if (process.env.NODE_ENV === 'production') {
         assertHttpsApiUrl(process.env.EXPO_PUBLIC_API_URL ?? '');
     }
-    return config;
+    return withBackupExclusion({ ...config });
 };
 
 export default getConfig;

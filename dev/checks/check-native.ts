@@ -21,7 +21,7 @@ const runChecks = async (directory: string): Promise<void> => {
     await checkAndroidProject(join(directory, 'android'));
     console.log('Android project: only the camera prompts; backups hold no token or cache');
     checkIosProject(join(directory, 'ios'));
-    console.log('iOS project: only the camera prompts; the privacy manifest is present');
+    console.log('iOS project: only the camera prompts; Firebase starts; backups hold no cache');
 
     checkApiUrlRefusal(join(directory, 'bundle'));
     console.log('Release build: refuses a missing or non-HTTPS API address');

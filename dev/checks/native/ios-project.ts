@@ -25,4 +25,10 @@ export const checkIosProject = (projectDirectory: string): void => {
     }
     assert.match(infoPlist, /CFBundleURLSchemes<\/key>\s*<array>\s*<string>solemap</);
     assert.match(readFile('Solemap/PrivacyInfo.xcprivacy'), /NSPrivacyTracking<\/key>\s*<false/);
+    assert.match(infoPlist, /UISceneDelegateClassName<\/key>\s*<string>EXExpoAppSceneDelegate</);
+
+    const appDelegate = readFile('Solemap/AppDelegate.swift');
+    // Firebase's plugin only warns when it cannot insert this call.
+    assert.match(appDelegate, /FirebaseApp\.configure\(\)/);
+    assert.match(appDelegate, /"mmkv".+isExcludedFromBackup = true/s);
 };
