@@ -1,12 +1,11 @@
 import type { CogDirection, Point, RepAnalysis } from '@solemap/core';
 import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Text as NativeText, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { Pressable } from '@/components/primitives/pressable';
 import { Text, type TextProps } from '@/components/primitives/text';
-import { useAppTheme } from '@/hooks/use-app-theme';
 import { useFormat } from '@/hooks/use-format';
 import { NO_VALUE } from '@/locale/number-formatters';
 
@@ -39,6 +38,8 @@ const styles = StyleSheet.create((theme) => ({
         flex: COLUMN_FLEX[column],
         textAlign: column === 'rep' ? 'left' : 'right',
     }),
+    // One style for all columns: in a browser, each new style rebuilds the whole sheet.
+    current: { color: theme.colors.accentText, fontWeight: '700' },
     headerButton: (column: Column) => ({
         flex: COLUMN_FLEX[column],
         justifyContent: 'center',
@@ -99,7 +100,6 @@ interface RepTableRowProps {
 
 export const RepTableRow: FC<RepTableRowProps> = ({ rep, shift, isCurrent, onSelect }) => {
     const { t } = useTranslation('setDetail');
-    const { colors } = useAppTheme();
     const { formatNumber, formatPercent, formatSeconds } = useFormat();
 
     const createShiftCell = (
@@ -124,26 +124,19 @@ export const RepTableRow: FC<RepTableRowProps> = ({ rep, shift, isCurrent, onSel
         const name = direction ? t(`cog.direction.${direction}`) : t(`table.${column}`);
         return `${name} ${text === NO_VALUE ? t('notMeasured') : text}`;
     });
-    // The highlight is inline: in a browser, a changed Unistyles style rebuilds the whole sheet.
     const rowProps = {
         'aria-label': `${t('rep', { index: rep.repIndex })}: ${spokenCells.join(', ')}`,
         testID: isCurrent ? 'current-rep-row' : 'rep-row',
-        style: [styles.row, { backgroundColor: isCurrent ? colors.background : colors.card }],
+        style: styles.row,
     };
 
     const content = (['rep', ...COLUMNS] as const).map((column) => {
         const { text, direction }: Cell =
             column === 'rep' ? { text: formatNumber(rep.repIndex) } : cells[column];
+        const label = direction ? `${ARROWS[direction]}\u2009${text}` : text;
         return (
-            <CellText
-                key={column}
-                isTabular
-                style={[
-                    styles.cell(column),
-                    isCurrent && { color: colors.accentText, fontWeight: '700' },
-                ]}
-            >
-                {direction ? `${ARROWS[direction]}\u2009${text}` : text}
+            <CellText key={column} isTabular style={styles.cell(column)}>
+                {isCurrent ? <NativeText style={styles.current}>{label}</NativeText> : label}
             </CellText>
         );
     });

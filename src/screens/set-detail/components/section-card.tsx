@@ -10,6 +10,8 @@ import { Text } from '@/components/primitives/text';
 import { usePlayback } from '../playback/playback-context';
 
 const styles = StyleSheet.create((theme) => ({
+    // Unlike a phone, a browser would composite the cards out of view on each frame of playback.
+    card: { _web: { contentVisibility: 'auto', containIntrinsicHeight: 'auto 400px' } },
     header: {
         flexDirection: 'row',
         flexWrap: 'wrap',
@@ -36,7 +38,7 @@ export const SectionCard: FC<SectionCardProps> = ({
     const { t } = useTranslation('setDetail');
     const rep = usePlayback((state) => (followsSelection ? state.selectedRep : null));
     return (
-        <Card testID={testID}>
+        <Card testID={testID} style={styles.card}>
             <View style={styles.header}>
                 <Heading style={styles.title}>{title}</Heading>
                 {rep ? (

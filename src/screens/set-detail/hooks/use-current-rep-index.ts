@@ -1,5 +1,5 @@
 import type { RepSpan } from '@solemap/core';
-import { startTransition, useEffect, useState } from 'react';
+import { useEffect, useState } from 'react';
 
 import { usePlaybackStore } from '../playback/playback-context';
 import { getRepPosition, type PlaybackState } from '../playback/playback-store';
@@ -25,7 +25,7 @@ export const useCurrentRepIndex = (repBoundaries: RepSpan[]): number | null => {
             pendingRepIndex = nextRepIndex;
             clearTimeout(timer);
             timer = setTimeout(
-                () => startTransition(() => setRepIndex(nextRepIndex)),
+                () => setRepIndex(nextRepIndex),
                 state.isScrubbing ? SCRUBBING_DEBOUNCE_MS : DEBOUNCE_MS,
             );
         };
