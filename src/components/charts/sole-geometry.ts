@@ -16,14 +16,15 @@ export const ZONE_REGIONS: Record<ZoneName, string> = {
     heel: 'M0 215Q64 227 120 215V300H0Z',
 };
 
-const ZONE_CENTERS: Record<ZoneName, { x: number; y: number }> = {
-    toe: { x: 55, y: 64 },
-    inner: { x: 41, y: 134 },
-    outer: { x: 88, y: 134 },
-    heel: { x: 63, y: 254 },
+/** The middle of each label's top edge. */
+const LABEL_ANCHORS: Record<ZoneName, { x: number; y: number }> = {
+    toe: { x: 55, y: 44 },
+    inner: { x: 41, y: 121 },
+    outer: { x: 88, y: 121 },
+    heel: { x: 63, y: 234 },
 };
 
-export const getZoneCenter = (foot: Foot, zone: ZoneName): { x: number; y: number } => {
-    const { x, y } = ZONE_CENTERS[zone];
+export const getLabelAnchor = (foot: Foot, zone: ZoneName): { x: number; y: number } => {
+    const { x, y } = LABEL_ANCHORS[zone];
     return { x: foot === 'left' ? SOLE_WIDTH - x : x, y };
 };

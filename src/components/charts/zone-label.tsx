@@ -1,52 +1,89 @@
 import type { Foot, ZoneName } from '@solemap/core';
-import type { FC } from 'react';
+import type { FC, PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Text, View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
 
-import { ChartLabel } from './axes';
-import { getZoneCenter } from './sole-geometry';
+import { useAppTheme } from '@/hooks/use-app-theme';
 
-const WIDE_LAYOUT = { valueFontSize: 20, nameFontSize: 11, nameOffset: 14 };
-const NARROW_LAYOUT = { valueFontSize: 13, nameFontSize: 9, nameOffset: 12 };
-const ZONE_LAYOUTS = {
-    toe: WIDE_LAYOUT,
-    heel: WIDE_LAYOUT,
-    inner: NARROW_LAYOUT,
-    outer: NARROW_LAYOUT,
+import { getLabelAnchor, SOLE_HEIGHT } from './sole-geometry';
+
+/** In the units of the sole's box, like the font sizes. */
+const LABEL_WIDTH = 90;
+const WIDE_FONT_SIZES = { value: 20, name: 11 };
+const NARROW_FONT_SIZES = { value: 13, name: 9 };
+const FONT_SIZES = {
+    toe: WIDE_FONT_SIZES,
+    heel: WIDE_FONT_SIZES,
+    inner: NARROW_FONT_SIZES,
+    outer: NARROW_FONT_SIZES,
 };
 
-interface ZoneNameLabelProps {
+const styles = StyleSheet.create((theme) => ({
+    label: (foot: Foot, zone: ZoneName, scale: number) => {
+        const { x, y } = getLabelAnchor(foot, zone);
+        return {
+            position: 'absolute',
+            top: y * scale,
+            left: (x - LABEL_WIDTH / 2) * scale,
+            width: LABEL_WIDTH * scale,
+        };
+    },
+    line: (fontSize: number, isBold: boolean) => ({
+        fontFamily: theme.fontFamily,
+        fontSize,
+        fontWeight: isBold ? '700' : '500',
+        lineHeight: fontSize * 1.2,
+        textAlign: 'center',
+    }),
+    color: (color: string) => ({ color }),
+}));
+
+interface LabelLineProps extends PropsWithChildren {
+    fontSize: number;
+    color: string;
+    isBold?: boolean;
+}
+
+// All lines of one color share the inner style: in a browser, a new style rebuilds the whole sheet.
+const LabelLine: FC<LabelLineProps> = ({ fontSize, color, isBold = false, children }) => (
+    <Text allowFontScaling={false} style={styles.line(fontSize, isBold)}>
+        <Text style={styles.color(color)}>{children}</Text>
+    </Text>
+);
+
+interface ZoneLabelProps extends PropsWithChildren {
     foot: Foot;
     zone: ZoneName;
+    soleHeight: number;
     color: string;
 }
 
-const ZoneNameLabel: FC<ZoneNameLabelProps> = ({ foot, zone, color }) => {
+/** A value above the zone's name, as a child of `SoleShape`. */
+export const ZoneLabel: FC<ZoneLabelProps> = ({ foot, zone, soleHeight, color, children }) => {
     const { t } = useTranslation();
-    const { x, y } = getZoneCenter(foot, zone);
-    const { nameFontSize, nameOffset } = ZONE_LAYOUTS[zone];
+    const scale = soleHeight / SOLE_HEIGHT;
     return (
-        <ChartLabel x={x} y={y + nameOffset} fill={color} fontSize={nameFontSize} fontWeight="500">
-            {t(`zone.${zone}`)}
-        </ChartLabel>
+        <View style={styles.label(foot, zone, scale)}>
+            <LabelLine isBold fontSize={FONT_SIZES[zone].value * scale} color={color}>
+                {children}
+            </LabelLine>
+            <LabelLine fontSize={FONT_SIZES[zone].name * scale} color={color}>
+                {t(`zone.${zone}`)}
+            </LabelLine>
+        </View>
     );
 };
 
-/** `text` above the zone's name, as a child of `SoleShape`. */
-export const ZoneLabel: FC<ZoneNameLabelProps & { text: string }> = ({
-    foot,
-    zone,
-    text,
-    color,
-}) => (
-    <>
-        <ChartLabel
-            {...getZoneCenter(foot, zone)}
-            fill={color}
-            fontSize={ZONE_LAYOUTS[zone].valueFontSize}
-            fontWeight="700"
-        >
-            {text}
-        </ChartLabel>
-        <ZoneNameLabel foot={foot} zone={zone} color={color} />
-    </>
-);
+export const FootOffLabel: FC<{ foot: Foot; soleHeight: number }> = ({ foot, soleHeight }) => {
+    const { t } = useTranslation();
+    const { colors } = useAppTheme();
+    const scale = soleHeight / SOLE_HEIGHT;
+    return (
+        <View style={styles.label(foot, 'toe', scale)}>
+            <LabelLine isBold fontSize={NARROW_FONT_SIZES.value * scale} color={colors.text}>
+                {t('foot.off')}
+            </LabelLine>
+        </View>
+    );
+};

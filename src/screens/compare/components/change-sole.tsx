@@ -7,8 +7,9 @@ import {
 } from '@solemap/core';
 import type { FC } from 'react';
 
+import { Sole } from '@/components/charts/sole';
 import { SOLE_HEIGHT } from '@/components/charts/sole-geometry';
-import { SoleShape } from '@/components/charts/sole-shape';
+import { SoleShape, ZoneRegion } from '@/components/charts/sole-shape';
 import { ZoneLabel } from '@/components/charts/zone-label';
 import { useAppTheme } from '@/hooks/use-app-theme';
 import { useFormat } from '@/hooks/use-format';
@@ -24,9 +25,7 @@ export const ChangeSole: FC<ChangeSoleProps> = ({ foot, changes }) => {
     const { colors } = useAppTheme();
     const { formatChange, formatNumber } = useFormat();
 
-    if (!changes) {
-        return <SoleShape foot={foot} height={SOLE_HEIGHT} getZoneFill={() => colors.footOff} />;
-    }
+    if (!changes) return <Sole foot={foot} shares={null} height={SOLE_HEIGHT} />;
 
     const getZoneColors = (zone: ZoneName): { fill: string; label: string } => {
         if (Math.abs(changes[zone]) / 100 < getMinShareDifference(zone)) {
@@ -41,16 +40,20 @@ export const ChangeSole: FC<ChangeSoleProps> = ({ foot, changes }) => {
         <SoleShape
             foot={foot}
             height={SOLE_HEIGHT}
-            getZoneFill={(zone) => getZoneColors(zone).fill}
+            renderZone={(zone) => (
+                <ZoneRegion key={zone} foot={foot} zone={zone} fill={getZoneColors(zone).fill} />
+            )}
         >
             {ZONE_NAMES.map((zone) => (
                 <ZoneLabel
                     key={zone}
                     foot={foot}
                     zone={zone}
-                    text={formatChange(changes[zone], formatNumber)}
+                    soleHeight={SOLE_HEIGHT}
                     color={getZoneColors(zone).label}
-                />
+                >
+                    {formatChange(changes[zone], formatNumber)}
+                </ZoneLabel>
             ))}
         </SoleShape>
     );

@@ -1,11 +1,11 @@
-import type { FrameChannels, SetSummary } from '@solemap/core';
-import type { UseQueryResult } from '@tanstack/react-query';
+import type { SetSummary } from '@solemap/core';
 import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { QueryFallback } from '@/components/feedback/query-fallback';
 import { ScrollContent } from '@/components/layout/scroll-content';
 import { Card } from '@/components/primitives/card';
+import type { useFrames } from '@/queries/sets';
 
 import { PlaybackBar } from '../playback/playback-bar';
 import { PlaybackProvider } from '../playback/playback-context';
@@ -14,7 +14,7 @@ import { SetSections } from './set-sections';
 
 interface SetContentProps {
     set: SetSummary;
-    framesQuery: UseQueryResult<FrameChannels>;
+    framesQuery: ReturnType<typeof useFrames>;
 }
 
 export const SetContent: FC<SetContentProps> = ({ set, framesQuery }) => {

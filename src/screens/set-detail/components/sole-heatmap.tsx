@@ -1,26 +1,23 @@
 import {
     FEET,
-    type Foot,
     type FrameChannels,
     getFrameDistribution,
     getFrameIndexAt,
     type LoadDistribution,
-    mapZones,
-    roundShareForDisplay,
 } from '@solemap/core';
 import type { FC, PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
-import { Sole } from '@/components/charts/sole';
 import { Text } from '@/components/primitives/text';
 import { useFormat } from '@/hooks/use-format';
 import { splitBalance } from '@/locale/set-formatters';
 
 import { MAX_COLUMN_FONT_SCALE } from '../layout';
 import { LayoutBoundary } from '../playback/layout-boundary';
-import { usePlayback } from '../playback/playback-context';
+import { usePlayback, useValueAtRenderTime } from '../playback/playback-context';
+import { type FootProps, PlaybackSole } from '../playback/playback-sole';
 
 const SOLE_HEIGHT = { max: 340, windowWidthRatio: 0.8 };
 const SHARE_TEXT_PROPS = {
@@ -36,27 +33,12 @@ const styles = StyleSheet.create((theme) => ({
     sole: { alignSelf: 'center' },
 }));
 
-interface FootProps {
-    foot: Foot;
-    /** Returns one frame's distribution, or the means for `null`. */
-    getDistribution: (timeMs: number | null) => LoadDistribution;
-}
-
-/** Rounding to the displayed percentage spares a redraw on the frames that look the same. */
-const PlaybackSole: FC<FootProps & { height: number }> = ({ foot, getDistribution, height }) => {
-    const roundedShares = usePlayback(({ renderTimesMs }) => {
-        const shares = getDistribution(renderTimesMs[foot])[`${foot}MeanShares`];
-        return shares && mapZones((zone) => roundShareForDisplay(shares[zone]));
-    });
-    return <Sole hasLabels foot={foot} shares={roundedShares} height={height} />;
-};
-
 /** Speaks the means while the time moves: a label that changes on every frame cannot be heard. */
 const SoleSummary: FC<PropsWithChildren<FootProps>> = ({ foot, getDistribution, children }) => {
     const { formatSoleSummary } = useFormat();
     const shares = usePlayback(
         ({ isPlaying, isScrubbing, renderTimesMs }) =>
-            getDistribution(isPlaying || isScrubbing ? null : renderTimesMs[foot])[
+            getDistribution(isPlaying || isScrubbing ? null : renderTimesMs.numbers)[
                 `${foot}MeanShares`
             ],
     );
@@ -70,9 +52,9 @@ const SoleSummary: FC<PropsWithChildren<FootProps>> = ({ foot, getDistribution, 
 const FootShareText: FC<FootProps> = ({ foot, getDistribution }) => {
     const { t } = useTranslation('setDetail');
     const { formatPercent } = useFormat();
-    // Both labels read one render group's frame, so that they add up to 100%.
-    const share = usePlayback(
-        ({ renderTimesMs }) => splitBalance(getDistribution(renderTimesMs.left).leftShare)[foot],
+    const share = useValueAtRenderTime(
+        'numbers',
+        (timeMs) => splitBalance(getDistribution(timeMs).leftShare)[foot],
     );
     return t(`soles.${foot}`, { share: formatPercent(share) });
 };

@@ -1,11 +1,24 @@
 import { useIsFocused } from 'expo-router';
-import { createContext, type FC, type PropsWithChildren, use, useEffect, useState } from 'react';
+import {
+    createContext,
+    type FC,
+    type PropsWithChildren,
+    use,
+    useEffect,
+    useState,
+    useSyncExternalStore,
+} from 'react';
 import { type StoreApi, useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
 import { useIsForeground } from '@/hooks/use-is-foreground';
 
-import { createPlaybackStore, type PlaybackActions, type PlaybackState } from './playback-store';
+import {
+    createPlaybackStore,
+    type PlaybackActions,
+    type PlaybackState,
+    type RenderGroup,
+} from './playback-store';
 
 const PlaybackContext = createContext<StoreApi<PlaybackState> | null>(null);
 
@@ -36,3 +49,18 @@ export const usePlaybackActions = (): PlaybackActions => usePlaybackStore().getS
  */
 export const usePlayback = <Value,>(selector: (state: PlaybackState) => Value): Value =>
     useStore(usePlaybackStore(), useShallow(selector));
+
+/** Like `usePlayback`, but runs `selector` only on the frames that update `renderGroup`. */
+export const useValueAtRenderTime = <Value extends string | number | boolean | undefined>(
+    renderGroup: RenderGroup,
+    selector: (timeMs: number | null) => Value,
+): Value => {
+    const store = usePlaybackStore();
+    const subscribeToGroup = (onChange: () => void): (() => void) =>
+        store.subscribe(({ renderTimesMs }, previousState) => {
+            if (renderTimesMs[renderGroup] !== previousState.renderTimesMs[renderGroup]) onChange();
+        });
+    return useSyncExternalStore(subscribeToGroup, () =>
+        selector(store.getState().renderTimesMs[renderGroup]),
+    );
+};

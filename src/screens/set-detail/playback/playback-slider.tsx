@@ -28,7 +28,7 @@ export const PlaybackSlider: FC<{ span: TimeSpan }> = ({ span: { startT, endT } 
     const [scrubStartStep, setScrubStartStep] = useState(0);
 
     const toStep = createLinearScale([startT, endT], [0, STEP_COUNT]);
-    const step = usePlayback(({ isScrubbing, renderTimesMs: { controls: timeMs } }) =>
+    const step = usePlayback(({ isScrubbing, renderTimesMs: { slider: timeMs } }) =>
         isScrubbing ? scrubStartStep : Math.round(toStep(timeMs ?? startT)),
     );
     const stepMs = (endT - startT) / STEP_COUNT;

@@ -9,7 +9,7 @@ import { useFormat } from '@/hooks/use-format';
 
 import { usePhaseLabels } from '../hooks/use-phase-labels';
 import { LayoutBoundary } from './layout-boundary';
-import { usePlayback } from './playback-context';
+import { usePlayback, useValueAtRenderTime } from './playback-context';
 import { getRepPosition, type PlaybackState } from './playback-store';
 
 const LABEL_PROPS = { variant: 'label', maxFontSizeMultiplier: MAX_PINNED_FONT_SCALE } as const;
@@ -34,7 +34,7 @@ const RepText: FC<{ set: SetSummary }> = ({ set }) => {
             repIndex: (position ?? state.selectedRep)?.repIndex,
             hasPhase: position !== null,
             hasBottomLabel: isAtBottom(state),
-            isStarted: state.renderTimesMs.controls !== null,
+            isStarted: state.renderTimesMs.status !== null,
         };
     });
 
@@ -73,8 +73,9 @@ const ClockText: FC<{ span: TimeSpan }> = ({ span: { startT, endT } }) => {
     const { t } = useTranslation('setDetail');
     const { formatNumber, formatSeconds } = useFormat();
     const { width, fontScale } = useWindowDimensions();
-    const elapsedMs = usePlayback(
-        ({ renderTimesMs: { controls: timeMs } }) =>
+    const elapsedMs = useValueAtRenderTime(
+        'status',
+        (timeMs) =>
             Math.round(((timeMs ?? startT) - startT) / CLOCK_RESOLUTION_MS) * CLOCK_RESOLUTION_MS,
     );
 

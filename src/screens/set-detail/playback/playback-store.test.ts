@@ -6,6 +6,13 @@ const REPS = [
     { repIndex: 2, startT: 2000, bottomT: 2500, endT: 3000 },
 ];
 
+const createTimes = (timeMs) => ({
+    colors: timeMs,
+    numbers: timeMs,
+    slider: timeMs,
+    status: timeMs,
+});
+
 const createPlayer = () => {
     let frameCallback: ((timestamp: number) => void) | undefined;
     jest.spyOn(globalThis, 'requestAnimationFrame').mockImplementation((callback) => {
@@ -77,15 +84,15 @@ test('updates one render group per frame after a seek, and all of them on a paus
     const player = createPlayer();
     player.seekToTime(300);
     player.runFrames(0);
-    expect(player.getState().renderTimesMs).toEqual({ left: 300, right: null, controls: null });
-    player.runFrames(16, 32);
-    expect(player.getState().renderTimesMs).toEqual({ left: 300, right: 300, controls: 300 });
-    expect(requestAnimationFrame).toHaveBeenCalledTimes(3);
+    expect(player.getState().renderTimesMs).toEqual({ ...createTimes(null), colors: 300 });
+    player.runFrames(16, 32, 48, 64);
+    expect(player.getState().renderTimesMs).toEqual(createTimes(300));
+    expect(requestAnimationFrame).toHaveBeenCalledTimes(5);
 
     player.startPlayback(SPAN);
     player.runFrames(100, 116);
     player.pausePlayback();
-    expect(player.getState().renderTimesMs).toEqual({ left: 316, right: 316, controls: 316 });
+    expect(player.getState().renderTimesMs).toEqual(createTimes(316));
 });
 
 test('pauses for scrubbing, renders one group per frame, and all of them on release', () => {
@@ -97,11 +104,11 @@ test('pauses for scrubbing, renders one group per frame, and all of them on rele
     player.seekToTime(300);
     player.seekToTime(400);
     player.runFrames(0);
-    expect(player.getState().renderTimesMs).toEqual({ left: 100, right: 300, controls: 100 });
+    expect(player.getState().renderTimesMs).toEqual({ ...createTimes(100), numbers: 300 });
 
     player.setScrubbing(false);
     expect(player.getState()).toMatchObject({
         isScrubbing: false,
-        renderTimesMs: { left: 400, right: 400, controls: 400 },
+        renderTimesMs: createTimes(400),
     });
 });

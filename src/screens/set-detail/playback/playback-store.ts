@@ -3,19 +3,20 @@ import { createStore, type StoreApi } from 'zustand';
 
 const SPEEDS = [1, 0.5, 0.25];
 
-/** The parts of the screen that render to follow playback: each sole, and the controls. */
-const RENDER_GROUPS = ['left', 'right', 'controls'] as const;
-type RenderTimes = Record<(typeof RENDER_GROUPS)[number], number | null>;
+/**
+ * What renders on successive animation frames while the time moves, so that no frame has to render
+ * everything. Text has half the rate of the soles' colors and the slider, which keeps it legible.
+ */
+const RENDER_SCHEDULE = ['colors', 'numbers', 'slider', 'colors', 'status', 'slider'] as const;
+export type RenderGroup = (typeof RENDER_SCHEDULE)[number];
+type RenderTimes = Record<RenderGroup, number | null>;
 
 export interface PlaybackState {
     /** `null` selects the whole set. */
     selectedRep: RepSpan | null;
     /** `null` while the screen shows means instead of one frame. */
     timeMs: number | null;
-    /**
-     * `timeMs` as each render group shows it. While the time moves, the groups are updated round
-     * robin, one per animation frame, so that no frame has to render all of them.
-     */
+    /** `timeMs` as each render group shows it. */
     renderTimesMs: RenderTimes;
     isPlaying: boolean;
     /** A finger is on the slider. */
@@ -38,15 +39,16 @@ export interface PlaybackActions {
 
 /** A selected rep keeps its last instant, even where the next rep starts at the same time. */
 export const getRepPosition = (
-    { selectedRep, renderTimesMs: { controls: timeMs } }: PlaybackState,
+    { selectedRep, renderTimesMs: { status: timeMs } }: PlaybackState,
     repBoundaries: RepSpan[],
 ): RepPosition | null =>
     timeMs === null ? null : getRepPositionAt(selectedRep ? [selectedRep] : repBoundaries, timeMs);
 
 const createRenderTimes = (timeMs: number | null): RenderTimes => ({
-    left: timeMs,
-    right: timeMs,
-    controls: timeMs,
+    colors: timeMs,
+    numbers: timeMs,
+    slider: timeMs,
+    status: timeMs,
 });
 
 export const createPlaybackStore = (): StoreApi<PlaybackState> =>
@@ -74,7 +76,7 @@ export const createPlaybackStore = (): StoreApi<PlaybackState> =>
             const { renderTimesMs } = getState();
             if (hasRenderedInFrame) return renderTimesMs;
             hasRenderedInFrame = true;
-            const renderGroup = RENDER_GROUPS[renderCount++ % RENDER_GROUPS.length];
+            const renderGroup = RENDER_SCHEDULE[renderCount++ % RENDER_SCHEDULE.length];
             return { ...renderTimesMs, [renderGroup]: timeMs };
         };
 
@@ -88,7 +90,7 @@ export const createPlaybackStore = (): StoreApi<PlaybackState> =>
             const renderTimesMs = advanceRenderTimes(timeMs);
             hasRenderedInFrame = false;
             const needsFrame =
-                isPlaying || RENDER_GROUPS.some((group) => renderTimesMs[group] !== timeMs);
+                isPlaying || RENDER_SCHEDULE.some((group) => renderTimesMs[group] !== timeMs);
             frameRequestId = needsFrame ? requestAnimationFrame(handleFrame) : undefined;
             if (renderTimesMs !== state.renderTimesMs) setState({ timeMs, renderTimesMs });
         };
