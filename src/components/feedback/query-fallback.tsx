@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 
 import { hasErrorCode } from '@/api/errors';
 import { Button } from '@/components/buttons/button';
+import { ScrollContent } from '@/components/layout/scroll-content';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { describeError } from '@/locale/describe-error';
 
@@ -53,3 +54,10 @@ export const QueryFallback: FC<QueryFallbackProps> = ({ query, offlineTitle }) =
         </StateMessage>
     );
 };
+
+/** A `QueryFallback` that fills a screen below its header. */
+export const ScreenFallback: FC<QueryFallbackProps> = (props) => (
+    <ScrollContent hasBottomInset>
+        <QueryFallback {...props} />
+    </ScrollContent>
+);

@@ -6,16 +6,28 @@ import { Screen } from './screen';
 import { ScreenHeader, type ScreenHeaderProps } from './screen-header';
 import { ScrollContent } from './scroll-content';
 
-interface StackScreenProps extends PropsWithChildren<ScreenHeaderProps> {
+type StackFrameProps = PropsWithChildren<ScreenHeaderProps>;
+
+/**
+ * The header and the offline banner. Render one frame around all states of a screen: a remounted
+ * header loses a press in progress and the screen reader's focus.
+ */
+export const StackFrame: FC<StackFrameProps> = ({ children, ...headerProps }) => (
+    <Screen>
+        <ScreenHeader {...headerProps} />
+        <OfflineBanner />
+        {children}
+    </Screen>
+);
+
+interface StackScreenProps extends StackFrameProps {
     /** Stays below the scrolling content and applies the bottom inset, as `ScreenFooter` does. */
     footer?: ReactNode;
 }
 
 export const StackScreen: FC<StackScreenProps> = ({ footer, children, ...headerProps }) => (
-    <Screen>
-        <ScreenHeader {...headerProps} />
-        <OfflineBanner />
+    <StackFrame {...headerProps}>
         <ScrollContent hasBottomInset={!footer}>{children}</ScrollContent>
         {footer}
-    </Screen>
+    </StackFrame>
 );

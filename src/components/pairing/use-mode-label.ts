@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { joinFacts } from '@/locale/join-facts';
 
 /** "Squat" or "PT · Deadlift", and empty while no mode is chosen. */
-export const useModeLabel = ({ mode, exercise }: Pairing): string => {
+export const useModeLabel = (pairing: Pairing | null): string => {
     const { t } = useTranslation();
+    const { mode, exercise } = pairing ?? {};
     return joinFacts(mode === 'pt' && t('mode.pt'), exercise && t(`mode.${exercise}`));
 };

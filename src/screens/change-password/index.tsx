@@ -6,9 +6,10 @@ import * as z from 'zod';
 import { showToast } from '@/components/feedback/show-toast';
 import { FormIntro } from '@/components/forms/form-intro';
 import { PasswordField } from '@/components/forms/password-field';
-import { SaveFormScreen } from '@/components/forms/save-form-screen';
+import { SaveForm } from '@/components/forms/save-form';
 import { useAccountSchemas } from '@/components/forms/use-account-schemas';
 import { useMutationForm } from '@/components/forms/use-mutation-form';
+import { StackFrame } from '@/components/layout/stack-screen';
 import { useChangePassword } from '@/queries/auth';
 
 export const ChangePasswordScreen: FC = () => {
@@ -31,25 +32,27 @@ export const ChangePasswordScreen: FC = () => {
     });
 
     return (
-        <SaveFormScreen title={t('password.title')} form={form} mutation={changePassword}>
-            <FormIntro icon={KeyRound} text={t('password.intro')} />
-            <PasswordField
-                autoFocus
-                control={form.control}
-                name="currentPassword"
-                label={t('password.currentLabel')}
-                autoComplete="current-password"
-                enterKeyHint="next"
-                onSubmitEditing={() => form.setFocus('password')}
-            />
-            <PasswordField
-                control={form.control}
-                name="password"
-                label={t('auth:password.newLabel')}
-                autoComplete="new-password"
-                enterKeyHint="done"
-                onSubmitEditing={form.submitForm}
-            />
-        </SaveFormScreen>
+        <StackFrame title={t('password.title')}>
+            <SaveForm form={form} mutation={changePassword}>
+                <FormIntro icon={KeyRound} text={t('password.intro')} />
+                <PasswordField
+                    autoFocus
+                    control={form.control}
+                    name="currentPassword"
+                    label={t('password.currentLabel')}
+                    autoComplete="current-password"
+                    enterKeyHint="next"
+                    onSubmitEditing={() => form.setFocus('password')}
+                />
+                <PasswordField
+                    control={form.control}
+                    name="password"
+                    label={t('auth:password.newLabel')}
+                    autoComplete="new-password"
+                    enterKeyHint="done"
+                    onSubmitEditing={form.submitForm}
+                />
+            </SaveForm>
+        </StackFrame>
     );
 };

@@ -3,7 +3,8 @@ import { router, useIsFocused } from 'expo-router';
 import { type FC, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { NoPairingScreen } from '@/components/pairing/no-pairing-screen';
+import { StackFrame } from '@/components/layout/stack-screen';
+import { NoPairingContent } from '@/components/pairing/no-pairing-content';
 import { useWorkoutSnapshot } from '@/queries/workout';
 
 import { SetupForm } from './components/setup-form';
@@ -19,6 +20,14 @@ export const ChooseModeScreen: FC = () => {
         if (isConfirmed) router.dismissTo('/live');
     }, [isConfirmed]);
 
-    if (!pairing || !isPairingOpen(pairing)) return <NoPairingScreen title={t('title')} />;
-    return <SetupForm key={pairing.id} pairing={pairing} />;
+    const openPairing = pairing && isPairingOpen(pairing) ? pairing : undefined;
+    return (
+        <StackFrame title={t('title')} subtitle={openPairing?.kioskName}>
+            {openPairing ? (
+                <SetupForm key={openPairing.id} pairing={openPairing} />
+            ) : (
+                <NoPairingContent />
+            )}
+        </StackFrame>
+    );
 };

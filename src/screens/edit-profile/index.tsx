@@ -1,8 +1,8 @@
 import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { QueryFallback } from '@/components/feedback/query-fallback';
-import { StackScreen } from '@/components/layout/stack-screen';
+import { ScreenFallback } from '@/components/feedback/query-fallback';
+import { StackFrame } from '@/components/layout/stack-screen';
 import { useUser } from '@/queries/user';
 
 import { ProfileForm } from './components/profile-form';
@@ -11,10 +11,13 @@ export const EditProfileScreen: FC = () => {
     const { t } = useTranslation('settings');
     const userQuery = useUser();
 
-    if (userQuery.data) return <ProfileForm user={userQuery.data} />;
     return (
-        <StackScreen title={t('profile.title')}>
-            <QueryFallback query={userQuery} />
-        </StackScreen>
+        <StackFrame title={t('profile.title')}>
+            {userQuery.data ? (
+                <ProfileForm user={userQuery.data} />
+            ) : (
+                <ScreenFallback query={userQuery} />
+            )}
+        </StackFrame>
     );
 };

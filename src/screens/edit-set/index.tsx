@@ -3,8 +3,8 @@ import { useLocalSearchParams } from 'expo-router';
 import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { QueryFallback } from '@/components/feedback/query-fallback';
-import { StackScreen } from '@/components/layout/stack-screen';
+import { ScreenFallback } from '@/components/feedback/query-fallback';
+import { StackFrame } from '@/components/layout/stack-screen';
 import { useSet } from '@/queries/sets';
 
 import { EditSetForm } from './components/edit-set-form';
@@ -15,10 +15,13 @@ export const EditSetScreen: FC = () => {
     const setQuery = useSet(id);
     const { data: set } = setQuery;
 
-    if (set) return <EditSetForm set={toSessionSet(set)} sessionId={set.sessionId} />;
     return (
-        <StackScreen title={t('edit.title')}>
-            <QueryFallback query={setQuery} />
-        </StackScreen>
+        <StackFrame title={t('edit.title')}>
+            {set ? (
+                <EditSetForm set={toSessionSet(set)} sessionId={set.sessionId} />
+            ) : (
+                <ScreenFallback query={setQuery} />
+            )}
+        </StackFrame>
     );
 };

@@ -5,13 +5,10 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
 
-import { Button } from '@/components/buttons/button';
 import { InlineError } from '@/components/feedback/inline-error';
-import { OfflineBanner } from '@/components/feedback/offline-banner';
-import { OfflineHint } from '@/components/feedback/offline-hint';
+import { FormContent } from '@/components/forms/form-content';
 import { TextField } from '@/components/forms/text-field';
-import { FormScreen } from '@/components/layout/form-screen';
-import { ScreenHeader } from '@/components/layout/screen-header';
+import { StackFrame } from '@/components/layout/stack-screen';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { describeError } from '@/locale/describe-error';
 import { openChooseMode } from '@/navigation/open-choose-mode';
@@ -22,7 +19,6 @@ export const EnterCodeScreen: FC = () => {
     const isOnline = useIsOnline();
     const { status, retryCount, error, submitNonce } = usePairingAttempt(openChooseMode);
     const isSubmitting = status === 'submitting';
-    const isDisabled = !isOnline && !isSubmitting;
 
     const nonceSchema = z
         .string()
@@ -37,43 +33,32 @@ export const EnterCodeScreen: FC = () => {
     });
 
     return (
-        <FormScreen
-            header={
-                <>
-                    <ScreenHeader title={t('code.title')} />
-                    <OfflineBanner />
-                </>
-            }
-            footer={
-                <>
-                    <Button
-                        label={status === 'failed' ? t('common:action.retry') : t('linkKiosk')}
-                        isLoading={isSubmitting}
-                        disabled={isDisabled}
-                        onPress={submitForm}
-                    />
-                    {isDisabled ? <OfflineHint /> : null}
-                </>
-            }
-        >
-            <TextField
-                autoFocus
-                control={control}
-                name="nonce"
-                label={t('code.label')}
-                hint={
-                    isSubmitting && retryCount > 0
-                        ? t('linking.retry', { retryCount, maxRetryCount: MAX_RETRY_COUNT })
-                        : t(status === 'expired' ? 'code.refusedHint' : 'code.hint')
-                }
-                autoCapitalize="characters"
-                autoComplete="off"
-                autoCorrect={false}
-                keyboardType="ascii-capable"
-                enterKeyHint="go"
-                onSubmitEditing={() => void submitForm()}
-            />
-            <InlineError message={describeError(error)} />
-        </FormScreen>
+        <StackFrame title={t('code.title')}>
+            <FormContent
+                submitLabel={status === 'failed' ? t('common:action.retry') : t('linkKiosk')}
+                isSubmitting={isSubmitting}
+                isDisabledOffline={!isSubmitting}
+                onSubmit={submitForm}
+            >
+                <TextField
+                    autoFocus
+                    control={control}
+                    name="nonce"
+                    label={t('code.label')}
+                    hint={
+                        isSubmitting && retryCount > 0
+                            ? t('linking.retry', { retryCount, maxRetryCount: MAX_RETRY_COUNT })
+                            : t(status === 'expired' ? 'code.refusedHint' : 'code.hint')
+                    }
+                    autoCapitalize="characters"
+                    autoComplete="off"
+                    autoCorrect={false}
+                    keyboardType="ascii-capable"
+                    enterKeyHint="go"
+                    onSubmitEditing={() => void submitForm()}
+                />
+                <InlineError message={describeError(error)} />
+            </FormContent>
+        </StackFrame>
     );
 };

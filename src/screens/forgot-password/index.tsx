@@ -5,12 +5,12 @@ import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
 
 import { Button } from '@/components/buttons/button';
-import { InlineError } from '@/components/feedback/inline-error';
 import { EmailField } from '@/components/forms/email-field';
+import { FormContent } from '@/components/forms/form-content';
 import { FormIntro } from '@/components/forms/form-intro';
 import { useAccountSchemas } from '@/components/forms/use-account-schemas';
 import { useMutationForm } from '@/components/forms/use-mutation-form';
-import { FormScreen } from '@/components/layout/form-screen';
+import { Screen } from '@/components/layout/screen';
 import { ScreenHeader } from '@/components/layout/screen-header';
 import { useRequestPasswordReset } from '@/queries/auth';
 import { getEmailDraft } from '@/stores/auth';
@@ -29,32 +29,28 @@ export const ForgotPasswordScreen: FC = () => {
     });
 
     return (
-        <FormScreen
-            header={<ScreenHeader title={t('forgotPassword.title')} />}
-            footer={
-                <>
-                    <InlineError message={errorMessage} />
-                    <Button
-                        label={t('forgotPassword.submit')}
-                        isLoading={requestReset.isPending}
-                        onPress={submitForm}
-                    />
-                </>
-            }
-        >
-            <FormIntro icon={KeyRound} text={t('forgotPassword.intro')} />
-            <EmailField
-                autoFocus
-                control={control}
-                name="email"
-                enterKeyHint="send"
-                onSubmitEditing={submitForm}
-            />
-            <Button
-                variant="plain"
-                label={t('forgotPassword.haveCode')}
-                onPress={handleSubmit(openCodeStep)}
-            />
-        </FormScreen>
+        <Screen>
+            <ScreenHeader title={t('forgotPassword.title')} />
+            <FormContent
+                submitLabel={t('forgotPassword.submit')}
+                isSubmitting={requestReset.isPending}
+                errorMessage={errorMessage}
+                onSubmit={submitForm}
+            >
+                <FormIntro icon={KeyRound} text={t('forgotPassword.intro')} />
+                <EmailField
+                    autoFocus
+                    control={control}
+                    name="email"
+                    enterKeyHint="send"
+                    onSubmitEditing={submitForm}
+                />
+                <Button
+                    variant="plain"
+                    label={t('forgotPassword.haveCode')}
+                    onPress={handleSubmit(openCodeStep)}
+                />
+            </FormContent>
+        </Screen>
     );
 };

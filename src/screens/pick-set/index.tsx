@@ -6,9 +6,7 @@ import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { PeriodPager } from '@/components/calendar/period-pager';
-import { OfflineBanner } from '@/components/feedback/offline-banner';
-import { Screen } from '@/components/layout/screen';
-import { ScreenHeader } from '@/components/layout/screen-header';
+import { StackFrame } from '@/components/layout/stack-screen';
 import { useFormat } from '@/hooks/use-format';
 import { useToday } from '@/hooks/use-today';
 import { useListedSet } from '@/queries/sets';
@@ -36,12 +34,10 @@ export const PickSetScreen: FC = () => {
     const month = chosenMonth ?? getPeriod('month', set ? getDayKey(set.recordedAt) : today);
 
     return (
-        <Screen>
-            <ScreenHeader
-                title={t('choose')}
-                subtitle={set && t('picker.subtitle', { set: formatSetTitle(set) })}
-            />
-            <OfflineBanner />
+        <StackFrame
+            title={t('choose')}
+            subtitle={set && t('picker.subtitle', { set: formatSetTitle(set) })}
+        >
             <View style={styles.pager}>
                 <PeriodPager period={month} onChange={setChosenMonth} />
             </View>
@@ -51,6 +47,6 @@ export const PickSetScreen: FC = () => {
                 excludedSetId={id}
                 onSelect={(setId) => router.dismissTo(`/sets/${id}/compare?with=${setId}`)}
             />
-        </Screen>
+        </StackFrame>
     );
 };

@@ -2,11 +2,8 @@ import { useLocalSearchParams } from 'expo-router';
 import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { OfflineBanner } from '@/components/feedback/offline-banner';
-import { QueryFallback } from '@/components/feedback/query-fallback';
-import { Screen } from '@/components/layout/screen';
-import { ScreenHeader } from '@/components/layout/screen-header';
-import { StackScreen } from '@/components/layout/stack-screen';
+import { ScreenFallback } from '@/components/feedback/query-fallback';
+import { StackFrame } from '@/components/layout/stack-screen';
 import { useFormat } from '@/hooks/use-format';
 import { joinFacts } from '@/locale/join-facts';
 import { useSession } from '@/queries/sessions';
@@ -22,22 +19,13 @@ export const SessionScreen: FC = () => {
     const session = query.data;
     useCloseWhenDeleted(session, query.error);
 
-    if (!session) {
-        return (
-            <StackScreen title={t('session.title')}>
-                <QueryFallback query={query} />
-            </StackScreen>
-        );
-    }
-
     return (
-        <Screen>
-            <ScreenHeader
-                title={formatSessionTitle(session)}
-                subtitle={joinFacts(formatDayAndTime(session.startedAt), session.kioskName)}
-            />
-            <OfflineBanner />
-            {session.sets.length > 0 ? <SessionContent session={session} /> : null}
-        </Screen>
+        <StackFrame
+            title={session ? formatSessionTitle(session) : t('session.title')}
+            subtitle={session && joinFacts(formatDayAndTime(session.startedAt), session.kioskName)}
+        >
+            {session ? null : <ScreenFallback query={query} />}
+            {session?.sets.length ? <SessionContent session={session} /> : null}
+        </StackFrame>
     );
 };

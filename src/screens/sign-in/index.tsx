@@ -6,13 +6,12 @@ import { StyleSheet } from 'react-native-unistyles';
 import * as z from 'zod';
 
 import { hasErrorCode } from '@/api/errors';
-import { Button } from '@/components/buttons/button';
-import { InlineError } from '@/components/feedback/inline-error';
 import { EmailField } from '@/components/forms/email-field';
+import { FormContent } from '@/components/forms/form-content';
 import { PasswordField } from '@/components/forms/password-field';
 import { useAccountSchemas } from '@/components/forms/use-account-schemas';
 import { useMutationForm } from '@/components/forms/use-mutation-form';
-import { FormScreen } from '@/components/layout/form-screen';
+import { Screen } from '@/components/layout/screen';
 import { Heading } from '@/components/primitives/heading';
 import { Text } from '@/components/primitives/text';
 import { useSignIn } from '@/queries/auth';
@@ -54,48 +53,44 @@ export const SignInScreen: FC = () => {
     useEffect(() => navigation.addListener('blur', signIn.reset), [navigation, signIn.reset]);
 
     return (
-        <FormScreen
-            footer={
-                <>
-                    <InlineError message={isDeletionPending ? undefined : errorMessage} />
-                    <Button
-                        label={t('signIn.submit')}
-                        isLoading={signIn.isPending}
-                        onPress={submitForm}
-                    />
-                </>
-            }
-        >
-            {notice ? <SignOutNoticeCard notice={notice} /> : null}
-            {hasArtwork ? <StanceArtwork /> : null}
-            <View style={styles.titles}>
-                <Heading level={1} variant="title">
-                    {t('common:appName')}
-                </Heading>
-                <Text tone="muted">{t('signIn.tagline')}</Text>
-            </View>
-            <EmailField
-                control={control}
-                name="email"
-                enterKeyHint="next"
-                onSubmitEditing={() => setFocus('password')}
-            />
-            <PasswordField
-                control={control}
-                name="password"
-                label={t('password.label')}
-                autoComplete="current-password"
-                enterKeyHint="go"
-                onSubmitEditing={submitForm}
-            />
-            <View style={styles.links}>
-                <TextLink label={t('signUp.title')} href="/sign-up" />
-                <TextLink label={t('signIn.forgotPassword')} href="/forgot-password" />
-            </View>
-            <RestoreAccountDialog
-                credentials={isDeletionPending ? signIn.variables : undefined}
-                onClose={signIn.reset}
-            />
-        </FormScreen>
+        <Screen>
+            <FormContent
+                submitLabel={t('signIn.submit')}
+                isSubmitting={signIn.isPending}
+                errorMessage={isDeletionPending ? undefined : errorMessage}
+                onSubmit={submitForm}
+            >
+                {notice ? <SignOutNoticeCard notice={notice} /> : null}
+                {hasArtwork ? <StanceArtwork /> : null}
+                <View style={styles.titles}>
+                    <Heading level={1} variant="title">
+                        {t('common:appName')}
+                    </Heading>
+                    <Text tone="muted">{t('signIn.tagline')}</Text>
+                </View>
+                <EmailField
+                    control={control}
+                    name="email"
+                    enterKeyHint="next"
+                    onSubmitEditing={() => setFocus('password')}
+                />
+                <PasswordField
+                    control={control}
+                    name="password"
+                    label={t('password.label')}
+                    autoComplete="current-password"
+                    enterKeyHint="go"
+                    onSubmitEditing={submitForm}
+                />
+                <View style={styles.links}>
+                    <TextLink label={t('signUp.title')} href="/sign-up" />
+                    <TextLink label={t('signIn.forgotPassword')} href="/forgot-password" />
+                </View>
+                <RestoreAccountDialog
+                    credentials={isDeletionPending ? signIn.variables : undefined}
+                    onClose={signIn.reset}
+                />
+            </FormContent>
+        </Screen>
     );
 };

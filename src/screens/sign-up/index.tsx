@@ -3,15 +3,14 @@ import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
 
-import { Button } from '@/components/buttons/button';
-import { InlineError } from '@/components/feedback/inline-error';
 import { EmailField } from '@/components/forms/email-field';
+import { FormContent } from '@/components/forms/form-content';
 import { FormIntro } from '@/components/forms/form-intro';
 import { NameField } from '@/components/forms/name-field';
 import { PasswordField } from '@/components/forms/password-field';
 import { useAccountSchemas } from '@/components/forms/use-account-schemas';
 import { useMutationForm } from '@/components/forms/use-mutation-form';
-import { FormScreen } from '@/components/layout/form-screen';
+import { Screen } from '@/components/layout/screen';
 import { ScreenHeader } from '@/components/layout/screen-header';
 import { useSignUp } from '@/queries/auth';
 import { getEmailDraft } from '@/stores/auth';
@@ -32,40 +31,36 @@ export const SignUpScreen: FC = () => {
     });
 
     return (
-        <FormScreen
-            header={<ScreenHeader title={t('signUp.title')} />}
-            footer={
-                <>
-                    <InlineError message={errorMessage} />
-                    <Button
-                        label={t('signUp.submit')}
-                        isLoading={signUp.isPending}
-                        onPress={submitForm}
-                    />
-                </>
-            }
-        >
-            <FormIntro icon={Footprints} text={t('signUp.intro')} />
-            <NameField
-                control={control}
-                name="displayName"
-                enterKeyHint="next"
-                onSubmitEditing={() => setFocus('email')}
-            />
-            <EmailField
-                control={control}
-                name="email"
-                enterKeyHint="next"
-                onSubmitEditing={() => setFocus('password')}
-            />
-            <PasswordField
-                control={control}
-                name="password"
-                label={t('password.label')}
-                autoComplete="new-password"
-                enterKeyHint="go"
-                onSubmitEditing={submitForm}
-            />
-        </FormScreen>
+        <Screen>
+            <ScreenHeader title={t('signUp.title')} />
+            <FormContent
+                submitLabel={t('signUp.submit')}
+                isSubmitting={signUp.isPending}
+                errorMessage={errorMessage}
+                onSubmit={submitForm}
+            >
+                <FormIntro icon={Footprints} text={t('signUp.intro')} />
+                <NameField
+                    control={control}
+                    name="displayName"
+                    enterKeyHint="next"
+                    onSubmitEditing={() => setFocus('email')}
+                />
+                <EmailField
+                    control={control}
+                    name="email"
+                    enterKeyHint="next"
+                    onSubmitEditing={() => setFocus('password')}
+                />
+                <PasswordField
+                    control={control}
+                    name="password"
+                    label={t('password.label')}
+                    autoComplete="new-password"
+                    enterKeyHint="go"
+                    onSubmitEditing={submitForm}
+                />
+            </FormContent>
+        </Screen>
     );
 };

@@ -7,7 +7,7 @@ import * as z from 'zod';
 import { showToast } from '@/components/feedback/show-toast';
 import { MassField } from '@/components/forms/mass-field';
 import { NameField } from '@/components/forms/name-field';
-import { SaveFormScreen } from '@/components/forms/save-form-screen';
+import { SaveForm } from '@/components/forms/save-form';
 import { useAccountSchemas } from '@/components/forms/use-account-schemas';
 import { useMassSchemas } from '@/components/forms/use-mass-schemas';
 import { useMutationForm } from '@/components/forms/use-mutation-form';
@@ -30,7 +30,7 @@ export const ProfileForm: FC<{ user: User }> = ({ user }) => {
     });
 
     return (
-        <SaveFormScreen title={t('profile.title')} form={form} mutation={updateUser}>
+        <SaveForm form={form} mutation={updateUser}>
             <NameField
                 control={form.control}
                 name="displayName"
@@ -46,6 +46,6 @@ export const ProfileForm: FC<{ user: User }> = ({ user }) => {
                 autoFocus={focus === 'bodyWeight'}
                 onSubmitEditing={form.submitForm}
             />
-        </SaveFormScreen>
+        </SaveForm>
     );
 };

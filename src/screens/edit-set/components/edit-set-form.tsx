@@ -13,7 +13,7 @@ import { showToast } from '@/components/feedback/show-toast';
 import { ChoiceField } from '@/components/forms/choice-field';
 import { ExerciseField } from '@/components/forms/exercise-field';
 import { MassField } from '@/components/forms/mass-field';
-import { SaveFormScreen } from '@/components/forms/save-form-screen';
+import { SaveForm } from '@/components/forms/save-form';
 import { useMassSchemas } from '@/components/forms/use-mass-schemas';
 import { useMutationForm } from '@/components/forms/use-mutation-form';
 import { Card } from '@/components/primitives/card';
@@ -60,7 +60,7 @@ export const EditSetForm: FC<{ set: SessionSet; sessionId: string }> = ({ set, s
     const volumeKg = loadKg === undefined ? null : getSetVolumeKg({ loadKg, reps: set.reps });
 
     return (
-        <SaveFormScreen title={t('edit.title')} form={form} mutation={mutation}>
+        <SaveForm form={form} mutation={mutation}>
             <Card>
                 <SetPreview set={set} />
             </Card>
@@ -97,6 +97,6 @@ export const EditSetForm: FC<{ set: SessionSet; sessionId: string }> = ({ set, s
                     />
                 )}
             />
-        </SaveFormScreen>
+        </SaveForm>
     );
 };

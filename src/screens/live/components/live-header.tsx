@@ -26,7 +26,7 @@ const styles = StyleSheet.create((theme) => ({
 }));
 
 interface LiveHeaderProps {
-    pairing: Pairing;
+    pairing: Pairing | null;
     newestSet: SessionSet | undefined;
 }
 
@@ -37,8 +37,8 @@ export const LiveHeader: FC<LiveHeaderProps> = ({ pairing, newestSet }) => {
     const { top } = useSafeAreaInsets();
     const restTime = useRestTime(newestSet);
     const modeLabel = useModeLabel(pairing);
-    const { id, kioskName, mode, exercise, state } = pairing;
-    const isActive = state === 'active';
+    const { kioskName = t('title'), mode, exercise } = pairing ?? {};
+    const isActive = pairing?.state === 'active';
 
     return (
         <View style={styles.header(top, isActive)}>
@@ -57,11 +57,11 @@ export const LiveHeader: FC<LiveHeaderProps> = ({ pairing, newestSet }) => {
                 }
                 trailing={
                     isActive && mode && exercise ? (
-                        <ChangeModeButton pairingId={id} choice={{ mode, exercise }} />
+                        <ChangeModeButton pairingId={pairing.id} choice={{ mode, exercise }} />
                     ) : null
                 }
             />
-            {isActive ? <LoadStepper pairingId={id} /> : null}
+            {isActive ? <LoadStepper pairingId={pairing.id} /> : null}
         </View>
     );
 };

@@ -8,12 +8,13 @@ import * as z from 'zod';
 import { Button } from '@/components/buttons/button';
 import { InlineError } from '@/components/feedback/inline-error';
 import { showToast } from '@/components/feedback/show-toast';
+import { FormContent } from '@/components/forms/form-content';
 import { FormIntro } from '@/components/forms/form-intro';
 import { PasswordField } from '@/components/forms/password-field';
 import { TextField } from '@/components/forms/text-field';
 import { useAccountSchemas } from '@/components/forms/use-account-schemas';
 import { useMutationForm } from '@/components/forms/use-mutation-form';
-import { FormScreen } from '@/components/layout/form-screen';
+import { Screen } from '@/components/layout/screen';
 import { ScreenHeader } from '@/components/layout/screen-header';
 import { describeError } from '@/locale/describe-error';
 import { useConfirmPasswordReset, useRequestPasswordReset, useSignIn } from '@/queries/auth';
@@ -45,48 +46,47 @@ export const ResetPasswordForm: FC<{ email: string }> = ({ email }) => {
         requestReset.mutate({ email }, { onSuccess: () => showToast(t('resetPassword.resent')) });
 
     return (
-        <FormScreen
-            header={<ScreenHeader title={t('resetPassword.title')} />}
-            footer={
-                <>
-                    <InlineError message={errorMessage} />
-                    <Button
-                        label={t('resetPassword.submit')}
-                        isLoading={confirmReset.isPending || signIn.isPending}
-                        onPress={submitForm}
-                    />
-                </>
-            }
-        >
-            <FormIntro
-                icon={MailCheck}
-                text={t('resetPassword.intro', { email, minuteCount: RESET_CODE_LIFETIME_MINUTES })}
-            />
-            <TextField
-                control={control}
-                name="resetCode"
-                label={t('resetPassword.code')}
-                autoComplete="one-time-code"
-                autoCapitalize="characters"
-                autoCorrect={false}
-                enterKeyHint="next"
-                onSubmitEditing={() => setFocus('password')}
-            />
-            <PasswordField
-                control={control}
-                name="password"
-                label={t('password.newLabel')}
-                autoComplete="new-password"
-                enterKeyHint="go"
-                onSubmitEditing={submitForm}
-            />
-            <Button
-                variant="plain"
-                label={t('resetPassword.resend')}
-                isLoading={requestReset.isPending}
-                onPress={resendCode}
-            />
-            <InlineError message={describeError(requestReset.error)} />
-        </FormScreen>
+        <Screen>
+            <ScreenHeader title={t('resetPassword.title')} />
+            <FormContent
+                submitLabel={t('resetPassword.submit')}
+                isSubmitting={confirmReset.isPending || signIn.isPending}
+                errorMessage={errorMessage}
+                onSubmit={submitForm}
+            >
+                <FormIntro
+                    icon={MailCheck}
+                    text={t('resetPassword.intro', {
+                        email,
+                        minuteCount: RESET_CODE_LIFETIME_MINUTES,
+                    })}
+                />
+                <TextField
+                    control={control}
+                    name="resetCode"
+                    label={t('resetPassword.code')}
+                    autoComplete="one-time-code"
+                    autoCapitalize="characters"
+                    autoCorrect={false}
+                    enterKeyHint="next"
+                    onSubmitEditing={() => setFocus('password')}
+                />
+                <PasswordField
+                    control={control}
+                    name="password"
+                    label={t('password.newLabel')}
+                    autoComplete="new-password"
+                    enterKeyHint="go"
+                    onSubmitEditing={submitForm}
+                />
+                <Button
+                    variant="plain"
+                    label={t('resetPassword.resend')}
+                    isLoading={requestReset.isPending}
+                    onPress={resendCode}
+                />
+                <InlineError message={describeError(requestReset.error)} />
+            </FormContent>
+        </Screen>
     );
 };
