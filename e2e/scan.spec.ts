@@ -6,11 +6,14 @@ import {
     expectScreen,
     getButton,
     getField,
+    getOfflineBanner,
     submitSignIn,
     test,
 } from './support';
 
 const EXPIRED_TEXT = 'Code expired — refresh the kiosk screen';
+/** The backoff alone takes 7 s. */
+const FAILURE_TIMEOUT_MS = 30_000;
 
 test('refuses a foreign code locally and a stale one at once, then links', async ({
     account,
@@ -76,7 +79,9 @@ test('gives guidance after three retries, and Retry recovers a lost response', a
 
     await expect(page.getByText(/Trying again, \d of 3/)).toBeVisible();
     await expectNoAxeViolations(page);
-    await expect(page.getByText('Could not link to the kiosk')).toBeVisible();
+    await expect(page.getByText('Could not link to the kiosk')).toBeVisible({
+        timeout: FAILURE_TIMEOUT_MS,
+    });
     await expect(page.getByText('switch to mobile data')).toBeVisible();
     expect(requestIds).toHaveLength(4);
     await expectNoAxeViolations(page);
@@ -109,9 +114,13 @@ test('links by a typed code without the camera, and keeps the link on Back', asy
     await expect(page.getByRole('alert')).toContainText('A code has 10 letters and digits');
     monitor.allowFailures(410);
     await submitCode('7KQ2M-7KQ2M');
-    await expect(page.getByRole('alert')).toHaveText(EXPIRED_TEXT);
+    await expect(page.getByText(EXPIRED_TEXT)).toBeVisible();
     await expect(codeField).toHaveValue('7KQ2M-7KQ2M');
     await expectNoAxeViolations(page);
+    await getButton(page, 'Retry').click();
+    await expect(codeField).toHaveValue('');
+    await expect(codeField).toBeFocused();
+    await expect(page.getByText(EXPIRED_TEXT)).toBeHidden();
 
     await submitCode(` ${formatNonce((await kiosk.createNonce()).nonce).toLowerCase()} `);
     await expectScreen(page, 'Choose mode');
@@ -125,6 +134,40 @@ test('links by a typed code without the camera, and keeps the link on Back', asy
     await expectScreen(page, 'Home');
     await expect(page.getByText('Not linked')).toBeVisible();
     expect((await account.api.get('/pairings/active')).data.pairing).toBeNull();
+});
+
+test('Retry sends a typed code again after the failure has turned the app offline', async ({
+    account,
+    app,
+    clock,
+    kiosk,
+    network,
+    page,
+}) => {
+    await app.launchSignedIn(account, '/enter-code');
+    await expect(getField(page, 'Code')).toBeVisible();
+    const issuedAt = clock.now();
+    await getField(page, 'Code').fill((await kiosk.createNonce()).nonce);
+    await page.route(
+        `${network.apiUrl}/pairings`,
+        (route) => {
+            network.blockApi();
+            return route.abort();
+        },
+        { times: 1 },
+    );
+
+    await getButton(page, 'Link kiosk').click();
+    await expect(page.getByText('Could not link to the kiosk')).toBeVisible({
+        timeout: FAILURE_TIMEOUT_MS,
+    });
+    await expect(getOfflineBanner(page)).toBeVisible();
+    await expect(getButton(page, 'Retry')).toBeEnabled();
+
+    await network.goOnline();
+    clock.serverClock.setTime(issuedAt);
+    await getButton(page, 'Retry').click();
+    await expectScreen(page, 'Choose mode');
 });
 
 test('stops scanning offline and resumes by itself', async ({ account, app, network, page }) => {

@@ -24,7 +24,7 @@ test('scan', async ({ account, app, camera, kiosk, network, page }) => {
     await captureScreen(page, 'scan-offline');
 });
 
-test('scan without a camera', async ({ account, app, camera, page }) => {
+test('scan without a camera', async ({ account, app, camera, monitor, page }) => {
     await camera.denyPermission();
     await app.launchSignedIn(account, '/scan');
     await expect(page.getByText('Camera access is off')).toBeVisible();
@@ -34,6 +34,12 @@ test('scan without a camera', async ({ account, app, camera, page }) => {
     await getField(page, 'Code').fill('7KQ2M');
     await getButton(page, 'Link kiosk').click();
     await captureScreen(page, 'enter-code');
+
+    monitor.allowFailures(410);
+    await getField(page, 'Code').fill('7KQ2M-7KQ2M');
+    await getButton(page, 'Link kiosk').click();
+    await expect(getButton(page, 'Retry')).toBeVisible();
+    await captureScreen(page, 'enter-code-expired');
 });
 
 test('pair link and choose mode', async ({ account, app, kiosk, page }) => {

@@ -1,55 +1,71 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { NONCE_LENGTH, normalizeNonce } from '@solemap/core';
-import type { FC } from 'react';
+import { type FC, useEffect } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import * as z from 'zod';
 
-import { InlineError } from '@/components/feedback/inline-error';
 import { FormContent } from '@/components/forms/form-content';
 import { TextField } from '@/components/forms/text-field';
 import { StackFrame } from '@/components/layout/stack-screen';
+import { AttemptStatus } from '@/components/pairing/attempt-status';
 import { useIsOnline } from '@/hooks/use-is-online';
-import { describeError } from '@/locale/describe-error';
 import { openChooseMode } from '@/navigation/open-choose-mode';
-import { MAX_RETRY_COUNT, usePairingAttempt } from '@/queries/pairing-attempt';
+import { usePairingAttempt } from '@/queries/pairing-attempt';
 
 export const EnterCodeScreen: FC = () => {
     const { t } = useTranslation(['scan', 'common']);
     const isOnline = useIsOnline();
-    const { status, retryCount, error, submitNonce } = usePairingAttempt(openChooseMode);
+    const attempt = usePairingAttempt(openChooseMode);
+    const { status, retryCount, error, submitNonce, resetAttempt } = attempt;
     const isSubmitting = status === 'submitting';
+    // A failed request also turns the app offline, and Retry must stay available then.
+    const isDisabledOffline = status === 'idle';
 
     const nonceSchema = z
         .string()
         .transform(normalizeNonce)
         .pipe(z.string(t('code.malformed', { length: NONCE_LENGTH })));
-    const { control, handleSubmit } = useForm({
+    const { control, handleSubmit, setFocus, setValue, subscribe } = useForm({
         resolver: zodResolver(z.object({ nonce: nonceSchema })),
         defaultValues: { nonce: '' },
     });
     const submitForm = handleSubmit(({ nonce }) => {
-        if (isOnline && !isSubmitting) submitNonce(nonce);
+        if (isSubmitting || (isDisabledOffline && !isOnline)) return;
+        Keyboard.dismiss();
+        submitNonce(nonce);
     });
+
+    useEffect(() => {
+        if (error) {
+            return subscribe({
+                formState: { values: true },
+                callback: ({ type }) => type === 'change' && resetAttempt(),
+            });
+        }
+    }, [error, resetAttempt, subscribe]);
+
+    const clearNonce = (): void => {
+        resetAttempt();
+        setValue('nonce', '');
+        setFocus('nonce');
+    };
 
     return (
         <StackFrame title={t('code.title')}>
             <FormContent
-                submitLabel={status === 'failed' ? t('common:action.retry') : t('linkKiosk')}
+                submitLabel={t(error ? 'common:action.retry' : 'linkKiosk')}
                 isSubmitting={isSubmitting}
-                isDisabledOffline={!isSubmitting}
-                onSubmit={submitForm}
+                isDisabledOffline={isDisabledOffline}
+                onSubmit={status === 'expired' ? clearNonce : submitForm}
             >
                 <TextField
                     autoFocus
                     control={control}
                     name="nonce"
                     label={t('code.label')}
-                    hint={
-                        isSubmitting && retryCount > 0
-                            ? t('linking.retry', { retryCount, maxRetryCount: MAX_RETRY_COUNT })
-                            : t(status === 'expired' ? 'code.refusedHint' : 'code.hint')
-                    }
+                    hint={t(status === 'expired' ? 'code.refusedHint' : 'code.hint')}
                     autoCapitalize="characters"
                     autoComplete="off"
                     autoCorrect={false}
@@ -57,7 +73,7 @@ export const EnterCodeScreen: FC = () => {
                     enterKeyHint="go"
                     onSubmitEditing={() => void submitForm()}
                 />
-                <InlineError message={describeError(error)} />
+                {error || retryCount > 0 ? <AttemptStatus attempt={attempt} /> : null}
             </FormContent>
         </StackFrame>
     );
