@@ -34,9 +34,11 @@ const darkColors = {
     mutedText: '#a3a3a3',
     accent: '#5eead4',
     onAccent: '#0a0a0a',
-    /** A control on an `accent` fill. */
-    accentRaised: '#52cdb9',
+    /** A control on an `accent` or `warning` fill. */
+    accentRaised: 'rgba(0, 0, 0, 0.125)',
     accentText: '#5eead4',
+    /** Replaces the `accent` fill while the kiosk is offline. Its text is `onAccent` too. */
+    warning: '#fbbf24',
     danger: '#f87171',
     footOff: '#525252',
     phase: { descent: '#60a5fa', ascent: '#fb923c' },

@@ -1,4 +1,4 @@
-import type { BrowserContext } from '@playwright/test';
+import { type BrowserContext, expect } from '@playwright/test';
 
 import { FakeClock } from '../../dev/fake-clock';
 
@@ -25,5 +25,15 @@ export class TestClock {
         this.serverClock.advanceTime(durationMs);
         await this.onServerTimeChange?.();
         await this.context.clock.fastForward(durationMs);
+    }
+
+    /** Repeats the jump, because a request in flight restarts its poll timer after the first one. */
+    async advanceUntil(stepMs: number, checkCondition: () => Promise<boolean>): Promise<void> {
+        const advanceAndCheck = async (): Promise<boolean> => {
+            if (await checkCondition()) return true;
+            await this.advanceTime(stepMs);
+            return false;
+        };
+        await expect.poll(advanceAndCheck, { intervals: [1000] }).toBe(true);
     }
 }

@@ -1,37 +1,59 @@
-import type { Pairing } from '@solemap/core';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
-import type { FC } from 'react';
+import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { type FC, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
-import { Card } from '@/components/primitives/card';
 import { Icon } from '@/components/primitives/icon';
-import { Text } from '@/components/primitives/text';
+import { MAX_PINNED_FONT_SCALE, Text } from '@/components/primitives/text';
 import { useAnnouncement } from '@/hooks/use-announcement';
 
 const styles = StyleSheet.create((theme) => ({
-    row: { flexDirection: 'row', alignItems: 'center', gap: theme.space(3) },
+    notice: {
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: theme.space(3),
+        paddingHorizontal: theme.size.screenPadding,
+        paddingVertical: theme.space(2),
+        backgroundColor: theme.colors.warning,
+    },
     texts: { flex: 1 },
 }));
 
-export const KioskOfflineNotice: FC<{ pairing: Pairing }> = ({ pairing }) => {
+interface KioskOfflineNoticeProps {
+    /** The kiosk has uploaded a set for this pairing, so it can go on recording for it. */
+    hasReceivedPairing?: boolean;
+}
+
+/** Belongs under the header, outside the scroll view: a lifter who misses it can lose a set. */
+export const KioskOfflineNotice: FC<KioskOfflineNoticeProps> = ({ hasReceivedPairing }) => {
     const { t } = useTranslation('live');
     const title = t('kioskOffline.title');
+    const description = t(hasReceivedPairing ? 'kioskOffline.recording' : 'kioskOffline.wait');
 
-    useAnnouncement(title);
+    useAnnouncement(`${title}. ${description}`);
+    useEffect(() => void notificationAsync(NotificationFeedbackType.Warning), []);
 
     return (
-        <Card>
-            <View accessible role="status" style={styles.row}>
-                <Icon source={WifiOff} size={24} />
-                <View style={styles.texts}>
-                    <Text variant="strong">{title}</Text>
-                    <Text variant="caption" tone="muted">
-                        {t(`kioskOffline.${pairing.state === 'pending' ? 'pending' : 'active'}`)}
-                    </Text>
-                </View>
+        <View accessible role="status" style={styles.notice}>
+            <Icon source={TriangleAlert} size={24} tone="onAccent" />
+            <View style={styles.texts}>
+                <Text
+                    variant="heading"
+                    tone="onAccent"
+                    maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
+                >
+                    {title}
+                </Text>
+                <Text
+                    variant="caption"
+                    tone="onAccent"
+                    maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
+                >
+                    {description}
+                </Text>
             </View>
-        </Card>
+        </View>
     );
 };

@@ -20,29 +20,31 @@ export const SetupForm: FC<{ pairing: Pairing }> = ({ pairing }) => {
     );
 
     return (
-        <FormContent
-            isDisabledOffline
-            submitLabel={t('common:action.confirm')}
-            isSubmitting={isSaving}
-            errorMessage={errorMessage}
-            onSubmit={submitForm}
-        >
-            {isKioskOffline ? <KioskOfflineNotice pairing={pairing} /> : null}
-            <ModePicker value={choice} onChange={setChoice} />
-            <MassField control={control} name="loadKg" kind="load" hint={t('loadHint')} />
-            <MassField
-                control={control}
-                name="bodyWeightKg"
-                kind="bodyWeight"
-                placeholder={t('optional')}
-            />
-            <UnitSwitch />
-            <EndPairingButton
-                pairingId={pairing.id}
-                variant="plain"
-                label={t('unlink')}
-                successMessage={t('unlinked')}
-            />
-        </FormContent>
+        <>
+            {isKioskOffline ? <KioskOfflineNotice /> : null}
+            <FormContent
+                isDisabledOffline
+                submitLabel={t('common:action.confirm')}
+                isSubmitting={isSaving}
+                errorMessage={errorMessage}
+                onSubmit={submitForm}
+            >
+                <ModePicker value={choice} onChange={setChoice} />
+                <MassField control={control} name="loadKg" kind="load" hint={t('loadHint')} />
+                <MassField
+                    control={control}
+                    name="bodyWeightKg"
+                    kind="bodyWeight"
+                    placeholder={t('optional')}
+                />
+                <UnitSwitch />
+                <EndPairingButton
+                    pairingId={pairing.id}
+                    variant="plain"
+                    label={t('unlink')}
+                    successMessage={t('unlinked')}
+                />
+            </FormContent>
+        </>
     );
 };

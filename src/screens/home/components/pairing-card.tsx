@@ -12,10 +12,15 @@ import { Icon } from '@/components/primitives/icon';
 import { Text } from '@/components/primitives/text';
 import { useFormat } from '@/hooks/use-format';
 import { joinFacts } from '@/locale/join-facts';
+import { useIsKioskOffline } from '@/queries/kiosk-connection';
 import { useNextLoadKg } from '@/queries/pairing-load';
 
 const styles = StyleSheet.create((theme) => ({
-    card: { flexDirection: 'row', alignItems: 'center', backgroundColor: theme.colors.accent },
+    card: (fill: 'accent' | 'warning') => ({
+        flexDirection: 'row',
+        alignItems: 'center',
+        backgroundColor: theme.colors[fill],
+    }),
     texts: { flex: 1 },
     arrow: {
         padding: theme.space(3),
@@ -26,19 +31,21 @@ const styles = StyleSheet.create((theme) => ({
 
 /** Leads back to Live, or to Choose mode while the pairing is pending. */
 export const PairingCard: FC<{ pairing: Pairing }> = ({ pairing }) => {
-    const { t } = useTranslation(['home', 'chooseMode']);
+    const { t } = useTranslation(['home', 'chooseMode', 'live']);
     const { formatMass } = useFormat();
     const setup = joinFacts(useModeLabel(pairing), formatMass(useNextLoadKg()));
+    const isKioskOffline = useIsKioskOffline(pairing);
 
     const { state, kioskName } = pairing;
     const isActive = state === 'active';
     const title = isActive ? t('link.active', { kioskName }) : t('chooseMode:title');
-    const description = isActive ? setup : t('link.pending', { kioskName });
+    const stateText = isActive ? setup : t('link.pending', { kioskName });
+    const description = isKioskOffline ? t('live:kioskOffline.title') : stateText;
 
     return (
         <PressableCard
             aria-label={joinFacts(title, description)}
-            style={styles.card}
+            style={styles.card(isKioskOffline ? 'warning' : 'accent')}
             onPress={() => router.navigate(isActive ? '/live' : '/choose-mode')}
         >
             <View style={styles.texts}>

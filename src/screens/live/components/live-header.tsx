@@ -13,24 +13,32 @@ import { ScreenHeader } from '@/components/layout/screen-header';
 import { useModeLabel } from '@/components/pairing/use-mode-label';
 import { joinFacts } from '@/locale/join-facts';
 import { navigateBack } from '@/navigation/navigate-back';
+import { useIsKioskOffline } from '@/queries/kiosk-connection';
 
 import { useRestTime } from '../hooks/use-rest-time';
 import { ChangeModeButton } from './change-mode-button';
 import { LoadStepper } from './load-stepper';
 
 const styles = StyleSheet.create((theme) => ({
-    header: (topInset: number, isActive: boolean) => ({
-        paddingTop: topInset,
-        backgroundColor: isActive ? theme.colors.accent : theme.colors.background,
+    header: (topInset: number) => ({ paddingTop: topInset }),
+    fill: (color: 'accent' | 'warning') => ({
+        position: 'absolute',
+        inset: 0,
+        backgroundColor: theme.colors[color],
     }),
 }));
+
+const HeaderFill: FC<{ pairing: Pairing }> = ({ pairing }) => {
+    const isKioskOffline = useIsKioskOffline(pairing);
+    return <View style={styles.fill(isKioskOffline ? 'warning' : 'accent')} />;
+};
 
 interface LiveHeaderProps {
     pairing: Pairing | null;
     newestSet: SessionSet | undefined;
 }
 
-/** Has the accent color only while `pairing` is active, so that its end is visible at a distance. */
+/** Has a fill only while `pairing` is active, so that its end is visible at a distance. */
 export const LiveHeader: FC<LiveHeaderProps> = ({ pairing, newestSet }) => {
     const { t } = useTranslation('live');
     const isFocused = useIsFocused();
@@ -41,7 +49,8 @@ export const LiveHeader: FC<LiveHeaderProps> = ({ pairing, newestSet }) => {
     const isActive = pairing?.state === 'active';
 
     return (
-        <View style={styles.header(top, isActive)}>
+        <View style={styles.header(top)}>
+            {isActive ? <HeaderFill pairing={pairing} /> : null}
             {isActive && isFocused ? <StatusBar style="dark" /> : null}
             <ScreenHeader
                 title={kioskName}

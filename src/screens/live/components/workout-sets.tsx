@@ -1,4 +1,4 @@
-import { type Pairing, sumTotals, type TrainingSession } from '@solemap/core';
+import { listSessionSets, type Pairing, sumTotals, type TrainingSession } from '@solemap/core';
 import Footprints from 'lucide-react-native/icons/footprints';
 import { type FC, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -37,6 +37,9 @@ export const WorkoutSets: FC<WorkoutSetsProps> = ({ pairing, sessions }) => {
     const newestSet = session?.sets.at(-1);
     const isKioskOffline = useIsKioskOffline(pairing);
     const isKioskReady = pairing.state === 'active' && !isKioskOffline;
+    const hasSetOfPairing = listSessionSets(sessions).some(
+        ({ recordedAt }) => Date.parse(recordedAt) >= Date.parse(pairing.startedAt),
+    );
 
     const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
     const newestSetId = newestSet?.id;
@@ -47,33 +50,35 @@ export const WorkoutSets: FC<WorkoutSetsProps> = ({ pairing, sessions }) => {
     }, [newestSetId, failedLoad]);
 
     return (
-        <ScrollContent ref={scrollRef}>
-            {isKioskOffline ? <KioskOfflineNotice pairing={pairing} /> : null}
-            <LoadError pairing={pairing} />
-            <View style={styles.totals}>
-                <TotalsRow
-                    totals={sumTotals(session?.sets ?? [])}
-                    volumeLabel={t('sessionVolume')}
-                />
-            </View>
-            {session && newestSet ? (
-                <>
-                    <NewestSetCard set={newestSet} session={session} />
-                    <CoachNote key={session.id} sessionId={session.id} />
-                </>
-            ) : (
-                <StateMessage
-                    icon={Footprints}
-                    title={t(isKioskReady ? 'waiting.title' : 'noSets')}
-                    description={isKioskReady ? t('waiting.description') : undefined}
-                />
-            )}
-            {session ? <EarlierSets sets={session.sets.slice(0, -1)} /> : null}
-            {sessions
-                .filter((otherSession) => otherSession !== session)
-                .map(({ id, mode, sets }) => (
-                    <EarlierSets key={id} mode={mode} sets={sets} />
-                ))}
-        </ScrollContent>
+        <>
+            {isKioskOffline ? <KioskOfflineNotice hasReceivedPairing={hasSetOfPairing} /> : null}
+            <ScrollContent ref={scrollRef}>
+                <LoadError pairing={pairing} />
+                <View style={styles.totals}>
+                    <TotalsRow
+                        totals={sumTotals(session?.sets ?? [])}
+                        volumeLabel={t('sessionVolume')}
+                    />
+                </View>
+                {session && newestSet ? (
+                    <>
+                        <NewestSetCard set={newestSet} session={session} />
+                        <CoachNote key={session.id} sessionId={session.id} />
+                    </>
+                ) : (
+                    <StateMessage
+                        icon={Footprints}
+                        title={t(isKioskReady ? 'waiting.title' : 'noSets')}
+                        description={isKioskReady ? t('waiting.description') : undefined}
+                    />
+                )}
+                {session ? <EarlierSets sets={session.sets.slice(0, -1)} /> : null}
+                {sessions
+                    .filter((otherSession) => otherSession !== session)
+                    .map(({ id, mode, sets }) => (
+                        <EarlierSets key={id} mode={mode} sets={sets} />
+                    ))}
+            </ScrollContent>
+        </>
     );
 };
