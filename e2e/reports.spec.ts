@@ -68,6 +68,24 @@ test('the chart has a spoken summary, and a bar opens its day', async ({ account
     await expect(getButton(page, 'Squat · 1 set · 275 kg')).toBeVisible();
 });
 
+test('each training day of a month has a 44-point button on a narrow phone', async ({
+    account,
+    app,
+    page,
+}) => {
+    await page.setViewportSize({ width: 320, height: 568 });
+    await account.seedSessions(SESSIONS);
+    await app.launchSignedIn(account, '/reports');
+    await getOption(page, 'Month').click();
+    const dayButtons = page.getByRole('group', { name: 'Open a day' }).getByRole('button');
+
+    await expect(dayButtons).toHaveText(['2', '4', '5', '7']);
+    expect(await dayButtons.nth(1).boundingBox()).toMatchObject({ width: 44, height: 44 });
+
+    await dayButtons.nth(1).click();
+    await expect(getButton(page, 'Squat · 1 set · 300 kg')).toBeVisible();
+});
+
 test('the last 5 analyses are listed newest first and open their set', async ({
     account,
     app,

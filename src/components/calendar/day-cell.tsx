@@ -54,7 +54,7 @@ interface DayCellProps {
     setCount: number | undefined;
     isToday: boolean;
     /** `undefined` in a grid with no selection, where the ring marks today. */
-    isSelected: boolean | undefined;
+    isSelected?: boolean;
     onPress: (dayKey: DayKey) => void;
 }
 

@@ -73,7 +73,7 @@ export const BarPlot: FC<BarPlotProps> = ({ kind, days, width }) => {
                     role="button"
                     aria-label={target.label}
                     accessibilityHint={t('chart.barHint')}
-                    // A month's targets can be narrow. History's calendar has full-size ones.
+                    // A month's targets can be narrow. `TrainingDays` has full-size ones.
                     tabIndex={isWeek ? 0 : -1}
                     style={({ pressed }) => styles.target(target.left, target.width, pressed)}
                     onPress={() => openHistoryDay(target.dayKey)}

@@ -12,6 +12,7 @@ import { useHistory } from '@/queries/history';
 
 import { type BarMeasure, DailyBarChart } from './daily-bar-chart';
 import { PeriodTotals } from './period-totals';
+import { TrainingDays } from './training-days';
 
 const styles = StyleSheet.create((theme) => ({
     pager: { marginTop: -theme.space(2), marginHorizontal: -theme.space(2) },
@@ -56,6 +57,9 @@ export const PeriodCard: FC<PeriodCardProps> = ({ period, onPeriodChange }) => {
                             onChange={setChosenMeasure}
                         />
                     </View>
+                    {period.kind === 'month' && sets.length > 0 ? (
+                        <TrainingDays sets={sets} />
+                    ) : null}
                 </>
             ) : (
                 <View style={styles.fallback}>
