@@ -1,9 +1,10 @@
 import { sumTotals, type TrainingSession } from '@solemap/core';
 import { router } from 'expo-router';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Trash from 'lucide-react-native/icons/trash';
 import { type FC, type ReactNode, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { StyleSheet } from 'react-native-unistyles';
 
@@ -16,6 +17,8 @@ import { useFormat } from '@/hooks/use-format';
 import { joinFacts } from '@/locale/join-facts';
 
 const SOLE_HEIGHT = 56;
+/** Larger text needs the chevron's width to keep a volume on one line. */
+const MAX_CHEVRON_FONT_SCALE = 1.3;
 
 const styles = StyleSheet.create((theme) => ({
     card: {
@@ -32,6 +35,8 @@ const styles = StyleSheet.create((theme) => ({
         height: theme.size.touchTarget,
         alignItems: 'center',
         justifyContent: 'center',
+        borderLeftWidth: 1,
+        borderLeftColor: theme.colors.line,
     },
     swipeAction: {
         width: theme.space(22),
@@ -57,6 +62,7 @@ interface SessionRowProps {
 export const SessionRow: FC<SessionRowProps> = ({ session, canDelete, onDelete }) => {
     const { t } = useTranslation(['common', 'history']);
     const theme = useAppTheme();
+    const { fontScale } = useWindowDimensions();
     const { formatSessionTitle, formatTime, formatVolumeOrReps } = useFormat();
     const swipeableRef = useRef<SwipeableMethods>(null);
     // In a browser, the end of a swipe is also a press on the row.
@@ -97,6 +103,11 @@ export const SessionRow: FC<SessionRowProps> = ({ session, canDelete, onDelete }
                         description={totals}
                         leading={
                             <SolePair shares={session.sets[setCount - 1]} height={SOLE_HEIGHT} />
+                        }
+                        trailing={
+                            fontScale <= MAX_CHEVRON_FONT_SCALE && (
+                                <Icon source={ChevronRight} tone="muted" />
+                            )
                         }
                         onAccessibilityAction={({ nativeEvent }) => {
                             if (nativeEvent.actionName === 'delete') onDelete();
