@@ -1,23 +1,15 @@
 import { type Period, shiftPeriod } from '@solemap/core';
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, View } from 'react-native';
-import { StyleSheet } from 'react-native-unistyles';
+import { AccessibilityInfo } from 'react-native';
 
-import { IconButton } from '@/components/buttons/icon-button';
+import { PagerRow } from '@/components/buttons/pager-row';
 import { Heading } from '@/components/primitives/heading';
 import { useFormat } from '@/hooks/use-format';
 import { useToday } from '@/hooks/use-today';
 
 /** The longest month name must fit between the buttons on a narrow phone. */
 const MAX_FONT_SCALE = 1.5;
-
-const styles = StyleSheet.create((theme) => ({
-    row: { flexDirection: 'row', alignItems: 'center', gap: theme.space(1) },
-    title: { flex: 1 },
-}));
 
 interface PeriodPagerProps {
     period: Period;
@@ -40,28 +32,15 @@ export const PeriodPager: FC<PeriodPagerProps> = ({ period, onChange }) => {
     };
 
     return (
-        <View style={styles.row}>
-            <IconButton
-                icon={ChevronLeft}
-                variant="onCard"
-                label={t(`calendar.previous.${period.kind}`)}
-                onPress={() => changePeriod(-1)}
-            />
-            <Heading
-                isCentered
-                variant="strong"
-                maxFontSizeMultiplier={MAX_FONT_SCALE}
-                style={styles.title}
-            >
+        <PagerRow
+            previousLabel={t(`calendar.previous.${period.kind}`)}
+            nextLabel={t(`calendar.next.${period.kind}`)}
+            isLast={period.lastDay >= today}
+            onStep={changePeriod}
+        >
+            <Heading isCentered variant="strong" maxFontSizeMultiplier={MAX_FONT_SCALE}>
                 {formatPeriod(period)}
             </Heading>
-            <IconButton
-                icon={ChevronRight}
-                variant="onCard"
-                label={t(`calendar.next.${period.kind}`)}
-                disabled={period.lastDay >= today}
-                onPress={() => changePeriod(1)}
-            />
-        </View>
+        </PagerRow>
     );
 };

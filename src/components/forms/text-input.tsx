@@ -6,13 +6,12 @@ import {
 } from 'react-native-paper';
 import { StyleSheet } from 'react-native-unistyles';
 
-import { InlineError } from '@/components/feedback/inline-error';
-import { MAX_FONT_SCALES, Text } from '@/components/primitives/text';
+import { MAX_FONT_SCALES } from '@/components/primitives/text';
 import { useAppTheme } from '@/hooks/use-app-theme';
 
+import { FieldFrame, type FieldTexts } from './field-frame';
+
 const styles = StyleSheet.create((theme) => ({
-    field: { gap: theme.space(1.5) },
-    caption: { paddingHorizontal: theme.space(1) },
     accessory: {
         position: 'absolute',
         top: 0,
@@ -25,15 +24,9 @@ const styles = StyleSheet.create((theme) => ({
     },
 }));
 
-export interface TextInputProps extends Omit<
-    PaperTextInputProps,
-    'label' | 'error' | 'ref' | 'right'
-> {
+export interface TextInputProps
+    extends FieldTexts, Omit<PaperTextInputProps, 'label' | 'error' | 'ref' | 'right'> {
     ref?: Ref<NativeTextInput>;
-    label: string;
-    /** Shown under the field until there is an error. */
-    hint?: string;
-    errorMessage?: string;
     /** A unit or an icon button at the end of the field. */
     accessory?: ReactNode;
 }
@@ -47,10 +40,7 @@ export const TextInput: FC<TextInputProps> = ({
 }) => {
     const theme = useAppTheme();
     return (
-        <View style={styles.field}>
-            <Text aria-hidden variant="label" style={styles.caption}>
-                {label}
-            </Text>
+        <FieldFrame label={label} hint={hint} errorMessage={errorMessage}>
             <View>
                 <PaperTextInput
                     mode="outlined"
@@ -67,12 +57,6 @@ export const TextInput: FC<TextInputProps> = ({
                 />
                 {accessory ? <View style={styles.accessory}>{accessory}</View> : null}
             </View>
-            <InlineError message={errorMessage} />
-            {hint && !errorMessage ? (
-                <Text variant="caption" tone="muted" style={styles.caption}>
-                    {hint}
-                </Text>
-            ) : null}
-        </View>
+        </FieldFrame>
     );
 };

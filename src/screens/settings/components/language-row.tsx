@@ -1,12 +1,10 @@
-import Check from 'lucide-react-native/icons/check';
 import Languages from 'lucide-react-native/icons/languages';
 import { type FC, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { ListRow } from '@/components/layout/list-row';
+import { RadioRow } from '@/components/layout/radio-row';
 import { Sheet } from '@/components/overlays/sheet';
-import { Icon } from '@/components/primitives/icon';
 import { LANGUAGES } from '@/locale/i18n';
 import { setPreference, usePreferenceStore } from '@/stores/preferences';
 
@@ -40,12 +38,10 @@ export const LanguageRow: FC = () => {
             <Sheet isOpen={isOpen} title={t('language.label')} onClose={() => setIsOpen(false)}>
                 <View role="radiogroup" aria-label={t('language.label')}>
                     {OPTIONS.map((option) => (
-                        <ListRow
+                        <RadioRow
                             key={option}
-                            role="radio"
-                            aria-checked={option === language}
+                            isSelected={option === language}
                             title={getOptionName(option)}
-                            trailing={option === language && <Icon source={Check} tone="accent" />}
                             onPress={() => selectOption(option)}
                         />
                     ))}

@@ -1,12 +1,11 @@
 import type { Exercise, SessionSet } from '@solemap/core';
-import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { type FC, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
-import { ListRow } from '@/components/layout/list-row';
+import { RadioRow } from '@/components/layout/radio-row';
 import { Sheet } from '@/components/overlays/sheet';
 import { Icon } from '@/components/primitives/icon';
 import { Pressable } from '@/components/primitives/pressable';
@@ -46,15 +45,13 @@ const ChartOptions: FC<ChartPickerProps> = ({ sets, exercise, value, onChange })
             {TREND_CHARTS.map((chart) => {
                 const series = createTrendSeries(chart, sets, exercise);
                 return (
-                    <ListRow
+                    <RadioRow
                         key={chart.id}
-                        role="radio"
-                        aria-checked={chart === value}
+                        isSelected={chart === value}
                         title={t(`chart.${chart.id}`)}
                         description={
                             series.points.length > 0 ? describeSeries(series).sentence : undefined
                         }
-                        trailing={chart === value && <Icon source={Check} tone="accent" />}
                         onPress={() => onChange(chart)}
                     />
                 );

@@ -1,12 +1,10 @@
 import { clampValue } from '@solemap/core';
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type AccessibilityActionEvent, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
-import { IconButton } from '@/components/buttons/icon-button';
+import { PagerRow } from '@/components/buttons/pager-row';
 import { Text } from '@/components/primitives/text';
 import { useFormat } from '@/hooks/use-format';
 import { joinFacts } from '@/locale/join-facts';
@@ -15,8 +13,7 @@ import { joinFacts } from '@/locale/join-facts';
 const MAX_SWIPE_COUNT = 20;
 
 const styles = StyleSheet.create((theme) => ({
-    row: { flexDirection: 'row', alignItems: 'center', gap: theme.space(2) },
-    readout: { flex: 1, minHeight: theme.size.touchTarget, justifyContent: 'center' },
+    readout: { minHeight: theme.size.touchTarget, justifyContent: 'center' },
 }));
 
 interface PointStepperProps {
@@ -48,14 +45,13 @@ export const PointStepper: FC<PointStepperProps> = ({
     };
 
     return (
-        <View style={styles.row}>
-            <IconButton
-                icon={ChevronLeft}
-                variant="onCard"
-                label={t('point.previous')}
-                disabled={index === 0}
-                onPress={() => onChange(index - 1)}
-            />
+        <PagerRow
+            previousLabel={t('point.previous')}
+            nextLabel={t('point.next')}
+            isFirst={index === 0}
+            isLast={index === count - 1}
+            onStep={(direction) => onChange(index + direction)}
+        >
             <View
                 accessible
                 // iOS derives the adjustable trait from this prop, and not from `role="slider"`.
@@ -76,13 +72,6 @@ export const PointStepper: FC<PointStepperProps> = ({
                     {position}
                 </Text>
             </View>
-            <IconButton
-                icon={ChevronRight}
-                variant="onCard"
-                label={t('point.next')}
-                disabled={index === count - 1}
-                onPress={() => onChange(index + 1)}
-            />
-        </View>
+        </PagerRow>
     );
 };
