@@ -19,6 +19,7 @@ const getLuminance = (color: string | null) => {
 test('New account: Home shows the empty-state prompt and zero volume', async ({ app, page }) => {
     await app.launch();
     await getExactButton(page, 'Create account').click();
+    await expectScreen(page, 'Create account');
     await getField(page, 'E-mail').fill('new@solemap.test');
     await getField(page, 'Password').fill('a new password');
     await getExactButton(page, 'Create account').click();

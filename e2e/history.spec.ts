@@ -90,6 +90,7 @@ test('a swipe asks before it deletes a session', async ({ account, app, page }) 
     await account.seedSessions(SESSIONS);
     await app.launchSignedIn(account, '/history');
     const row = getButton(page, 'Squat · 2 sets · 500 kg');
+    const { x: closedRowX } = (await row.boundingBox())!;
 
     await swipeLeft(row);
     await expect(page.getByRole('dialog')).toContainText(
@@ -97,6 +98,8 @@ test('a swipe asks before it deletes a session', async ({ account, app, page }) 
     );
     await expectNoAxeViolations(page);
     await getButton(page, 'Cancel').click();
+    // The row ignores a press until its closing animation ends.
+    await expect.poll(() => row.boundingBox()).toMatchObject({ x: closedRowX });
     await row.click();
     await getButton(page, 'Back').click();
 
@@ -149,6 +152,7 @@ test('a deleted session leaves every screen and the offline cache', async ({
     await getButton(page, 'Delete session: Squat').click();
     await confirmDeletion(page);
     await expect(page.getByText('No workouts on this day')).toBeVisible();
+    await expect(page.getByRole('dialog')).toBeHidden();
     await network.goOffline();
 
     await openTab(page, 'Reports');

@@ -140,13 +140,13 @@ for (const [unit, load, reps, expectedVolume] of [
         await app.launchSignedIn(account, '/live');
 
         await expect(page.getByRole('group', { name: expectedVolume })).toBeVisible();
-        expect(await listClippedMasses(page)).toEqual([]);
+        await expect.poll(() => listClippedMasses(page)).toEqual([]);
         await page.evaluate(applyFontScale, 2);
-        expect(await listClippedMasses(page)).toEqual([]);
+        await expect.poll(() => listClippedMasses(page)).toEqual([]);
 
         await getButton(page, 'Leave Live').click();
         await expect(getButton(page, 'Latest analysis')).toBeVisible();
         await page.evaluate(applyFontScale, 2);
-        expect(await listClippedMasses(page)).toEqual([]);
+        await expect.poll(() => listClippedMasses(page)).toEqual([]);
     });
 }

@@ -98,14 +98,12 @@ test('what is typed during a save remains as a draft', async ({ account, app, pa
     const [{ id }] = await account.seedSessions([PT_SESSION]);
     await app.launchSignedIn(account, `/sessions/${id}`);
     await getCoachNoteField(page).fill('Heels down');
-    await page.route(
-        `**/sessions/${id}`,
-        async (route) => {
+    await page.route(`**/sessions/${id}`, async (route) => {
+        if (route.request().method() === 'PATCH') {
             await getCoachNoteField(page).fill('Heels down, chest up');
-            await route.continue();
-        },
-        { times: 1 },
-    );
+        }
+        await route.continue();
+    });
 
     await getExactButton(page, 'Save').click();
 
@@ -177,6 +175,8 @@ test('a session that was deleted on another phone leaves this one too', async ({
     ]);
     await app.launchSignedIn(account, '/history');
     await expect(getButton(page, 'PT · 2 sets')).toBeVisible();
+    // A refetch of the month would remove the row before it is pressed.
+    await page.route(/\/sessions\?/, () => {});
     await account.api.delete(`/sessions/${id}`);
     monitor.allowFailures(404);
 

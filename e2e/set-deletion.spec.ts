@@ -42,7 +42,8 @@ test('removes a set from Live, Home, History, Reports and the offline cache', as
     await getButton(dialog, 'Delete').click();
 
     await expect(getMetric(page, 'Session volume: 200 kg')).toBeVisible();
-    expect(await listStorageKeysWith(page, setId)).toEqual([]);
+    // The long poll can update Live before the response to the deletion arrives.
+    await expect.poll(() => listStorageKeysWith(page, setId)).toEqual([]);
 
     await network.goOffline();
     await app.launch();

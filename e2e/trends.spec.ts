@@ -15,6 +15,11 @@ test.beforeEach(async ({ account, app }) => {
 
 test('selects the point nearest to a tap, and opens its set on a second tap', async ({ page }) => {
     const trends = page.getByRole('region', { name: 'Trends' });
+    // The sections above the plot move it as they load.
+    await expect(page.getByText('vs 0 kg')).toBeVisible();
+    await expect(
+        page.getByRole('region', { name: 'Last 5 analyses' }).getByRole('button'),
+    ).toHaveCount(5);
     await trends.getByRole('slider').scrollIntoViewIfNeeded();
     const points = (await page.getByTestId('trend-points').boundingBox())!;
     const tapTopLeftPoint = () => page.touchscreen.tap(points.x - 10, points.y + 15);

@@ -51,7 +51,7 @@ test('drops the saved copy of a set that another phone deleted', async () => {
 test('drops a set whose change reveals that another phone deleted it', async () => {
     const { account, launchSignedIn } = await createTestApp();
     const [{ id, sets }] = await account.seedSessions([
-        { sets: [{ recordedAt: new Date(2026, 5, 10, 18), loadKg: 60 }] },
+        { sets: [{ recordedAt: new Date(2024, 5, 10, 18), loadKg: 60 }] },
     ]);
     await launchSignedIn(`/sets/${sets[0].id}`);
     await pressButton('Set actions');

@@ -8,12 +8,18 @@ import {
 import { screen } from '@testing-library/react-native';
 
 import * as recordApi from '@/api/records';
+import { freezeDate } from '@/storage/testing/storage-fixture';
+
+beforeEach(() => void freezeDate());
+afterEach(() => void jest.useRealTimers());
 
 const launchEditSet = async (unit = 'kg') => {
     const app = await createTestApp();
     await app.account.api.patch('/me', { unit });
-    await app.kiosk.pairAccount(app.account);
-    const { setId } = await app.kiosk.postSet();
+    const [{ sets }] = await app.account.seedSessions([
+        { sets: [{ recordedAt: new Date(), loadKg: 60 }] },
+    ]);
+    const setId = sets[0].id;
     await app.launchSignedIn(`/sets/${setId}/edit`);
     await screen.findByText(new RegExp(`^Volume of this set: .* ${unit}`));
     const fetchSet = async () => (await app.account.api.get(`/sets/${setId}?frames=false`)).data;

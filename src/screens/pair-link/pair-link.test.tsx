@@ -6,7 +6,7 @@ test('links after a tap from inside the app, and leaves a single Home behind Liv
     const app = await createTestApp();
     const { id } = await app.kiosk.pairAccount(app.account, { loadKg: 80 });
     await app.launchSignedIn('/live');
-    await screen.findByText('Ready when you are');
+    await screen.findByRole('button', { name: 'End session' });
 
     const { nonce } = await app.kiosk.createNonce();
     act(() => router.navigate(`/pair/${nonce}`));

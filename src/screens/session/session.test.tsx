@@ -14,7 +14,7 @@ import { describeError } from '@/locale/describe-error';
 test('lists the sets, and saves a coach note that was drafted before a relaunch', async () => {
     const app = await createTestApp();
     const [{ id }] = await app.account.seedSessions([
-        { mode: 'pt', sets: [{ recordedAt: new Date(2026, 5, 10, 18), loadKg: 60 }] },
+        { mode: 'pt', sets: [{ recordedAt: new Date(2024, 5, 10, 18), loadKg: 60 }] },
     ]);
     await app.launchSignedIn(`/sessions/${id}`);
     await expectOnScreen(() => screen.getByRole('button', { name: /^Set 1 · 60\skg/ }));
@@ -30,7 +30,7 @@ test('lists the sets, and saves a coach note that was drafted before a relaunch'
 test('shows a coach note as saved when only the response to Save is lost', async () => {
     const { account, launchSignedIn } = await createTestApp();
     const [{ id }] = await account.seedSessions([
-        { mode: 'pt', sets: [{ recordedAt: new Date(2026, 5, 10, 18), loadKg: 60 }] },
+        { mode: 'pt', sets: [{ recordedAt: new Date(2024, 5, 10, 18), loadKg: 60 }] },
     ]);
     const error = new Error('PATCH /sessions/:id timed out');
     jest.spyOn(recordApi, 'updateSession').mockImplementationOnce(async (_, changes) => {
@@ -51,9 +51,9 @@ test('titles a set from its row while the set loads', async () => {
     const app = await createTestApp();
     const gateway = await startFakeGateway(app.services);
     await app.account.seedSessions([
-        { sets: [{ recordedAt: new Date(2026, 5, 10, 18), loadKg: 60 }] },
+        { sets: [{ recordedAt: new Date(2024, 5, 10, 18), loadKg: 60 }] },
     ]);
-    await app.launchSignedIn('/history?day=2026-06-10');
+    await app.launchSignedIn('/history?day=2024-06-10');
     await pressButton(/^Squat · 1 set/);
     gateway.injectFault(FAULTS.silence);
 
