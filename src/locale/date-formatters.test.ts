@@ -27,6 +27,12 @@ test("follows the phone's 24-hour setting over the locale's", () => {
     expect(createFormatters('en-GB', false).formatTime(instant)).toMatch(/^6:42\spm$/);
 });
 
+test('pads the hour on a 24-hour clock', () => {
+    const instant = new Date(2027, 0, 6, 7, 5).toISOString();
+
+    expect(createFormatters('es-ES', true).formatTime(instant)).toBe('07:05');
+});
+
 test('follows a change of time zone while the app runs', () => {
     const { formatTime } = createFormatters('en-GB');
     const getOffset = jest.spyOn(Date.prototype, 'getTimezoneOffset');

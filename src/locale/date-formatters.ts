@@ -62,7 +62,8 @@ export const createDateFormatters = (
     };
 
     const timeOptions: Intl.DateTimeFormatOptions = {
-        hour: 'numeric',
+        // Without its leading zero, "7:05" would read as a duration beside the rest time.
+        hour: uses24hourClock ? '2-digit' : 'numeric',
         minute: '2-digit',
         ...(uses24hourClock !== null && { hourCycle: uses24hourClock ? 'h23' : 'h12' }),
     };
