@@ -6,6 +6,7 @@ import { type FC, type PropsWithChildren, useEffect } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { PaperProvider } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Toaster } from 'sonner-native';
 
 import { useAppTheme } from '@/hooks/use-app-theme';
@@ -17,6 +18,7 @@ import { useServerProbe } from './use-server-probe';
 
 export const AppProviders: FC<PropsWithChildren> = ({ children }) => {
     const theme = useAppTheme();
+    const { top: topInset } = useSafeAreaInsets();
     const { isDark, colors, fontFamily } = theme;
     const navigationTheme = isDark ? DarkTheme : DefaultTheme;
     useServerProbe();
@@ -53,6 +55,8 @@ export const AppProviders: FC<PropsWithChildren> = ({ children }) => {
                 // The overlay window would take VoiceOver's focus for as long as a toast shows.
                 fullWindowOverlay={false}
                 visibleToasts={1}
+                // Below the header, so that a toast never covers the Back button.
+                offset={topInset + theme.size.touchTarget + theme.space(4)}
                 toastOptions={{
                     style: { borderRadius: theme.radius.tile, backgroundColor: colors.raised },
                     titleStyle: { fontFamily, color: colors.text },
