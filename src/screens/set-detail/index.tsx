@@ -6,12 +6,11 @@ import { useTranslation } from 'react-i18next';
 
 import { hasErrorCode } from '@/api/errors';
 import { Button } from '@/components/buttons/button';
-import { OfflineBanner } from '@/components/feedback/offline-banner';
 import { QueryFallback } from '@/components/feedback/query-fallback';
 import { StateMessage } from '@/components/feedback/state-message';
-import { Screen } from '@/components/layout/screen';
-import { ScreenHeader, type ScreenHeaderProps } from '@/components/layout/screen-header';
+import type { ScreenHeaderProps } from '@/components/layout/screen-header';
 import { ScrollContent } from '@/components/layout/scroll-content';
+import { StackFrame } from '@/components/layout/stack-screen';
 import { SetActionsButton } from '@/components/sets/set-actions-button';
 import { useFormat } from '@/hooks/use-format';
 import { joinFacts } from '@/locale/join-facts';
@@ -59,21 +58,19 @@ export const SetDetailScreen: FC = () => {
     const set = isDeleted ? undefined : setQuery.data;
 
     return (
-        <Screen>
+        <StackFrame
+            {...(listedSet && !isDeleted ? formatHeader(listedSet) : { title: t('title') })}
+            trailing={
+                set && (
+                    <SetActionsButton
+                        set={toSessionSet(set)}
+                        sessionId={set.sessionId}
+                        onDeleted={navigateBack}
+                    />
+                )
+            }
+        >
             <Stack.Screen options={SCREEN_OPTIONS} />
-            <ScreenHeader
-                {...(listedSet && !isDeleted ? formatHeader(listedSet) : { title: t('title') })}
-                trailing={
-                    set && (
-                        <SetActionsButton
-                            set={toSessionSet(set)}
-                            sessionId={set.sessionId}
-                            onDeleted={navigateBack}
-                        />
-                    )
-                }
-            />
-            <OfflineBanner />
             {set ? (
                 <SetContent key={set.id} set={set} framesQuery={framesQuery} />
             ) : (
@@ -81,6 +78,6 @@ export const SetDetailScreen: FC = () => {
                     {isDeleted ? <DeletedMessage /> : <QueryFallback query={setQuery} />}
                 </ScrollContent>
             )}
-        </Screen>
+        </StackFrame>
     );
 };

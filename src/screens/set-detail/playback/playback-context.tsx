@@ -51,7 +51,7 @@ export const usePlayback = <Value,>(selector: (state: PlaybackState) => Value): 
     useStore(usePlaybackStore(), useShallow(selector));
 
 /** Like `usePlayback`, but runs `selector` only on the frames that update `renderGroup`. */
-export const useValueAtRenderTime = <Value extends string | number | boolean | undefined>(
+export const useValueAtRenderTime = <Value extends string | number | boolean | null | undefined>(
     renderGroup: RenderGroup,
     selector: (timeMs: number | null) => Value,
 ): Value => {
