@@ -46,6 +46,29 @@ test('Choose mode, Live and Home warn that the kiosk is offline until it is back
     expect(await readStorage(page)).not.toContain('kioskConnection');
 });
 
+test('Live warns when a new load has not reached the kiosk after 5 s', async ({
+    account,
+    app,
+    clock,
+    kiosk,
+    page,
+}) => {
+    const notice = page.getByRole('status').filter({ hasText: 'The kiosk is offline' });
+    await kiosk.pairAccount(account);
+    await kiosk.postSet();
+    await app.launchSignedIn(account, '/live');
+    await expect(page.getByTestId('newest-set')).toBeVisible();
+    await kiosk.setSwitches({ isNetworkEnabled: false });
+
+    await getButton(page, 'Increase load').click();
+    await expect
+        .poll(async () => (await account.api.get('/pairings/active')).data.pairing.loadKg)
+        .toBe(62.5);
+    clock.serverClock.advanceTime(5000);
+
+    await expect(notice).toContainText('It keeps the last load and mode that it received');
+});
+
 test('a set that the kiosk delivers after End session appears on Home', async ({
     account,
     app,

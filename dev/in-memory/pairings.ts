@@ -73,7 +73,8 @@ export const createPairingRepositories = (
                 findLastRecord((row) => row.userId === userId && row.requestId === requestId),
             findPairedKiosk: async (userId, pairingId) => {
                 const row = tables.pairings.get(pairingId);
-                return row?.userId === userId ? tables.kiosks.getRow(row.kioskId) : undefined;
+                if (row?.userId !== userId) return undefined;
+                return { ...tables.kiosks.getRow(row.kioskId), unreadSince: row.unreadSince };
             },
             findKioskPairing: async (kioskId, pairingId) =>
                 tables.pairings.findRow((row) => row.id === pairingId && row.kioskId === kioskId),

@@ -1,5 +1,5 @@
 import { isPairingOpen, type Pairing } from '@solemap/core';
-import { useQuery } from '@tanstack/react-query';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 
 import { fetchKioskConnection } from '@/api/pairings';
@@ -8,6 +8,8 @@ import { useIsOnline } from '@/hooks/use-is-online';
 import { queryKeys } from './keys';
 
 const POLL_INTERVAL_MS = 15_000;
+/** Applies from a scan or a change of mode or load until the kiosk has read it. */
+const UNREAD_POLL_INTERVAL_MS = 2000;
 
 /** Polls while `pairing` is open and the screen is focused. An unknown state gives false. */
 export const useIsKioskOffline = (pairing: Pairing): boolean => {
@@ -15,13 +17,15 @@ export const useIsKioskOffline = (pairing: Pairing): boolean => {
     const isPhoneOnline = useIsOnline();
     const isOpen = isPairingOpen(pairing);
     const { data } = useQuery({
-        queryKey: queryKeys.kioskConnection(pairing.id),
+        queryKey: queryKeys.kioskConnection(pairing),
         queryFn: ({ signal }) => fetchKioskConnection(pairing.id, signal),
         meta: { isPersisted: false },
         enabled: isOpen && isFocused,
         staleTime: 0,
         gcTime: POLL_INTERVAL_MS,
-        refetchInterval: POLL_INTERVAL_MS,
+        placeholderData: keepPreviousData,
+        refetchInterval: ({ state }) =>
+            state.data?.hasReadPairing === false ? UNREAD_POLL_INTERVAL_MS : POLL_INTERVAL_MS,
     });
     return isOpen && isPhoneOnline && data?.isOnline === false;
 };

@@ -47,8 +47,10 @@ export type UpdatePairingRequest = z.infer<typeof updatePairingRequestSchema>;
 
 export const activePairingResponseSchema = z.object({ pairing: pairingSchema.nullable() });
 
-/** Whether a pairing's kiosk has reached the server recently. */
-export const kioskConnectionSchema = z.object({ isOnline: z.boolean() });
+export const kioskConnectionSchema = z.object({
+    isOnline: z.boolean(),
+    hasReadPairing: z.boolean().describe('The kiosk has read the latest mode and load'),
+});
 export type KioskConnection = z.infer<typeof kioskConnectionSchema>;
 
 /** The user's latest pairing, open or not, with the sessions of its workout. */

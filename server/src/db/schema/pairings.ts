@@ -36,6 +36,8 @@ export const pairings = pgTable(
         startedAt: timestamp({ withTimezone: true }).notNull(),
         lastHeartbeatAt: timestamp({ withTimezone: true }).notNull(),
         lastPhoneHeartbeatAt: timestamp({ withTimezone: true }).notNull(),
+        /** The time of the phone's oldest change that the kiosk has not read. */
+        unreadSince: timestamp({ withTimezone: true }),
         endedAt: timestamp({ withTimezone: true }),
         endReason: endReasonEnum(),
     },

@@ -33,7 +33,7 @@ export interface PairingRepository {
     findPairedKiosk(
         userId: string,
         pairingId: string,
-    ): Promise<Pick<KioskRow, 'lastSeenAt'> | undefined>;
+    ): Promise<(Pick<KioskRow, 'lastSeenAt'> & Pick<PairingRow, 'unreadSince'>) | undefined>;
     findKioskPairing(kioskId: string, pairingId: string): Promise<PairingRow | undefined>;
     findUnendedKioskPairing(kioskId: string): Promise<KioskPairingRecord | undefined>;
     findNextKioskPairing(pairing: PairingRow): Promise<PairingRow | undefined>;
@@ -62,7 +62,7 @@ export const createPairingRepository = (db: Database): PairingRepository => {
     );
     const getPairedKioskStatement = prepareLazily(() =>
         db
-            .select({ lastSeenAt: kiosks.lastSeenAt })
+            .select({ lastSeenAt: kiosks.lastSeenAt, unreadSince: pairings.unreadSince })
             .from(pairings)
             .innerJoin(kiosks, isPairingKiosk)
             .where(

@@ -98,6 +98,7 @@ export const applyScan = async (
         startedAt: now,
         lastHeartbeatAt: now,
         lastPhoneHeartbeatAt: now,
+        unreadSince: now,
         endedAt: null,
         endReason: null,
     };

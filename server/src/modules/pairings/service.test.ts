@@ -54,14 +54,33 @@ describe.each(STORAGE_KINDS)('pairings on %s storage', (kind) => {
         clock.advanceTime(15 * SECOND_MS);
         await kiosk.get('/kiosk/pairing');
         clock.advanceTime(30 * SECOND_MS - 1);
-        expect(await fetchConnection()).toEqual({ isOnline: true });
+        expect(await fetchConnection()).toMatchObject({ isOnline: true });
 
         clock.advanceTime(1);
-        expect(await fetchConnection()).toEqual({ isOnline: false });
+        expect(await fetchConnection()).toMatchObject({ isOnline: false });
         expect((await user.pollWorkout()).cursor).toBe(cursor);
 
         await kiosk.get('/kiosk/pairing');
-        expect(await fetchConnection()).toEqual({ isOnline: true });
+        expect(await fetchConnection()).toMatchObject({ isOnline: true });
+    });
+
+    it('reports the kiosk as offline 5 s after a scan or a change that it has not read', async () => {
+        const { user, kiosk, clock } = await startServer();
+        const { id } = await user.scanKiosk(kiosk);
+        const fetchConnection = async () => (await user.get(`/pairings/${id}/kiosk`)).body;
+
+        clock.advanceTime(5 * SECOND_MS - 1);
+        await user.patch(`/pairings/${id}`, { loadKg: 70 });
+        expect(await fetchConnection()).toEqual({ isOnline: true, hasReadPairing: false });
+        clock.advanceTime(1);
+        expect(await fetchConnection()).toEqual({ isOnline: false, hasReadPairing: false });
+
+        await kiosk.get('/kiosk/pairing');
+        expect(await fetchConnection()).toEqual({ isOnline: true, hasReadPairing: true });
+
+        await user.patch(`/pairings/${id}`, { loadKg: 80 });
+        clock.advanceTime(5 * SECOND_MS);
+        expect(await fetchConnection()).toEqual({ isOnline: false, hasReadPairing: false });
     });
 
     it('keeps the first end of a pairing that is ended twice', async () => {

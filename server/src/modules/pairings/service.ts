@@ -8,7 +8,7 @@ import type {
 
 import { ApiError, requireFound } from '../../api-error';
 import type { Dependencies } from '../../dependencies';
-import { getElapsedMs } from '../../time';
+import { getElapsedMs, SECOND_MS } from '../../time';
 import type { Principal } from '../accounts/token-service';
 import { LAST_SEEN_RESOLUTION_MS } from '../kiosks/service';
 import {
@@ -23,6 +23,8 @@ import type { PairingOwner } from './repository';
 import { applyScan } from './scan';
 
 const KIOSK_OFFLINE_TIMEOUT_MS = 2 * LAST_SEEN_RESOLUTION_MS;
+/** Shorter, because a kiosk that has not read its pairing records nothing for it. */
+const KIOSK_READ_TIMEOUT_MS = 5 * SECOND_MS;
 
 interface PairingService {
     createPairing(principal: Principal, request: CreatePairingRequest): Promise<Pairing>;
@@ -68,6 +70,7 @@ export const createPairingService = ({
                 loadKg: request.loadKg ?? record.loadKg,
                 lastHeartbeatAt: now,
                 lastPhoneHeartbeatAt: now,
+                unreadSince: record.unreadSince ?? now,
             };
             await pairings.updateUnendedPairing(pairingId, changes);
             return toPairing({ ...record, ...changes }, now);
@@ -83,11 +86,14 @@ export const createPairingService = ({
     },
 
     getKioskConnection: async (userId, pairingId) => {
-        const { lastSeenAt } = requireFound(
+        const { lastSeenAt, unreadSince } = requireFound(
             await repositories.pairings.findPairedKiosk(userId, pairingId),
         );
-        const elapsedMs = lastSeenAt ? getElapsedMs(lastSeenAt, clock.now()) : Infinity;
-        return { isOnline: elapsedMs < KIOSK_OFFLINE_TIMEOUT_MS };
+        const now = clock.now();
+        const isSeen = !!lastSeenAt && getElapsedMs(lastSeenAt, now) < KIOSK_OFFLINE_TIMEOUT_MS;
+        const isReadOverdue =
+            !!unreadSince && getElapsedMs(unreadSince, now) >= KIOSK_READ_TIMEOUT_MS;
+        return { isOnline: isSeen && !isReadOverdue, hasReadPairing: !unreadSince };
     },
 
     closePairing: async (owner, pairingId) => {
@@ -105,6 +111,9 @@ export const createPairingService = ({
         const now = clock.now();
         const serverTime = now.toISOString();
         if (!record || getEndedAt(record, now)) return { serverTime, pairing: null };
+        if (record.unreadSince) {
+            await repositories.pairings.updateUnendedPairing(record.id, { unreadSince: null });
+        }
 
         const { id, mode, exercise, loadKg } = record;
         const state = getPairingState(record, now);

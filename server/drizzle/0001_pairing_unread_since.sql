@@ -1,0 +1,1 @@
+ALTER TABLE "pairings" ADD COLUMN "unread_since" timestamp with time zone;
