@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 
 import { getInstant, getOutcome, setUpServer, STORAGE_KINDS } from '../../../testing';
 import { MINUTE_MS, SECOND_MS } from '../../time';
@@ -81,6 +81,21 @@ describe.each(STORAGE_KINDS)('pairings on %s storage', (kind) => {
         await user.patch(`/pairings/${id}`, { loadKg: 80 });
         clock.advanceTime(5 * SECOND_MS);
         expect(await fetchConnection()).toEqual({ isOnline: false, hasReadPairing: false });
+    });
+
+    it('sends the kiosk a change that is committed while it marks the pairing as read', async () => {
+        const { user, kiosk, storage } = await startServer();
+        const { id } = await user.scanKiosk(kiosk);
+        const { pairings } = storage.repositories;
+        const { findUnendedKioskPairing } = pairings;
+        vi.spyOn(pairings, 'findUnendedKioskPairing').mockImplementationOnce(async (kioskId) => {
+            const staleRecord = await findUnendedKioskPairing(kioskId);
+            await user.patch(`/pairings/${id}`, { loadKg: 70 });
+            return staleRecord;
+        });
+
+        expect((await kiosk.get('/kiosk/pairing')).body.pairing.loadKg).toBe(70);
+        expect((await user.get(`/pairings/${id}/kiosk`)).body.hasReadPairing).toBe(true);
     });
 
     it('keeps the first end of a pairing that is ended twice', async () => {

@@ -107,13 +107,15 @@ export const createPairingService = ({
     },
 
     getKioskStatus: async (kioskId) => {
-        const record = await repositories.pairings.findUnendedKioskPairing(kioskId);
+        let record = await repositories.pairings.findUnendedKioskPairing(kioskId);
+        if (record?.unreadSince) {
+            await repositories.pairings.updateUnendedPairing(record.id, { unreadSince: null });
+            // The write also marks a change since the first read, so the response must include it.
+            record = await repositories.pairings.findUnendedKioskPairing(kioskId);
+        }
         const now = clock.now();
         const serverTime = now.toISOString();
         if (!record || getEndedAt(record, now)) return { serverTime, pairing: null };
-        if (record.unreadSince) {
-            await repositories.pairings.updateUnendedPairing(record.id, { unreadSince: null });
-        }
 
         const { id, mode, exercise, loadKg } = record;
         const state = getPairingState(record, now);
