@@ -1,13 +1,10 @@
-import type { Exercise, MonthKey, Pairing } from '@solemap/core';
+import type { Exercise, MonthKey } from '@solemap/core';
 
 /** The keys also name the entries of the offline cache, so renaming one needs a migration. */
 export const queryKeys = {
     user: ['user'],
     workout: ['workout'],
-    kioskConnection: ({ id, mode, exercise, loadKg }: Pairing): readonly unknown[] => [
-        'kioskConnection',
-        { id, mode, exercise, loadKg },
-    ],
+    kioskConnection: (pairingId: string): readonly string[] => ['kioskConnection', pairingId],
     recentSets: ['recentSets'],
     latestSet: (exercise: Exercise): readonly string[] => ['recentSets', exercise],
     months: ['month'],

@@ -1,5 +1,5 @@
 import { isPairingOpen, type Pairing } from '@solemap/core';
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 
 import { fetchKioskConnection } from '@/api/pairings';
@@ -17,13 +17,12 @@ export const useIsKioskOffline = (pairing: Pairing): boolean => {
     const isPhoneOnline = useIsOnline();
     const isOpen = isPairingOpen(pairing);
     const { data } = useQuery({
-        queryKey: queryKeys.kioskConnection(pairing),
+        queryKey: queryKeys.kioskConnection(pairing.id),
         queryFn: ({ signal }) => fetchKioskConnection(pairing.id, signal),
         meta: { isPersisted: false },
         enabled: isOpen && isFocused,
         staleTime: 0,
         gcTime: POLL_INTERVAL_MS,
-        placeholderData: keepPreviousData,
         refetchInterval: ({ state }) =>
             state.data?.hasReadPairing === false ? UNREAD_POLL_INTERVAL_MS : POLL_INTERVAL_MS,
     });

@@ -3,6 +3,8 @@ import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
 import { endPairing, updatePairing } from '@/api/pairings';
 
+import { invalidateCachedData } from './cache';
+import { queryKeys } from './keys';
 import { getCachedWorkout, updateCachedWorkout } from './workout';
 
 /** A slow response must not reopen a pairing that the poll has since reported as ended. */
@@ -15,7 +17,14 @@ const updateOpenPairing = (pairingId: string, changes: Partial<Pairing>): void =
 export const savePairing = async (
     pairingId: string,
     changes: UpdatePairingRequest,
-): Promise<void> => updateOpenPairing(pairingId, await updatePairing(pairingId, changes));
+): Promise<void> => {
+    try {
+        updateOpenPairing(pairingId, await updatePairing(pairingId, changes));
+    } finally {
+        // `changes` reset `hasReadPairing` on the server, even if the response is lost.
+        invalidateCachedData(queryKeys.kioskConnection(pairingId));
+    }
+};
 
 export const useUpdatePairing = (
     pairingId: string,

@@ -1,17 +1,12 @@
 import { listMonthKeys } from '@solemap/core';
-import { QueryClientProvider } from '@tanstack/react-query';
 import { cleanup, renderHook, waitFor } from '@testing-library/react-native';
-import type { PropsWithChildren } from 'react';
 
 import { queryClient } from './client';
 import { useHistory } from './history';
 import { queryKeys } from './keys';
 
 const YEAR = { firstDay: '2026-01-01', lastDay: '2026-12-31' };
-
-const Wrapper = ({ children }: PropsWithChildren) => (
-    <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>
-);
+import { QueryProvider } from './testing/query-provider';
 
 const cacheMonth = (monthKey: string, loadKg: number) =>
     queryClient.setQueryData(queryKeys.month(monthKey), [
@@ -21,7 +16,7 @@ const cacheMonth = (monthKey: string, loadKg: number) =>
 /** Renders a cached year. `listReadInstants` returns the sets that were read after that render. */
 const renderYear = () => {
     listMonthKeys(YEAR.firstDay, YEAR.lastDay).forEach((monthKey) => cacheMonth(monthKey, 60));
-    const hook = renderHook(() => useHistory({ ...YEAR }), { wrapper: Wrapper });
+    const hook = renderHook(() => useHistory({ ...YEAR }), { wrapper: QueryProvider });
     const parseDate = jest.spyOn(Date, 'parse');
     const listReadInstants = () =>
         parseDate.mock.calls.flat().filter((instant) => instant.includes('-15T'));

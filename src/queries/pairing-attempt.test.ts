@@ -1,20 +1,15 @@
-import { QueryClientProvider } from '@tanstack/react-query';
 import { act, renderHook } from '@testing-library/react-native';
 import type { AxiosError } from 'axios';
-import type { PropsWithChildren } from 'react';
 
 import { ApiError } from '@/api/errors';
 import { createPairing } from '@/api/pairings';
 
 import { queryClient } from './client';
 import { usePairingAttempt } from './pairing-attempt';
+import { QueryProvider } from './testing/query-provider';
 
 jest.mock('@/api/pairings');
 jest.useFakeTimers();
-
-const QueryProvider = ({ children }: PropsWithChildren) => (
-    <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>
-);
 
 /** Submits a nonce to a server that answers with the error `code`, or not at all. */
 const startFailingAttempt = (code?: string) => {

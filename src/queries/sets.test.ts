@@ -1,8 +1,6 @@
 import { encodeFrames, type SetSummary, toFrameChannels } from '@solemap/core';
 import { generateSet } from '@solemap/dev/sets/generate-set';
-import { QueryClientProvider } from '@tanstack/react-query';
 import { cleanup, renderHook, waitFor } from '@testing-library/react-native';
-import type { PropsWithChildren } from 'react';
 
 import { fetchPackedFrames, fetchSet } from '@/api/records';
 import { clearUserStorage } from '@/storage';
@@ -15,15 +13,12 @@ import { queryKeys } from './keys';
 import { readPersistedData } from './persistence';
 import { applySetsDeletion } from './record-cache';
 import { prefetchSet, useFrames } from './sets';
+import { QueryProvider } from './testing/query-provider';
 
 jest.mock('@/api/records');
 
 const CHANNELS = toFrameChannels(generateSet({ seed: 1, reps: 1 }).frames);
 const PACKED_FRAMES = encodeFrames(CHANNELS);
-
-const QueryProvider = ({ children }: PropsWithChildren) => (
-    <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>
-);
 
 const renderFrames = (setId: string) =>
     renderHook(useFrames, { wrapper: QueryProvider, initialProps: setId });
