@@ -1,9 +1,15 @@
 import { readdirSync, readFileSync } from 'node:fs';
 
-import { createTestApp, expectOnScreen, FAULTS, startFakeGateway } from '@solemap/dev/app/testing';
+import {
+    createTestApp,
+    expectOnScreen,
+    FAULTS,
+    freezeDate,
+    startFakeGateway,
+} from '@solemap/dev/app/testing';
 import { screen } from '@testing-library/react-native';
 
-import { FIXTURE_DIRECTORY, freezeDate, restoreStorage } from './testing/storage-fixture';
+import { FIXTURE_DIRECTORY, restoreStorage } from './testing/storage-fixture';
 
 afterEach(() => jest.useRealTimers());
 

@@ -2,13 +2,13 @@ import {
     createTestApp,
     expectOnScreen,
     fillFields,
+    freezeDate,
     pressButton,
     selectOption,
 } from '@solemap/dev/app/testing';
 import { screen } from '@testing-library/react-native';
 
 import * as recordApi from '@/api/records';
-import { freezeDate } from '@/storage/testing/storage-fixture';
 
 beforeEach(() => void freezeDate());
 afterEach(() => void jest.useRealTimers());

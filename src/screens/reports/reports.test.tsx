@@ -1,7 +1,5 @@
-import { createTestApp, expectOnScreen } from '@solemap/dev/app/testing';
+import { createTestApp, expectOnScreen, freezeDate } from '@solemap/dev/app/testing';
 import { fireEventAsync, screen, userEvent } from '@testing-library/react-native';
-
-import { freezeDate } from '@/storage/testing/storage-fixture';
 
 beforeEach(() => void freezeDate());
 afterEach(() => void jest.useRealTimers());

@@ -8,29 +8,6 @@ const STORAGES = [deviceStorage, accountStorage, frameStorage];
 
 export const FIXTURE_DIRECTORY = join(__dirname, '../fixtures');
 
-/** Midweek and mid-month in every time zone. */
-export const FIXTURE_TIME = '2026-03-11T11:00:00Z';
-
-/** Sets the app's date to `FIXTURE_TIME`. Timers stay real, since the server is. */
-export const freezeDate = () =>
-    jest.useFakeTimers({
-        now: new Date(FIXTURE_TIME),
-        doNotFake: [
-            'hrtime',
-            'nextTick',
-            'performance',
-            'queueMicrotask',
-            'requestAnimationFrame',
-            'cancelAnimationFrame',
-            'setImmediate',
-            'clearImmediate',
-            'setInterval',
-            'clearInterval',
-            'setTimeout',
-            'clearTimeout',
-        ],
-    });
-
 export const dumpStorage = (): StorageDump =>
     Object.fromEntries(
         STORAGES.map((storage) => {

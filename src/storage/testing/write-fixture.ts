@@ -6,6 +6,8 @@ import {
     createTestApp,
     FAULTS,
     fillFields,
+    freezeDate,
+    FROZEN_TIME,
     pressButton,
     selectOption,
     startFakeGateway,
@@ -14,13 +16,13 @@ import { waitFor } from '@testing-library/react-native';
 
 import { version } from '../../../package.json';
 import { accountStorage, frameStorage } from '..';
-import { dumpStorage, FIXTURE_DIRECTORY, FIXTURE_TIME, freezeDate } from './storage-fixture';
+import { dumpStorage, FIXTURE_DIRECTORY } from './storage-fixture';
 
 test('writes the storage fixture of this version', async () => {
     freezeDate();
     const { account, kiosk, server, services, launch, launchSignedIn } = await createTestApp();
     const gateway = await startFakeGateway(services);
-    server.clock.setTime(FIXTURE_TIME);
+    server.clock.setTime(FROZEN_TIME);
     await account.api.patch('/me', { displayName: '리프터', bodyWeightKg: 80 });
     await kiosk.pairAccount(account, { mode: 'pt', loadKg: 60 });
     const { setId, sessionId } = await kiosk.postSet({

@@ -1,8 +1,6 @@
-import { createTestApp, expectOnScreen } from '@solemap/dev/app/testing';
+import { createTestApp, expectOnScreen, freezeDate } from '@solemap/dev/app/testing';
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 import dayjs from 'dayjs';
-
-import { freezeDate } from '@/storage/testing/storage-fixture';
 
 beforeEach(() => void freezeDate());
 afterEach(() => void jest.useRealTimers());
