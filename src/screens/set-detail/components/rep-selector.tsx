@@ -35,8 +35,8 @@ const styles = StyleSheet.create((theme) => ({
     }),
 }));
 
-/** When the segments overflow, the last visible one is cut, which shows that they scroll. */
-const CUT_FRACTION = 0.6;
+/** On overflow, the last visible segment is clipped to this, which shows that they scroll. */
+const VISIBLE_FRACTION = 0.6;
 
 const getSegmentWidth = (trackWidth: number, segmentCount: number, minWidth: number): number => {
     const capacity = trackWidth / minWidth;
@@ -44,7 +44,7 @@ const getSegmentWidth = (trackWidth: number, segmentCount: number, minWidth: num
         trackWidth /
         (segmentCount <= capacity
             ? segmentCount
-            : Math.floor(capacity - CUT_FRACTION) + CUT_FRACTION)
+            : Math.floor(capacity - VISIBLE_FRACTION) + VISIBLE_FRACTION)
     );
 };
 
