@@ -4,9 +4,9 @@ import { cleanup, renderHook, waitFor } from '@testing-library/react-native';
 import { queryClient } from './client';
 import { useHistory } from './history';
 import { queryKeys } from './keys';
+import { QueryProvider } from './testing/query-provider';
 
 const YEAR = { firstDay: '2026-01-01', lastDay: '2026-12-31' };
-import { QueryProvider } from './testing/query-provider';
 
 const cacheMonth = (monthKey: string, loadKg: number) =>
     queryClient.setQueryData(queryKeys.month(monthKey), [
