@@ -76,7 +76,7 @@ test('keeps the last instant of a selected rep that touches the next one', () =>
     const player = createPlayer();
     player.selectRep(REPS[0]);
     player.seekToTime(2000);
-    player.runFrames(0, 16, 32);
+    player.runFrames(0, 16, 32, 48, 64);
     expect(getRepPosition(player.getState(), REPS)).toEqual({ repIndex: 1, phase: 'ascent' });
 });
 
