@@ -83,3 +83,16 @@ test('opens a set from Live offline after a relaunch, with corrections disabled'
     await network.goOnline();
     await expect(disabledActions).toHaveCount(0);
 });
+
+test("a toast lies between the header's buttons", async ({ openSet, page }) => {
+    await page.setViewportSize({ width: 320, height: 568 });
+    await openSet({});
+    const toast = page.locator('[aria-live]').filter({ hasText: 'Marked as warm-up' });
+
+    const [toastBox] = await Promise.all([
+        toast.boundingBox(),
+        chooseSetAction(page, 'Mark as warm-up'),
+    ]);
+
+    expect(toastBox).toMatchObject({ x: 64, width: 192 });
+});

@@ -21,6 +21,8 @@ export const AppProviders: FC<PropsWithChildren> = ({ children }) => {
     const { top: topInset } = useSafeAreaInsets();
     const { isDark, colors, fontFamily } = theme;
     const navigationTheme = isDark ? DarkTheme : DefaultTheme;
+    // A toast lies between the header's buttons, so that it blocks neither.
+    const toastInset = theme.size.screenPadding + theme.size.touchTarget + theme.space(1);
     useServerProbe();
 
     useEffect(() => {
@@ -55,10 +57,17 @@ export const AppProviders: FC<PropsWithChildren> = ({ children }) => {
                 // The overlay window would take VoiceOver's focus for as long as a toast shows.
                 fullWindowOverlay={false}
                 visibleToasts={1}
-                // Below the header, so that a toast never covers the Back button.
-                offset={topInset + theme.size.touchTarget + theme.space(4)}
+                offset={topInset + theme.space(1)}
+                positionerStyle={{ width: 'auto', left: toastInset, right: toastInset }}
                 toastOptions={{
-                    style: { borderRadius: theme.radius.tile, backgroundColor: colors.raised },
+                    style: {
+                        minHeight: theme.space(14),
+                        marginHorizontal: 0,
+                        padding: theme.space(3),
+                        borderRadius: theme.radius.tile,
+                        backgroundColor: colors.raised,
+                    },
+                    toastContentStyle: { gap: theme.space(2) },
                     titleStyle: { fontFamily, color: colors.text },
                 }}
             />
