@@ -63,11 +63,16 @@ export const toFrameChannels = (frames: readonly Frame[]): FrameChannels => {
     return channels;
 };
 
-export const toFrames = ({ t, left, right, cogX, cogY }: FrameChannels): Frame[] =>
-    Array.from(t, (time, index) => ({
+/** Returns the frames from index `start` up to, but excluding, `end`. */
+export const toFrames = (
+    { t, left, right, cogX, cogY }: FrameChannels,
+    start = 0,
+    end?: number,
+): Frame[] =>
+    Array.from(t.subarray(start, end), (time, offset) => ({
         t: time,
-        left: readZones(left, index),
-        right: readZones(right, index),
-        cogX: cogX[index] / CHANNEL_SCALE,
-        cogY: cogY[index] / CHANNEL_SCALE,
+        left: readZones(left, start + offset),
+        right: readZones(right, start + offset),
+        cogX: cogX[start + offset] / CHANNEL_SCALE,
+        cogY: cogY[start + offset] / CHANNEL_SCALE,
     }));

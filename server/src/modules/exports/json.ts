@@ -1,11 +1,12 @@
 import { Readable } from 'node:stream';
 
-import type { MeasuredSet, User } from '@solemap/core';
+import type { User } from '@solemap/core';
 
 import type { Repositories } from '../../dependencies';
 import { decompressFrames } from '../records/compressed-frames';
 import { toSetSummary, toTrainingSession } from '../records/mappers';
 import type { SessionRecord } from '../records/session-repository';
+import { iterateSetJson } from '../records/set-json';
 import { type ExportedSet, openSessions, openSets } from './history';
 
 interface ExportContent {
@@ -14,20 +15,11 @@ interface ExportContent {
     sets: AsyncIterable<ExportedSet>;
 }
 
-/** A suspended generator keeps its locals alive, so the frame objects must not be among them. */
-const serializeSet = (record: ExportedSet, compressedFrames: Buffer): Buffer => {
-    const set: MeasuredSet = {
-        ...toSetSummary(record),
-        frames: decompressFrames(compressedFrames),
-    };
-    return Buffer.from(JSON.stringify(set));
-};
-
 async function* iterateChunks(
     repositories: Repositories,
     { user, sessions, sets }: ExportContent,
     now: Date,
-): AsyncGenerator<string | Buffer> {
+): AsyncGenerator<string> {
     yield `{"user":${JSON.stringify(user)},"sessions":[`;
     let separator = '';
     for await (const record of sessions) {
@@ -42,7 +34,7 @@ async function* iterateChunks(
         // The set was deleted after its page was read.
         if (!compressedFrames) continue;
         yield separator;
-        yield serializeSet(record, compressedFrames);
+        yield* iterateSetJson(toSetSummary(record), decompressFrames(compressedFrames));
         separator = ',';
     }
     yield ']}';

@@ -3,6 +3,7 @@ import { PassThrough } from 'node:stream';
 import { DrizzleQueryError } from 'drizzle-orm';
 import { afterEach, describe, expect, it, vi } from 'vitest';
 
+import { generateSet } from '../../../../dev/sets/generate-set';
 import {
     createMeasurement,
     getInstant,
@@ -103,7 +104,8 @@ describe.each(STORAGE_KINDS)('exports on %s storage', (kind) => {
     it('reads frames only as fast as the client consumes them', async () => {
         const { user, kiosk, storage, services } = await startServer();
         const { id } = await user.scanKiosk(kiosk);
-        for (let count = 0; count < 10; count++) await kiosk.storeSet(id, createMeasurement(200));
+        const measurement = generateSet({ seed: 1, durationMs: 120_000 });
+        for (let count = 0; count < 3; count++) await kiosk.storeSet(id, measurement);
         const findFrames = vi.spyOn(storage.repositories.sets, 'findCompressedFrames');
         const token = (await user.createExportPath('json')).split('/').at(-1);
 
@@ -111,8 +113,8 @@ describe.each(STORAGE_KINDS)('exports on %s storage', (kind) => {
         stream.pipe(new PassThrough());
         await vi.waitUntil(() => stream.readableLength >= stream.readableHighWaterMark, 10_000);
 
-        // One set is in the destination, and one in the stream's buffer.
-        expect(findFrames).toHaveBeenCalledTimes(2);
+        // The start of the first set fills the buffers of both streams.
+        expect(findFrames).toHaveBeenCalledTimes(1);
         stream.destroy();
     });
 

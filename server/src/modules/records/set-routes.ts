@@ -1,3 +1,5 @@
+import { Readable } from 'node:stream';
+
 import {
     measuredSetSchema,
     setListQuerySchema,
@@ -6,6 +8,7 @@ import {
     setSummarySchema,
     updateSetRequestSchema,
 } from '@solemap/core';
+import type { FastifyReply } from 'fastify';
 
 import {
     describeDownload,
@@ -14,6 +17,7 @@ import {
     type RoutePlugin,
 } from '../../routing';
 import { decompressFrames } from './compressed-frames';
+import { iterateSetJson } from './set-json';
 
 const PACKED_FRAMES_CONTENT_TYPE = 'application/octet-stream';
 
@@ -42,11 +46,15 @@ export const setRoutes: RoutePlugin = async (app, { services: { records } }) => 
                 response: { 200: measuredSetSchema.partial({ frames: true }) },
             },
         },
-        async ({ principal, params, query }) => {
+        async ({ principal, params, query }, reply) => {
             const set = await records.getSet(principal.userId, params.id);
             if (query.frames === 'false') return set;
             const compressedFrames = await records.getCompressedFrames(principal.userId, params.id);
-            return { ...set, frames: decompressFrames(compressedFrames) };
+            const chunks = iterateSetJson(set, decompressFrames(compressedFrames));
+            // The typed `reply` accepts only the schema's object, not a stream of its JSON.
+            return (reply as FastifyReply)
+                .type('application/json; charset=utf-8')
+                .send(Readable.from(chunks, { objectMode: false }));
         },
     );
 
