@@ -5,14 +5,11 @@ import {
     type RepAnalysis,
     type SetSummary,
 } from '@solemap/core';
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { type FC, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { StyleSheet } from 'react-native-unistyles';
 
-import { IconButton } from '@/components/buttons/icon-button';
+import { PagerRow } from '@/components/buttons/pager-row';
 import { SegmentedControl } from '@/components/buttons/segmented-control';
 import { Text } from '@/components/primitives/text';
 
@@ -24,11 +21,6 @@ import { SectionCard } from './section-card';
 
 const PAGE_SIZE = 12;
 
-const styles = StyleSheet.create((theme) => ({
-    pager: { flexDirection: 'row', alignItems: 'center', gap: theme.space(2) },
-    pageLabel: { flex: 1 },
-}));
-
 interface PagerProps {
     pageIndex: number;
     repCount: number;
@@ -39,25 +31,17 @@ const Pager: FC<PagerProps> = ({ pageIndex, repCount, onChange }) => {
     const { t } = useTranslation('setDetail');
     const last = Math.min(repCount, (pageIndex + 1) * PAGE_SIZE);
     return (
-        <View style={styles.pager}>
-            <IconButton
-                variant="onCard"
-                icon={ChevronLeft}
-                label={t('table.previous')}
-                disabled={pageIndex === 0}
-                onPress={() => onChange(pageIndex - 1)}
-            />
-            <Text isCentered variant="label" style={styles.pageLabel}>
+        <PagerRow
+            previousLabel={t('table.previous')}
+            nextLabel={t('table.next')}
+            isFirst={pageIndex === 0}
+            isLast={last === repCount}
+            onStep={(direction) => onChange(pageIndex + direction)}
+        >
+            <Text isCentered variant="label">
                 {t('table.page', { first: pageIndex * PAGE_SIZE + 1, last, total: repCount })}
             </Text>
-            <IconButton
-                variant="onCard"
-                icon={ChevronRight}
-                label={t('table.next')}
-                disabled={last === repCount}
-                onPress={() => onChange(pageIndex + 1)}
-            />
-        </View>
+        </PagerRow>
     );
 };
 
