@@ -77,14 +77,26 @@ interface SoleHeatmapProps {
     channels: FrameChannels | undefined;
 }
 
+/** Caches the latest frame, since every fill and label of a render group reads the same one. */
+const createDistributionGetter = ({
+    means,
+    channels,
+}: SoleHeatmapProps): FootProps['getDistribution'] => {
+    let cache: { timeMs: number; distribution: LoadDistribution } | undefined;
+    return (timeMs) => {
+        if (!channels || timeMs === null) return means;
+        if (cache?.timeMs !== timeMs) {
+            const frameIndex = getFrameIndexAt(channels, timeMs);
+            cache = { timeMs, distribution: getFrameDistribution(channels, frameIndex) };
+        }
+        return cache.distribution;
+    };
+};
+
 export const SoleHeatmap: FC<SoleHeatmapProps> = ({ means, channels }) => {
     const { width } = useWindowDimensions();
     const height = Math.round(Math.min(width * SOLE_HEIGHT.windowWidthRatio, SOLE_HEIGHT.max));
-
-    const getDistribution = (timeMs: number | null): LoadDistribution =>
-        channels && timeMs !== null
-            ? getFrameDistribution(channels, getFrameIndexAt(channels, timeMs))
-            : means;
+    const getDistribution = createDistributionGetter({ means, channels });
 
     return (
         <View style={styles.feet}>
