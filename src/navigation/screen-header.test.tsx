@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 
 test.each([
     { path: '/sessions/:sessionId', backLabel: 'Back', actionLabel: 'Delete session' },
+    { path: '/sets/:setId', backLabel: 'Back', actionLabel: 'Play' },
     { path: '/sets/:setId/edit', backLabel: 'Back', actionLabel: 'Save' },
     { path: '/account/profile', backLabel: 'Back', actionLabel: 'Save' },
     { path: '/choose-mode', backLabel: 'Back', actionLabel: 'Confirm' },
