@@ -1,4 +1,5 @@
 import { type Foot, type Frame, type ZoneName, type Zones } from '../contract';
+import type { FrameRange } from './frame-ranges';
 
 /** A zone or COG value of 1 is stored as this integer, for a resolution of 0.0001. */
 export const CHANNEL_SCALE = 10_000;
@@ -63,11 +64,9 @@ export const toFrameChannels = (frames: readonly Frame[]): FrameChannels => {
     return channels;
 };
 
-/** Returns the frames from index `start` up to, but excluding, `end`. */
 export const toFrames = (
     { t, left, right, cogX, cogY }: FrameChannels,
-    start = 0,
-    end?: number,
+    { start, end }: FrameRange = { start: 0, end: t.length },
 ): Frame[] =>
     Array.from(t.subarray(start, end), (time, offset) => ({
         t: time,

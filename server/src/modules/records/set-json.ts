@@ -9,7 +9,7 @@ export function* iterateSetJson(
 ): Generator<string> {
     yield `${JSON.stringify(set).slice(0, -1)},"frames":[`;
     for (let start = 0; start < channels.frameCount; start += FRAMES_PER_CHUNK) {
-        const frames = toFrames(channels, start, start + FRAMES_PER_CHUNK);
+        const frames = toFrames(channels, { start, end: start + FRAMES_PER_CHUNK });
         yield (start === 0 ? '' : ',') + JSON.stringify(frames).slice(1, -1);
     }
     yield ']}';
