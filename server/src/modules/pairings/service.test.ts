@@ -54,14 +54,14 @@ describe.each(STORAGE_KINDS)('pairings on %s storage', (kind) => {
         clock.advanceTime(15 * SECOND_MS);
         await kiosk.get('/kiosk/pairing');
         clock.advanceTime(30 * SECOND_MS - 1);
-        expect(await fetchConnection()).toMatchObject({ isOnline: true });
+        expect(await fetchConnection()).toEqual({ isOnline: true, hasReadPairing: true });
 
         clock.advanceTime(1);
-        expect(await fetchConnection()).toMatchObject({ isOnline: false });
+        expect(await fetchConnection()).toEqual({ isOnline: false, hasReadPairing: true });
         expect((await user.pollWorkout()).cursor).toBe(cursor);
 
         await kiosk.get('/kiosk/pairing');
-        expect(await fetchConnection()).toMatchObject({ isOnline: true });
+        expect(await fetchConnection()).toEqual({ isOnline: true, hasReadPairing: true });
     });
 
     it('reports the kiosk as offline 5 s after a scan or a change that it has not read', async () => {
