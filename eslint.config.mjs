@@ -13,11 +13,12 @@ const createZone = (target, from, message, except) => ({ target, from, message, 
 const listAppPaths = (...names) => names.map((name) => `src/${name}`);
 
 const workspaceZones = [
-    createZone('packages', ['src', 'server'], 'core imports neither the app nor the server.'),
-    createZone(['src', 'index.ts'], 'server', 'The app shares code with the server through core.'),
-    createZone('server', 'src', 'The server shares code with the app through core.'),
+    createZone('packages', ['src', 'server', 'kiosk'], 'core imports none of the programs.'),
+    createZone(['src', 'index.ts'], ['server', 'kiosk'], 'The app shares code through core.'),
+    createZone('server', ['src', 'kiosk'], 'The server shares code through core.'),
+    createZone('kiosk', ['src', 'server'], 'The kiosk shares code through core.'),
     createZone(
-        ['src', 'server', 'packages', 'app.config.ts', 'index.ts', 'unistyles.ts'],
+        ['src', 'server', 'kiosk', 'packages', 'app.config.ts', 'index.ts', 'unistyles.ts'],
         ['dev', 'e2e', 'bench'],
         'A release builds with dev/, e2e/ and bench/ deleted.',
     ),
