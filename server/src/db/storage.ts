@@ -1,36 +1,14 @@
 import { RateLimiterDrizzle } from 'rate-limiter-flexible';
 
 import { ApiError } from '../api-error';
-import type { Repositories, Storage } from '../dependencies';
-import { createResetCodeRepository } from '../modules/accounts/reset-code-repository';
-import { createTokenRepository } from '../modules/accounts/token-repository';
-import { createUserRepository } from '../modules/accounts/user-repository';
-import { createExportRepository } from '../modules/exports/repository';
-import { createKioskRepository } from '../modules/kiosks/repository';
-import { createMaintenanceRepository } from '../modules/maintenance/repository';
-import { createPairingRepository } from '../modules/pairings/repository';
-import { createSessionRepository } from '../modules/records/session-repository';
-import { createSetRepository } from '../modules/records/set-repository';
-import { createUploadRepository } from '../modules/uploads/repository';
+import type { Storage } from '../dependencies';
 import { createRateLimiter, type RateLimiter } from '../rate-limiter';
 import { createPostgresChangeNotifier } from './change-notifier';
 import { createDatabase, createPool, type Database, type ErrorListener } from './database';
 import { isDatabaseUnavailable } from './errors';
 import { migrateDatabase } from './migrate';
+import { createRepositories } from './repositories';
 import { rateLimits } from './schema';
-
-const createRepositories = (db: Database): Repositories => ({
-    users: createUserRepository(db),
-    tokens: createTokenRepository(db),
-    resetCodes: createResetCodeRepository(db),
-    kiosks: createKioskRepository(db),
-    pairings: createPairingRepository(db),
-    uploads: createUploadRepository(db),
-    sessions: createSessionRepository(db),
-    sets: createSetRepository(db),
-    exports: createExportRepository(db),
-    maintenance: createMaintenanceRepository(db),
-});
 
 const createPostgresRateLimiter = (db: Database): RateLimiter =>
     createRateLimiter(
