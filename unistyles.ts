@@ -9,6 +9,8 @@ const sharedTokens = {
     opacity: { pressed: 0.6, disabled: 0.4 },
     fontFamily: 'Inter',
     typography: {
+        /** Readable from 2 m. */
+        display: { fontSize: 64, lineHeight: 72, fontWeight: '800', letterSpacing: -2 },
         hero: { fontSize: 44, lineHeight: 52, fontWeight: '800', letterSpacing: -1 },
         title: { fontSize: 34, lineHeight: 42, fontWeight: '800', letterSpacing: -0.7 },
         metric: { fontSize: 24, lineHeight: 30, fontWeight: '700', letterSpacing: -0.4 },

@@ -1,5 +1,7 @@
+import { DEFAULT_LANGUAGE, LANGUAGES } from '@solemap/core';
+
 import { planDemoSessions } from '../../dev/demo/training-plan';
-import { DEFAULT_LANGUAGE, i18n, LANGUAGES } from '../../src/locale/i18n';
+import { i18n } from '../../src/locale/i18n';
 import { captureScreen, expect, getButton, openTab, test } from '../support';
 
 for (const language of LANGUAGES.filter((code) => code !== DEFAULT_LANGUAGE)) {

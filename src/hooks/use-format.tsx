@@ -1,8 +1,8 @@
+import { createFormatters, type Formatters } from '@solemap/core';
 import { useCalendars, useLocales } from 'expo-localization';
 import { createContext, type FC, type PropsWithChildren, use, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { createFormatters, type Formatters } from '@/locale/formatters';
 import { useUnit } from '@/queries/unit';
 
 import { useToday } from './use-today';

@@ -1,3 +1,4 @@
+import { DEFAULT_LANGUAGE, type Language } from '@solemap/core';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
@@ -6,12 +7,7 @@ import * as en from './resources/en';
 import * as es from './resources/es';
 import * as ko from './resources/ko';
 
-/** In the order in which Settings lists the languages. */
-const resources = { en, de, es, ko };
-
-export type Language = keyof typeof resources;
-export const LANGUAGES = Object.keys(resources) as Language[];
-export const DEFAULT_LANGUAGE: Language = 'en';
+const resources = { en, de, es, ko } satisfies Record<Language, object>;
 
 declare module 'i18next' {
     interface CustomTypeOptions {

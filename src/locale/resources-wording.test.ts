@@ -1,8 +1,8 @@
+import { type Language, LANGUAGES } from '@solemap/core';
 import { createResetMail } from '@solemap/server/modules/accounts/reset-mail';
 
 import getConfig from '../../app.config';
 import { FLAG_NOTES } from '../../packages/core/src/analysis/flags';
-import { type Language, LANGUAGES } from './i18n';
 import { getMessages } from './testing/messages';
 
 // The real module loads argon2's native addon, which React Native's resolver cannot load.

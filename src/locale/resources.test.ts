@@ -1,7 +1,8 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
-import { LANGUAGES } from './i18n';
+import { LANGUAGES } from '@solemap/core';
+
 import { getMessages } from './testing/messages';
 
 const PLURAL_SUFFIX = /_(zero|one|two|few|many|other)$/;
@@ -56,7 +57,7 @@ const readSourceFiles = (directory: string) =>
 const listKeyPatterns = (source: string) => {
     const namespaces = listMatches(
         source,
-        /(?:useTranslation\(|: TFunction<?|i18n\.t(?=\())(?:\[?'(\w+)')?/g,
+        /(?:useTranslation\(|: TFunction<?|: Translate|i18n\.t(?=\())(?:\[?'(\w+)')?/g,
     ).map((namespace = 'common') => namespace);
 
     return listMatches(source, /['`](\w(?:[\w.:]|\${[^}]+})*)['`]/g)
@@ -67,7 +68,10 @@ const listKeyPatterns = (source: string) => {
 };
 
 test('the app uses every English key', () => {
-    const patterns = new Set(readSourceFiles(join(__dirname, '..')).flatMap(listKeyPatterns));
+    const sources = ['..', '../../packages/core/src/presentation'].flatMap((path) =>
+        readSourceFiles(join(__dirname, path)),
+    );
+    const patterns = new Set(sources.flatMap(listKeyPatterns));
     const usedKeyPattern = new RegExp(`^(${[...patterns].join('|')})$`);
 
     expect(

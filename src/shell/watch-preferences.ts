@@ -1,8 +1,9 @@
+import { DEFAULT_LANGUAGE, type Language, LANGUAGES } from '@solemap/core';
 import { getLocales } from 'expo-localization';
 import { Appearance, AppState, Platform } from 'react-native';
 import { UnistylesRuntime } from 'react-native-unistyles';
 
-import { DEFAULT_LANGUAGE, i18n, type Language, LANGUAGES } from '@/locale/i18n';
+import { i18n } from '@/locale/i18n';
 import { usePreferenceStore } from '@/stores/preferences';
 
 /** The first of the phone's preferred languages that the app supports. */

@@ -1,6 +1,6 @@
+import { type Language, LANGUAGES } from '@solemap/core';
 import { create } from 'zustand';
 
-import { type Language, LANGUAGES } from '@/locale/i18n';
 import { deviceStorage } from '@/storage';
 
 export const THEME_PREFERENCES = ['system', 'light', 'dark'] as const;

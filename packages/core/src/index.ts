@@ -6,6 +6,7 @@ export * from './history';
 export * from './insights';
 export * from './lifetimes';
 export * from './playback';
+export * from './presentation';
 export * from './units';
 
 export { clampValue, getMean, getQuantile, sumValues } from './statistics';

@@ -1,4 +1,4 @@
-import type { DayKey } from '@solemap/core';
+import { type DayKey, joinFacts } from '@solemap/core';
 import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -7,7 +7,6 @@ import { StyleSheet } from 'react-native-unistyles';
 import { Pressable } from '@/components/primitives/pressable';
 import { Text } from '@/components/primitives/text';
 import { useFormat } from '@/hooks/use-format';
-import { joinFacts } from '@/locale/join-facts';
 
 /** A cell is a seventh of its row wide, whatever the text size. */
 export const MAX_CELL_FONT_SCALE = 1.3;

@@ -1,9 +1,8 @@
+import type { Interval, Scale } from '@solemap/core';
 import { type FC, Fragment } from 'react';
 import { Line, Text as SvgText, type TextProps as SvgTextProps } from 'react-native-svg';
 
 import { useAppTheme } from '@/hooks/use-app-theme';
-
-import type { Interval, Scale } from './scale';
 
 const LABEL_GAP = 6;
 

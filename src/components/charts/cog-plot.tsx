@@ -1,4 +1,4 @@
-import { clampValue, type Point } from '@solemap/core';
+import { clampValue, type Point, toPathData } from '@solemap/core';
 import type { FC, PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -9,7 +9,6 @@ import { useFormat } from '@/hooks/use-format';
 
 import { ChartLabel } from './axes';
 import { ChartLine, type ChartLineProps } from './chart-line';
-import { toPathData } from './path-data';
 
 /** Room for the direction labels on each side of the plotted square. */
 const MARGIN = 18;

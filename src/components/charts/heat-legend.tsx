@@ -1,3 +1,4 @@
+import { HEAT_GRADIENT, MAX_HEAT_SHARE } from '@solemap/core';
 import { type FC, useId } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -6,8 +7,6 @@ import { StyleSheet } from 'react-native-unistyles';
 
 import { MAX_FONT_SCALES, Text } from '@/components/primitives/text';
 import { useFormat } from '@/hooks/use-format';
-
-import { HEAT_GRADIENT, MAX_HEAT_SHARE } from './heat-scale';
 
 const BAR_HEIGHT = 6;
 

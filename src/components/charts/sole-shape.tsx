@@ -1,9 +1,15 @@
-import { type Foot, ZONE_NAMES, type ZoneName } from '@solemap/core';
+import {
+    type Foot,
+    SOLE_HEIGHT,
+    SOLE_OUTLINE,
+    SOLE_WIDTH,
+    ZONE_NAMES,
+    ZONE_REGIONS,
+    type ZoneName,
+} from '@solemap/core';
 import { type FC, type PropsWithChildren, type ReactElement, useId } from 'react';
 import { View } from 'react-native';
 import Svg, { ClipPath, type ColumnMajorTransformMatrix, Defs, G, Path } from 'react-native-svg';
-
-import { SOLE_HEIGHT, SOLE_OUTLINE, SOLE_WIDTH, ZONE_REGIONS } from './sole-geometry';
 
 /** A matrix, since react-native-svg would parse a string on every render. */
 const MIRROR_TRANSFORM: ColumnMajorTransformMatrix = [-1, 0, 0, 1, SOLE_WIDTH, 0];

@@ -1,9 +1,8 @@
-import type { Foot, Zones } from '@solemap/core';
+import { type Foot, getHeatColor, type Zones } from '@solemap/core';
 import type { FC } from 'react';
 
 import { useAppTheme } from '@/hooks/use-app-theme';
 
-import { getHeatColor } from './heat-scale';
 import { SoleShape, type ZoneProps, ZoneRegion } from './sole-shape';
 
 /** Without a `share` the zone is gray: its foot was off the platform. */

@@ -1,12 +1,10 @@
-import type { Foot, ZoneName } from '@solemap/core';
+import { type Foot, getLabelAnchor, SOLE_HEIGHT, type ZoneName } from '@solemap/core';
 import type { FC, PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Text, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { useAppTheme } from '@/hooks/use-app-theme';
-
-import { getLabelAnchor, SOLE_HEIGHT } from './sole-geometry';
 
 /** In the units of the sole's box, like the font sizes. */
 const LABEL_WIDTH = 90;

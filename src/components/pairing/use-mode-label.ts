@@ -1,7 +1,5 @@
-import type { Pairing } from '@solemap/core';
+import { joinFacts, type Pairing } from '@solemap/core';
 import { useTranslation } from 'react-i18next';
-
-import { joinFacts } from '@/locale/join-facts';
 
 /** "Squat" or "PT · Deadlift", and empty while no mode is chosen. */
 export const useModeLabel = (pairing: Pairing | null): string => {

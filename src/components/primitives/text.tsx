@@ -10,6 +10,7 @@ export type TextVariant = keyof Theme['typography'];
 
 /** As in the system's own type scales, text that is already large grows less. */
 export const MAX_FONT_SCALES: Record<TextVariant, number> = {
+    display: 1,
     hero: 1.1,
     title: 1.15,
     metric: 1.5,

@@ -1,4 +1,4 @@
-import { groupSetsByDay, sumTotals, type TrainingSession } from '@solemap/core';
+import { groupSetsByDay, joinFacts, sumTotals, type TrainingSession } from '@solemap/core';
 import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -6,7 +6,6 @@ import { showToast } from '@/components/feedback/show-toast';
 import { ConfirmDialog } from '@/components/overlays/confirm-dialog';
 import { Text } from '@/components/primitives/text';
 import { useFormat } from '@/hooks/use-format';
-import { joinFacts } from '@/locale/join-facts';
 import { useDeleteSession } from '@/queries/sessions';
 import { useCoachNoteDraft } from '@/stores/coach-note-drafts';
 

@@ -1,4 +1,4 @@
-import type { SessionSet } from '@solemap/core';
+import { joinFacts, type SessionSet } from '@solemap/core';
 import { type Href, router } from 'expo-router';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import Flame from 'lucide-react-native/icons/flame';
@@ -16,7 +16,6 @@ import { Icon } from '@/components/primitives/icon';
 import { useFormat } from '@/hooks/use-format';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { describeError } from '@/locale/describe-error';
-import { joinFacts } from '@/locale/join-facts';
 import { useUpdateSet } from '@/queries/sets';
 
 interface SetActionsSheetProps {

@@ -1,4 +1,4 @@
-import type { SessionSet } from '@solemap/core';
+import { joinFacts, type SessionSet } from '@solemap/core';
 import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -7,7 +7,6 @@ import { StyleSheet } from 'react-native-unistyles';
 import { SolePair } from '@/components/charts/sole-pair';
 import { Text } from '@/components/primitives/text';
 import { useFormat } from '@/hooks/use-format';
-import { joinFacts } from '@/locale/join-facts';
 
 const SOLE_HEIGHT = 48;
 

@@ -1,4 +1,4 @@
-import type { SessionSet } from '@solemap/core';
+import { joinFacts, type SessionSet } from '@solemap/core';
 import { router } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { FC } from 'react';
@@ -10,7 +10,6 @@ import { ListRow } from '@/components/layout/list-row';
 import { Icon } from '@/components/primitives/icon';
 import { Text } from '@/components/primitives/text';
 import { useFormat } from '@/hooks/use-format';
-import { joinFacts } from '@/locale/join-facts';
 
 const SOLE_HEIGHT = 44;
 

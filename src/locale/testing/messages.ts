@@ -1,4 +1,6 @@
-import { i18n, type Language } from '../i18n';
+import type { Language } from '@solemap/core';
+
+import { i18n } from '../i18n';
 
 const flattenEntries = (node: object, prefix: string): [string, string][] =>
     Object.entries(node).flatMap(([name, value]) =>

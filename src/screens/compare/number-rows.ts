@@ -1,9 +1,11 @@
 import {
     type Analysis,
     convertToKg,
+    type Formatters,
     getPhaseMeans,
     getSetVolumeKg,
     getShareValue,
+    NO_VALUE,
     PHASES,
     roundMassForDisplay,
     roundShareForDisplay,
@@ -12,9 +14,6 @@ import {
     toPercentage,
 } from '@solemap/core';
 import type { TFunction } from 'i18next';
-
-import type { Formatters } from '@/locale/formatters';
-import { NO_VALUE } from '@/locale/number-formatters';
 
 import { PAIR_ORDER, type SetPair } from './set-pair';
 

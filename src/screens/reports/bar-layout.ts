@@ -1,6 +1,10 @@
-import type { DayKey } from '@solemap/core';
-
-import { createLinearScale, type Interval, listTicks, type Scale } from '@/components/charts/scale';
+import {
+    createLinearScale,
+    type DayKey,
+    type Interval,
+    listTicks,
+    type Scale,
+} from '@solemap/core';
 
 export const CHART_HEIGHT = 168;
 export const BASELINE_Y = CHART_HEIGHT - 22;

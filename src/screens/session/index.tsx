@@ -1,3 +1,4 @@
+import { joinFacts } from '@solemap/core';
 import { useLocalSearchParams } from 'expo-router';
 import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -5,7 +6,6 @@ import { useTranslation } from 'react-i18next';
 import { ScreenFallback } from '@/components/feedback/query-fallback';
 import { StackFrame } from '@/components/layout/stack-screen';
 import { useFormat } from '@/hooks/use-format';
-import { joinFacts } from '@/locale/join-facts';
 import { useSession } from '@/queries/sessions';
 
 import { SessionContent } from './components/session-content';

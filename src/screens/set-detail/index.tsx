@@ -1,4 +1,4 @@
-import { type SessionSet, toSessionSet } from '@solemap/core';
+import { joinFacts, type SessionSet, toSessionSet } from '@solemap/core';
 import { Stack, useLocalSearchParams } from 'expo-router';
 import Trash from 'lucide-react-native/icons/trash';
 import type { FC } from 'react';
@@ -13,7 +13,6 @@ import { ScrollContent } from '@/components/layout/scroll-content';
 import { StackFrame } from '@/components/layout/stack-screen';
 import { SetActionsButton } from '@/components/sets/set-actions-button';
 import { useFormat } from '@/hooks/use-format';
-import { joinFacts } from '@/locale/join-facts';
 import { navigateBack } from '@/navigation/navigate-back';
 import { useFrames, useListedSet, useSet } from '@/queries/sets';
 

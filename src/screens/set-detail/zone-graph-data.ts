@@ -2,7 +2,9 @@ import {
     averageSeries,
     downsampleSeries,
     type FrameChannels,
+    getExtent,
     getSetSpan,
+    type Interval,
     mapZones,
     type Point,
     type RepSpan,
@@ -10,8 +12,6 @@ import {
     type TimeSpan,
     type ZoneName,
 } from '@solemap/core';
-
-import { getExtent, type Interval } from '@/components/charts/scale';
 
 import { MAX_DISTINCT_REP_COUNT } from './layout';
 

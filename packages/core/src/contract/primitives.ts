@@ -16,6 +16,11 @@ export const UNITS = ['kg', 'lb'] as const;
 export const unitSchema = z.enum(UNITS);
 export type Unit = z.infer<typeof unitSchema>;
 
+/** In the order in which Settings lists them. */
+export const LANGUAGES = ['en', 'de', 'es', 'ko'] as const;
+export type Language = (typeof LANGUAGES)[number];
+export const DEFAULT_LANGUAGE: Language = 'en';
+
 export const EXERCISES = ['squat', 'deadlift'] as const;
 export const exerciseSchema = z.enum(EXERCISES);
 export type Exercise = z.infer<typeof exerciseSchema>;

@@ -1,7 +1,12 @@
+import { SHARED_MESSAGES } from '@solemap/core';
+
+import appMessages from './common.json';
+
+export const common = { ...SHARED_MESSAGES.de, ...appMessages };
+
 export { default as auth } from './auth.json';
 export { default as chooseMode } from './choose-mode.json';
 export { default as coachNote } from './coach-note.json';
-export { default as common } from './common.json';
 export { default as compare } from './compare.json';
 export { default as history } from './history.json';
 export { default as home } from './home.json';

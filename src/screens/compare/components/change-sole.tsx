@@ -1,6 +1,7 @@
 import {
     type Foot,
     getMinShareDifference,
+    SOLE_HEIGHT,
     ZONE_NAMES,
     type ZoneName,
     type Zones,
@@ -8,7 +9,6 @@ import {
 import type { FC } from 'react';
 
 import { Sole } from '@/components/charts/sole';
-import { SOLE_HEIGHT } from '@/components/charts/sole-geometry';
 import { SoleShape, ZoneRegion } from '@/components/charts/sole-shape';
 import { ZoneLabel } from '@/components/charts/zone-label';
 import { useAppTheme } from '@/hooks/use-app-theme';

@@ -1,17 +1,15 @@
-import { FEET, type SessionSet } from '@solemap/core';
+import { FEET, joinFacts, type SessionSet, SOLE_HEIGHT, SOLE_WIDTH } from '@solemap/core';
 import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { HeatLegend } from '@/components/charts/heat-legend';
-import { SOLE_HEIGHT, SOLE_WIDTH } from '@/components/charts/sole-geometry';
 import { SolePair } from '@/components/charts/sole-pair';
 import { Card } from '@/components/primitives/card';
 import { Text, type TextProps } from '@/components/primitives/text';
 import { useCardWidth } from '@/hooks/use-card-width';
 import { useFormat } from '@/hooks/use-format';
-import { joinFacts } from '@/locale/join-facts';
 
 import { PAIR_ORDER, type PairPosition, type SetPair } from '../set-pair';
 

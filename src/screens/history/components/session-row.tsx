@@ -1,4 +1,4 @@
-import { sumTotals, type TrainingSession } from '@solemap/core';
+import { joinFacts, sumTotals, type TrainingSession } from '@solemap/core';
 import { router } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Trash from 'lucide-react-native/icons/trash';
@@ -14,7 +14,6 @@ import { Icon } from '@/components/primitives/icon';
 import { Pressable } from '@/components/primitives/pressable';
 import { useAppTheme } from '@/hooks/use-app-theme';
 import { useFormat } from '@/hooks/use-format';
-import { joinFacts } from '@/locale/join-facts';
 
 const SOLE_HEIGHT = 56;
 /** Larger text needs the chevron's width to keep a volume on one line. */

@@ -1,4 +1,4 @@
-import { type Mode, type SessionSet, sumTotals } from '@solemap/core';
+import { joinFacts, type Mode, type SessionSet, sumTotals } from '@solemap/core';
 import { type FC, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -7,7 +7,6 @@ import { StyleSheet } from 'react-native-unistyles';
 import { Heading } from '@/components/primitives/heading';
 import { SetRow } from '@/components/sets/set-row';
 import { useFormat } from '@/hooks/use-format';
-import { joinFacts } from '@/locale/join-facts';
 
 /** About what fits under the newest set. The other rows render once Live is on screen. */
 const INITIAL_ROW_COUNT = 4;

@@ -1,4 +1,4 @@
-import type { Pairing, SessionSet } from '@solemap/core';
+import { joinFacts, type Pairing, type SessionSet } from '@solemap/core';
 import { useIsFocused } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
@@ -11,7 +11,6 @@ import { StyleSheet } from 'react-native-unistyles';
 import { IconButton } from '@/components/buttons/icon-button';
 import { ScreenHeader } from '@/components/layout/screen-header';
 import { useModeLabel } from '@/components/pairing/use-mode-label';
-import { joinFacts } from '@/locale/join-facts';
 import { navigateBack } from '@/navigation/navigate-back';
 import { useIsKioskOffline } from '@/queries/kiosk-connection';
 

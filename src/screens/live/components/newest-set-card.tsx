@@ -1,4 +1,4 @@
-import type { SessionSet, TrainingSession } from '@solemap/core';
+import { joinFacts, type SessionSet, type TrainingSession } from '@solemap/core';
 import { router } from 'expo-router';
 import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,7 +12,6 @@ import { PressableCard } from '@/components/primitives/card';
 import { Text } from '@/components/primitives/text';
 import { SetActionsButton } from '@/components/sets/set-actions-button';
 import { useFormat } from '@/hooks/use-format';
-import { joinFacts } from '@/locale/join-facts';
 
 import { useSetHighlights } from '../hooks/use-set-highlights';
 

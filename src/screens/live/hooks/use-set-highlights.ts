@@ -5,6 +5,7 @@ import {
     findRepChange,
     type Flag,
     getShareValue,
+    joinFacts,
     type SessionSet,
     type ShareMetric,
     type TrainingSession,
@@ -14,7 +15,6 @@ import {
 import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '@/hooks/use-format';
-import { joinFacts } from '@/locale/join-facts';
 import { useEarlierSets } from '@/queries/history';
 import { useSet } from '@/queries/sets';
 

@@ -1,4 +1,10 @@
-import { convertFromKg, getDailyTotals, type Period, type SessionSet } from '@solemap/core';
+import {
+    convertFromKg,
+    getDailyTotals,
+    joinFacts,
+    type Period,
+    type SessionSet,
+} from '@solemap/core';
 import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -7,7 +13,6 @@ import { StyleSheet } from 'react-native-unistyles';
 import { ChartFrame } from '@/components/charts/chart-frame';
 import { Text } from '@/components/primitives/text';
 import { useFormat } from '@/hooks/use-format';
-import { joinFacts } from '@/locale/join-facts';
 
 import { BASELINE_Y, CHART_HEIGHT, type DayValue } from '../bar-layout';
 import { BarPlot } from './bar-plot';

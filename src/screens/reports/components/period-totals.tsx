@@ -1,6 +1,7 @@
 import {
     getPreviousElapsedPeriod,
     listSessionSets,
+    NO_VALUE,
     type Period,
     sumTotals,
     type Totals,
@@ -15,7 +16,6 @@ import { Text } from '@/components/primitives/text';
 import { useFormat } from '@/hooks/use-format';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { useToday } from '@/hooks/use-today';
-import { NO_VALUE } from '@/locale/number-formatters';
 import { type HistoryResult, useHistory } from '@/queries/history';
 
 const styles = StyleSheet.create((theme) => ({

@@ -1,24 +1,21 @@
 import {
     convertFromKg,
     convertToKg,
+    createLinearScale,
     type DaySpan,
+    getExtent,
     getPeriodRange,
     getWeekdayIndex,
+    type Interval,
     listMonthKeys,
     listPeriodDays,
+    listTicks,
     parseDayKey,
     type Point,
+    type Scale,
     type TrendMean,
     type Unit,
 } from '@solemap/core';
-
-import {
-    createLinearScale,
-    getExtent,
-    type Interval,
-    listTicks,
-    type Scale,
-} from '@/components/charts/scale';
 
 import type { TrendSeries } from './trend-series';
 

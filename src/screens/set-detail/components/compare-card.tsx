@@ -1,4 +1,4 @@
-import { findReferenceSet, type SessionSet } from '@solemap/core';
+import { findReferenceSet, joinFacts, type SessionSet } from '@solemap/core';
 import { router } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { FC } from 'react';
@@ -11,7 +11,6 @@ import { PressableCard } from '@/components/primitives/card';
 import { Icon } from '@/components/primitives/icon';
 import { Text } from '@/components/primitives/text';
 import { useFormat } from '@/hooks/use-format';
-import { joinFacts } from '@/locale/join-facts';
 
 const SOLE_HEIGHT = 48;
 

@@ -1,4 +1,11 @@
-import { type Analysis, type Exercise, getPhaseMeans, PHASE_ORDERS } from '@solemap/core';
+import {
+    type Analysis,
+    type Exercise,
+    getPhaseMeans,
+    joinFacts,
+    NO_VALUE,
+    PHASE_ORDERS,
+} from '@solemap/core';
 import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -6,8 +13,6 @@ import { StyleSheet } from 'react-native-unistyles';
 
 import { Text } from '@/components/primitives/text';
 import { useFormat } from '@/hooks/use-format';
-import { joinFacts } from '@/locale/join-facts';
-import { NO_VALUE } from '@/locale/number-formatters';
 
 import { usePhaseLabels } from '../hooks/use-phase-labels';
 import { ExplainButton } from './explain-button';

@@ -1,6 +1,7 @@
 import {
     type Analysis,
     findRepChange,
+    getExtent,
     getRepSeries,
     REP_METRICS,
     type RepMetric,
@@ -11,7 +12,6 @@ import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { ChartFrame } from '@/components/charts/chart-frame';
-import { getExtent } from '@/components/charts/scale';
 import { Text } from '@/components/primitives/text';
 import { useFormat } from '@/hooks/use-format';
 

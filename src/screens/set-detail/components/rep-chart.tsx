@@ -1,11 +1,19 @@
-import { getMean, type Point, type RepMetric, type RepValue } from '@solemap/core';
+import {
+    createLinearScale,
+    getExtent,
+    getMean,
+    type Interval,
+    listTicks,
+    type Point,
+    type RepMetric,
+    type RepValue,
+    toPathData,
+} from '@solemap/core';
 import type { FC } from 'react';
 import Svg from 'react-native-svg';
 
 import { XAxis, YAxis } from '@/components/charts/axes';
 import { ChartLine } from '@/components/charts/chart-line';
-import { toPathData } from '@/components/charts/path-data';
-import { createLinearScale, getExtent, type Interval, listTicks } from '@/components/charts/scale';
 import { useAppTheme } from '@/hooks/use-app-theme';
 import { useFormat } from '@/hooks/use-format';
 

@@ -1,4 +1,4 @@
-import type { CogDirection, Point, RepAnalysis } from '@solemap/core';
+import { type CogDirection, NO_VALUE, type Point, type RepAnalysis } from '@solemap/core';
 import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Text as NativeText, View } from 'react-native';
@@ -7,7 +7,6 @@ import { StyleSheet } from 'react-native-unistyles';
 import { Pressable } from '@/components/primitives/pressable';
 import { Text, type TextProps } from '@/components/primitives/text';
 import { useFormat } from '@/hooks/use-format';
-import { NO_VALUE } from '@/locale/number-formatters';
 
 import { MAX_COLUMN_FONT_SCALE } from '../layout';
 import { ExplainButton } from './explain-button';

@@ -4,6 +4,7 @@ import {
     getFrameDistribution,
     getFrameIndexAt,
     type LoadDistribution,
+    splitBalance,
 } from '@solemap/core';
 import type { FC, PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,7 +13,6 @@ import { StyleSheet } from 'react-native-unistyles';
 
 import { Text } from '@/components/primitives/text';
 import { useFormat } from '@/hooks/use-format';
-import { splitBalance } from '@/locale/set-formatters';
 
 import { MAX_COLUMN_FONT_SCALE } from '../layout';
 import { LayoutBoundary } from '../playback/layout-boundary';

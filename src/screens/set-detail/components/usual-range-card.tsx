@@ -1,6 +1,8 @@
 import {
+    createLinearScale,
     getShareValue,
     getUsualRange,
+    joinFacts,
     type SessionSet,
     SHARE_METRICS,
     type ShareMetric,
@@ -11,10 +13,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
-import { createLinearScale } from '@/components/charts/scale';
 import { Text } from '@/components/primitives/text';
 import { useFormat } from '@/hooks/use-format';
-import { joinFacts } from '@/locale/join-facts';
 
 import { ExplainButton } from './explain-button';
 import { SectionCard } from './section-card';

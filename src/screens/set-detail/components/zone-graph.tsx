@@ -1,8 +1,13 @@
 import {
+    createLinearScale,
     getPhaseSpan,
+    listTicks,
     type Phase,
     PHASES,
     type Point,
+    type Scale,
+    spreadLabels,
+    toPathData,
     ZONE_NAMES,
     type ZoneName,
 } from '@solemap/core';
@@ -14,9 +19,6 @@ import { StyleSheet } from 'react-native-unistyles';
 
 import { ChartLabel, XAxis, YAxis } from '@/components/charts/axes';
 import { ChartLine } from '@/components/charts/chart-line';
-import { toPathData } from '@/components/charts/path-data';
-import { createLinearScale, listTicks, type Scale } from '@/components/charts/scale';
-import { spreadLabels } from '@/components/charts/spread-labels';
 import { useAppTheme } from '@/hooks/use-app-theme';
 import { useFormat } from '@/hooks/use-format';
 

@@ -1,10 +1,9 @@
 import Slider from '@react-native-community/slider';
-import { clampValue, type TimeSpan } from '@solemap/core';
+import { clampValue, createLinearScale, type TimeSpan } from '@solemap/core';
 import { type FC, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type AccessibilityActionEvent, View } from 'react-native';
 
-import { createLinearScale } from '@/components/charts/scale';
 import { useAppTheme } from '@/hooks/use-app-theme';
 import { useFormat } from '@/hooks/use-format';
 

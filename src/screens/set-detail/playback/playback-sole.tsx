@@ -1,5 +1,6 @@
 import {
     type Foot,
+    getHeatLabelColor,
     type LoadDistribution,
     roundShareForDisplay,
     ZONE_NAMES,
@@ -7,7 +8,6 @@ import {
 } from '@solemap/core';
 import type { FC } from 'react';
 
-import { getHeatLabelColor } from '@/components/charts/heat-scale';
 import { HeatZone } from '@/components/charts/sole';
 import { SoleShape } from '@/components/charts/sole-shape';
 import { FootOffLabel, ZoneLabel } from '@/components/charts/zone-label';

@@ -1,3 +1,4 @@
+import { LANGUAGES } from '@solemap/core';
 import Languages from 'lucide-react-native/icons/languages';
 import { type FC, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -5,7 +6,6 @@ import { View } from 'react-native';
 
 import { RadioRow } from '@/components/layout/radio-row';
 import { Sheet } from '@/components/overlays/sheet';
-import { LANGUAGES } from '@/locale/i18n';
 import { setPreference, usePreferenceStore } from '@/stores/preferences';
 
 import { ActionRow } from './action-row';

@@ -1,11 +1,9 @@
-import { ZONE_NAMES, type Zones } from '@solemap/core';
+import { getHeatColor, SOLE_OUTLINE, ZONE_NAMES, ZONE_REGIONS, type Zones } from '@solemap/core';
 import type { FC } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle, ClipPath, Defs, G, Path } from 'react-native-svg';
 import { StyleSheet } from 'react-native-unistyles';
 
-import { getHeatColor } from '@/components/charts/heat-scale';
-import { SOLE_OUTLINE, ZONE_REGIONS } from '@/components/charts/sole-geometry';
 import { useAppTheme } from '@/hooks/use-app-theme';
 
 /** The shares whose heat colors are those of the app icon. */

@@ -1,4 +1,4 @@
-import { clampValue } from '@solemap/core';
+import { clampValue, joinFacts } from '@solemap/core';
 import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type AccessibilityActionEvent, View } from 'react-native';
@@ -7,7 +7,6 @@ import { StyleSheet } from 'react-native-unistyles';
 import { PagerRow } from '@/components/buttons/pager-row';
 import { Text } from '@/components/primitives/text';
 import { useFormat } from '@/hooks/use-format';
-import { joinFacts } from '@/locale/join-facts';
 
 /** A screen reader crosses any number of points in this many swipes. The buttons move by one. */
 const MAX_SWIPE_COUNT = 20;

@@ -6,13 +6,13 @@ import {
     getMonthSpan,
     type MonthKey,
     type Point,
+    toPathData,
 } from '@solemap/core';
 import type { FC } from 'react';
 import Svg, { Path } from 'react-native-svg';
 
 import { ChartLabel, XAxis, YAxis } from '@/components/charts/axes';
 import { ChartLine } from '@/components/charts/chart-line';
-import { toPathData } from '@/components/charts/path-data';
 import { useAppTheme } from '@/hooks/use-app-theme';
 import { useFormat } from '@/hooks/use-format';
 

@@ -1,4 +1,4 @@
-import type { SessionSet } from '@solemap/core';
+import { joinFacts, type SessionSet } from '@solemap/core';
 import { router } from 'expo-router';
 import { type FC, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,7 +8,6 @@ import { StyleSheet } from 'react-native-unistyles';
 import { Text } from '@/components/primitives/text';
 import { SetRow } from '@/components/sets/set-row';
 import { useFormat } from '@/hooks/use-format';
-import { joinFacts } from '@/locale/join-facts';
 
 import { useTrendText } from '../hooks/use-trend-text';
 import { PointStepper } from './point-stepper';

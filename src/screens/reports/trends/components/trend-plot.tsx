@@ -1,4 +1,4 @@
-import type { Point } from '@solemap/core';
+import { getExtent, type Point } from '@solemap/core';
 import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -6,7 +6,6 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { ChartFrame } from '@/components/charts/chart-frame';
-import { getExtent } from '@/components/charts/scale';
 import { useFormat } from '@/hooks/use-format';
 
 import { useChartColor } from '../hooks/use-chart-color';

@@ -1,12 +1,12 @@
-import type { DayKey, Unit } from '@solemap/core';
-import type { TFunction } from 'i18next';
-
+import type { DayKey } from '../calendar';
+import type { Unit } from '../contract';
 import { createDateFormatters, type DateFormatters } from './date-formatters';
+import type { Translate } from './messages';
 import { createNumberFormatters, type NumberFormatters } from './number-formatters';
 import { createSetFormatters, type SetFormatters } from './set-formatters';
 
 interface FormatSettings {
-    t: TFunction;
+    t: Translate;
     /** A BCP 47 tag. */
     locale: string;
     unit: Unit;

@@ -1,4 +1,4 @@
-import type { Foot, ZoneName } from '@solemap/core';
+import type { Foot, ZoneName } from '../contract';
 
 /** The box of one sole. The paths describe the right sole, seen from above with the toes up. */
 export const SOLE_WIDTH = 120;

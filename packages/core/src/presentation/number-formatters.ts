@@ -1,5 +1,6 @@
-import { MASS_DECIMALS, roundMassForDisplay, toPercentage, type Unit } from '@solemap/core';
-import type { TFunction } from 'i18next';
+import type { Unit } from '../contract';
+import { MASS_DECIMALS, roundMassForDisplay, toPercentage } from '../units';
+import type { Translate } from './messages';
 
 /** Stands for a value that was not measured. */
 export const NO_VALUE = '–';
@@ -17,7 +18,7 @@ export interface NumberFormatters {
 }
 
 export const createNumberFormatters = (
-    t: TFunction,
+    t: Translate,
     locale: string,
     unit: Unit,
 ): NumberFormatters => {

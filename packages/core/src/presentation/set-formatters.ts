@@ -1,19 +1,16 @@
+import type { LoadDistribution } from '../analysis';
 import {
-    findOneFootFlags,
     type Foot,
-    type LoadDistribution,
-    type RepChange,
-    roundShareForDisplay,
     type SessionSet,
-    toPercentage,
-    type Totals,
     type TrainingSession,
     ZONE_NAMES,
     type Zones,
-} from '@solemap/core';
-import type { TFunction } from 'i18next';
-
+} from '../contract';
+import type { Totals } from '../history';
+import { findOneFootFlags, type RepChange } from '../insights';
+import { roundShareForDisplay, toPercentage } from '../units';
 import { joinFacts } from './join-facts';
+import type { Translate } from './messages';
 import { NO_VALUE, type NumberFormatters } from './number-formatters';
 
 export interface SetFormatters {
@@ -43,11 +40,11 @@ export const splitBalance = (leftShare: number | null): Record<Foot, number | nu
 };
 
 export const createSetFormatters = (
-    t: TFunction,
+    t: Translate,
     { formatMass, formatNumber, formatPercent, formatSeconds }: NumberFormatters,
 ): SetFormatters => ({
     formatSetTitle: ({ loadKg, reps }) =>
-        t('set.title', { load: loadKg === 0 ? t('mass.bodyWeight') : formatMass(loadKg), reps }),
+        t('set.title', { load: loadKg === 0 ? t('set.bodyWeight') : formatMass(loadKg), reps }),
 
     formatSessionTitle: ({ mode, sets }) =>
         mode === 'pt' || sets.length === 0

@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import { expect, test } from 'vitest';
 
 import { getHeatColor, getHeatLabelColor } from './heat-scale';
 import { toPathData } from './path-data';

@@ -1,16 +1,19 @@
-import { convertToKg } from '@solemap/core';
+import { expect, test } from 'vitest';
 
-import { i18n } from './i18n';
+import { convertToKg } from '../units';
 import { createNumberFormatters } from './number-formatters';
+import { createTranslator } from './translator';
 
-const kgFormatters = createNumberFormatters(i18n.t, 'en-US', 'kg');
-const lbFormatters = createNumberFormatters(i18n.t, 'en-US', 'lb');
+const kgFormatters = createNumberFormatters(createTranslator('en'), 'en-US', 'kg');
+const lbFormatters = createNumberFormatters(createTranslator('en'), 'en-US', 'lb');
 
 test('shows a mass as it was typed', () => {
     expect(lbFormatters.formatMass(convertToKg(225, 'lb'))).toBe('225.0\u00a0lb');
     expect(lbFormatters.formatMass(5 * convertToKg(225, 'lb'))).toBe('1,125.0\u00a0lb');
     expect(kgFormatters.formatMass(61.25)).toBe('61.25\u00a0kg');
-    expect(createNumberFormatters(i18n.t, 'de', 'kg').formatMass(1102.5)).toBe('1.102,5\u00a0kg');
+    expect(createNumberFormatters(createTranslator('en'), 'de', 'kg').formatMass(1102.5)).toBe(
+        '1.102,5\u00a0kg',
+    );
 });
 
 test('shows a dash for a missing value, and never a negative zero', () => {

@@ -1,5 +1,5 @@
-import { type DayKey, type DaySpan, getDayKey, getMonthKey, shiftDay } from '@solemap/core';
-import type { TFunction } from 'i18next';
+import { type DayKey, type DaySpan, getDayKey, getMonthKey, shiftDay } from '../calendar';
+import type { Translate } from './messages';
 
 const MINUTE_MS = 60_000;
 
@@ -47,7 +47,7 @@ const removeRepeatedWords = (firstDate: string, lastDate: string): string[] => {
 };
 
 export const createDateFormatters = (
-    t: TFunction,
+    t: Translate,
     locale: string,
     today: DayKey,
     uses24hourClock: boolean | null,

@@ -1,8 +1,10 @@
+import { expect, test } from 'vitest';
+
 import { createDateFormatters } from './date-formatters';
-import { i18n } from './i18n';
+import { createTranslator } from './translator';
 
 const createFormatters = (locale: string, uses24hourClock: boolean | null = null) =>
-    createDateFormatters(i18n.t, locale, '2027-01-07', uses24hourClock);
+    createDateFormatters(createTranslator('en'), locale, '2027-01-07', uses24hourClock);
 
 test.each([
     ['en-GB', '2027-01-04', '2027-01-10', '4 – 10 January'],

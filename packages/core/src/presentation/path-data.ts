@@ -1,4 +1,4 @@
-import type { Point } from '@solemap/core';
+import type { Point } from '../analysis';
 
 const roundCoordinate = (value: number): number => Math.round(value * 10) / 10;
 
