@@ -5,6 +5,7 @@ export * from './frames';
 export * from './history';
 export * from './insights';
 export * from './lifetimes';
+export * from './live';
 export * from './playback';
 export * from './presentation';
 export * from './units';

@@ -1,0 +1,2 @@
+export * from './live-frame';
+export * from './protocol';
