@@ -5,6 +5,7 @@ import {
     bodyWeightKgSchema,
     countCodePoints,
     createStoredTextSchema,
+    exerciseSchema,
     idSchema,
     instantSchema,
     unitSchema,
@@ -42,6 +43,25 @@ export const newPasswordSchema = z
 
 export const displayNameSchema = createStoredTextSchema(MAX_DISPLAY_NAME_LENGTH, z.string().trim());
 
+export const FOCUS_MEASURES = [
+    'leftShare',
+    'ascentLeftShare',
+    'toe',
+    'heel',
+    'inner',
+    'outer',
+    'speed',
+] as const;
+export type FocusMeasure = (typeof FOCUS_MEASURES)[number];
+
+/** The one measure that a user follows over time. `startDay` is a local day. */
+export const focusSchema = z.object({
+    exercise: exerciseSchema,
+    measure: z.enum(FOCUS_MEASURES),
+    startDay: z.iso.date('Must be a day such as 2026-03-02'),
+});
+export type Focus = z.infer<typeof focusSchema>;
+
 export const userSchema = z
     .object({
         id: idSchema,
@@ -49,6 +69,7 @@ export const userSchema = z
         displayName: z.string().nullable(),
         unit: unitSchema,
         bodyWeightKg: z.number().nullable(),
+        focus: focusSchema.nullable().default(null),
         createdAt: instantSchema,
         deletionRequestedAt: instantSchema.nullable(),
     })
@@ -93,6 +114,7 @@ export const updateUserRequestSchema = z.object({
     unit: unitSchema.optional(),
     bodyWeightKg: bodyWeightKgSchema.nullish(),
     displayName: displayNameSchema.nullish(),
+    focus: focusSchema.nullish(),
 });
 export type UpdateUserRequest = z.infer<typeof updateUserRequestSchema>;
 
@@ -102,12 +124,43 @@ export const changePasswordRequestSchema = z.object({
 });
 export type ChangePasswordRequest = z.infer<typeof changePasswordRequestSchema>;
 
+export const changeEmailRequestSchema = z.object({
+    email: emailSchema,
+    currentPassword: z.string().min(1),
+});
+export type ChangeEmailRequest = z.infer<typeof changeEmailRequestSchema>;
+
 export const deletionResponseSchema = z.object({ erasureAt: instantSchema });
 export type DeletionResponse = z.infer<typeof deletionResponseSchema>;
 
+const isTimeZone = (timeZone: string): boolean => {
+    try {
+        return Boolean(new Intl.DateTimeFormat('en', { timeZone }));
+    } catch {
+        return false;
+    }
+};
+
+/** These affect only the CSV format. */
+export const exportOptionsSchema = z.object({
+    decimalSeparator: z
+        .enum(['.', ','])
+        .nullish()
+        .describe('With a decimal comma, the delimiter is a semicolon'),
+    unit: unitSchema.nullish().describe('Adds the columns load, volume and unit'),
+    timeZone: z
+        .string()
+        .trim()
+        .refine(isTimeZone, 'Must be an IANA time zone such as Europe/Berlin')
+        .nullish()
+        .describe('Adds localDate and localTime. It applies to sets without utcOffsetMinutes'),
+});
+export type ExportOptions = z.infer<typeof exportOptionsSchema>;
+
 export const EXPORT_FORMATS = ['csv', 'json'] as const;
-export const exportRequestSchema = z.object({ format: z.enum(EXPORT_FORMATS) });
-export type ExportFormat = z.infer<typeof exportRequestSchema>['format'];
+export const exportRequestSchema = exportOptionsSchema.extend({ format: z.enum(EXPORT_FORMATS) });
+export type ExportRequest = z.infer<typeof exportRequestSchema>;
+export type ExportFormat = ExportRequest['format'];
 
 export const exportResponseSchema = z.object({ url: z.string() });
 export type ExportResponse = z.infer<typeof exportResponseSchema>;

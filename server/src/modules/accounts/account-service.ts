@@ -36,6 +36,7 @@ export const toUser = (row: UserRow): User => ({
     displayName: row.displayName || null,
     unit: row.unit,
     bodyWeightKg: row.bodyWeightKg,
+    focus: null,
     createdAt: row.createdAt.toISOString(),
     deletionRequestedAt: row.deletionRequestedAt?.toISOString() ?? null,
 });
