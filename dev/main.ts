@@ -1,5 +1,6 @@
+import { parseSettings } from '@solemap/core';
 import { exitWithError } from '@solemap/server/fatal-error';
-import { parseSettings, serverSettingsSchema } from '@solemap/server/settings';
+import { serverSettingsSchema } from '@solemap/server/settings';
 import closeWithGrace from 'close-with-grace';
 import * as z from 'zod';
 

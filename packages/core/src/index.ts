@@ -8,6 +8,7 @@ export * from './lifetimes';
 export * from './live';
 export * from './playback';
 export * from './presentation';
+export * from './settings';
 export * from './units';
 
 export { clampValue, getMean, getQuantile, sumValues } from './statistics';
