@@ -91,7 +91,7 @@ test('earlier sets give a usual range and a comparison', async ({ account, openS
 });
 
 for (const [name, set, expectedText] of [
-    ['1 rep', { reps: 1 }, 'No zone stood out'],
+    ['1 rep', { reps: 1 }, 'Close to even on both feet'],
     ['200 reps', { reps: 200, durationMs: 600_000, pattern: 'heel' }, 'More load on the heels'],
     ['one foot off', { pattern: 'oneFootOff' }, /Left 100%.*Foot off.*Right 0%/],
     ['an empty platform', { pattern: 'emptyPlatform' }, /No load was recorded.*Left –.*Right –/],

@@ -1,8 +1,11 @@
 export * from './cog-directions';
 export * from './earlier-sets';
+export * from './headline';
 export * from './one-foot-flags';
 export * from './rep-change';
+export * from './reported-shares';
 export * from './set-comparison';
 export { getMinShareDifference } from './thresholds';
 export * from './trend-change';
 export * from './trends';
+export * from './work-sets';

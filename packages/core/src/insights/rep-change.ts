@@ -18,7 +18,7 @@ export interface RepChange {
     direction: 'increase' | 'decrease';
     first: RepValue;
     last: RepValue;
-    /** The number of reps from `first` to `last`, both included. */
+    /** The number of counted reps from `first` to `last`, both included. */
     repCount: number;
 }
 
@@ -42,7 +42,7 @@ const listComparableReps = (analysis: Analysis, metric: RepMetric): RepValue[] =
         (rep, index) => (rep.descentMs === 0) === (index === 0),
     );
     return getRepSeries(analysis, metric).filter(
-        (rep) => !isOnlyFirstFromFloor || rep.repIndex > 1,
+        (rep) => !isOnlyFirstFromFloor || rep.repIndex > analysis.perRep[0].repIndex,
     );
 };
 
@@ -59,19 +59,21 @@ const testChange = (analysis: Analysis, metric: RepMetric): TestedChange | null 
     const values = reps.map((rep) => rep.value);
     const { slope, pValue, tStatistic } = fitLine(repIndices, values);
     const [first, last] = [reps[0], reps[reps.length - 1]];
-    const repCount = last.repIndex - first.repIndex + 1;
     const isChange =
         pValue < MAX_P_VALUE &&
-        reachesThreshold(slope * (repCount - 1), getMinChange(metric, values)) &&
+        reachesThreshold(slope * (last.repIndex - first.repIndex), getMinChange(metric, values)) &&
         Math.sign(last.value - first.value) === Math.sign(slope);
     if (!isChange) return null;
 
     const direction = slope > 0 ? 'increase' : 'decrease';
+    const repCount = analysis.perRep.filter(
+        ({ repIndex }) => repIndex >= first.repIndex && repIndex <= last.repIndex,
+    ).length;
     return { change: { metric, direction, first, last, repCount }, pValue, tStatistic };
 };
 
-/** Returns the best-supported change across the reps. `null` does not mean that none occurred. */
-export const findRepChange = (analysis: Analysis): RepChange | null => {
+/** Lists the changes across the reps by ascending p-value. Noise can hide a change. */
+export const listRepChanges = (analysis: Analysis): RepChange[] => {
     const changes = REP_METRICS.flatMap((metric) => testChange(analysis, metric) ?? []);
     // P-values this close differ only by rounding error, as when both are near 0.
     changes.sort((first, second) =>
@@ -79,5 +81,9 @@ export const findRepChange = (analysis: Analysis): RepChange | null => {
             ? second.tStatistic - first.tStatistic
             : first.pValue - second.pValue,
     );
-    return changes[0]?.change ?? null;
+    return changes.map(({ change }) => change);
 };
+
+/** Returns the best-supported change across the reps. */
+export const findRepChange = (analysis: Analysis): RepChange | null =>
+    listRepChanges(analysis)[0] ?? null;

@@ -1,3 +1,4 @@
+export * from './balance-bar';
 export * from './date-formatters';
 export * from './formatters';
 export * from './heat-scale';

@@ -1,4 +1,3 @@
-import type { LoadDistribution } from '../analysis';
 import {
     type Foot,
     type SessionSet,
@@ -7,7 +6,13 @@ import {
     type Zones,
 } from '../contract';
 import type { Totals } from '../history';
-import { findOneFootFlags, type RepChange } from '../insights';
+import {
+    getHeadline,
+    getHeavierFoot,
+    type Headline,
+    type HeadlineSource,
+    type RepChange,
+} from '../insights';
 import { roundShareForDisplay, toPercentage } from '../units';
 import { joinFacts } from './join-facts';
 import type { Translate } from './messages';
@@ -20,8 +25,17 @@ export interface SetFormatters {
     formatVolumeOrReps: (totals: Totals) => string;
     /** "PT", or else the exercises of the sets, which a correction can make differ from the mode. */
     formatSessionTitle: (session: Pick<TrainingSession, 'mode' | 'sets'>) => string;
-    /** One line on where the load went: the first flag, else a flag of one foot. */
-    formatSetHeadline: (set: LoadDistribution & Pick<SessionSet, 'flags'>) => string;
+    /** "Set 2" for a `getWorkSetNumber` of 2, and "Warm-up" for `null`. */
+    formatSetNumber: (workSetNumber: number | null) => string;
+    /** "2" or "W". */
+    formatShortSetNumber: (workSetNumber: number | null) => string;
+    /** The set's highest-ranked finding, such as "More on the left with each rep". */
+    formatSetHeadline: (set: HeadlineSource) => string;
+    formatHeadline: (headline: Headline) => string;
+    /** The words under a running rep count, without the number: "reps so far". */
+    formatRepsSoFar: (repCount: number) => string;
+    /** The text at one end of a balance bar: "Left 55" or "45 Right". */
+    formatBalanceLabel: (foot: Foot, leftShare: number | null) => string;
     /** "Left 48% · Right 52%". */
     formatBalance: (leftShare: number | null) => string;
     /** "48 / 52". */
@@ -39,6 +53,29 @@ export const splitBalance = (leftShare: number | null): Record<Foot, number | nu
     return { left, right: 1 - left };
 };
 
+/** A drift that stops short of even is described from the foot that still carries more. */
+const describeRepChange = (t: Translate, { metric, direction, last }: RepChange): string => {
+    if (metric !== 'leftShare') return t(`headline.${metric}.${direction}`);
+    const foot = getHeavierFoot(last.value);
+    const isGaining = (direction === 'increase') === (foot === 'left');
+    return isGaining ? t(`headline.more.${foot}`) : t(`headline.less.${foot}`);
+};
+
+const describeHeadline = (t: Translate, headline: Headline): string => {
+    switch (headline.kind) {
+        case 'heavierFoot':
+            return t(`heavierFoot.${headline.foot}`);
+        case 'zone':
+            return headline.foot
+                ? t(`footFlag.${headline.flag}`, { foot: t(`foot.${headline.foot}`) })
+                : t(`flag.${headline.flag}`);
+        case 'repChange':
+            return describeRepChange(t, headline.change);
+        default:
+            return t(`headline.${headline.kind}`);
+    }
+};
+
 export const createSetFormatters = (
     t: Translate,
     { formatMass, formatNumber, formatPercent, formatSeconds }: NumberFormatters,
@@ -54,16 +91,19 @@ export const createSetFormatters = (
     formatVolumeOrReps: ({ volumeKg, repCount }) =>
         volumeKg > 0 ? formatMass(volumeKg) : t('count.reps', { count: repCount }),
 
-    formatSetHeadline: (set) => {
-        if (set.leftShare === null) return t('set.noLoad');
-        if (set.flags[0] === 'asymmetry') {
-            return t(`heavierFoot.${set.leftShare > 0.5 ? 'left' : 'right'}`);
-        }
-        if (set.flags.length > 0) return t(`flag.${set.flags[0]}`);
-        const [footFlag] = findOneFootFlags(set);
-        return footFlag
-            ? t(`footFlag.${footFlag.flag}`, { foot: t(`foot.${footFlag.foot}`) })
-            : t('set.noFlags');
+    formatSetNumber: (index) => (index === null ? t('set.warmup') : t('set.number', { index })),
+
+    formatShortSetNumber: (index) => (index === null ? t('set.shortWarmup') : formatNumber(index)),
+
+    formatSetHeadline: (set) => describeHeadline(t, getHeadline(set)),
+
+    formatHeadline: (headline) => describeHeadline(t, headline),
+
+    formatRepsSoFar: (count) => t('count.repsSoFar', { count }),
+
+    formatBalanceLabel: (foot, leftShare) => {
+        const share = splitBalance(leftShare)[foot];
+        return t(`balanceBar.${foot}`, { value: formatNumber(share && toPercentage(share)) });
     },
 
     formatBalance: (leftShare) => {

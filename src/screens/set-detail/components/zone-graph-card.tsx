@@ -64,7 +64,7 @@ export const ZoneGraphCard: FC<ZoneGraphCardProps> = ({ channels, repBoundaries 
             ) : (
                 <View style={styles.emptyGraph}>
                     <Text isCentered tone="muted">
-                        {t('common:set.noLoad')}
+                        {t('common:headline.noLoad')}
                     </Text>
                 </View>
             )}
