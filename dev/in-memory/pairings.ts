@@ -2,7 +2,7 @@ import type { PairingRow } from '@solemap/server/db/schema/index';
 import type { Repositories } from '@solemap/server/dependencies';
 import type { PairingOwner, PairingRecord } from '@solemap/server/modules/pairings/repository';
 
-import { incrementWorkoutRevision, type Tables } from './tables';
+import { getTagNames, incrementWorkoutRevision, type Tables } from './tables';
 
 const isOwnedBy = (row: PairingRow, owner: PairingOwner): boolean =>
     'userId' in owner ? row.userId === owner.userId : row.kioskId === owner.kioskId;
@@ -12,7 +12,13 @@ export const createPairingRepositories = (
 ): Pick<Repositories, 'kiosks' | 'pairings'> => {
     const findLastRecord = (predicate: (row: PairingRow) => boolean): PairingRecord | undefined => {
         const row = tables.pairings.filterRows(predicate).at(-1);
-        return row && { ...row, kioskName: tables.kiosks.getRow(row.kioskId).name };
+        return (
+            row && {
+                ...row,
+                kioskName: tables.kiosks.getRow(row.kioskId).name,
+                tags: getTagNames(tables, row),
+            }
+        );
     };
 
     const updateUnendedPairing = async (
@@ -34,6 +40,9 @@ export const createPairingRepositories = (
             setKeyHash: async (kioskId, keyHash) => tables.kiosks.updateRow(kioskId, { keyHash }),
             setLastSeenAt: async (kioskId, lastSeenAt) => {
                 tables.kiosks.updateRow(kioskId, { lastSeenAt });
+            },
+            setHealth: async (kioskId, health) => {
+                tables.kiosks.updateRow(kioskId, { health });
             },
             insertNonce: async (nonce) => {
                 tables.nonces.set(nonce.nonceHash, nonce);
@@ -81,7 +90,8 @@ export const createPairingRepositories = (
             findUnendedKioskPairing: async (kioskId) => {
                 const record = findLastRecord((row) => row.kioskId === kioskId && !row.endedAt);
                 if (!record) return undefined;
-                return { ...record, displayName: tables.users.getRow(record.userId).displayName };
+                const { displayName, unit } = tables.users.getRow(record.userId);
+                return { ...record, displayName, unit };
             },
             findNextKioskPairing: async ({ kioskId, sequence }) =>
                 tables.pairings.findRow(

@@ -1,9 +1,9 @@
 import type { SessionRow, SetRow } from '@solemap/server/db/schema/index';
 import type { Repositories } from '@solemap/server/dependencies';
 import type { SessionRecord } from '@solemap/server/modules/records/session-repository';
-import type { SetRecord } from '@solemap/server/modules/records/set-repository';
+import type { SetRecord, TaggedSetRow } from '@solemap/server/modules/records/set-repository';
 
-import { cascadeDeletes, type Tables } from './tables';
+import { cascadeDeletes, getTagNames, type Tables } from './tables';
 
 const compareSets = (first: SetRow, second: SetRow): number =>
     first.recordedAt.getTime() - second.recordedAt.getTime() || first.sequence - second.sequence;
@@ -11,10 +11,13 @@ const compareSets = (first: SetRow, second: SetRow): number =>
 export const createRecordRepositories = (
     tables: Tables,
 ): Pick<Repositories, 'sessions' | 'sets' | 'exports'> => {
-    const listSets = (userId: string, predicate: (set: SetRow) => boolean): SetRow[] =>
-        tables.sets.filterRows((set) => set.userId === userId && predicate(set)).sort(compareSets);
+    const listSets = (userId: string, predicate: (set: SetRow) => boolean): TaggedSetRow[] =>
+        tables.sets
+            .filterRows((set) => set.userId === userId && predicate(set))
+            .sort(compareSets)
+            .map((set) => ({ ...set, tags: getTagNames(tables, set) }));
 
-    const listSessionSets = (userId: string, sessionId: string): SetRow[] =>
+    const listSessionSets = (userId: string, sessionId: string): TaggedSetRow[] =>
         listSets(userId, (set) => set.sessionId === sessionId);
 
     const listSessions = (
@@ -32,9 +35,9 @@ export const createRecordRepositories = (
                 sets: listSessionSets(userId, session.id),
             }));
 
-    const toSetRecord = (set: SetRow): SetRecord & { workoutId: string } => ({
+    const toSetRecord = (set: TaggedSetRow): SetRecord & { workoutId: string } => ({
         ...set,
-        index: listSessionSets(set.userId, set.sessionId).indexOf(set) + 1,
+        index: listSessionSets(set.userId, set.sessionId).findIndex(({ id }) => id === set.id) + 1,
         workoutId: tables.sessions.getRow(set.sessionId).workoutId,
     });
 

@@ -16,6 +16,7 @@ export interface Tables {
     sessions: Table<schema.SessionRow>;
     sets: Table<schema.SetRow>;
     setFrames: Table<schema.SetFramesRow>;
+    tags: Table<schema.TagRow>;
     uploadReceipts: Table<schema.UploadReceiptRow>;
 }
 
@@ -34,6 +35,7 @@ export const createTables = (source?: Tables): Tables => ({
     sessions: new Table(source?.sessions),
     sets: new Table(source?.sets),
     setFrames: new Table(source?.setFrames),
+    tags: new Table(source?.tags),
     uploadReceipts: new Table(source?.uploadReceipts),
 });
 
@@ -43,6 +45,7 @@ export const cascadeDeletes = (tables: Tables): void => {
         tables.tokenFamilies,
         tables.resetCodes,
         tables.workouts,
+        tables.tags,
         tables.uploadReceipts,
     ]) {
         table.deleteRows(({ userId }) => !tables.users.has(userId));
@@ -60,3 +63,7 @@ export const cascadeDeletes = (tables: Tables): void => {
 export const incrementWorkoutRevision = ({ workouts }: Tables, workoutId: string): void => {
     workouts.updateRow(workoutId, { revision: workouts.getRow(workoutId).revision + 1 });
 };
+
+export const getTagNames = ({ tags }: Tables, { tagIds }: { tagIds: string[] }): string[] => [
+    ...new Set(tagIds.flatMap((tagId) => tags.get(tagId)?.name ?? [])),
+];

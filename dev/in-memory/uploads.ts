@@ -7,7 +7,7 @@ const getReceiptKey = (kioskId: string, uploadId: string): string => `${kioskId}
 export const createUploadRepository = (tables: Tables): UploadRepository => ({
     findUploadState: async ({ kioskId, uploadId, pairingId }) => {
         const row = tables.uploadReceipts.get(getReceiptKey(kioskId, uploadId));
-        const pairing = tables.pairings.get(pairingId);
+        const pairing = tables.pairings.get(pairingId ?? '');
         return {
             receipt: row ? { setId: row.setId, sessionId: row.sessionId } : null,
             pairing: pairing?.kioskId === kioskId ? pairing : null,

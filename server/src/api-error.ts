@@ -11,6 +11,7 @@ const ERROR_DEFAULTS: Record<ErrorCode, [statusCode: number, message: string]> =
     email_taken: [409, 'An account with this email exists'],
     pairing_ended: [409, 'The pairing has ended'],
     not_pt_mode: [409, 'coachNote requires a session whose mode is pt'],
+    coach_note_changed: [409, 'The stored coach note differs from baseCoachNote'],
     expired: [410, 'nonce is unknown, expired or already used'],
     payload_too_large: [413, 'The request body exceeds the size limit of this route'],
     rate_limited: [429, 'Too many requests; retry after the delay in Retry-After'],

@@ -52,6 +52,12 @@ export const createRouteRequests = async (server: TestServer) => {
         'PATCH /pairings/:id': { mode: 'pt', loadKg: 70, exercise: 'deadlift' },
         'PATCH /sessions/:id': { coachNote: 'Knees out' },
         'PATCH /sets/:id': { loadKg: 70, exercise: 'deadlift', isWarmup: true },
+        'PUT /kiosk/health': {
+            version: '1.1.0',
+            queuedSetCount: 0,
+            refusedSetCount: 0,
+            sensorFaults: [],
+        },
         'POST /kiosk/sets': createUpload(pairing.id, {
             recordedAt: getInstant(),
             mode: 'pt',

@@ -1,4 +1,4 @@
-import { getTableName } from 'drizzle-orm';
+import { getTableName, isTable } from 'drizzle-orm';
 import pg from 'pg';
 import { afterAll, beforeAll } from 'vitest';
 
@@ -18,7 +18,9 @@ export interface TestStorage {
     dumpTables(): Promise<Record<string, unknown[]>>;
 }
 
-const TABLE_NAMES = Object.entries(schema).map(([key, table]) => [key, getTableName(table)]);
+const TABLE_NAMES = Object.entries(schema).flatMap(([key, table]) =>
+    isTable(table) ? [[key, getTableName(table)]] : [],
+);
 
 const createEmptyInMemoryStorage = async (): Promise<TestStorage> => {
     const tables = createTables();
@@ -54,7 +56,8 @@ export const setUpStorage = (kind: StorageKind): (() => Promise<TestStorage>) =>
 
     return async () => {
         await client.query(
-            'delete from users; delete from nonces; delete from kiosks; delete from rate_limits',
+            'delete from users; delete from upload_receipts; ' +
+                'delete from nonces; delete from kiosks; delete from rate_limits',
         );
         const columns = TABLE_NAMES.map(
             ([key, name]) => `array(select to_jsonb(${name}) from ${name} order by 1) as "${key}"`,

@@ -1,4 +1,4 @@
-import type { Analysis, RepAnalysis, RepMetrics, RepSpan } from '../contract';
+import type { Analysis, RepAnalysis, RepMetrics, RepSpan, SetMeasurement } from '../contract';
 import type { FrameChannels } from '../frames/channels';
 import { getDisjointFrameRanges, getFrameRange } from '../frames/frame-ranges';
 import { sumValues } from '../statistics';
@@ -7,6 +7,11 @@ import { FLAG_NOTES, getFlags } from './flags';
 import { getPhaseSpan } from './phases';
 import { getShareValue } from './share-metrics';
 import { getLeftShare, getLoadDistribution, type LoadDistribution } from './shares';
+import { getMeanSpeedMps } from './speed';
+
+interface AnalysisOptions extends Pick<SetMeasurement, 'zoneSource' | 'hasSensorFault'> {
+    excludedRepIndexes?: readonly number[];
+}
 
 const getRepDistribution = (channels: FrameChannels, rep: RepSpan): LoadDistribution =>
     getLoadDistribution(channels, [getFrameRange(channels, rep)]);
@@ -41,16 +46,17 @@ const getRepMetrics = (channels: FrameChannels, rep: RepSpan): RepMetrics => {
     };
 };
 
-/** `repBoundaries` must be ordered and must not overlap. The result numbers the reps from 1. */
+/** `repBoundaries` must be ordered and must not overlap. Each rep keeps its `repIndex`. */
 export const analyzeSet = (
     channels: FrameChannels,
     repBoundaries: readonly RepSpan[],
+    { zoneSource, hasSensorFault, excludedRepIndexes = [] }: AnalysisOptions = {},
 ): Analysis => {
-    const reps = repBoundaries.map((rep, index) => ({ ...rep, repIndex: index + 1 }));
+    const reps = repBoundaries.filter(({ repIndex }) => !excludedRepIndexes.includes(repIndex));
     const ranges = getDisjointFrameRanges(channels, reps);
     const distribution = getLoadDistribution(channels, ranges);
     const { meanShares, ...footMetrics } = distribution;
-    const flags = getFlags(distribution);
+    const flags = hasSensorFault ? [] : getFlags(distribution, zoneSource);
     const repMetrics = reps.map((rep) => getRepMetrics(channels, rep));
     const pathLengths = repMetrics.flatMap((rep) => rep.cogPathLength ?? []);
     return {
@@ -62,6 +68,7 @@ export const analyzeSet = (
             ...footMetrics,
             cogPathLength: pathLengths.length === 0 ? null : sumValues(pathLengths),
             ...getCogSpread(channels, ranges),
+            meanSpeedMps: hasSensorFault ? null : getMeanSpeedMps(reps),
             perRep: repMetrics,
         },
     };

@@ -1,4 +1,4 @@
-import type { Flag, Zones } from '../contract';
+import type { Flag, Zones, ZoneSource } from '../contract';
 import type { LoadDistribution } from './shares';
 
 export type ZoneFlag = Exclude<Flag, 'asymmetry'>;
@@ -22,10 +22,15 @@ export const FLAG_NOTES: Record<Flag, string> = {
 const isAbove = (value: number, threshold: number): boolean =>
     value > threshold + THRESHOLD_TOLERANCE;
 
-export const getZoneFlags = ({ toe, heel, inner, outer }: Zones): ZoneFlag[] => {
+export const getZoneFlags = (
+    { toe, heel, inner, outer }: Zones,
+    zoneSource?: ZoneSource | null,
+): ZoneFlag[] => {
     const flags: ZoneFlag[] = [];
     if (isAbove(toe, TOE_SHARE_THRESHOLD)) flags.push('forefootDominant');
     if (isAbove(heel, HEEL_SHARE_THRESHOLD)) flags.push('heelDominant');
+    // A force plate cannot locate a foot's edges.
+    if (zoneSource === 'estimated') return flags;
     if (isAbove(inner - outer, EDGE_DIFFERENCE_THRESHOLD)) flags.push('innerCollapse');
     if (isAbove(outer - inner, EDGE_DIFFERENCE_THRESHOLD)) flags.push('outerRoll');
     return flags;
@@ -35,7 +40,10 @@ export const getZoneFlags = ({ toe, heel, inner, outer }: Zones): ZoneFlag[] => 
 const getAsymmetry = (leftShare: number): number =>
     Math.abs(2 * leftShare - 1) / Math.max(leftShare, 1 - leftShare);
 
-export const getFlags = ({ meanShares, leftShare }: LoadDistribution): Flag[] =>
+export const getFlags = (
+    { meanShares, leftShare }: LoadDistribution,
+    zoneSource?: ZoneSource | null,
+): Flag[] =>
     leftShare !== null && isAbove(getAsymmetry(leftShare), ASYMMETRY_THRESHOLD)
-        ? [...getZoneFlags(meanShares), 'asymmetry']
-        : getZoneFlags(meanShares);
+        ? [...getZoneFlags(meanShares, zoneSource), 'asymmetry']
+        : getZoneFlags(meanShares, zoneSource);

@@ -52,6 +52,7 @@ export const setMetricsSchema = z.object({
     cogRangeX: measurementSchema,
     cogRangeY: measurementSchema,
     cogEllipseArea: measurementSchema,
+    meanSpeedMps: measurementSchema.optional(),
     perRep: z.array(repMetricsSchema),
 });
 export type SetMetrics = z.infer<typeof setMetricsSchema>;
@@ -67,18 +68,23 @@ export const analysisSchema = z
     .meta({ id: 'Analysis' });
 export type Analysis = z.infer<typeof analysisSchema>;
 
+const repValueSchema = z.object({ repIndex: z.int(), value: z.number() });
+
+const repChangeSchema = z.object({
+    metric: z.enum(['leftShare', 'heelShare', 'durationMs']),
+    direction: z.enum(['increase', 'decrease']),
+    first: repValueSchema,
+    last: repValueSchema,
+    repCount: z.int(),
+});
+
 /** The part of an analysis whose size does not depend on the rep count. */
 export const setOverviewSchema = z.object({
     ...analysisSchema.pick({ flags: true, meanShares: true }).shape,
     ...setMetricsSchema.pick({ leftMeanShares: true, rightMeanShares: true, leftShare: true })
         .shape,
+    ascentLeftShare: measurementSchema.default(null),
+    meanSpeedMps: measurementSchema.default(null),
+    repChanges: z.array(repChangeSchema).default([]),
 });
 export type SetOverview = z.infer<typeof setOverviewSchema>;
-
-export const toSetOverview = ({ flags, meanShares, metrics }: Analysis): SetOverview => ({
-    flags,
-    meanShares,
-    leftMeanShares: metrics.leftMeanShares,
-    rightMeanShares: metrics.rightMeanShares,
-    leftShare: metrics.leftShare,
-});

@@ -17,6 +17,7 @@ export const errorCodeSchema = z.enum([
     'expired',
     'pairing_ended',
     'not_pt_mode',
+    'coach_note_changed',
 ]);
 export type ErrorCode = z.infer<typeof errorCodeSchema>;
 

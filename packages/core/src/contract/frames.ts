@@ -1,12 +1,16 @@
 import * as z from 'zod';
 
-import { MAX_FRAME_TIME_MS } from './limits';
+import { MAX_DISPLACEMENT_M, MAX_FRAME_TIME_MS } from './limits';
 
 export const FEET = ['left', 'right'] as const;
 export type Foot = (typeof FEET)[number];
 
 export const ZONE_NAMES = ['toe', 'heel', 'inner', 'outer'] as const;
 export type ZoneName = (typeof ZONE_NAMES)[number];
+
+export const ZONE_SOURCES = ['measured', 'estimated'] as const;
+export const zoneSourceSchema = z.enum(ZONE_SOURCES);
+export type ZoneSource = z.infer<typeof zoneSourceSchema>;
 
 const zoneValueSchema = z.number().min(0).max(1);
 const cogValueSchema = z.number().min(-1).max(1);
@@ -34,5 +38,11 @@ export const repSpanSchema = z.object({
     startT: frameTimeSchema,
     bottomT: frameTimeSchema,
     endT: frameTimeSchema,
+    displacementM: z
+        .number()
+        .min(0)
+        .max(MAX_DISPLACEMENT_M)
+        .nullish()
+        .describe('How far the center of gravity of lifter and bar rose'),
 });
 export type RepSpan = z.infer<typeof repSpanSchema>;

@@ -11,3 +11,4 @@ export * from './pairings';
 export * from './primitives';
 export * from './queries';
 export * from './records';
+export * from './tags';

@@ -1,7 +1,15 @@
 import * as z from 'zod';
 
-import { exerciseSchema, idSchema, instantSchema, loadKgSchema, modeSchema } from './primitives';
+import {
+    exerciseSchema,
+    idSchema,
+    instantSchema,
+    loadKgSchema,
+    modeSchema,
+    utcOffsetMinutesSchema,
+} from './primitives';
 import { trainingSessionSchema } from './records';
+import { tagNamesSchema } from './tags';
 
 export const PAIRING_STATES = ['pending', 'active', 'ended', 'expired'] as const;
 export type PairingState = (typeof PAIRING_STATES)[number];
@@ -18,6 +26,8 @@ export const pairingSchema = z
         mode: modeSchema.nullable(),
         exercise: exerciseSchema.nullable(),
         loadKg: z.number(),
+        isWarmup: z.boolean().default(false),
+        tags: z.array(z.string()).default([]),
         state: z.enum(PAIRING_STATES),
         endReason: z.enum(END_REASONS).nullable(),
         startedAt: instantSchema,
@@ -34,6 +44,7 @@ export const createPairingRequestSchema = z.object({
     nonce: z.string(),
     mode: modeSchema.nullish(),
     loadKg: loadKgSchema.nullish(),
+    utcOffsetMinutes: utcOffsetMinutesSchema.nullish(),
     requestId: idSchema.toLowerCase().nullish(),
 });
 export type CreatePairingRequest = z.infer<typeof createPairingRequestSchema>;
@@ -42,6 +53,9 @@ export const updatePairingRequestSchema = z.object({
     mode: modeSchema.nullish(),
     loadKg: loadKgSchema.nullish(),
     exercise: exerciseSchema.nullish(),
+    isWarmup: z.boolean().nullish().describe('Without it, a change of loadKg clears the mark'),
+    tags: tagNamesSchema.nullish(),
+    utcOffsetMinutes: utcOffsetMinutesSchema.nullish(),
 });
 export type UpdatePairingRequest = z.infer<typeof updatePairingRequestSchema>;
 
@@ -57,5 +71,6 @@ export type KioskConnection = z.infer<typeof kioskConnectionSchema>;
 export const workoutSnapshotSchema = activePairingResponseSchema.extend({
     cursor: z.string(),
     sessions: z.array(trainingSessionSchema),
+    unconfirmedSetCount: z.int().default(0),
 });
 export type WorkoutSnapshot = z.infer<typeof workoutSnapshotSchema>;

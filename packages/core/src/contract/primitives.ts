@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-import { BODY_WEIGHT_RANGE_KG, LOAD_RANGE_KG } from './limits';
+import { BODY_WEIGHT_RANGE_KG, LOAD_RANGE_KG, UTC_OFFSET_RANGE_MINUTES } from './limits';
 
 export const countCodePoints = (text: string): number => Array.from(text).length;
 
@@ -11,6 +11,11 @@ export const bodyWeightKgSchema = z
     .number()
     .min(BODY_WEIGHT_RANGE_KG.min)
     .max(BODY_WEIGHT_RANGE_KG.max);
+export const utcOffsetMinutesSchema = z
+    .int()
+    .min(UTC_OFFSET_RANGE_MINUTES.min)
+    .max(UTC_OFFSET_RANGE_MINUTES.max)
+    .describe('Positive is east of Greenwich');
 
 export const UNITS = ['kg', 'lb'] as const;
 export const unitSchema = z.enum(UNITS);
@@ -28,6 +33,12 @@ export type Exercise = z.infer<typeof exerciseSchema>;
 export const MODES = [...EXERCISES, 'pt'] as const;
 export const modeSchema = z.enum(MODES);
 export type Mode = z.infer<typeof modeSchema>;
+
+/** A client reads a record's exercise or mode as `other` if a newer server added that value. */
+export const recordedExerciseSchema = z.enum([...EXERCISES, 'other']);
+export type RecordedExercise = z.infer<typeof recordedExerciseSchema>;
+export const recordedModeSchema = z.enum([...MODES, 'other']);
+export type RecordedMode = z.infer<typeof recordedModeSchema>;
 
 const hasLoneSurrogate = (text: string): boolean =>
     Array.from(text).some((codePoint) => /^[\ud800-\udfff]$/.test(codePoint));

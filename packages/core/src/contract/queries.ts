@@ -60,6 +60,13 @@ export const setListQuerySchema = z.preprocess(
 );
 export type SetListQuery = z.infer<typeof setListQuerySchema>;
 
+export const endPairingQuerySchema = z.preprocess(
+    omitEmptyValues,
+    z.object({
+        endedAt: instantInputSchema.optional().describe('When it was ended at an offline kiosk'),
+    }),
+);
+
 export const setQuerySchema = z.preprocess(
     omitEmptyValues,
     z.object({ frames: z.enum(['true', 'false']).default('true') }),

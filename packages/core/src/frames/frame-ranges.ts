@@ -1,5 +1,10 @@
 import type { RepSpan } from '../contract';
-import type { FrameChannels } from './channels';
+
+/** The part of `FrameChannels` that locates a frame in time. */
+interface FrameTimes {
+    frameCount: number;
+    t: Int32Array;
+}
 
 /** Frame indices from `start` up to, but not including, `end`. */
 export interface FrameRange {
@@ -10,7 +15,7 @@ export interface FrameRange {
 /** Milliseconds since the start of the set; both ends are included. */
 export type TimeSpan = Pick<RepSpan, 'startT' | 'endT'>;
 
-const countFramesUpTo = ({ t, frameCount }: FrameChannels, timeMs: number): number => {
+const countFramesUpTo = ({ t, frameCount }: FrameTimes, timeMs: number): number => {
     let low = 0;
     let high = frameCount;
     while (low < high) {
@@ -22,17 +27,17 @@ const countFramesUpTo = ({ t, frameCount }: FrameChannels, timeMs: number): numb
 };
 
 /** Returns the index of the last frame at or before `timeMs`, or 0 before the first frame. */
-export const getFrameIndexAt = (channels: FrameChannels, timeMs: number): number =>
+export const getFrameIndexAt = (channels: FrameTimes, timeMs: number): number =>
     Math.max(0, countFramesUpTo(channels, timeMs) - 1);
 
-export const getFrameRange = (channels: FrameChannels, { startT, endT }: TimeSpan): FrameRange => ({
+export const getFrameRange = (channels: FrameTimes, { startT, endT }: TimeSpan): FrameRange => ({
     start: countFramesUpTo(channels, Math.ceil(startT) - 1),
     end: countFramesUpTo(channels, endT),
 });
 
 /** Returns disjoint ranges for ordered `spans`: a frame where two spans touch counts once. */
 export const getDisjointFrameRanges = (
-    channels: FrameChannels,
+    channels: FrameTimes,
     spans: readonly TimeSpan[],
 ): FrameRange[] =>
     spans
@@ -42,7 +47,7 @@ export const getDisjointFrameRanges = (
             end,
         }));
 
-export const getSetSpan = ({ t, frameCount }: FrameChannels): TimeSpan => ({
+export const getSetSpan = ({ t, frameCount }: FrameTimes): TimeSpan => ({
     startT: t[0],
     endT: t[frameCount - 1],
 });

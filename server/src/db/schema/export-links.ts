@@ -1,4 +1,5 @@
-import { pgTable, text, timestamp, uuid } from 'drizzle-orm/pg-core';
+import type { ExportOptions } from '@solemap/core';
+import { json, pgTable, text, timestamp, uuid } from 'drizzle-orm/pg-core';
 
 import { exportFormatEnum } from './columns';
 import { tokenFamilies } from './token-families';
@@ -10,6 +11,7 @@ export const exportLinks = pgTable('export_links', {
         .references(() => tokenFamilies.id, { onDelete: 'cascade' }),
     userId: uuid().notNull(),
     format: exportFormatEnum().notNull(),
+    options: json().$type<ExportOptions>().notNull().default({}),
     expiresAt: timestamp({ withTimezone: true }).notNull(),
 });
 

@@ -7,6 +7,7 @@ export * from './reset-codes';
 export * from './sessions';
 export * from './set-frames';
 export * from './sets';
+export * from './tags';
 export * from './token-families';
 export * from './token-pairs';
 export * from './upload-receipts';

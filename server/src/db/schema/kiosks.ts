@@ -1,4 +1,5 @@
-import { pgTable, text, timestamp, uuid } from 'drizzle-orm/pg-core';
+import type { KioskHealth } from '@solemap/core';
+import { json, pgTable, text, timestamp, uuid } from 'drizzle-orm/pg-core';
 
 export const kiosks = pgTable('kiosks', {
     id: uuid().primaryKey(),
@@ -8,6 +9,8 @@ export const kiosks = pgTable('kiosks', {
     keyHash: text().unique('kiosks_key_unique'),
     createdAt: timestamp({ withTimezone: true }).notNull(),
     lastSeenAt: timestamp({ withTimezone: true }),
+    /** `null` until the kiosk reports it. */
+    health: json().$type<KioskHealth>(),
 });
 
 export type KioskRow = typeof kiosks.$inferSelect;

@@ -1,8 +1,10 @@
 import { sql } from 'drizzle-orm';
 import {
     bigint,
+    boolean,
     doublePrecision,
     index,
+    integer,
     pgTable,
     timestamp,
     uniqueIndex,
@@ -33,6 +35,11 @@ export const pairings = pgTable(
         mode: modeEnum(),
         exercise: exerciseEnum(),
         loadKg: doublePrecision().notNull(),
+        isWarmup: boolean().notNull().default(false),
+        tagIds: uuid().array().notNull().default([]),
+        utcOffsetMinutes: integer(),
+        /** Follows the profile's value while the pairing is open. */
+        bodyWeightKg: doublePrecision(),
         startedAt: timestamp({ withTimezone: true }).notNull(),
         lastHeartbeatAt: timestamp({ withTimezone: true }).notNull(),
         lastPhoneHeartbeatAt: timestamp({ withTimezone: true }).notNull(),
@@ -56,3 +63,4 @@ export const pairings = pgTable(
 );
 
 export type PairingRow = typeof pairings.$inferSelect;
+export type PairingTimes = Pick<PairingRow, 'endedAt' | 'lastHeartbeatAt'>;

@@ -1,5 +1,6 @@
+import type { Focus } from '@solemap/core';
 import { sql } from 'drizzle-orm';
-import { doublePrecision, index, pgTable, text, timestamp, uuid } from 'drizzle-orm/pg-core';
+import { doublePrecision, index, json, pgTable, text, timestamp, uuid } from 'drizzle-orm/pg-core';
 
 import { unitEnum } from './columns';
 
@@ -13,6 +14,7 @@ export const users = pgTable(
         displayName: text(),
         unit: unitEnum().notNull(),
         bodyWeightKg: doublePrecision(),
+        focus: json().$type<Focus>(),
         createdAt: timestamp({ withTimezone: true }).notNull(),
         deletionRequestedAt: timestamp({ withTimezone: true }),
     },

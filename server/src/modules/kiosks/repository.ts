@@ -1,3 +1,4 @@
+import type { KioskHealth } from '@solemap/core';
 import { eq, inArray, sql } from 'drizzle-orm';
 
 import { createBatchLoader, createBatchLookup } from '../../db/batch-lookup';
@@ -13,6 +14,7 @@ export interface KioskRepository {
     setKeyHash(kioskId: string, keyHash: string | null): Promise<KioskRow | undefined>;
     /** Skips a locked kiosk instead of waiting. Concurrent calls store the last one's `now`. */
     setLastSeenAt(kioskId: string, now: Date): Promise<void>;
+    setHealth(kioskId: string, health: KioskHealth): Promise<void>;
     insertNonce(nonce: NonceRow): Promise<void>;
     /** Returns the deleted row. */
     deleteNonce(nonceHash: string): Promise<NonceRow | undefined>;
@@ -77,6 +79,9 @@ export const createKioskRepository = (db: Database): KioskRepository => {
                 .returning()
                 .then(getFirstRow),
         setLastSeenAt: (kioskId, now) => getLastSeenLoader().load({ kioskId, now }),
+        setHealth: async (kioskId, health) => {
+            await db.update(kiosks).set({ health }).where(eq(kiosks.id, kioskId));
+        },
         insertNonce: async (nonce) => {
             await getNonceStatement().execute(nonce);
         },

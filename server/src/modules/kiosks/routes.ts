@@ -1,4 +1,4 @@
-import { kioskNonceSchema, kioskStatusSchema } from '@solemap/core';
+import { kioskHealthSchema, kioskNonceSchema, kioskStatusSchema } from '@solemap/core';
 
 import {
     describeError,
@@ -12,6 +12,20 @@ export const kioskRoutes: RoutePlugin = async (app, { services: { kiosks, pairin
         '/kiosk/nonces',
         { schema: { summary: 'Create a pairing nonce', response: { 201: kioskNonceSchema } } },
         async ({ kioskId }, reply) => reply.code(201).send(await kiosks.createNonce(kioskId)),
+    );
+
+    app.put(
+        '/kiosk/health',
+        {
+            config: { isPolled: true },
+            schema: {
+                summary: "Report the kiosk's version, queue and sensor faults",
+                body: kioskHealthSchema,
+                response: { 204: emptyResponseSchema },
+            },
+        },
+        async ({ kioskId, body }, reply) =>
+            reply.code(204).send(await kiosks.storeHealth(kioskId, body)),
     );
 
     app.get(

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { createQrPayload, type KioskNonce } from '@solemap/core';
+import { createQrPayload, type KioskHealth, type KioskNonce } from '@solemap/core';
 
 import { ApiError } from '../../api-error';
 import type { KioskRow } from '../../db/schema';
@@ -12,14 +12,15 @@ import { endPairing } from '../pairings/lifecycle';
 const NONCE_LIFETIME_MS = 60 * SECOND_MS;
 
 /** The minimum interval between two writes of a kiosk's `lastSeenAt`. */
-export const LAST_SEEN_RESOLUTION_MS = 15 * SECOND_MS;
+const LAST_SEEN_RESOLUTION_MS = 15 * SECOND_MS;
+const OFFLINE_TIMEOUT_MS = 2 * LAST_SEEN_RESOLUTION_MS;
 
 export interface KioskCredentials {
     id: string;
     key: string;
 }
 
-type KioskSummary = Omit<KioskRow, 'keyHash'> & { isRevoked: boolean };
+type KioskSummary = Omit<KioskRow, 'keyHash'> & { isRevoked: boolean; isOnline: boolean };
 
 export interface KioskService {
     createKiosk(details: Pick<KioskRow, 'name' | 'location'>): Promise<KioskCredentials>;
@@ -30,7 +31,11 @@ export interface KioskService {
     /** Returns the id of the kiosk that has `key`. */
     authenticateKiosk(key: string): Promise<string>;
     createNonce(kioskId: string): Promise<KioskNonce>;
+    storeHealth(kioskId: string, health: KioskHealth): Promise<void>;
 }
+
+export const isKioskOnline = ({ lastSeenAt }: Pick<KioskRow, 'lastSeenAt'>, now: Date): boolean =>
+    lastSeenAt !== null && getElapsedMs(lastSeenAt, now) < OFFLINE_TIMEOUT_MS;
 
 const setKeyHash = async (
     { kiosks }: Repositories,
@@ -58,18 +63,24 @@ export const createKioskService = ({
             keyHash: hashText(key),
             createdAt: clock.now(),
             lastSeenAt: null,
+            health: null,
         });
         return { id, key };
     },
 
     listKiosks: async () => {
         const rows = await repositories.kiosks.listKiosks();
-        return rows.map(({ keyHash, ...kiosk }) => ({ ...kiosk, isRevoked: keyHash === null }));
+        return rows.map(({ keyHash, ...kiosk }) => ({
+            ...kiosk,
+            isRevoked: keyHash === null,
+            isOnline: isKioskOnline(kiosk, clock.now()),
+        }));
     },
 
     rotateKey: async (kioskId) => {
         const key = generateSecret();
         await setKeyHash(repositories, kioskId, hashText(key));
+        changeNotifier.publishChange(kioskId);
         return { id: kioskId, key };
     },
 
@@ -80,6 +91,7 @@ export const createKioskService = ({
             if (pairing) await endPairing(transaction, pairing, 'kiosk', clock.now());
             return pairing?.userId;
         });
+        changeNotifier.publishChange(kioskId);
         if (userId) changeNotifier.publishChange(userId);
     },
 
@@ -99,4 +111,6 @@ export const createKioskService = ({
         await repositories.kiosks.insertNonce({ nonceHash: hashText(nonce), kioskId, expiresAt });
         return { nonce, qrPayload: createQrPayload(nonce), expiresAt: expiresAt.toISOString() };
     },
+
+    storeHealth: (kioskId, health) => repositories.kiosks.setHealth(kioskId, health),
 });

@@ -7,7 +7,7 @@ import {
     type PairingState,
 } from '@solemap/core';
 
-import type { PairingRow } from '../../db/schema';
+import type { PairingRow, PairingTimes } from '../../db/schema';
 import type { Repositories } from '../../dependencies';
 import { addMs, getElapsedMs, HOUR_MS, MINUTE_MS, SECOND_MS } from '../../time';
 import type { PairingRecord } from './repository';
@@ -16,8 +16,6 @@ const HEARTBEAT_TIMEOUT_MS = PAIRING_TIMEOUT_MINUTES * MINUTE_MS;
 const HEARTBEAT_WRITE_INTERVAL_MS = 30 * SECOND_MS;
 /** Bounds how long other people on the platform can keep a forgotten pairing open. */
 const KIOSK_HEARTBEAT_WINDOW_MS = HOUR_MS;
-
-export type PairingTimes = Pick<PairingRow, 'endedAt' | 'lastHeartbeatAt'>;
 
 /** Returns when the pairing ended or expired, or `null` if it is open at `now`. */
 export const getEndedAt = (pairing: PairingTimes, now: Date): Date | null => {
@@ -46,6 +44,8 @@ export const toPairing = (record: Omit<PairingRecord, 'sequence'>, now: Date): P
         mode: record.mode,
         exercise: record.exercise,
         loadKg: record.loadKg,
+        isWarmup: record.isWarmup,
+        tags: record.tags,
         state,
         endReason: state === 'expired' ? 'timeout' : record.endReason,
         startedAt: record.startedAt.toISOString(),

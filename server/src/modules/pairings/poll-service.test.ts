@@ -50,6 +50,7 @@ describe.each(STORAGE_KINDS)('the workout poll on %s storage', (kind) => {
         const { user } = await startServer();
         expect(await user.pollWorkout()).toEqual({
             cursor: expect.any(String),
+            unconfirmedSetCount: 0,
             pairing: null,
             sessions: [],
         });

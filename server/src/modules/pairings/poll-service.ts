@@ -36,7 +36,7 @@ export const createPollService = ({
         const record = latest && (await recordPhoneHeartbeat(repositories, latest, now));
         const cursor = createCursor(record, now);
         if (cursor === since) return null;
-        if (!record) return { cursor, pairing: null, sessions: [] };
+        if (!record) return { cursor, pairing: null, sessions: [], unconfirmedSetCount: 0 };
 
         // Sessions are read after the cursor, so a write in between is sent twice and never missed.
         const sessions = await repositories.sessions.listWorkoutSessions(userId, record.workoutId);
@@ -44,6 +44,7 @@ export const createPollService = ({
             cursor,
             pairing: toPairing(record, now),
             sessions: toTrainingSessions(sessions, now),
+            unconfirmedSetCount: 0,
         };
     };
 

@@ -1,21 +1,23 @@
 import { and, desc, eq, getTableColumns, gt, isNull, or, type SQL, sql } from 'drizzle-orm';
 
 import { createBatchLookup } from '../../db/batch-lookup';
+import { selectTagNames } from '../../db/columns';
 import { type Database, getFirstRow, prepareLazily } from '../../db/database';
 import {
     type KioskRow,
     kiosks,
     type PairingRow,
     pairings,
+    type UserRow,
     users,
     type WorkoutRow,
     workouts,
 } from '../../db/schema';
 
 export type PairingOwner = { userId: string } | { kioskId: string };
-export type PairingRecord = PairingRow & { kioskName: string };
+export type PairingRecord = PairingRow & { kioskName: string; tags: string[] };
 export type LatestPairingRecord = PairingRecord & { workoutRevision: number };
-type KioskPairingRecord = PairingRow & { displayName: string | null };
+type KioskPairingRecord = PairingRow & Pick<UserRow, 'displayName' | 'unit'>;
 
 /** An "unended" pairing has no stored `endedAt`. It may have expired all the same. */
 export interface PairingRepository {
@@ -40,7 +42,11 @@ export interface PairingRepository {
 }
 
 const pairingColumns = getTableColumns(pairings);
-const recordColumns = { ...pairingColumns, kioskName: kiosks.name };
+const recordColumns = {
+    ...pairingColumns,
+    kioskName: kiosks.name,
+    tags: selectTagNames(pairings.tagIds).as('tags'),
+};
 const isPairingKiosk = eq(kiosks.id, pairings.kioskId);
 const isUnended = isNull(pairings.endedAt);
 
@@ -154,7 +160,7 @@ export const createPairingRepository = (db: Database): PairingRepository => {
             keyType: 'uuid',
             selectRow: (kioskId) =>
                 db
-                    .select({ ...pairingColumns, displayName: users.displayName })
+                    .select({ ...pairingColumns, displayName: users.displayName, unit: users.unit })
                     .from(pairings)
                     .innerJoin(users, eq(users.id, pairings.userId))
                     .where(and(eq(pairings.kioskId, kioskId), isUnended))

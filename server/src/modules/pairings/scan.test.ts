@@ -27,6 +27,8 @@ describe.each(STORAGE_KINDS)('scanning on %s storage', (kind) => {
         expect(body).toEqual({
             id: expect.any(String),
             userId: user.id,
+            isWarmup: false,
+            tags: [],
             kioskId: kiosk.id,
             kioskName: 'Rack 1',
             mode: null,

@@ -58,7 +58,7 @@ export const applyScan = async (
     transaction: Transaction,
     clock: Clock,
     principal: Principal,
-    { nonce, mode, loadKg, requestId }: CreatePairingRequest,
+    { nonce, mode, loadKg, utcOffsetMinutes, requestId }: CreatePairingRequest,
 ): Promise<ScanResult | null> => {
     const { userId, familyId } = principal;
     await lockPrincipal(transaction, principal);
@@ -95,6 +95,10 @@ export const applyScan = async (
         mode: mode ?? null,
         exercise: mode ? resolveExercise(mode) : null,
         loadKg: loadKg ?? 0,
+        isWarmup: false,
+        tagIds: [],
+        utcOffsetMinutes: utcOffsetMinutes ?? null,
+        bodyWeightKg: (await transaction.users.findUser(userId))?.bodyWeightKg ?? null,
         startedAt: now,
         lastHeartbeatAt: now,
         lastPhoneHeartbeatAt: now,
@@ -104,7 +108,7 @@ export const applyScan = async (
     };
     await transaction.pairings.insertPairing(row);
     return {
-        pairing: toPairing({ ...row, kioskName: kiosk.name }, now),
+        pairing: toPairing({ ...row, kioskName: kiosk.name, tags: [] }, now),
         affectedUserIds: new Set([userId, ...conflicts.map((conflict) => conflict.userId)]),
     };
 };

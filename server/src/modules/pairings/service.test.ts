@@ -35,6 +35,7 @@ describe.each(STORAGE_KINDS)('pairings on %s storage', (kind) => {
         expect((await kiosk.get('/kiosk/pairing')).body).toEqual({
             serverTime: getInstant(),
             pairing: {
+                unit: 'kg',
                 id,
                 state: 'active',
                 mode: 'squat',

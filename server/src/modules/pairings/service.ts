@@ -10,7 +10,7 @@ import { ApiError, requireFound } from '../../api-error';
 import type { Dependencies } from '../../dependencies';
 import { getElapsedMs, SECOND_MS } from '../../time';
 import type { Principal } from '../accounts/token-service';
-import { LAST_SEEN_RESOLUTION_MS } from '../kiosks/service';
+import { isKioskOnline } from '../kiosks/service';
 import {
     endPairing,
     getEndedAt,
@@ -22,8 +22,7 @@ import {
 import type { PairingOwner } from './repository';
 import { applyScan } from './scan';
 
-const KIOSK_OFFLINE_TIMEOUT_MS = 2 * LAST_SEEN_RESOLUTION_MS;
-/** Shorter, because a kiosk that has not read its pairing records nothing for it. */
+/** An online kiosk reads a change well within this time. */
 const KIOSK_READ_TIMEOUT_MS = 5 * SECOND_MS;
 
 interface PairingService {
@@ -90,7 +89,7 @@ export const createPairingService = ({
             await repositories.pairings.findPairedKiosk(userId, pairingId),
         );
         const now = clock.now();
-        const isSeen = !!lastSeenAt && getElapsedMs(lastSeenAt, now) < KIOSK_OFFLINE_TIMEOUT_MS;
+        const isSeen = isKioskOnline({ lastSeenAt }, now);
         const isReadOverdue =
             !!unreadSince && getElapsedMs(unreadSince, now) >= KIOSK_READ_TIMEOUT_MS;
         return { isOnline: isSeen && !isReadOverdue, hasReadPairing: !unreadSince };
@@ -117,10 +116,10 @@ export const createPairingService = ({
         const serverTime = now.toISOString();
         if (!record || getEndedAt(record, now)) return { serverTime, pairing: null };
 
-        const { id, mode, exercise, loadKg } = record;
+        const { id, mode, exercise, loadKg, unit } = record;
         const state = getPairingState(record, now);
         const displayName = record.displayName || null;
-        return { serverTime, pairing: { id, state, mode, exercise, loadKg, displayName } };
+        return { serverTime, pairing: { id, state, mode, exercise, loadKg, displayName, unit } };
     },
 
     receiveKioskHeartbeat: async (kioskId, pairingId) => {

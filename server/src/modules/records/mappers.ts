@@ -2,6 +2,7 @@ import {
     FRAME_RATE_HZ,
     getSetVolumeKg,
     type SetSummary,
+    toSetBase,
     type TrainingSession,
 } from '@solemap/core';
 
@@ -11,13 +12,7 @@ import type { SetRecord } from './set-repository';
 
 export const toTrainingSession = (record: SessionRecord, now: Date): TrainingSession => {
     const sets = record.sets.map((set, offset) => ({
-        id: set.id,
-        index: offset + 1,
-        loadKg: set.loadKg,
-        reps: set.reps,
-        recordedAt: set.recordedAt.toISOString(),
-        exercise: set.exercise,
-        isWarmup: set.isWarmup,
+        ...toSetBase({ ...set, index: offset + 1, recordedAt: set.recordedAt.toISOString() }),
         ...set.overview,
     }));
     return {
@@ -43,16 +38,10 @@ export const toTrainingSessions = (records: SessionRecord[], now: Date): Trainin
         .reverse();
 
 export const toSetSummary = (record: SetRecord): SetSummary => ({
-    id: record.id,
+    ...toSetBase({ ...record, recordedAt: record.recordedAt.toISOString() }),
     sessionId: record.sessionId,
     userId: record.userId,
-    index: record.index,
-    loadKg: record.loadKg,
-    reps: record.reps,
     volumeKg: getSetVolumeKg(record),
-    recordedAt: record.recordedAt.toISOString(),
-    exercise: record.exercise,
-    isWarmup: record.isWarmup,
     frameRateHz: FRAME_RATE_HZ,
     repBoundaries: record.repBoundaries,
     analysis: record.analysis,

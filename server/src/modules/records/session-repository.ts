@@ -1,3 +1,4 @@
+import { SET_BASE_FIELDS, type SetBase } from '@solemap/core';
 import {
     and,
     desc,
@@ -12,14 +13,21 @@ import {
     type SQLWrapper,
 } from 'drizzle-orm';
 
+import { selectTagNames } from '../../db/columns';
 import { type Database, getFirstRow, prepareLazily } from '../../db/database';
-import { kiosks, pairings, type SessionRow, sessions, type SetRow, sets } from '../../db/schema';
-import type { PairingTimes } from '../pairings/lifecycle';
+import {
+    kiosks,
+    pairings,
+    type PairingTimes,
+    type SessionRow,
+    sessions,
+    type SetRow,
+    sets,
+} from '../../db/schema';
 
-type EmbeddedSet = Pick<
-    SetRow,
-    'id' | 'recordedAt' | 'exercise' | 'loadKg' | 'reps' | 'isWarmup' | 'overview'
->;
+type DerivedField = 'index' | 'tags';
+type StoredField = Exclude<keyof SetBase, DerivedField>;
+type EmbeddedSet = Pick<SetRow, StoredField | 'overview'> & Pick<SetBase, 'tags'>;
 
 export interface SessionRecord extends SessionRow {
     kioskName: string;
@@ -44,13 +52,19 @@ interface SessionStatement {
     execute(values: { userId: string; [name: string]: unknown }): Promise<SessionRecord[]>;
 }
 
+const storedFields = SET_BASE_FIELDS.filter(
+    (field): field is StoredField => field !== 'index' && field !== 'tags',
+);
+const embeddedColumns = [...storedFields, 'overview' as const].map(
+    (field) => sql`${sets[field]} as ${sql.identifier(field)}`,
+);
+
 const embeddedSets = sql`(
-    select json_agg(json_build_object(
-        'id', ${sets.id}, 'recordedAt', ${sets.recordedAt}, 'exercise', ${sets.exercise},
-        'loadKg', ${sets.loadKg}, 'reps', ${sets.reps}, 'isWarmup', ${sets.isWarmup},
-        'overview', ${sets.overview}
-    ) order by ${sets.recordedAt}, ${sets.sequence})
-    from ${sets} where ${sets.sessionId} = ${sessions.id}
+    select json_agg(embedded order by ${sets.recordedAt}, ${sets.sequence})
+    from ${sets}, lateral (
+        select ${sql.join(embeddedColumns, sql`, `)}, ${selectTagNames(sets.tagIds)} as tags
+    ) as embedded
+    where ${sets.sessionId} = ${sessions.id}
 )`.mapWith((rows: (Omit<EmbeddedSet, 'recordedAt'> & { recordedAt: string })[]) =>
     rows.map((row) => ({ ...row, recordedAt: new Date(row.recordedAt) })),
 );

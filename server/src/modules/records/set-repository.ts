@@ -1,4 +1,4 @@
-import type { SetListQuery, UpdateSetRequest } from '@solemap/core';
+import type { SetListQuery } from '@solemap/core';
 import {
     and,
     count,
@@ -11,11 +11,14 @@ import {
 } from 'drizzle-orm';
 import { alias, QueryBuilder } from 'drizzle-orm/pg-core';
 
+import { selectTagNames } from '../../db/columns';
 import { type Database, getFirstRow, prepareLazily } from '../../db/database';
-import { sessions, setFrames, type SetRow, sets } from '../../db/schema';
+import { sessions, type SetContent, setFrames, type SetRow, sets } from '../../db/schema';
+
+export type TaggedSetRow = SetRow & { tags: string[] };
 
 /** `index` is the set's position in its session, from 1. */
-export type SetRecord = SetRow & { index: number };
+export type SetRecord = TaggedSetRow & { index: number };
 
 export interface SetRepository {
     findSet(
@@ -23,11 +26,11 @@ export interface SetRepository {
         setId: string,
     ): Promise<(SetRecord & { workoutId: string }) | undefined>;
     /** By `recordedAt`, then arrival. */
-    listSessionSets(userId: string, sessionId: string): Promise<SetRow[]>;
+    listSessionSets(userId: string, sessionId: string): Promise<TaggedSetRow[]>;
     /** Newest first. */
     listRecentSets(userId: string, query: SetListQuery): Promise<SetRecord[]>;
     findCompressedFrames(userId: string, setId: string): Promise<Buffer | undefined>;
-    updateSet(userId: string, setId: string, changes: UpdateSetRequest): Promise<void>;
+    updateSet(userId: string, setId: string, changes: Partial<SetContent>): Promise<void>;
     deleteSet(userId: string, setId: string): Promise<void>;
 }
 
@@ -41,7 +44,8 @@ const indexQuery = new QueryBuilder()
             sql`(${siblings.recordedAt}, ${siblings.sequence}) <= (${sets.recordedAt}, ${sets.sequence})`,
         ),
     );
-const recordColumns = { ...getTableColumns(sets), index: sql`${indexQuery}`.mapWith(Number) };
+export const taggedSetColumns = { ...getTableColumns(sets), tags: selectTagNames(sets.tagIds) };
+const recordColumns = { ...taggedSetColumns, index: sql`${indexQuery}`.mapWith(Number) };
 
 const isUserSet = (userId: string | Placeholder, setId: string | Placeholder): SQL | undefined =>
     and(eq(sets.userId, userId), eq(sets.id, setId));
@@ -72,7 +76,7 @@ export const createSetRepository = (db: Database): SetRepository => {
         findSet: (userId, setId) => getSetStatement().execute({ userId, setId }).then(getFirstRow),
         listSessionSets: (userId, sessionId) =>
             db
-                .select()
+                .select(taggedSetColumns)
                 .from(sets)
                 .where(and(eq(sets.userId, userId), eq(sets.sessionId, sessionId)))
                 .orderBy(sets.recordedAt, sets.sequence),

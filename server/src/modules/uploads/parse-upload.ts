@@ -56,18 +56,25 @@ export const parseUpload = (body: unknown): ParsedUpload => {
 
     return {
         uploadId: body.uploadId.toLowerCase(),
-        pairingId: body.pairingId.toLowerCase(),
+        pairingId: body.pairingId?.toLowerCase() ?? null,
         recordedAt: body.recordedAt,
         mode: body.mode,
         exercise: body.exercise,
         loadKg: body.loadKg,
         reps: body.reps,
-        repBoundaries: body.repBoundaries.map(({ startT, bottomT, endT }, offset) => ({
-            repIndex: offset + 1,
-            startT,
-            bottomT,
-            endT,
-        })),
+        zoneSource: body.zoneSource,
+        hasSensorFault: body.hasSensorFault,
+        systemMassKg: body.systemMassKg,
+        bodyMassKg: body.bodyMassKg,
+        repBoundaries: body.repBoundaries.map(
+            ({ startT, bottomT, endT, displacementM }, offset) => ({
+                repIndex: offset + 1,
+                startT,
+                bottomT,
+                endT,
+                displacementM: displacementM ?? undefined,
+            }),
+        ),
         channels: toFrameChannels(body.frames),
     };
 };

@@ -1,6 +1,7 @@
 import type { UploadReceipt } from '@solemap/core';
 import { and, eq, sql } from 'drizzle-orm';
 
+import { createPlaceholders } from '../../db/columns';
 import { type Database, getFirstRow, prepareLazily } from '../../db/database';
 import { isUniqueViolation } from '../../db/errors';
 import {
@@ -9,6 +10,7 @@ import {
     pairings,
     type SessionRow,
     sessions,
+    setContentColumns,
     setFrames,
     type SetFramesRow,
     type SetRow,
@@ -25,7 +27,7 @@ type NewSet = Omit<SetRow, 'id' | 'sequence' | 'sessionId'> &
         newSessionId: string;
     };
 
-type UploadIds = Record<'kioskId' | 'uploadId' | 'pairingId', string>;
+type UploadIds = { kioskId: string; uploadId: string; pairingId: string | null };
 
 interface UploadState {
     receipt: UploadReceipt | null;
@@ -96,14 +98,7 @@ export const createUploadRepository = (db: Database): UploadRepository => {
                 id: setId,
                 userId,
                 sessionId,
-                recordedAt: sql.placeholder('recordedAt'),
-                exercise: sql.placeholder('exercise'),
-                loadKg: sql.placeholder('loadKg'),
-                reps: sql.placeholder('reps'),
-                isWarmup: sql.placeholder('isWarmup'),
-                overview: sql.placeholder('overview'),
-                repBoundaries: sql.placeholder('repBoundaries'),
-                analysis: sql.placeholder('analysis'),
+                ...createPlaceholders(setContentColumns),
             }),
         );
         const compressedFrames = sql.placeholder('compressedFrames');

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { analyzeSet, toSetOverview, type UploadReceipt } from '@solemap/core';
 
 import { ApiError, requireFound } from '../../api-error';
+import { OVERVIEW_VERSION } from '../../db/schema';
 import type { Dependencies } from '../../dependencies';
 import { recordKioskHeartbeat, resolveExercise } from '../pairings/lifecycle';
 import { compressFrames } from '../records/compressed-frames';
@@ -42,7 +43,8 @@ export const createUploadService = ({
         await recordKioskHeartbeat(repositories, pairing, now);
 
         const mode = upload.mode ?? pairing.mode;
-        const analysis = analyzeSet(channels, repBoundaries);
+        const analysis = analyzeSet(channels, repBoundaries, upload);
+        const lifterKg = upload.bodyMassKg ?? pairing.bodyWeightKg;
         const receipt = await uploads.insertSet({
             setId: randomUUID(),
             newSessionId: randomUUID(),
@@ -54,7 +56,21 @@ export const createUploadService = ({
             exercise: resolveExercise(mode, upload.exercise ?? pairing.exercise),
             loadKg: upload.loadKg ?? pairing.loadKg,
             reps: upload.reps,
-            isWarmup: false,
+            isWarmup: pairing.isWarmup,
+            tagIds: pairing.tagIds,
+            utcOffsetMinutes: pairing.utcOffsetMinutes,
+            zoneSource: upload.zoneSource ?? 'measured',
+            hasSensorFault: upload.hasSensorFault ?? false,
+            systemMassKg: upload.systemMassKg ?? null,
+            bodyMassKg: upload.bodyMassKg ?? null,
+            measuredLoadKg:
+                upload.systemMassKg && lifterKg && !upload.hasSensorFault
+                    ? Math.max(0, upload.systemMassKg - lifterKg)
+                    : null,
+            isExcludedFromTrends: false,
+            excludedRepIndexes: [],
+            missedRepCount: 0,
+            overviewVersion: OVERVIEW_VERSION,
             recordedAt,
             repBoundaries,
             analysis,
