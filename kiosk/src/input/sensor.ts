@@ -1,7 +1,7 @@
 export type SensorEvent =
     /** Also signals that an interrupted sensor is back. */
     | { type: 'data'; chunk: Uint8Array }
-    /** Emitted once per outage. `message` is for the log. */
+    /** Emitted when an outage starts or its reason changes. `message` is for the log. */
     | { type: 'interrupted'; reason: 'disconnected' | 'silent'; message: string }
     /** A pipe or a file is exhausted. A serial port never ends. */
     | { type: 'ended' };

@@ -1,0 +1,70 @@
+import type { Platform } from '../platform/platform';
+import { getMirrorIndexes } from '../platform/sensor-position';
+import { createFaultMonitor, type SensorFault } from './fault-monitor';
+import { createGlitchFilter } from './glitch-filter';
+import { createResampler } from './resampler';
+import { createTare, MIN_OCCUPIED_N } from './tare';
+
+const MAX_FLIGHT_MS = 900;
+
+export interface ForceFrame {
+    timeMs: number;
+    /** Tared, in the order of `platform.sensors`. The array is reused. */
+    forcesN: Float64Array;
+    isOccupied: boolean;
+    hasFault: boolean;
+}
+
+interface ForceStageOptions {
+    platform: Platform;
+    onFrame: (frame: ForceFrame) => void;
+    onFaultsChange: (faults: SensorFault[]) => void;
+}
+
+interface ForceStage {
+    pushSample: (timeMs: number, values: number[]) => void;
+    /** Emits what is buffered. The next sample need not continue the last. */
+    flush: () => void;
+}
+
+/** Turns raw samples into checked and tared newtons at 50 Hz. */
+export const createForceStage = ({
+    platform,
+    onFrame,
+    onFaultsChange,
+}: ForceStageOptions): ForceStage => {
+    const sensorCount = platform.sensors.length;
+    const mirrorIndexes = getMirrorIndexes(platform);
+    const faultMonitor = createFaultMonitor(platform, onFaultsChange);
+    const tare = createTare(sensorCount);
+    const forcesN = new Float64Array(sensorCount);
+    let loadedAtMs = -Infinity;
+
+    const resampler = createResampler(sensorCount, (timeMs, untaredN) => {
+        let totalN = 0;
+        let hasFault = false;
+        for (let index = 0; index < sensorCount; index++) {
+            // The other foot's sensor replaces an unusable one, which keeps the reps detectable.
+            const isUsable = Number.isFinite(untaredN[index]);
+            const sourceIndex = isUsable ? index : mirrorIndexes[index];
+            forcesN[index] = untaredN[sourceIndex] - tare.offsetsN[sourceIndex] || 0;
+            totalN += forcesN[index];
+            hasFault ||= !isUsable && faultMonitor.hasFault();
+        }
+        tare.pushFrame(untaredN, totalN);
+        if (totalN >= MIN_OCCUPIED_N) loadedAtMs = timeMs;
+        onFrame({ timeMs, forcesN, isOccupied: timeMs - loadedAtMs <= MAX_FLIGHT_MS, hasFault });
+    });
+
+    const glitchFilter = createGlitchFilter(platform.sensors, (timeMs, values) =>
+        resampler.pushSample(timeMs, faultMonitor.convertSample(timeMs, values)),
+    );
+
+    return {
+        pushSample: glitchFilter.pushSample,
+        flush: () => {
+            glitchFilter.flush();
+            resampler.reset();
+        },
+    };
+};

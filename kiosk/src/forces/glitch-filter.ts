@@ -1,0 +1,69 @@
+import type { PlatformSensor } from '../platform/platform';
+import { isBusErrorValue, isConverterLimit } from './raw-values';
+
+const MIN_SPIKE_N = 15;
+/** After a real impact the force does not return to its previous value within one sample. */
+const MIN_SPIKE_TO_TREND_RATIO = 4;
+
+interface GlitchFilter {
+    pushSample: (timeMs: number, values: number[]) => void;
+    /** Emits the delayed sample and forgets the history. */
+    flush: () => void;
+}
+
+const isErrorValue = (value: number): boolean => isConverterLimit(value) || isBusErrorValue(value);
+
+/** `previous` and `next` are undefined at the ends of the input. */
+const repairValue = (
+    previous: number | undefined,
+    value: number,
+    next: number | undefined,
+    minSpike: number,
+): number => {
+    if (value === previous || value === next) return value;
+    if (previous === undefined || next === undefined) {
+        return isErrorValue(value) ? (previous ?? next ?? value) : value;
+    }
+    if (isErrorValue(value) && (isErrorValue(previous) || isErrorValue(next))) return previous;
+    const mean = (previous + next) / 2;
+    const threshold = Math.max(minSpike, MIN_SPIKE_TO_TREND_RATIO * Math.abs(next - previous));
+    return isErrorValue(value) || Math.abs(value - mean) > threshold ? mean : value;
+};
+
+/**
+ * Replaces a value that is wrong for one sample, such as a failed conversion or a number that lost
+ * digits, by the mean of its neighbors. It delays the samples by one, and modifies them in place.
+ */
+export const createGlitchFilter = (
+    sensors: PlatformSensor[],
+    onSample: (timeMs: number, values: readonly number[]) => void,
+): GlitchFilter => {
+    const minSpikes = sensors.map(({ newtonsPerUnit }) => MIN_SPIKE_N / Math.abs(newtonsPerUnit));
+    let previous: number[] | undefined;
+    let current: number[] | undefined;
+    let currentTimeMs = 0;
+
+    const advance = (next: number[] | undefined): void => {
+        if (current) {
+            for (let index = 0; index < current.length; index++) {
+                current[index] = repairValue(
+                    previous?.[index],
+                    current[index],
+                    next?.[index],
+                    minSpikes[index],
+                );
+            }
+            onSample(currentTimeMs, current);
+        }
+        previous = next && current;
+        current = next;
+    };
+
+    return {
+        pushSample: (timeMs, values) => {
+            advance(values);
+            currentTimeMs = timeMs;
+        },
+        flush: () => advance(undefined),
+    };
+};

@@ -1,0 +1,15 @@
+export type InputProblem =
+    | { kind: 'rateTooLow'; rateHz: number; minRateHz: number }
+    | { kind: 'rateTooHigh'; rateHz: number; maxRateHz: number }
+    | { kind: 'noSamples'; cause: string };
+
+export const describeInputProblem = (problem: InputProblem): string => {
+    switch (problem.kind) {
+        case 'rateTooLow':
+            return `The input has ${problem.rateHz} samples a second, but at least ${problem.minRateHz} are needed. Raise the board's rate (an HX711 sends 80 with its RATE pin high), or correct time.unit in the platform file.`;
+        case 'rateTooHigh':
+            return `The input has ${problem.rateHz} samples a second, but at most ${problem.maxRateHz} are supported. Lower the board's rate, or correct time.column and time.unit in the platform file.`;
+        case 'noSamples':
+            return `No samples found: ${problem.cause}.`;
+    }
+};

@@ -1,0 +1,58 @@
+import { MS_PER_TIME_UNIT, type PlatformTime, SAMPLE_RATE_RANGE_HZ } from '../platform/platform';
+
+/** The longest interval between two samples that is bridged by interpolation. */
+export const MAX_GAP_MS = 500;
+const MAX_FIRST_INTERVAL_MS = 2000 / SAMPLE_RATE_RANGE_HZ.min;
+const COUNTER_MODULUS = 2 ** 32;
+
+/**
+ * Returns a sample's time in ms since the first sample, which never decreases. `nextCounter` is the
+ * following sample's time value, or NaN if there is none.
+ */
+type SampleClock = (counter: number, nextCounter: number) => number;
+
+const createCounterClock = (msPerUnit: number): SampleClock => {
+    let lastCounter: number | null = null;
+    let elapsedUnits = 0;
+    let lastStep = 0;
+
+    /** Negative if the counter went back other than by wrapping. */
+    const getStep = (from: number, to: number): number =>
+        to < from && Math.abs(to + COUNTER_MODULUS - from) * msPerUnit <= MAX_GAP_MS
+            ? to + COUNTER_MODULUS - from
+            : to - from;
+    const isWithin = (step: number, maxMs: number): boolean =>
+        step >= 0 && step * msPerUnit <= maxMs;
+
+    return (counter, nextCounter) => {
+        const nextStep = getStep(counter, nextCounter);
+        if (lastCounter === null) {
+            // A port opens in the middle of a line, so the first value may lack leading digits.
+            lastCounter = isWithin(nextStep, MAX_FIRST_INTERVAL_MS) ? counter : Infinity;
+            return 0;
+        }
+
+        let step = getStep(lastCounter, counter);
+        const neighborStep = getStep(lastCounter, nextCounter);
+        if (isWithin(neighborStep, MAX_GAP_MS) && (step < 0 || step > neighborStep)) {
+            // The neighbors agree with each other, so this value is corrupt.
+            step = neighborStep / 2;
+            lastCounter += step;
+        } else {
+            // After a reboot, or a jump that the next value does not confirm, one interval passes.
+            if (step < 0 || (!isWithin(step, MAX_GAP_MS) && !(nextStep >= 0))) {
+                step = isWithin(nextStep, MAX_GAP_MS) ? nextStep : lastStep;
+            }
+            lastCounter = counter;
+        }
+        if (isWithin(step, MAX_GAP_MS)) lastStep = step;
+        elapsedUnits += step;
+        return elapsedUnits * msPerUnit;
+    };
+};
+
+export const createSampleClock = (time: PlatformTime): SampleClock => {
+    if ('column' in time) return createCounterClock(MS_PER_TIME_UNIT[time.unit]);
+    let sampleIndex = 0;
+    return () => (sampleIndex++ * 1000) / time.sampleRateHz;
+};
