@@ -36,7 +36,7 @@ export const toUser = (row: UserRow): User => ({
     displayName: row.displayName || null,
     unit: row.unit,
     bodyWeightKg: row.bodyWeightKg,
-    focus: null,
+    focus: row.focus,
     createdAt: row.createdAt.toISOString(),
     deletionRequestedAt: row.deletionRequestedAt?.toISOString() ?? null,
 });
@@ -57,6 +57,7 @@ export const createAccountService = ({
             displayName,
             unit: 'kg',
             bodyWeightKg: null,
+            focus: null,
             createdAt: clock.now(),
             deletionRequestedAt: null,
         };

@@ -1,4 +1,4 @@
-import { and, eq, getTableColumns, sql } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 
 import { type Database, getFirstRow } from '../../db/database';
 import {
@@ -10,8 +10,9 @@ import {
     type SetRow,
     sets,
 } from '../../db/schema';
+import { taggedSetColumns, type TaggedSetRow } from '../records/set-repository';
 
-export type ExportedSetRow = SetRow &
+export type ExportedSetRow = TaggedSetRow &
     Pick<SessionRow, 'mode' | 'coachNote'> & { kioskName: string };
 
 export interface ExportRepository {
@@ -37,7 +38,7 @@ export const createExportRepository = (db: Database): ExportRepository => ({
             sql`(${sets.recordedAt}, ${sets.sequence}) > (${after.recordedAt}, ${after.sequence})`;
         return db
             .select({
-                ...getTableColumns(sets),
+                ...taggedSetColumns,
                 mode: sessions.mode,
                 coachNote: sessions.coachNote,
                 kioskName: kiosks.name,

@@ -32,6 +32,7 @@ export const createExportService = ({
                 ...principal,
                 tokenHash: hashText(token),
                 format,
+                options: {},
                 expiresAt: addMs(clock.now(), LINK_LIFETIME_MS),
             });
             return token;
