@@ -1,4 +1,4 @@
-import { formatRestDuration, getRestStartMs } from './rest-time';
+import { getRestStartMs } from './rest-time';
 
 const recordedAt = '2027-01-07T18:00:00.000Z';
 const startMs = Date.parse(recordedAt);
@@ -10,14 +10,4 @@ test.each([
 ])('counts the rest from %s', (_, durationMs, arrivalOffsetMs, expectedOffsetMs) => {
     const arrivalMs = startMs + arrivalOffsetMs;
     expect(getRestStartMs({ recordedAt, durationMs, arrivalMs })).toBe(startMs + expectedOffsetMs);
-});
-
-test.each([
-    [-5000, '0:00'],
-    [48_900, '0:48'],
-    [605_000, '10:05'],
-    [3_599_999, '59:59'],
-    [3_600_000, null],
-])('formats a rest of %d ms as %s', (restMs, expectedText) => {
-    expect(formatRestDuration(restMs)).toBe(expectedText);
 });

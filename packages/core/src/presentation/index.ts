@@ -6,6 +6,7 @@ export * from './join-facts';
 export * from './messages';
 export * from './number-formatters';
 export * from './path-data';
+export * from './rest-duration';
 export * from './scale';
 export * from './set-formatters';
 export * from './sole-geometry';

@@ -1,11 +1,11 @@
-import type { SessionSet, SetSummary } from '@solemap/core';
+import { formatRestDuration, type SessionSet, type SetSummary } from '@solemap/core';
 import { useEffect, useState } from 'react';
 
 import { getCachedData } from '@/queries/cache';
 import { queryKeys } from '@/queries/keys';
 import { usePairingStore } from '@/stores/pairing';
 
-import { formatRestDuration, getRestStartMs } from '../rest-time';
+import { getRestStartMs } from '../rest-time';
 
 /** Several checks a second keep the display from skipping one. Only a new text renders. */
 const TICK_INTERVAL_MS = 250;
