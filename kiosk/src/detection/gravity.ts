@@ -1,0 +1,1 @@
+export const GRAVITY_MPS2 = 9.80665;
