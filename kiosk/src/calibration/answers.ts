@@ -1,56 +1,39 @@
-import { convertToKg } from '@solemap/core';
+import { type MassRange, parseMass } from '@solemap/core';
 
-interface Quantity {
-    /** The unit of the result, and of a number that has none. */
-    baseUnit: string;
-    units: [pattern: RegExp, factor: number][];
-    example: string;
-}
+const MASS_RANGE_KG: MassRange = { min: 2, max: 500 };
+const KG_SUFFIX = /(kg|kilo|kilogram(me?)?)s?\.?\s*$/i;
+const LB_SUFFIX = /(lb|pound)s?\.?\s*$/i;
 
-export interface Range {
+const LENGTH_PATTERN = /^(\d+[.,]?\d*|[.,]\d+)\s*(mm|cm|m|in|")?(?:ch|ches)?$/;
+const MM_PER_UNIT: Record<string, number> = { mm: 1, cm: 10, m: 1000, in: 25.4, '"': 25.4 };
+
+export interface LengthRange {
     min: number;
     max: number;
 }
 
-const MASS: Quantity = {
-    baseUnit: 'kg',
-    units: [
-        [/^(kg|kilo|kilogram(me?)?)s?$/, 1],
-        [/^(g|gram(me?)?s?)$/, 0.001],
-        [/^(lb|pound)s?$/, convertToKg(1, 'lb')],
-    ],
-    example: '20 kg or 45 lb',
+/** A number without a unit is in kg. */
+export const parseMassKg = (text: string): number => {
+    const [unit, suffix] = LB_SUFFIX.test(text)
+        ? (['lb', LB_SUFFIX] as const)
+        : (['kg', KG_SUFFIX] as const);
+    const result = parseMass(text.replace(suffix, ''), unit, MASS_RANGE_KG);
+    if ('kg' in result) return result.kg;
+    throw new Error(
+        result.error === 'outOfRange'
+            ? `The weight must be ${MASS_RANGE_KG.min} to ${MASS_RANGE_KG.max} kg.`
+            : 'Type a weight with at most two decimals, such as 20 kg or 45 lb.',
+    );
 };
 
-const LENGTH: Quantity = {
-    baseUnit: 'mm',
-    units: [
-        [/^mm$/, 1],
-        [/^cm$/, 10],
-        [/^m$/, 1000],
-        [/^(in|inch(es)?|")$/, 25.4],
-    ],
-    example: '600 mm, 60 cm or 24 in',
+/** A number without a unit is in mm. */
+export const parseLengthMm = (text: string, { min, max }: LengthRange): number => {
+    const [, digits, unit = 'mm'] = LENGTH_PATTERN.exec(text.trim().toLowerCase()) ?? [];
+    if (!digits) throw new Error('Type a distance, such as 600 mm, 60 cm or 24 in.');
+    const lengthMm = Math.round(Number(digits.replace(',', '.')) * MM_PER_UNIT[unit]);
+    if (lengthMm >= min && lengthMm <= max) return lengthMm;
+    throw new Error(`That is ${lengthMm} mm, but it must be ${min} to ${max} mm.`);
 };
-
-const MASS_RANGE_KG: Range = { min: 2, max: 500 };
-
-const parseQuantity = (text: string, quantity: Quantity, { min, max }: Range): number => {
-    const { baseUnit, units, example } = quantity;
-    const normalizedText = text.normalize('NFKC').trim().toLowerCase();
-    const [, digits, unit] = /^(\d+[.,]?\d*|[.,]\d+)\s*(\D*?)\.?$/.exec(normalizedText) ?? [];
-    const [, factor] = units.find(([pattern]) => pattern.test(unit || baseUnit)) ?? [];
-    if (!digits || !factor) throw new Error(`Type a number, such as ${example}.`);
-
-    const value = Number((Number(digits.replace(',', '.')) * factor).toFixed(3));
-    if (value >= min && value <= max) return value;
-    throw new Error(`That is ${value} ${baseUnit}, but it must be ${min} to ${max} ${baseUnit}.`);
-};
-
-export const parseMassKg = (text: string): number => parseQuantity(text, MASS, MASS_RANGE_KG);
-
-export const parseLengthMm = (text: string, rangeMm: Range): number =>
-    parseQuantity(text, LENGTH, rangeMm);
 
 export const parsePlatformKind = (text: string): 'plates' | 'zones' => {
     if (/^\s*1\b|plate/i.test(text)) return 'plates';

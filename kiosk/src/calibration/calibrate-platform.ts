@@ -1,4 +1,4 @@
-import { sumValues } from '@solemap/core';
+import { roundMassForDisplay, sumValues } from '@solemap/core';
 
 import type { Platform, PlatformSensor } from '../platform/platform';
 import { parseMassKg } from './answers';
@@ -125,7 +125,7 @@ const checkSensors = async (
     );
     const expectedKg = await session.prompter.askQuestion({
         message: 'How heavy is the weight that is on the platform now?',
-        defaultText: `${massKg} kg`,
+        defaultText: `${roundMassForDisplay(massKg, 'kg')} kg`,
         parse: parseMassKg,
     });
     const forcesN = sensors.map(({ column, newtonsPerUnit }) => deltas[column] * newtonsPerUnit);

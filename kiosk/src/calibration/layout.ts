@@ -2,12 +2,12 @@ import { FEET, type Foot, ZONE_NAMES } from '@solemap/core';
 
 import { FOOT_LENGTH_MM } from '../frames/zone-model';
 import type { Platform, PlatformSensor } from '../platform/platform';
-import { parseLengthMm, parsePlatformKind, type Range } from './answers';
+import { type LengthRange, parseLengthMm, parsePlatformKind } from './answers';
 import type { Prompter } from './prompter';
 
 export const SENSOR_COUNT = 8;
 
-const PLATE_RANGE_MM: Range = { min: 100, max: 2000 };
+const PLATE_RANGE_MM: LengthRange = { min: 100, max: 2000 };
 
 export interface Layout extends Pick<Platform, 'heelLineYMm'> {
     /** In the order of calibration. */
@@ -23,7 +23,7 @@ const askDistance = (
     prompter: Prompter,
     description: string,
     defaultMm: number,
-    rangeMm: Range,
+    rangeMm: LengthRange,
 ): Promise<number> =>
     prompter.askQuestion({
         message: `Distance ${description}?`,

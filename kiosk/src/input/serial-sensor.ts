@@ -6,6 +6,7 @@ import { createOutageMonitor, type OutageMonitor } from './outage-monitor';
 import type { Sensor } from './sensor';
 
 const RECONNECT_DELAY_MS = 500;
+const HANGUP_CHECK_INTERVAL_MS = 500;
 /** Opening a port resets most boards, so this exceeds the time that they take to boot. */
 const REOPEN_TIMEOUT_MS = 10_000;
 
@@ -23,6 +24,7 @@ const readPort = async (
     await new Promise<void>((resolve) => {
         const finish = (): void => {
             clearTimeout(reopenTimer);
+            clearInterval(hangupTimer);
             signal.removeEventListener('abort', finish);
             port.removeAllListeners('data');
             resolve();
@@ -32,6 +34,10 @@ const readPort = async (
             finish();
         };
         const reopenTimer = setTimeout(finish, REOPEN_TIMEOUT_MS);
+        // After a hangup, reads return 0 bytes, which serialport retries forever. A drain fails.
+        const hangupTimer = setInterval(() => {
+            if (port.isOpen) port.drain((error) => error && handleFailure(error));
+        }, HANGUP_CHECK_INTERVAL_MS);
         port.on('error', handleFailure).on('close', handleFailure);
         if (signal.aborted) return finish();
         signal.addEventListener('abort', finish);
