@@ -5,21 +5,28 @@ import {
     expectScreen,
     getButton,
     getField,
+    openTab,
     test,
     waitForInteractiveScreen,
 } from './support';
 
-/** Taps `button`, and taps its position again in the first frame that no longer shows it. */
+/** Taps `button`, and taps beside that point in the first frame that no longer shows it. */
 const doubleTap = async (button: Locator) => {
     await button.click({ trial: true });
-    await button.evaluate(async (element: HTMLElement) => {
-        const { x, y, width, height } = element.getBoundingClientRect();
-        element.click();
-        while (element.checkVisibility()) await new Promise(requestAnimationFrame);
-        document
-            .elementFromPoint(x + width * 0.6, y + height / 2)!
-            .dispatchEvent(new MouseEvent('click', { bubbles: true }));
+    const secondTap = await button.evaluateHandle((element: HTMLElement) => {
+        const tapWhenHidden = async ({ clientX, clientY }: MouseEvent) => {
+            while (element.checkVisibility()) await new Promise(requestAnimationFrame);
+            document
+                .elementFromPoint(clientX + 30, clientY)!
+                .dispatchEvent(new MouseEvent('click', { bubbles: true }));
+        };
+        const firstTap = new Promise<MouseEvent>((resolve) =>
+            element.addEventListener('click', resolve),
+        );
+        return { completion: firstTap.then(tapWhenHidden) };
     });
+    await button.click();
+    await secondTap.evaluate(({ completion }) => completion);
     await waitForInteractiveScreen(button.page());
 };
 
@@ -44,4 +51,44 @@ test('the second tap of a double tap presses nothing on the screen that the firs
 
     await doubleTap(getButton(page, 'End session'));
     await expect(page.getByRole('tab', { selected: true })).toHaveText('Home');
+});
+
+test('a closing sheet guards the point of the tap for more than 450 ms, and no other', async ({
+    account,
+    app,
+    kiosk,
+    page,
+}) => {
+    await kiosk.pairAccount(account);
+    await page.clock.install();
+    await app.launchSignedIn(account, '/live');
+    const { x, y, width, height } = (await getButton(page, 'End session').boundingBox())!;
+    const tapFooter = () => page.mouse.click(x + width / 2, y + height / 2);
+    await getButton(page, 'Change mode').click();
+    await getButton(page, 'Confirm').click({ trial: true });
+
+    // The page's clock moves only by `runFor` from here on.
+    await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 5000);
+    await tapFooter();
+    await expect(async () => {
+        await page.clock.runFor(1);
+        expect(await getButton(page, 'End session').isVisible()).toBe(true);
+    }).toPass();
+    await page.clock.runFor(450);
+    await tapFooter();
+    await getButton(page, 'Increase load').click();
+    await page.clock.resume();
+
+    await expect
+        .poll(async () => (await account.api.get('/pairings/active')).data.pairing)
+        .toMatchObject({ state: 'active', loadKg: 62.5 });
+});
+
+test('a change of tab guards nothing', async ({ account, app, page }) => {
+    await app.launchSignedIn(account);
+
+    await openTab(page, 'Settings');
+    await expectScreen(page, 'Settings');
+
+    expect(await page.getByTestId('double-tap-guard').count()).toBe(0);
 });

@@ -6,7 +6,6 @@ import { StyleSheet } from 'react-native-unistyles';
 import { useIsOverlayOpen } from '@/components/overlays/overlay-state';
 import { useAuthStore } from '@/stores/auth';
 
-import { DoubleTapGuard } from './double-tap-guard';
 import { useStackOptions } from './use-stack-options';
 
 const styles = StyleSheet.create({
@@ -28,7 +27,6 @@ export const RootNavigator: FC = () => {
                     <Stack.Screen name="(auth)" />
                 </Stack.Protected>
             </Stack>
-            <DoubleTapGuard />
         </View>
     );
 };

@@ -12,6 +12,8 @@ import { Icon } from '@/components/primitives/icon';
 import { Pressable } from '@/components/primitives/pressable';
 import { Text } from '@/components/primitives/text';
 
+import { clearLastTouch } from './double-tap-guard';
+
 const TABS = [
     { routeName: 'index', labelKey: 'home', icon: House },
     { routeName: 'history', labelKey: 'history', icon: CalendarDays },
@@ -51,6 +53,7 @@ export const TabBar: FC<BottomTabBarProps> = ({ state, navigation, insets }) => 
     const selectedRoute = state.routes[state.index];
 
     const handlePress = (routeName: string): void => {
+        clearLastTouch();
         if (routeName !== selectedRoute.name) return navigation.navigate(routeName);
         // The open tab scrolls to its top on this event.
         navigation.emit({ type: 'tabPress', target: selectedRoute.key, canPreventDefault: true });

@@ -11,6 +11,7 @@ import { Toaster } from 'sonner-native';
 
 import { useAppTheme } from '@/hooks/use-app-theme';
 import { FormatProvider } from '@/hooks/use-format';
+import { DoubleTapGuard } from '@/navigation/double-tap-guard';
 import { queryClient } from '@/queries/client';
 
 import { createPaperTheme } from './paper-theme';
@@ -44,10 +45,12 @@ export const AppProviders: FC<PropsWithChildren> = ({ children }) => {
                                 },
                             }}
                         >
-                            <PaperProvider theme={createPaperTheme(theme)}>
-                                <StatusBar style={isDark ? 'light' : 'dark'} />
-                                {children}
-                            </PaperProvider>
+                            <DoubleTapGuard>
+                                <PaperProvider theme={createPaperTheme(theme)}>
+                                    <StatusBar style={isDark ? 'light' : 'dark'} />
+                                    {children}
+                                </PaperProvider>
+                            </DoubleTapGuard>
                         </ThemeProvider>
                     </FormatProvider>
                 </QueryClientProvider>

@@ -14,6 +14,10 @@ export interface LoadRequest {
     loadKg: number;
 }
 
+interface ExerciseLoad extends LoadRequest {
+    exercise: Exercise;
+}
+
 interface ScanRequest {
     nonce: string;
     requestId: string;
@@ -28,7 +32,10 @@ interface PairingFlowState {
     setupDraft: (ModeChoice & LoadRequest) | null;
     /** The load that the user asked for last, until the server has answered. */
     pendingLoad: LoadRequest | null;
+    /** The last load that the server did not store, until the next load, exercise or set. */
     failedLoad: LoadRequest | null;
+    /** The exercise that the user changed away from, with its load, which no set may have yet. */
+    previousExerciseLoad: ExerciseLoad | null;
     /** When this phone first saw the newest set of the workout. */
     setArrival: { setId: string; timeMs: number } | null;
 }
@@ -39,6 +46,7 @@ export const usePairingStore = create<PairingFlowState>(() => ({
     setupDraft: null,
     pendingLoad: null,
     failedLoad: null,
+    previousExerciseLoad: null,
     setArrival: null,
 }));
 
@@ -68,5 +76,8 @@ export const takeDeferredNonce = (): string | null => {
     return deferredNonce;
 };
 
+export const recordExerciseChange = (previousExerciseLoad: ExerciseLoad): void =>
+    usePairingStore.setState({ previousExerciseLoad, failedLoad: null });
+
 export const recordSetArrival = (setId: string): void =>
-    usePairingStore.setState({ setArrival: { setId, timeMs: Date.now() } });
+    usePairingStore.setState({ setArrival: { setId, timeMs: Date.now() }, failedLoad: null });

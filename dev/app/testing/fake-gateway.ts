@@ -15,6 +15,8 @@ export const FAULTS = {
     silence: () => {},
     badGateway: createResponseFault(502, 'text/plain', 'Bad Gateway'),
     htmlPage: createResponseFault(200, 'text/html; charset=utf-8', '<h1>Maintenance</h1>'),
+    emptyBody: createResponseFault(200, 'application/json', ''),
+    foreignJson: createResponseFault(200, 'application/json', '{"portal":"sign in"}'),
     unavailable: createResponseFault(
         503,
         'application/json',

@@ -8,7 +8,7 @@ import { describeError } from '@/locale/describe-error';
 
 import { Dialog, type DialogProps } from './dialog';
 
-interface ConfirmDialogProps extends Omit<DialogProps, 'actions'> {
+interface ConfirmDialogProps extends Omit<DialogProps, 'actions' | 'isBusy'> {
     message?: string;
     confirmLabel: string;
     isDestructive?: boolean;
@@ -37,6 +37,7 @@ export const ConfirmDialog: FC<ConfirmDialogProps> = ({
     return (
         <Dialog
             {...dialogProps}
+            isBusy={mutation?.isPending}
             onClose={handleClose}
             actions={
                 <>
@@ -46,7 +47,12 @@ export const ConfirmDialog: FC<ConfirmDialogProps> = ({
                         isLoading={mutation?.isPending}
                         onPress={onConfirm}
                     />
-                    <Button variant="plain" label={t('action.cancel')} onPress={handleClose} />
+                    <Button
+                        variant="plain"
+                        label={t('action.cancel')}
+                        disabled={mutation?.isPending}
+                        onPress={handleClose}
+                    />
                 </>
             }
         >

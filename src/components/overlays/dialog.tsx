@@ -1,4 +1,5 @@
-import type { FC, PropsWithChildren, ReactNode } from 'react';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import { type FC, type PropsWithChildren, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
@@ -6,8 +7,12 @@ import { Modal, Portal } from 'react-native-paper';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { Heading } from '@/components/primitives/heading';
+import { Icon } from '@/components/primitives/icon';
 
 import { useOverlayRegistration } from './overlay-state';
+
+/** In points. Less hidden content than this is only padding. */
+const MIN_OVERFLOW = 16;
 
 const styles = StyleSheet.create((theme) => ({
     dialog: {
@@ -18,6 +23,20 @@ const styles = StyleSheet.create((theme) => ({
         backgroundColor: theme.colors.card,
     },
     content: { gap: theme.space(3), padding: theme.space(5) },
+    edge: {
+        alignItems: 'center',
+        height: theme.space(4),
+        borderTopWidth: 1,
+        borderTopColor: theme.colors.line,
+        pointerEvents: 'none',
+    },
+    arrow: {
+        marginTop: -theme.space(3),
+        paddingHorizontal: theme.space(3),
+        paddingVertical: theme.space(0.5),
+        borderRadius: theme.radius.pill,
+        backgroundColor: theme.colors.raised,
+    },
     actions: {
         gap: theme.space(1),
         paddingHorizontal: theme.space(5),
@@ -25,8 +44,45 @@ const styles = StyleSheet.create((theme) => ({
     },
 }));
 
+const OverflowArrow: FC = () => (
+    <View testID="dialog-overflow" style={styles.arrow}>
+        <Icon source={ChevronDown} />
+    </View>
+);
+
+const ScrollEdge: FC<{ hasMore: boolean }> = ({ hasMore }) => (
+    <View style={styles.edge}>{hasMore ? <OverflowArrow /> : null}</View>
+);
+
+/** Content that overflows ends at a line, with an arrow while more of it is below. */
+const DialogContent: FC<PropsWithChildren> = ({ children }) => {
+    const [viewportHeight, setViewportHeight] = useState(Infinity);
+    const [contentHeight, setContentHeight] = useState(0);
+    const [scrollOffset, setScrollOffset] = useState(0);
+    const overflow = contentHeight - viewportHeight - MIN_OVERFLOW;
+
+    return (
+        <>
+            <ScrollView
+                tabIndex={0}
+                keyboardShouldPersistTaps="handled"
+                contentContainerStyle={styles.content}
+                scrollEventThrottle={16}
+                onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
+                onContentSizeChange={(_, height) => setContentHeight(height)}
+                onScroll={({ nativeEvent }) => setScrollOffset(nativeEvent.contentOffset.y)}
+            >
+                {children}
+            </ScrollView>
+            {overflow > 0 ? <ScrollEdge hasMore={scrollOffset < overflow} /> : null}
+        </>
+    );
+};
+
 export interface DialogProps extends PropsWithChildren {
     isOpen: boolean;
+    /** A request is in flight that closing would not cancel, so the dialog cannot be dismissed. */
+    isBusy?: boolean;
     title: string;
     /** The buttons, which stay visible while the content scrolls. */
     actions: ReactNode;
@@ -34,7 +90,7 @@ export interface DialogProps extends PropsWithChildren {
 }
 
 /** Built on Paper's `Modal`, whose backdrop label can be translated, unlike its `Dialog`'s. */
-export const Dialog: FC<DialogProps> = ({ isOpen, title, actions, onClose, children }) => {
+export const Dialog: FC<DialogProps> = ({ isOpen, isBusy, title, actions, onClose, children }) => {
     const { t } = useTranslation();
     const keyboardHeight = useKeyboardState((keyboard) => keyboard.height);
     useOverlayRegistration(isOpen);
@@ -51,17 +107,13 @@ export const Dialog: FC<DialogProps> = ({ isOpen, title, actions, onClose, child
                     maxHeight: '100%',
                     shadowColor: 'transparent',
                 }}
-                onDismiss={onClose}
+                onDismiss={isBusy ? undefined : onClose}
             >
                 <View role="dialog" aria-modal aria-label={title} style={styles.dialog}>
-                    <ScrollView
-                        tabIndex={0}
-                        keyboardShouldPersistTaps="handled"
-                        contentContainerStyle={styles.content}
-                    >
+                    <DialogContent>
                         <Heading>{title}</Heading>
                         {children}
-                    </ScrollView>
+                    </DialogContent>
                     <View style={styles.actions}>{actions}</View>
                 </View>
             </Modal>

@@ -4,7 +4,14 @@ import BottomSheet, {
     BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
-import { type FC, type PropsWithChildren, useEffect, useRef, useState } from 'react';
+import {
+    type ComponentProps,
+    type FC,
+    type PropsWithChildren,
+    useEffect,
+    useRef,
+    useState,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Keyboard, Platform, View } from 'react-native';
 import { Portal } from 'react-native-paper';
@@ -32,7 +39,7 @@ const styles = StyleSheet.create((theme) => ({
 // The close button is the accessible way out, so the library's English labels are turned off.
 const NO_ACCESSIBILITY = { accessible: false, accessibilityRole: null, accessibilityLabel: null };
 
-const SheetBackdrop: FC<BottomSheetBackdropProps> = (props) => (
+const SheetBackdrop: FC<ComponentProps<typeof BottomSheetBackdrop>> = (props) => (
     <BottomSheetBackdrop
         {...props}
         {...NO_ACCESSIBILITY}
@@ -42,14 +49,20 @@ const SheetBackdrop: FC<BottomSheetBackdropProps> = (props) => (
     />
 );
 
+const BusySheetBackdrop: FC<BottomSheetBackdropProps> = (props) => (
+    <SheetBackdrop {...props} pressBehavior="none" />
+);
+
 interface SheetProps extends PropsWithChildren {
     isOpen: boolean;
+    /** A request is in flight that closing would not cancel, so the sheet cannot be dismissed. */
+    isBusy?: boolean;
     title: string;
     onClose: () => void;
 }
 
 /** A bottom sheet as high as its content, on the card color. Text input belongs in a `Dialog`. */
-export const Sheet: FC<SheetProps> = ({ isOpen, title, onClose, children }) => {
+export const Sheet: FC<SheetProps> = ({ isOpen, isBusy = false, title, onClose, children }) => {
     const { t } = useTranslation();
     const theme = useAppTheme();
     const insets = useSafeAreaInsets();
@@ -81,11 +94,11 @@ export const Sheet: FC<SheetProps> = ({ isOpen, title, onClose, children }) => {
     useEffect(() => {
         if (!isOpen || Platform.OS !== 'android') return;
         const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-            onClose();
+            if (!isBusy) onClose();
             return true;
         });
         return () => subscription.remove();
-    }, [isOpen, onClose]);
+    }, [isOpen, isBusy, onClose]);
 
     if (!isMounted) return null;
     return (
@@ -93,12 +106,12 @@ export const Sheet: FC<SheetProps> = ({ isOpen, title, onClose, children }) => {
             <BottomSheet
                 {...NO_ACCESSIBILITY}
                 ref={sheetRef}
-                enablePanDownToClose
+                enablePanDownToClose={!isBusy}
                 animationConfigs={ANIMATION}
                 topInset={insets.top + theme.space(4)}
                 handleComponent={null}
                 backgroundComponent={null}
-                backdropComponent={SheetBackdrop}
+                backdropComponent={isBusy ? BusySheetBackdrop : SheetBackdrop}
                 style={{
                     overflow: 'hidden',
                     borderTopLeftRadius: theme.radius.card,
@@ -114,7 +127,7 @@ export const Sheet: FC<SheetProps> = ({ isOpen, title, onClose, children }) => {
                         aria-modal
                         aria-label={title}
                         style={styles.content(insets.bottom)}
-                        onAccessibilityEscape={onClose}
+                        onAccessibilityEscape={isBusy ? undefined : onClose}
                     >
                         <View style={styles.header}>
                             <Heading style={styles.title}>{title}</Heading>
@@ -122,6 +135,7 @@ export const Sheet: FC<SheetProps> = ({ isOpen, title, onClose, children }) => {
                                 icon={X}
                                 variant="onCard"
                                 label={t('action.close')}
+                                disabled={isBusy}
                                 onPress={onClose}
                             />
                         </View>

@@ -1,5 +1,5 @@
 import { router, useNavigation } from 'expo-router';
-import type { FC } from 'react';
+import { type FC, useEffect } from 'react';
 
 import { Button, type ButtonProps } from '@/components/buttons/button';
 import { InlineError } from '@/components/feedback/inline-error';
@@ -7,6 +7,7 @@ import { showToast } from '@/components/feedback/show-toast';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { describeError } from '@/locale/describe-error';
 import { useEndPairing } from '@/queries/pairing';
+import { usePairingStore } from '@/stores/pairing';
 
 interface EndPairingButtonProps extends Pick<ButtonProps, 'label' | 'variant'> {
     pairingId: string;
@@ -21,10 +22,18 @@ export const EndPairingButton: FC<EndPairingButtonProps> = ({
 }) => {
     const navigation = useNavigation();
     const isOnline = useIsOnline();
-    const { mutate, isPending, error } = useEndPairing(() => {
+    const { mutate, reset, isPending, error } = useEndPairing(() => {
         showToast(successMessage);
         if (navigation.isFocused()) router.dismissTo('/');
     });
+
+    // A new set shows that the workout went on, so an earlier failure is no longer relevant.
+    useEffect(() => {
+        if (!error) return;
+        return usePairingStore.subscribe((state, previousState) => {
+            if (state.setArrival !== previousState.setArrival) reset();
+        });
+    }, [error, reset]);
 
     return (
         <>

@@ -1,4 +1,11 @@
-import { createTestApp, expectOnScreen, pressButton } from '@solemap/dev/app/testing';
+import {
+    createTestApp,
+    expectOnScreen,
+    FAULTS,
+    pressButton,
+    selectOption,
+    startFakeGateway,
+} from '@solemap/dev/app/testing';
 import { focusManager } from '@tanstack/react-query';
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { notificationAsync } from 'expo-haptics';
@@ -23,9 +30,10 @@ const launchLive = async () => {
     const app = await createTestApp();
     await app.kiosk.pairAccount(app.account);
     await app.kiosk.postSet({ loadKg: 40 });
+    const gateway = await startFakeGateway(app.services);
     await app.launchSignedIn('/live');
     await screen.findByTestId('newest-set');
-    return app;
+    return { ...app, gateway };
 };
 
 beforeEach(() => jest.mocked(notificationAsync).mockClear());
@@ -75,6 +83,43 @@ test('reports a load that fails after the user has left, and retries it', async 
     await waitFor(async () =>
         expect((await app.account.api.get('/pairings/active')).data.pairing.loadKg).toBe(62.5),
     );
+});
+
+test('clears the errors of a load and of End session when a set arrives', async () => {
+    const app = await launchLive();
+    app.gateway.injectFault((response, forward) =>
+        response.req.method === 'GET' ? forward() : FAULTS.unavailable(response, forward),
+    );
+    await pressButton('Increase load');
+    await pressButton('End session');
+    await waitFor(() => expect(screen.getAllByRole('alert')).toHaveLength(2));
+
+    await app.kiosk.postSet();
+
+    await waitFor(() => expect(screen.queryAllByRole('alert').length).toBe(0));
+});
+
+test('returns each exercise to its own last load, and shows it before Confirm', async () => {
+    const { account, kiosk, launchSignedIn } = await createTestApp();
+    await account.seedSessions([
+        { mode: 'deadlift', sets: [{ recordedAt: new Date(2024, 5, 10, 18), loadKg: 140 }] },
+    ]);
+    await kiosk.pairAccount(account, { loadKg: 60 });
+    await launchSignedIn('/live');
+
+    for (const [mode, loadKg] of [
+        ['Deadlift', 140],
+        ['Squat', 60],
+    ] as const) {
+        await pressButton('Change mode');
+        await selectOption(mode);
+        await expectOnScreen(() => screen.getByText(`Load for the next set: ${loadKg} kg`));
+        await pressButton('Confirm');
+        await screen.findByRole('button', { name: 'End session' });
+
+        const { pairing } = (await account.api.get('/pairings/active')).data;
+        expect(pairing).toMatchObject({ exercise: mode.toLowerCase(), loadKg });
+    }
 });
 
 test('catches up on return from the background, and says that the kiosk unlinked', async () => {

@@ -1,4 +1,5 @@
-import { useLatestSet, useRecentSets } from '@/queries/sets';
+import { useLastLoadKg } from '@/components/pairing/use-last-load';
+import { useRecentSets } from '@/queries/sets';
 import { useWorkoutSnapshot } from '@/queries/workout';
 import { type ModeChoice, usePairingStore } from '@/stores/pairing';
 
@@ -21,11 +22,7 @@ export const useSetupDefaults = (
     const openSession = useWorkoutSnapshot().data?.sessions.find(({ id }) => id === sessionId);
     const lastChoice = { mode: openSession?.mode ?? lastExercise, exercise: lastExercise };
     const { mode, exercise } = userChoice ?? draft ?? lastChoice;
-
-    // Home keeps the recent sets fresh, whereas the other query starts from its saved result.
-    const latestSets = useLatestSet(exercise).data;
-    const lastSet = recentSets.find((set) => set.exercise === exercise) ?? latestSets?.at(0);
-    const lastLoadKg = lastSet?.loadKg ?? (latestSets ? 0 : null);
+    const lastLoadKg = useLastLoadKg(exercise);
 
     return {
         choice: { mode, exercise },

@@ -1,6 +1,7 @@
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import { type FC, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { Button } from '@/components/buttons/button';
 import { IconButton } from '@/components/buttons/icon-button';
@@ -8,27 +9,85 @@ import { InlineError } from '@/components/feedback/inline-error';
 import { OfflineHint } from '@/components/feedback/offline-hint';
 import { Sheet } from '@/components/overlays/sheet';
 import { ModePicker } from '@/components/pairing/mode-picker';
+import { useLastLoadKg } from '@/components/pairing/use-last-load';
 import { Text } from '@/components/primitives/text';
+import { useFormat } from '@/hooks/use-format';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { describeError } from '@/locale/describe-error';
 import { useUpdatePairing } from '@/queries/pairing';
-import type { ModeChoice } from '@/stores/pairing';
+import { useNextLoadKg } from '@/queries/pairing-load';
+import { type ModeChoice, recordExerciseChange, usePairingStore } from '@/stores/pairing';
 
 interface ChangeModeButtonProps {
     pairingId: string;
     choice: ModeChoice;
 }
 
-export const ChangeModeButton: FC<ChangeModeButtonProps> = ({ pairingId, choice }) => {
+interface ChangeModeFormProps extends ChangeModeButtonProps {
+    mutation: ReturnType<typeof useUpdatePairing>;
+    onChanged: () => void;
+}
+
+const ChangeModeForm: FC<ChangeModeFormProps> = ({ pairingId, choice, mutation, onChanged }) => {
     const { t } = useTranslation(['live', 'common']);
+    const { formatMass } = useFormat();
+    const isOnline = useIsOnline();
+    const [draftChoice, setDraftChoice] = useState(choice);
+    const { exercise } = draftChoice;
+
+    const currentLoadKg = useNextLoadKg();
+    const lastLoadKg = useLastLoadKg(exercise);
+    const previousLoadKg = usePairingStore(({ previousExerciseLoad: load }) =>
+        load?.pairingId === pairingId && load.exercise === exercise ? load.loadKg : null,
+    );
+    const isSameExercise = exercise === choice.exercise;
+    const loadKg = isSameExercise ? currentLoadKg : (previousLoadKg ?? lastLoadKg);
+    // A load that is still being sent could be applied after the change, to the wrong exercise.
+    const isLoadPending = usePairingStore((state) => state.pendingLoad !== null);
+
+    const handleConfirm = (): void => {
+        if (loadKg === null) return;
+        if (!isSameExercise) {
+            recordExerciseChange({ pairingId, exercise: choice.exercise, loadKg: currentLoadKg });
+        }
+        mutation.mutate({ ...draftChoice, loadKg }, { onSuccess: onChanged });
+    };
+
+    return (
+        <>
+            <ModePicker
+                isOnCard
+                value={draftChoice}
+                onChange={(nextChoice) => !mutation.isPending && setDraftChoice(nextChoice)}
+            />
+            <View accessible aria-live="polite">
+                <Text isTabular variant="strong">
+                    {t('load.edit', { load: loadKg === null ? '…' : formatMass(loadKg) })}
+                </Text>
+                <Text variant="caption" tone="muted">
+                    {t(isLoadPending ? 'load.sending' : 'changeModeHint')}
+                </Text>
+            </View>
+            <InlineError message={describeError(mutation.error)} />
+            <Button
+                label={t('common:action.confirm')}
+                isLoading={mutation.isPending}
+                disabled={!isOnline || isLoadPending || loadKg === null}
+                onPress={handleConfirm}
+            />
+            <OfflineHint />
+        </>
+    );
+};
+
+export const ChangeModeButton: FC<ChangeModeButtonProps> = (props) => {
+    const { t } = useTranslation('live');
     const isOnline = useIsOnline();
     const [isOpen, setIsOpen] = useState(false);
-    const [draftChoice, setDraftChoice] = useState(choice);
-    const { mutate, reset, isPending, error } = useUpdatePairing(pairingId);
+    const mutation = useUpdatePairing(props.pairingId);
 
     const openSheet = (): void => {
-        reset();
-        setDraftChoice(choice);
+        mutation.reset();
         setIsOpen(true);
     };
     const closeSheet = (): void => setIsOpen(false);
@@ -42,19 +101,13 @@ export const ChangeModeButton: FC<ChangeModeButtonProps> = ({ pairingId, choice 
                 disabled={!isOnline}
                 onPress={openSheet}
             />
-            <Sheet isOpen={isOpen} title={t('changeMode')} onClose={closeSheet}>
-                <ModePicker isOnCard value={draftChoice} onChange={setDraftChoice} />
-                <Text variant="caption" tone="muted">
-                    {t('changeModeHint')}
-                </Text>
-                <InlineError message={describeError(error)} />
-                <Button
-                    label={t('common:action.confirm')}
-                    isLoading={isPending}
-                    disabled={!isOnline}
-                    onPress={() => mutate(draftChoice, { onSuccess: closeSheet })}
-                />
-                <OfflineHint />
+            <Sheet
+                isOpen={isOpen}
+                isBusy={mutation.isPending}
+                title={t('changeMode')}
+                onClose={closeSheet}
+            >
+                <ChangeModeForm {...props} mutation={mutation} onChanged={closeSheet} />
             </Sheet>
         </>
     );
