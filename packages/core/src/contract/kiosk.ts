@@ -29,7 +29,7 @@ export const kioskStatusSchema = z.object({
 });
 export type KioskStatus = z.infer<typeof kioskStatusSchema>;
 
-const MAX_HEALTH_TEXT_LENGTH = 100;
+export const MAX_HEALTH_TEXT_LENGTH = 100;
 const MAX_SENSOR_FAULT_COUNT = 64;
 
 export const kioskHealthSchema = z.object({
