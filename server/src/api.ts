@@ -7,6 +7,8 @@ import { authRoutes } from './modules/accounts/auth-routes';
 import { profileRoutes } from './modules/accounts/profile-routes';
 import { exportDownloadRoutes, exportLinkRoutes } from './modules/exports/routes';
 import { kioskRoutes } from './modules/kiosks/routes';
+import { kioskLiveRoutes, phoneLiveRoutes } from './modules/live/routes';
+import { webSocketPlugin } from './modules/live/websocket';
 import { healthRoutes } from './modules/maintenance/routes';
 import { holdIdlePolls } from './modules/pairings/idle-polls';
 import { pairingRoutes } from './modules/pairings/routes';
@@ -18,15 +20,16 @@ import { openApiPlugin } from './plugins/openapi';
 import { addSecurityHeaders } from './plugins/security-headers';
 import type { RoutePlugin } from './routing';
 
-const PUBLIC_ROUTES = [healthRoutes, authRoutes, exportDownloadRoutes];
+const PUBLIC_ROUTES = [healthRoutes, authRoutes, exportDownloadRoutes, phoneLiveRoutes];
 const USER_ROUTES = [profileRoutes, exportLinkRoutes, pairingRoutes, sessionRoutes, setRoutes];
-const KIOSK_ROUTES = [kioskRoutes, uploadRoutes];
+const KIOSK_ROUTES = [kioskRoutes, uploadRoutes, kioskLiveRoutes];
 
 export const apiPlugin: RoutePlugin = async (api, context) => {
     api.setValidatorCompiler(validatorCompiler);
     // Responses are built field by field from typed rows, so they are not parsed a second time.
     api.setSerializerCompiler(() => JSON.stringify);
 
+    await api.register(webSocketPlugin);
     addSecurityHeaders(api);
     // Any origin may call: credentials are bearer tokens, which a browser never adds by itself.
     await api.register(cors, {

@@ -4,6 +4,7 @@ import { createPasswordService } from './modules/accounts/password-service';
 import { createTokenService } from './modules/accounts/token-service';
 import { createExportService } from './modules/exports/service';
 import { createKioskService } from './modules/kiosks/service';
+import { createLiveService } from './modules/live/service';
 import { createMaintenanceService } from './modules/maintenance/service';
 import { createIdlePolls } from './modules/pairings/idle-polls';
 import { createPollService } from './modules/pairings/poll-service';
@@ -19,6 +20,7 @@ export interface Services extends Pick<Dependencies, 'mailer'> {
     pairings: ReturnType<typeof createPairingService>;
     polls: ReturnType<typeof createPollService>;
     idlePolls: ReturnType<typeof createIdlePolls>;
+    live: ReturnType<typeof createLiveService>;
     uploads: ReturnType<typeof createUploadService>;
     records: ReturnType<typeof createRecordService>;
     exports: ReturnType<typeof createExportService>;
@@ -34,6 +36,7 @@ export const createServices = (dependencies: Dependencies): Services => ({
     pairings: createPairingService(dependencies),
     polls: createPollService(dependencies),
     idlePolls: createIdlePolls(dependencies.changeNotifier),
+    live: createLiveService(dependencies),
     uploads: createUploadService(dependencies),
     records: createRecordService(dependencies),
     exports: createExportService(dependencies),

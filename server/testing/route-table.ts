@@ -3,10 +3,10 @@ import { createUpload } from './actors';
 import type { TestRequest } from './client';
 import { getInstant, type TestServer } from './test-server';
 
-/** Returns `METHOD /pattern` for each registered route but HEAD aliases and the CORS preflight. */
+/** Returns `METHOD /pattern` for each registered route but sockets, HEAD and the CORS preflight. */
 export const listRouteNames = ({ routes }: TestServer) =>
     routes
-        .filter(({ method }) => method !== 'OPTIONS' && method !== 'HEAD')
+        .filter(({ method, websocket }) => !websocket && method !== 'OPTIONS' && method !== 'HEAD')
         .map(({ method, url }) => `${method} ${url}`);
 
 /**
@@ -42,6 +42,7 @@ export const createRouteRequests = async (server: TestServer) => {
         'POST /auth/password-resets/confirm': { email, resetCode: '00000-00000', password },
         'PATCH /me': { unit: 'lb', bodyWeightKg: 80, displayName: 'Lifter' },
         'PUT /me/password': { currentPassword: password, password },
+        'POST /me/email': { email, currentPassword: password },
         'POST /me/exports': { format: 'csv' },
         'POST /pairings': {
             nonce: await kiosk.createNonce(),
