@@ -43,7 +43,7 @@ describe.each(STORAGE_KINDS)('the live stream on %s storage', (kind) => {
     /** Keepalives run only when a test calls them, so a prompt close cannot come from one. */
     const startStream = async (options = {}) => {
         const server = await startServer(options);
-        const url = await server.app.listen({ host: '127.0.0.1' });
+        const url = await server.app.listen({ host: '127.0.0.1', port: 0 });
         const pairing = await server.user.scanKiosk(server.kiosk);
         const keepalives = [];
         const { setInterval } = globalThis;
@@ -147,7 +147,7 @@ describe.each(STORAGE_KINDS)('the live stream on %s storage', (kind) => {
         );
 
         kiosk.socket.send(createFrame(7));
-        await server.user.pollWorkout();
+        // Within one batch, the next frame would replace this one and hide a leak.
         await new Promise((resolve) => setTimeout(resolve, 50));
         kiosk.socket.resume();
         await waitForRequest(kiosk, id);
