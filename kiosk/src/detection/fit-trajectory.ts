@@ -1,0 +1,79 @@
+import { sumValues } from '@solemap/core';
+
+import { type ForceHistory, SAMPLE_INTERVAL_S } from './force-history';
+import { GRAVITY_MPS2 } from './gravity';
+import { getCenterIndex, type Span } from './phases';
+import { createTrajectory, getRise, type Trajectory } from './trajectory';
+
+/** With uneven gains, the weight reads differently as the load moves between the sensors. */
+const WEIGHT_TOLERANCE_RATIO = 0.004;
+/** The sway in height of someone who stands still. */
+const STILL_TOLERANCE_M = 0.002;
+
+/** A known change in height. `toleranceM` is its standard deviation. */
+export interface Constraint extends Span {
+    riseM: number;
+    toleranceM: number;
+}
+
+/** Pairs each sample in the first half of `span` with one in the second, so that whip cancels. */
+export const listStillConstraints = ({ startIndex, endIndex }: Span): Constraint[] => {
+    const pairCount = (endIndex - startIndex + 1) >> 1;
+    return Array.from({ length: pairCount }, (_, offset) => ({
+        startIndex: startIndex + offset,
+        endIndex: startIndex + offset + pairCount,
+        riseM: 0,
+        toleranceM: STILL_TOLERANCE_M * Math.sqrt(pairCount),
+    }));
+};
+
+const getDeterminant = ([[a, b, c], [d, e, f], [g, h, i]]: number[][]): number =>
+    a * (e * i - f * h) - b * (d * i - f * g) + c * (d * h - e * g);
+
+/** Each row holds three coefficients and a target. Applies Cramer's rule to the normal equations. */
+const solveLeastSquares = (rows: number[][]): number[] => {
+    const unknowns = [0, 1, 2];
+    const columns = [...unknowns, 3].map((column) =>
+        unknowns.map((unknown) => sumValues(rows.map((row) => row[unknown] * row[column]))),
+    );
+    const matrix = columns.slice(0, 3);
+    return unknowns.map(
+        (unknown) => getDeterminant(matrix.with(unknown, columns[3])) / getDeterminant(matrix),
+    );
+};
+
+/** Removes drift: solves for the velocity, weight and change of weight that best meet `constraints`. */
+export const fitTrajectory = (
+    history: ForceHistory,
+    expectedWeightN: number,
+    constraints: Constraint[],
+): Trajectory => {
+    const endIndex = Math.max(...constraints.map((constraint) => constraint.endIndex));
+    const startIndex = Math.min(...constraints.map((constraint) => constraint.startIndex));
+    const index = getCenterIndex({ startIndex, endIndex });
+    const initial = createTrajectory(history, index, expectedWeightN);
+    const getTime = (atIndex: number): number => (atIndex - index) * SAMPLE_INTERVAL_S;
+    const toleranceMps2 = WEIGHT_TOLERANCE_RATIO * GRAVITY_MPS2;
+
+    const [velocityMps, accelerationMps2, jerkMps3] = solveLeastSquares([
+        [0, 1 / toleranceMps2, 0, 0],
+        [0, 0, (2 * getTime(endIndex)) / toleranceMps2, 0],
+        ...constraints.map((constraint) => {
+            const [fromS, toS] = [getTime(constraint.startIndex), getTime(constraint.endIndex)];
+            return [
+                toS - fromS,
+                (toS ** 2 - fromS ** 2) / 2,
+                (toS ** 3 - fromS ** 3) / 6,
+                constraint.riseM - getRise(initial, constraint.startIndex, constraint.endIndex),
+            ].map((value) => value / constraint.toleranceM);
+        }),
+    ]);
+    const massKg = expectedWeightN / GRAVITY_MPS2;
+    return {
+        history,
+        index,
+        impulse: initial.impulse - (massKg * velocityMps) / SAMPLE_INTERVAL_S,
+        weightN: expectedWeightN - massKg * accelerationMps2,
+        jerkMps3,
+    };
+};

@@ -1,0 +1,88 @@
+import { countSamples } from './force-history';
+import { findFirstIndex, findMinIndex } from './index-search';
+import { getRise, getVelocity, type Trajectory } from './trajectory';
+
+/** A phase starts and ends where the speed passes this fraction of its peak. */
+const BOUNDARY_SPEED_RATIO = 0.1;
+/** A sticking point can be slower than that, but lies at least this far inside the travel. */
+const CORE_MARGIN_RATIO = 0.2;
+
+const MAX_STILL_SAMPLES = countSamples(1);
+/** Breathing, whip and steps keep an upright lifter within this height. */
+const MAX_STILL_RISE_M = 0.025;
+/** The time that a movement takes to leave `MAX_STILL_RISE_M`. */
+const MOVEMENT_ONSET_SAMPLES = countSamples(0.3);
+/** The time in which the speed decays from a phase's boundary to 0. */
+const PHASE_TAIL_SAMPLES = countSamples(0.1);
+
+export interface Span {
+    startIndex: number;
+    endIndex: number;
+}
+
+export interface Phase extends Span {
+    peakSpeedMps: number;
+}
+
+/** Finds the descent or ascent between two turning points. `bounds` limits the result. */
+export const findPhase = (
+    trajectory: Trajectory,
+    fromIndex: number,
+    toIndex: number,
+    bounds: Span = { startIndex: fromIndex, endIndex: toIndex },
+): Phase => {
+    const travelM = getRise(trajectory, fromIndex, toIndex);
+    const getProgress = (index: number): number => getRise(trajectory, fromIndex, index) / travelM;
+    const getSpeed = (index: number): number => Math.sign(travelM) * getVelocity(trajectory, index);
+    const coreEndIndex = findFirstIndex(
+        fromIndex,
+        toIndex,
+        (index) => getProgress(index) > 1 - CORE_MARGIN_RATIO,
+    );
+    const coreStartIndex = findFirstIndex(
+        coreEndIndex,
+        fromIndex,
+        (index) => getProgress(index) < CORE_MARGIN_RATIO,
+    );
+    const peakSpeedMps = getSpeed(
+        findMinIndex(coreStartIndex, coreEndIndex, (index) => -getSpeed(index)),
+    );
+    const isSlow = (index: number): boolean =>
+        getSpeed(index) < BOUNDARY_SPEED_RATIO * peakSpeedMps;
+    return {
+        startIndex: findFirstIndex(coreStartIndex, bounds.startIndex, isSlow),
+        endIndex: findFirstIndex(coreEndIndex, bounds.endIndex, isSlow),
+        peakSpeedMps,
+    };
+};
+
+/** Finds the time upright between a phase's boundary and `limitIndex`, on either side. It may be empty. */
+export const findStillSpan = (
+    trajectory: Trajectory,
+    boundaryIndex: number,
+    limitIndex: number,
+): Span => {
+    const direction = Math.sign(limitIndex - boundaryIndex);
+    const gapLength = Math.abs(limitIndex - boundaryIndex);
+    const tailLength = Math.min(PHASE_TAIL_SAMPLES, gapLength >> 1);
+    const nearIndex = boundaryIndex + direction * tailLength;
+    const searchLength = Math.min(
+        gapLength - 2 * tailLength,
+        MAX_STILL_SAMPLES + MOVEMENT_ONSET_SAMPLES,
+    );
+    const exitIndex = findFirstIndex(
+        nearIndex,
+        nearIndex + direction * searchLength,
+        (index) => Math.abs(getRise(trajectory, nearIndex, index)) > MAX_STILL_RISE_M,
+    );
+    const exitLength = Math.abs(exitIndex - nearIndex);
+    const length =
+        exitLength < searchLength
+            ? Math.max(0, exitLength - MOVEMENT_ONSET_SAMPLES)
+            : Math.min(exitLength, MAX_STILL_SAMPLES);
+    const farIndex = nearIndex + direction * length;
+    return { startIndex: Math.min(nearIndex, farIndex), endIndex: Math.max(nearIndex, farIndex) };
+};
+
+export const getCenterIndex = ({ startIndex, endIndex }: Span): number =>
+    Math.floor((startIndex + endIndex) / 2);

@@ -1,0 +1,42 @@
+import { countSamples, type ForceHistory } from './force-history';
+import { createTrajectory, getVelocity, type Trajectory } from './trajectory';
+
+/** Two periods of bar whip or gait, which therefore cancel in its mean. */
+export const FULL_WINDOW_RADIUS = countSamples(0.5);
+/** Whip of 14% at 2 Hz moves at 0.11 m/s. A shorter window cancels less, so it tolerates less. */
+const WINDOWS = [
+    { radius: FULL_WINDOW_RADIUS, maxSpeedMps: 0.14 },
+    { radius: countSamples(0.3), maxSpeedMps: 0.06 },
+    { radius: countSamples(0.12), maxSpeedMps: 0.01 },
+];
+
+/**
+ * The center of a window of steady force, where a rep may begin. Motion at a constant velocity
+ * or acceleration also has a steady force, so a rest point is only a hypothesis.
+ */
+export interface RestPoint {
+    trajectory: Trajectory;
+    radius: number;
+    /** The peak speed within the window. */
+    speedMps: number;
+}
+
+/** Returns the longest steady window that ends at the last sample and follows `firstIndex`. */
+export const findRestPoint = (history: ForceHistory, firstIndex: number): RestPoint | null => {
+    const { lastIndex } = history;
+    for (const { radius, maxSpeedMps } of WINDOWS) {
+        const index = lastIndex - radius;
+        if (index - radius < firstIndex) continue;
+        const earlyImpulse = history.getMeanImpulse(index - radius, index);
+        const lateImpulse = history.getMeanImpulse(index, lastIndex);
+        const weightN = (lateImpulse - earlyImpulse) / radius;
+        const impulse = (earlyImpulse + lateImpulse) / 2;
+        const trajectory = createTrajectory(history, index, weightN, impulse);
+        let speedMps = 0;
+        for (let atIndex = index - radius; atIndex <= lastIndex; atIndex += 2) {
+            speedMps = Math.max(speedMps, Math.abs(getVelocity(trajectory, atIndex)));
+        }
+        if (speedMps <= maxSpeedMps) return { trajectory, radius, speedMps };
+    }
+    return null;
+};
