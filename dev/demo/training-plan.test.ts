@@ -1,4 +1,4 @@
-import { getDayKey, getMean } from '@solemap/core';
+import { getDayKey, getMean, getSystemTimeZone } from '@solemap/core';
 import { expect, it } from 'vitest';
 
 import { planDemoSessions } from './training-plan';
@@ -13,8 +13,8 @@ it.each([
     const times = planDemoSessions(now).flatMap(({ sets }) =>
         sets.map((set) => new Date(set.recordedAt).getTime()),
     );
-    expect(getDayKey(Math.min(...times))).toMatch(/^2026-10/);
-    expect(getDayKey(Math.max(...times))).toBe(expectedLastDay);
+    expect(getDayKey(Math.min(...times), getSystemTimeZone())).toMatch(/^2026-10/);
+    expect(getDayKey(Math.max(...times), getSystemTimeZone())).toBe(expectedLastDay);
     expect(Math.max(...times)).toBeLessThan(now.getTime());
 });
 

@@ -2,12 +2,12 @@ import {
     type DayKey,
     type Exercise,
     getDayKey,
+    getSystemTimeZone,
     getTrailingMonths,
     getWeekdayIndex,
     listPeriodDays,
     LOAD_STEPS,
     type Mode,
-    parseDayKey,
 } from '@solemap/core';
 import { MINUTE_MS } from '@solemap/server/time';
 
@@ -97,12 +97,13 @@ const planSession = (random: Random, day: TrainingDay): SeedSession => {
 };
 
 const drawEveningMs = (random: Random, dayKey: DayKey): number =>
-    parseDayKey(dayKey).setHours(18, random.drawUniform(-40, 60));
+    new Date(`${dayKey}T12:00`).setHours(18, random.drawUniform(-40, 60));
 
 /** Plans three sessions a week, and one that ended a while before `now` if today has room for it. */
 export const planDemoSessions = (now: Date): SeedSession[] => {
     const random = createRandom(1);
-    const today = getDayKey(now);
+    const timeZone = getSystemTimeZone();
+    const today = getDayKey(now.getTime(), timeZone);
     const dayKeys = listPeriodDays(getTrailingMonths(today, MONTH_COUNT));
     const coachNotes = [...COACH_NOTES];
 
@@ -114,7 +115,7 @@ export const planDemoSessions = (now: Date): SeedSession[] => {
         const weeklyMode = WEEKLY_MODES[getWeekdayIndex(dayKey)];
         const isRestDay = !weeklyMode || random.drawUniform(0, 1) < MISSED_SESSION_RATE;
         const startMs = Math.min(drawEveningMs(random, dayKey), now.getTime() - 60 * MINUTE_MS);
-        if ((isRestDay && dayKey !== today) || getDayKey(startMs) !== dayKey) return [];
+        if ((isRestDay && dayKey !== today) || getDayKey(startMs, timeZone) !== dayKey) return [];
 
         // The trainer comes every other week.
         const isSquatSubstituted = isBodyWeightOnly || (weeklyMode === 'pt' && weekIndex % 2 === 1);

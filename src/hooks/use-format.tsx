@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useUnit } from '@/queries/unit';
 
-import { useToday } from './use-today';
+import { useTimeZone, useToday } from './use-today';
 
 const FormatContext = createContext<Formatters | null>(null);
 
@@ -16,6 +16,7 @@ export const FormatProvider: FC<PropsWithChildren> = ({ children }) => {
     } = useTranslation();
     const unit = useUnit();
     const today = useToday();
+    const timeZone = useTimeZone();
     const [{ uses24hourClock }] = useCalendars();
     // The phone's region applies if its language is the app's: en-GB writes "7 January".
     const locale =
@@ -23,8 +24,8 @@ export const FormatProvider: FC<PropsWithChildren> = ({ children }) => {
 
     // React Compiler does not cache this call, and a new value would render every consumer again.
     const formatters = useMemo(
-        () => createFormatters({ t, locale, unit, today, uses24hourClock }),
-        [t, locale, unit, today, uses24hourClock],
+        () => createFormatters({ t, locale, unit, today, timeZone, uses24hourClock }),
+        [t, locale, unit, today, timeZone, uses24hourClock],
     );
     return <FormatContext value={formatters}>{children}</FormatContext>;
 };

@@ -1,28 +1,41 @@
-import { type DayKey, getDayKey, parseDayKey, shiftDay } from '@solemap/core';
+import { type DayKey, getDayKey, getSystemTimeZone, getUtcOffsetMinutes } from '@solemap/core';
 import { focusManager } from '@tanstack/react-query';
 import { useSyncExternalStore } from 'react';
 
-const getToday = (): DayKey => getDayKey(Date.now());
+/** No event reports a change of zone. Checks fall on multiples of this, and so on midnight. */
+const CHECK_INTERVAL_MS = 2000;
 
-const subscribeToDayChange = (listener: () => void): (() => void) => {
-    let timer: ReturnType<typeof setTimeout> | undefined;
-    const scheduleNextCheck = (): void => {
-        listener();
-        clearTimeout(timer);
-        timer = setTimeout(
-            scheduleNextCheck,
-            parseDayKey(shiftDay(getToday(), 1)).getTime() - Date.now(),
-        );
-    };
-    scheduleNextCheck();
+const listeners = new Set<() => void>();
+let timeZone = getSystemTimeZone();
+let timer: ReturnType<typeof setTimeout> | undefined;
 
-    // Timers do not run while the app is suspended.
-    const unsubscribe = focusManager.subscribe(scheduleNextCheck);
+const checkClock = (): void => {
+    clearTimeout(timer);
+    if (listeners.size === 0) return;
+    timeZone = getSystemTimeZone();
+    listeners.forEach((listener) => listener());
+    if (!focusManager.isFocused()) return;
+    timer = setTimeout(checkClock, CHECK_INTERVAL_MS - (Date.now() % CHECK_INTERVAL_MS));
+};
+
+focusManager.subscribe(checkClock);
+
+const subscribeToClock = (listener: () => void): (() => void) => {
+    listeners.add(listener);
+    if (listeners.size === 1) checkClock();
     return () => {
-        clearTimeout(timer);
-        unsubscribe();
+        listeners.delete(listener);
+        if (listeners.size === 0) clearTimeout(timer);
     };
 };
 
+/** The phone's IANA zone. The caller renders again when it changes. */
+export const useTimeZone = (): string => useSyncExternalStore(subscribeToClock, () => timeZone);
+
+/** The phone's offset, which also changes with daylight saving time. */
+export const useUtcOffsetMinutes = (): number =>
+    useSyncExternalStore(subscribeToClock, () => getUtcOffsetMinutes(Date.now(), timeZone));
+
 /** The local day. The caller renders again at midnight. */
-export const useToday = (): DayKey => useSyncExternalStore(subscribeToDayChange, getToday);
+export const useToday = (): DayKey =>
+    useSyncExternalStore(subscribeToClock, () => getDayKey(Date.now(), timeZone));

@@ -1,14 +1,14 @@
 import {
     type DaySpan,
+    getCoveringRange,
     getDayKey,
-    getMonthRange,
     getMonthSpan,
-    getPeriodRange,
     getTrailingMonths,
     listMonthKeys,
     listSessionSets,
     type MonthKey,
-    restrictSessionsToRange,
+    type RecordedTime,
+    restrictSessionsToSpan,
     type SessionSet,
     type TrainingSession,
 } from '@solemap/core';
@@ -16,28 +16,30 @@ import { useQueries, type UseQueryOptions, type UseQueryResult } from '@tanstack
 import { useMemo } from 'react';
 
 import { fetchSessions } from '@/api/records';
+import { useTimeZone } from '@/hooks/use-today';
 
 import { createPersistedQuery } from './cache';
 import { queryKeys } from './keys';
 
 /**
- * A month is saved with whole sessions and cut to `span` on reading, so a set never counts twice,
- * even after the phone has changed its time zone.
+ * A month's query reaches into its neighbors, so that it holds the month in every time zone. It is
+ * saved with whole sessions and cut to `span` on reading, so a set counts exactly once.
  */
 const createMonthQuery = (
     monthKey: MonthKey,
     span: DaySpan,
+    timeZone: string,
 ): UseQueryOptions<TrainingSession[]> => {
     const month = getMonthSpan(monthKey);
-    const overlap = getPeriodRange({
+    const overlap = {
         firstDay: span.firstDay > month.firstDay ? span.firstDay : month.firstDay,
         lastDay: span.lastDay < month.lastDay ? span.lastDay : month.lastDay,
-    });
+    };
     return {
         ...createPersistedQuery(queryKeys.month(monthKey), ({ signal }) =>
-            fetchSessions(getMonthRange(monthKey), signal),
+            fetchSessions(getCoveringRange(month), signal),
         ),
-        select: (sessions) => restrictSessionsToRange(sessions, overlap),
+        select: (sessions) => restrictSessionsToSpan(sessions, overlap, timeZone),
     };
 };
 
@@ -71,22 +73,23 @@ const combineMonths = (months: MonthResult[], monthKeys: MonthKey[]): HistoryRes
 
 /** Reads a span of days from the month queries, the one cache behind Home, History and Reports. */
 export const useHistory = ({ firstDay, lastDay }: DaySpan): HistoryResult => {
+    const timeZone = useTimeZone();
     // While `select` keeps its identity, a month's sets are read again only when that month changes.
     const options = useMemo(() => {
         const monthKeys = listMonthKeys(firstDay, lastDay).reverse();
         return {
-            queries: monthKeys.map((monthKey) => createMonthQuery(monthKey, { firstDay, lastDay })),
+            queries: monthKeys.map((monthKey) => createMonthQuery(monthKey, { firstDay, lastDay }, timeZone)),
             combine: (months: MonthResult[]) => combineMonths(months, monthKeys),
         };
-    }, [firstDay, lastDay]);
+    }, [firstDay, lastDay, timeZone]);
     return useQueries(options);
 };
 
 const EARLIER_MONTH_COUNT = 3;
 
-/** The 3 months up to `recordedAt`, where a set's reference and usual range come from. */
-export const useEarlierHistory = (recordedAt: string): HistoryResult =>
-    useHistory(getTrailingMonths(getDayKey(recordedAt), EARLIER_MONTH_COUNT));
+/** The 3 months up to `set`, where its reference and usual range come from. */
+export const useEarlierHistory = (set: RecordedTime | string): HistoryResult =>
+    useHistory(getTrailingMonths(getDayKey(set, useTimeZone()), EARLIER_MONTH_COUNT));
 
-export const useEarlierSets = (recordedAt: string): SessionSet[] =>
-    listSessionSets(useEarlierHistory(recordedAt).partialData);
+export const useEarlierSets = (set: RecordedTime | string): SessionSet[] =>
+    listSessionSets(useEarlierHistory(set).partialData);

@@ -1,6 +1,7 @@
 import {
     EXERCISES,
-    getMonthKey,
+    getCoveringSpan,
+    listMonthKeys,
     listSessionSets,
     type SessionSet,
     type SetSummary,
@@ -43,7 +44,10 @@ export const findListedSet = (setId: string): SessionSet | undefined =>
     listSessionSets(listLoadedSessions()).find((set) => set.id === setId);
 
 const listSetMonths = (sets: Pick<SessionSet, 'recordedAt'>[]): string[] => [
-    ...new Set(sets.map((set) => getMonthKey(set.recordedAt))),
+    ...new Set(sets.flatMap((set) => {
+const { firstDay, lastDay } = getCoveringSpan(set.recordedAt);
+return listMonthKeys(firstDay, lastDay);
+})),
 ];
 
 const updateRecentSets = (update: (sets: SetSummary[]) => SetSummary[]): void => {

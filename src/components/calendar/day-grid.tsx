@@ -1,7 +1,7 @@
 import {
     type DayKey,
     getPeriod,
-    groupSetsByDay,
+    groupItemsByDay,
     listPeriodDays,
     listSessionSets,
 } from '@solemap/core';
@@ -34,9 +34,9 @@ interface DayGridProps {
 
 /** Days under their weekday names. A day with sets is filled. */
 export const DayGrid: FC<DayGridProps> = ({ label, weeks, history, selectedDay, onDayPress }) => {
-    const { formatDay } = useFormat();
+    const { formatDay, timeZone } = useFormat();
     const today = useToday();
-    const setsByDay = groupSetsByDay(listSessionSets(history.partialData));
+    const setsByDay = groupItemsByDay(listSessionSets(history.partialData), timeZone);
     const defaultSetCount = history.data ? 0 : undefined;
 
     return (

@@ -1,4 +1,3 @@
-import { getDayKey, parseDayKey, shiftDay } from '@solemap/core';
 import { createTestApp, expectOnScreen } from '@solemap/dev/app/testing';
 import { focusManager } from '@tanstack/react-query';
 import { act, screen } from '@testing-library/react-native';
@@ -10,7 +9,7 @@ test('starts Today from zero after a midnight in the background', async () => {
     const { recordedAt } = (await app.account.api.get(`/sets/${setId}?frames=false`)).data;
     await app.launchSignedIn();
     await screen.findByText('More load on the heels');
-    const midnightMs = parseDayKey(shiftDay(getDayKey(recordedAt), 1)).getTime();
+    const midnightMs = new Date(recordedAt).setHours(24, 0, 0, 0);
     const getNow = jest.spyOn(Date, 'now');
     const resumeAppAt = (timeMs: number) => {
         act(() => focusManager.setFocused(false));

@@ -1,5 +1,3 @@
-import dayjs from 'dayjs';
-
 /** A local calendar day as `YYYY-MM-DD`. Keys sort chronologically as strings. */
 export type DayKey = string;
 
@@ -9,34 +7,29 @@ export interface DaySpan {
     lastDay: DayKey;
 }
 
-/** ISO 8601 instants; `from` is included and `to` is not. */
-export interface InstantRange {
-    from: string;
-    to: string;
-}
-
 export const DAYS_PER_WEEK = 7;
+export const DAY_MS = 86_400_000;
 
 const padDigits = (value: number): string => String(value).padStart(2, '0');
 
-/** Runs once per set of a history, so it avoids the cost of dayjs's parsing and formatting. */
-export const getDayKey = (instant: string | number | Date): DayKey => {
-    const date = new Date(instant);
-    return `${date.getFullYear()}-${padDigits(date.getMonth() + 1)}-${padDigits(date.getDate())}`;
+/** `localTimeMs` is a wall-clock time, as `getLocalTimeMs` returns it. */
+export const toDayKey = (localTimeMs: number): DayKey => {
+    const date = new Date(localTimeMs);
+    return `${date.getUTCFullYear()}-${padDigits(date.getUTCMonth() + 1)}-${padDigits(date.getUTCDate())}`;
 };
 
-/** Returns the first instant of the local day. */
-export const parseDayKey = (dayKey: DayKey): Date => dayjs(dayKey).toDate();
+/** Returns the day's midnight as a wall-clock time. */
+export const getDayStartMs = (dayKey: DayKey): number => Date.parse(dayKey);
 
 export const isDayKey = (text: string): boolean =>
-    /^\d{4}-\d{2}-\d{2}$/.test(text) && getDayKey(parseDayKey(text)) === text;
+    /^\d{4}-\d{2}-\d{2}$/.test(text) && toDayKey(getDayStartMs(text)) === text;
 
 export const shiftDay = (dayKey: DayKey, dayCount: number): DayKey =>
-    getDayKey(dayjs(dayKey).add(dayCount, 'day').toDate());
+    toDayKey(getDayStartMs(dayKey) + dayCount * DAY_MS);
 
 /** Returns 0 for Monday to 6 for Sunday, in every locale. */
 export const getWeekdayIndex = (dayKey: DayKey): number =>
-    (dayjs(dayKey).day() + DAYS_PER_WEEK - 1) % DAYS_PER_WEEK;
+    (new Date(dayKey).getUTCDay() + DAYS_PER_WEEK - 1) % DAYS_PER_WEEK;
 
 export const listPeriodDays = ({ firstDay, lastDay }: DaySpan): DayKey[] => {
     const dayKeys: DayKey[] = [];
@@ -49,8 +42,3 @@ export const listPeriodDays = ({ firstDay, lastDay }: DaySpan): DayKey[] => {
     }
     return dayKeys;
 };
-
-export const getPeriodRange = ({ firstDay, lastDay }: DaySpan): InstantRange => ({
-    from: parseDayKey(firstDay).toISOString(),
-    to: parseDayKey(shiftDay(lastDay, 1)).toISOString(),
-});

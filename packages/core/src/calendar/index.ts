@@ -1,3 +1,4 @@
 export * from './days';
+export * from './local-time';
 export * from './months';
 export * from './periods';

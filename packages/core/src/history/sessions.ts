@@ -1,21 +1,32 @@
-import { type DayKey, getPeriodRange, type InstantRange } from '../calendar/days';
+import { type DayKey, type DaySpan, getDayKey, type RecordedTime } from '../calendar';
 import type { SessionSet, TrainingSession } from '../contract';
-import { filterSetsByRange } from './sets';
 import { sumTotals } from './totals';
 
 export const listSessionSets = (sessions: readonly TrainingSession[]): SessionSet[] =>
     sessions.flatMap((session) => session.sets);
 
+export const getSessionStart = ({
+    startedAt,
+    sets,
+}: Pick<TrainingSession, 'startedAt' | 'sets'>): RecordedTime => ({
+    recordedAt: startedAt,
+    utcOffsetMinutes: (sets.at(0) as RecordedTime | undefined)?.utcOffsetMinutes ?? null,
+});
+
 /**
- * Keeps only the sets recorded in `range`, with `startedAt`, `setCount` and `totalVolumeKg` to
- * match, so that a session which crosses the range's edge counts no set twice.
+ * Keeps only the sets lifted in `span`, with `startedAt`, `setCount` and `totalVolumeKg` to
+ * match, so that a session which crosses the span's edge counts no set twice.
  */
-export const restrictSessionsToRange = (
+export const restrictSessionsToSpan = (
     sessions: readonly TrainingSession[],
-    range: InstantRange,
+    { firstDay, lastDay }: DaySpan,
+    timeZone: string,
 ): TrainingSession[] =>
     sessions.flatMap((session) => {
-        const sets = filterSetsByRange(session.sets, range);
+        const sets = session.sets.filter((set) => {
+const dayKey = getDayKey(set, timeZone);
+return dayKey >= firstDay && dayKey <= lastDay;
+});
         if (sets.length === 0) return [];
         const { setCount, volumeKg } = sumTotals(sets);
         const startedAt = sets[0].recordedAt;
@@ -25,5 +36,6 @@ export const restrictSessionsToRange = (
 export const getDaySessions = (
     sessions: readonly TrainingSession[],
     dayKey: DayKey,
+    timeZone: string,
 ): TrainingSession[] =>
-    restrictSessionsToRange(sessions, getPeriodRange({ firstDay: dayKey, lastDay: dayKey }));
+    restrictSessionsToSpan(sessions, { firstDay: dayKey, lastDay: dayKey }, timeZone);

@@ -1,7 +1,6 @@
-import { type DayKey, type DaySpan, listPeriodDays } from '../calendar/days';
+import { type DayKey, type DaySpan, groupItemsByDay, listPeriodDays } from '../calendar';
 import type { SessionSet } from '../contract';
 import { sumValues } from '../statistics';
-import { groupSetsByDay } from './sets';
 
 type LoadedSet = Pick<SessionSet, 'loadKg' | 'reps'>;
 
@@ -24,8 +23,8 @@ export const sumTotals = (sets: readonly LoadedSet[]): Totals => ({
 });
 
 /** Returns one entry for every day of `period`, with zeros for a day without sets. */
-export const getDailyTotals = (sets: readonly SessionSet[], period: DaySpan): DayTotals[] => {
-    const setsByDay = groupSetsByDay(sets);
+export const getDailyTotals = (sets: readonly SessionSet[], period: DaySpan, timeZone: string): DayTotals[] => {
+    const setsByDay = groupItemsByDay(sets, timeZone);
     return listPeriodDays(period).map((dayKey) => ({
         dayKey,
         ...sumTotals(setsByDay.get(dayKey) ?? []),

@@ -1,7 +1,8 @@
 import { getShareValue, type ShareMetric } from '../analysis/share-metrics';
+import { getLocalTimeMs, groupItemsByDay, toDayKey } from '../calendar';
 import type { Exercise, SessionSet } from '../contract';
 import { groupItems } from '../group-items';
-import { compareSetOrder, groupSetsByDay } from '../history/sets';
+import { compareSetOrder } from '../history/sets';
 import { getMean } from '../statistics';
 
 const LOAD_BAND_COUNT = 8;
@@ -9,8 +10,7 @@ const LOAD_BAND_COUNT = 8;
 /** One set in a trend. `value` is a share from 0 to 1, or kilograms for the top load. */
 export interface TrendPoint {
     setId: string;
-    recordedAt: string;
-    /** `recordedAt` in epoch milliseconds. */
+    /** The wall-clock time of the set, as `getLocalTimeMs` returns it. */
     timeMs: number;
     loadKg: number;
     value: number;
@@ -22,11 +22,10 @@ export type TrendMean = Pick<TrendPoint, 'timeMs' | 'loadKg' | 'value'>;
 const listWorkSets = (sets: readonly SessionSet[], exercise: Exercise): SessionSet[] =>
     sets.filter((set) => set.exercise === exercise && !set.isWarmup).sort(compareSetOrder);
 
-const toTrendPoint = ({ id, recordedAt, loadKg }: SessionSet, value: number): TrendPoint => ({
-    setId: id,
-    recordedAt,
-    timeMs: Date.parse(recordedAt),
-    loadKg,
+const toTrendPoint = (set: SessionSet, value: number, timeZone: string): TrendPoint => ({
+    setId: set.id,
+    timeMs: getLocalTimeMs(set, timeZone),
+    loadKg: set.loadKg,
     value,
 });
 
@@ -41,21 +40,22 @@ export const getShareTrend = (
     sets: readonly SessionSet[],
     exercise: Exercise,
     metric: ShareMetric,
+    timeZone: string,
 ): TrendPoint[] =>
     listWorkSets(sets, exercise).flatMap((set) => {
         const value = getShareValue(set, metric);
-        return value === null ? [] : toTrendPoint(set, value);
+        return value === null ? [] : toTrendPoint(set, value, timeZone);
     });
 
 /** Returns each day's heaviest work set, the latest of equals, oldest day first. */
-export const getTopLoadTrend = (sets: readonly SessionSet[], exercise: Exercise): TrendPoint[] =>
-    Array.from(groupSetsByDay(listWorkSets(sets, exercise)).values(), (daySets) => {
+export const getTopLoadTrend = (sets: readonly SessionSet[], exercise: Exercise, timeZone: string): TrendPoint[] =>
+    Array.from(groupItemsByDay(listWorkSets(sets, exercise), timeZone).values(), (daySets) => {
         const topSet = daySets.reduce((top, set) => (set.loadKg >= top.loadKg ? set : top));
-        return toTrendPoint(topSet, topSet.loadKg);
+        return toTrendPoint(topSet, topSet.loadKg, timeZone);
     });
 
 export const getMeansByDay = (points: readonly TrendPoint[]): TrendMean[] =>
-    Array.from(groupSetsByDay(points).values(), toTrendMean);
+    Array.from(groupItems(points, (point) => toDayKey(point.timeMs)).values(), toTrendMean);
 
 /**
  * Returns one mean for each eighth of the range of loads that has a point, lightest first. A mean

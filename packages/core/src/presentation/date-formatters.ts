@@ -1,12 +1,11 @@
-import { type DayKey, type DaySpan, getDayKey, getMonthKey, shiftDay } from '../calendar';
+import { type DayKey, type DaySpan, getDayKey, getDayStartMs, getLocalTimeMs, getMonthKey, type RecordedTime, shiftDay } from '../calendar';
 import type { Translate } from './messages';
-
-const MINUTE_MS = 60_000;
 
 const DAY_STYLES = {
     weekday: { weekday: 'short' },
     month: { month: 'short' },
     monthYear: { month: 'long', year: 'numeric' },
+    tick: { day: 'numeric', month: 'short' },
     short: { day: 'numeric', month: 'short' },
     long: { day: 'numeric', month: 'long' },
     full: { weekday: 'long', day: 'numeric', month: 'long' },
@@ -16,19 +15,20 @@ const DAY_STYLES = {
 const HEADING_STYLES: (keyof typeof DAY_STYLES)[] = ['monthYear', 'full'];
 
 export interface DateFormatters {
-    formatTime: (instant: string) => string;
-    /** A style that names the day adds the year when it is not the current one. */
+    /** The clock time where a set was lifted, or that of a bare instant in the reader's zone. */
+    formatTime: (time: RecordedTime | string) => string;
+    /** A style that names the day, except an axis's `tick`, adds a year other than the current one. */
     formatDay: (dayKey: DayKey, style: keyof typeof DAY_STYLES) => string;
     /** The bare number for a calendar cell, without the suffix that some languages add. */
     formatDayNumber: (dayKey: DayKey) => string;
     /** "4 – 10 January", or "January 4 – 10" where the month comes first. */
     formatDaySpan: (span: DaySpan) => string;
     /** "Today", "Yesterday" or a short date. */
-    formatRelativeDay: (instant: string) => string;
+    formatRelativeDay: (time: RecordedTime | string) => string;
     /** "Today, 18:42". */
-    formatDayAndTime: (instant: string) => string;
+    formatDayAndTime: (time: RecordedTime | string) => string;
     /** The time of an instant of today, and the day of any other. */
-    formatRecency: (instant: string) => string;
+    formatRecency: (time: RecordedTime | string) => string;
 }
 
 const formatDayNumber = (dayKey: DayKey): string => String(Number(dayKey.slice(-2)));
@@ -50,15 +50,14 @@ export const createDateFormatters = (
     t: Translate,
     locale: string,
     today: DayKey,
+    timeZone: string,
     uses24hourClock: boolean | null,
 ): DateFormatters => {
-    // A format keeps the time zone that it was created in, while the phone's can change. So each
-    // one is in UTC, and is given a date whose UTC fields hold the local ones.
     const formats: Record<string, Intl.DateTimeFormat> = {};
-    const formatUtcDate = (date: Date, options: Intl.DateTimeFormatOptions): string => {
+    const formatLocalTime = (localTimeMs: number, options: Intl.DateTimeFormatOptions): string => {
         const key = JSON.stringify(options);
         formats[key] ??= new Intl.DateTimeFormat(locale, { ...options, timeZone: 'UTC' });
-        return formats[key].format(date);
+        return formats[key].format(localTimeMs);
     };
 
     const timeOptions: Intl.DateTimeFormatOptions = {
@@ -67,18 +66,15 @@ export const createDateFormatters = (
         minute: '2-digit',
         ...(uses24hourClock !== null && { hourCycle: uses24hourClock ? 'h23' : 'h12' }),
     };
-    const formatTime = (instant: string): string => {
-        const date = new Date(instant);
-        const localMs = date.getTime() - date.getTimezoneOffset() * MINUTE_MS;
-        return preventLineBreaks(formatUtcDate(new Date(localMs), timeOptions));
-    };
+    const formatTime: DateFormatters['formatTime'] = (time) =>
+ preventLineBreaks(formatLocalTime(getLocalTimeMs(time, timeZone), timeOptions));
 
     const isInCurrentYear = (dayKey: DayKey): boolean => dayKey.slice(0, 4) === today.slice(0, 4);
     const formatDay: DateFormatters['formatDay'] = (dayKey, style) => {
         const options = DAY_STYLES[style];
-        const needsYear = 'day' in options && !isInCurrentYear(dayKey);
-        const text = formatUtcDate(
-            new Date(`${dayKey}T00:00:00Z`),
+        const needsYear = 'day' in options && style !== 'tick' && !isInCurrentYear(dayKey);
+        const text = formatLocalTime(
+            getDayStartMs(dayKey),
             needsYear ? { ...options, year: 'numeric' } : options,
         );
         return HEADING_STYLES.includes(style) ? text[0].toUpperCase() + text.slice(1) : text;
@@ -94,8 +90,8 @@ export const createDateFormatters = (
     };
 
     const yesterday = shiftDay(today, -1);
-    const formatRelativeDay = (instant: string): string => {
-        const dayKey = getDayKey(instant);
+    const formatRelativeDay = (time: RecordedTime | string): string => {
+        const dayKey = getDayKey(time, timeZone);
         if (dayKey === today) return t('day.today');
         if (dayKey === yesterday) return t('day.yesterday');
         return preventLineBreaks(formatDay(dayKey, 'short'));
@@ -107,9 +103,9 @@ export const createDateFormatters = (
         formatDayNumber,
         formatDaySpan,
         formatRelativeDay,
-        formatDayAndTime: (instant) =>
-            t('format.dayAndTime', { day: formatRelativeDay(instant), time: formatTime(instant) }),
-        formatRecency: (instant) =>
-            getDayKey(instant) === today ? formatTime(instant) : formatRelativeDay(instant),
+        formatDayAndTime: (time) =>
+            t('format.dayAndTime', { day: formatRelativeDay(time), time: formatTime(time) }),
+        formatRecency: (time) =>
+            getDayKey(time, timeZone) === today ? formatTime(time) : formatRelativeDay(time),
     };
 };

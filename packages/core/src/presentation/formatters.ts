@@ -1,4 +1,4 @@
-import type { DayKey } from '../calendar';
+import { type DayKey, getSystemTimeZone } from '../calendar';
 import type { Unit } from '../contract';
 import { createDateFormatters, type DateFormatters } from './date-formatters';
 import type { Translate } from './messages';
@@ -11,24 +11,28 @@ interface FormatSettings {
     locale: string;
     unit: Unit;
     today: DayKey;
+    /** The IANA zone for a time without an offset of its own. The default is the system's. */
+    timeZone?: string;
     /** `null` leaves the choice to `locale`. */
     uses24hourClock: boolean | null;
 }
 
-export type Formatters = NumberFormatters & DateFormatters & SetFormatters & { unit: Unit };
+export type Formatters = NumberFormatters & DateFormatters & SetFormatters & { unit: Unit; timeZone: string };
 
 export const createFormatters = ({
     t,
     locale,
     unit,
     today,
+    timeZone = getSystemTimeZone(),
     uses24hourClock,
 }: FormatSettings): Formatters => {
     const numberFormatters = createNumberFormatters(t, locale, unit);
     return {
         unit,
+        timeZone,
         ...numberFormatters,
-        ...createDateFormatters(t, locale, today, uses24hourClock),
+        ...createDateFormatters(t, locale, today, timeZone, uses24hourClock),
         ...createSetFormatters(t, numberFormatters),
     };
 };

@@ -24,9 +24,9 @@ interface DayListProps {
 
 export const DayList: FC<DayListProps> = ({ monthSessions, dayKey, onDelete }) => {
     const { t } = useTranslation('history');
-    const { formatDay } = useFormat();
+    const { formatDay, timeZone } = useFormat();
     const isOnline = useIsOnline();
-    const sessions = dayKey ? getDaySessions(monthSessions, dayKey) : [];
+    const sessions = dayKey ? getDaySessions(monthSessions, dayKey, timeZone) : [];
     const isEmpty = sessions.length === 0;
     const emptyScope = monthSessions.length === 0 ? 'month' : 'day';
 

@@ -1,4 +1,4 @@
-import { joinFacts, sumTotals, type TrainingSession } from '@solemap/core';
+import { getSessionStart, joinFacts, sumTotals, type TrainingSession } from '@solemap/core';
 import { router } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Trash from 'lucide-react-native/icons/trash';
@@ -70,7 +70,7 @@ export const SessionRow: FC<SessionRowProps> = ({ session, canDelete, onDelete }
     const sessionTotals = sumTotals(session.sets);
     const { setCount } = sessionTotals;
     const title = formatSessionTitle(session);
-    const time = formatTime(session.startedAt);
+    const time = formatTime(getSessionStart(session));
     const totals = joinFacts(
         t('count.sets', { count: setCount }),
         formatVolumeOrReps(sessionTotals),

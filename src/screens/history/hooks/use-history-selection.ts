@@ -1,15 +1,15 @@
 import {
     type DayKey,
+    getDayKey,
     getMonthKey,
     getPeriod,
-    groupSetsByDay,
     isDayKey,
     listSessionSets,
     type Period,
 } from '@solemap/core';
 import { router, useLocalSearchParams } from 'expo-router';
 
-import { useToday } from '@/hooks/use-today';
+import { useTimeZone, useToday } from '@/hooks/use-today';
 import { type HistoryResult, useHistory } from '@/queries/history';
 
 interface HistorySelection {
@@ -35,12 +35,13 @@ const selectMonth = ({ firstDay }: Period): void =>
 export const useHistorySelection = (): HistorySelection => {
     const params = useLocalSearchParams<{ day?: string; month?: string }>();
     const today = useToday();
+    const timeZone = useTimeZone();
 
     const chosenDay = parseDayParam(String(params.day));
     const month = getPeriod('month', chosenDay ?? parseDayParam(`${params.month}-01`) ?? today);
     const history = useHistory(month);
 
-    const latestDay = [...groupSetsByDay(listSessionSets(history.partialData)).keys()]
+    const latestDay = listSessionSets(history.partialData).map((set) => getDayKey(set, timeZone))
         .sort()
         .at(-1);
     const isCurrentMonth = getMonthKey(today) === getMonthKey(month.firstDay);

@@ -58,7 +58,7 @@ export const LatestAnalysis: FC = () => {
             <View style={styles.header}>
                 <Text variant="heading">{t('latestAnalysis')}</Text>
                 <Text variant="caption" tone="muted">
-                    {formatRecency(set.recordedAt)}
+                    {formatRecency(set)}
                 </Text>
             </View>
             <View style={styles.body}>

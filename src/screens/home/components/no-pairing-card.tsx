@@ -12,7 +12,7 @@ import { useEndReasonText } from '@/components/pairing/use-end-reason-text';
 import { Card } from '@/components/primitives/card';
 import { Heading } from '@/components/primitives/heading';
 import { Text } from '@/components/primitives/text';
-import { useToday } from '@/hooks/use-today';
+import { useTimeZone, useToday } from '@/hooks/use-today';
 import { useRecentSets } from '@/queries/sets';
 import { useWorkoutSnapshot } from '@/queries/workout';
 
@@ -25,13 +25,14 @@ const styles = StyleSheet.create((theme) => ({
 export const NoPairingCard: FC = () => {
     const { t } = useTranslation(['home', 'live']);
     const today = useToday();
+    const timeZone = useTimeZone();
     const { data: workout, errorUpdateCount } = useWorkoutSnapshot();
     const hasNoSets = useRecentSets().data?.length === 0;
 
     const endReasonText = useEndReasonText(workout?.pairing);
     const { endReason, endedAt } = workout?.pairing ?? {};
     const wasInterruptedToday =
-        endReason && endReason !== 'user' && endedAt && getDayKey(endedAt) === today;
+        endReason && endReason !== 'user' && endedAt && getDayKey(endedAt, timeZone) === today;
     const unknownStatus = t(errorUpdateCount > 0 ? 'link.unknown' : 'link.checking');
     const hint = t(hasNoSets ? 'empty' : 'live:link.hint');
 

@@ -31,10 +31,10 @@ interface DailyBarChartProps {
 
 export const DailyBarChart: FC<DailyBarChartProps> = ({ period, sets, measure }) => {
     const { t } = useTranslation(['reports', 'common']);
-    const { unit, formatDay, formatMass } = useFormat();
+    const { unit, formatDay, formatMass, timeZone } = useFormat();
     const isVolume = measure === 'volume';
 
-    const days = getDailyTotals(sets, period).map(
+    const days = getDailyTotals(sets, period, timeZone).map(
         ({ dayKey, setCount, repCount, volumeKg }): DayValue => ({
             dayKey,
             value: isVolume ? convertFromKg(volumeKg, unit) : repCount,

@@ -1,4 +1,4 @@
-import { groupSetsByDay, type SessionSet } from '@solemap/core';
+import { groupItemsByDay, type SessionSet } from '@solemap/core';
 import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -19,7 +19,7 @@ const styles = StyleSheet.create((theme) => ({
 export const TrainingDays: FC<{ sets: SessionSet[] }> = ({ sets }) => {
     const { t } = useTranslation('reports');
     const today = useToday();
-    const setsByDay = groupSetsByDay(sets);
+    const setsByDay = groupItemsByDay(sets, timeZone);
 
     return (
         <View role="group" aria-label={t('chart.openDay')} style={styles.section}>

@@ -12,7 +12,7 @@ import { Card } from '@/components/primitives/card';
 import { Heading } from '@/components/primitives/heading';
 import { Text } from '@/components/primitives/text';
 import { useIsOnline } from '@/hooks/use-is-online';
-import { useToday } from '@/hooks/use-today';
+import { useTimeZone, useToday } from '@/hooks/use-today';
 import { useHistory } from '@/queries/history';
 import { useRecentSets } from '@/queries/sets';
 
@@ -50,7 +50,7 @@ export const Trends: FC = () => {
     const history = useHistory(span);
     // Offline, the saved months are all there is. Online, a finding waits for the whole range.
     const sets = listSessionSets(history.data ?? (isOnline ? [] : history.partialData));
-    const series = createTrendSeries(chart, sets, exercise);
+    const series = createTrendSeries(chart, sets, exercise, useTimeZone());
     const hasPoints = series.points.length > 0;
 
     return (

@@ -1,4 +1,4 @@
-import { convertFromKg, getDayKey, getTrailingMonths } from '@solemap/core';
+import { convertFromKg, getTrailingMonths, toDayKey } from '@solemap/core';
 
 import { createPlotLayout, dropOverlappingPositions, findNearestIndex } from './plot-layout';
 import { TREND_CHARTS, type TrendChart } from './trend-series';
@@ -10,7 +10,6 @@ const createSeries = (chartId: TrendChart['id'], values: [loadKg: number, value:
     const timeMs = Date.parse(recordedAt);
     const points = values.map(([loadKg, value]) => ({
         setId: '',
-        recordedAt,
         timeMs,
         loadKg,
         value,
@@ -66,7 +65,7 @@ test.each([
 
     const { xTicks } = createPlotLayout(series, getTrailingMonths(TODAY, monthCount), 'kg', 248);
 
-    expect(xTicks.map(getDayKey)).toEqual(expectedDays);
+    expect(xTicks.map(toDayKey)).toEqual(expectedDays);
 });
 
 test('finds the nearest position, and the last of equals', () => {

@@ -2,15 +2,15 @@ import {
     convertFromKg,
     convertToKg,
     createLinearScale,
+    DAY_MS,
     type DaySpan,
+    getDayStartMs,
     getExtent,
-    getPeriodRange,
     getWeekdayIndex,
     type Interval,
     listMonthKeys,
     listPeriodDays,
     listTicks,
-    parseDayKey,
     type Point,
     type Scale,
     type TrendMean,
@@ -64,10 +64,7 @@ const createMassAxis = (valuesKg: number[], unit: Unit): Axis => {
     };
 };
 
-export const getTimeDomain = (span: DaySpan): Interval => {
-    const { from, to } = getPeriodRange(span);
-    return [Date.parse(from), Date.parse(to)];
-};
+export const getTimeDomain = ({ firstDay, lastDay }: DaySpan): Interval => [getDayStartMs(firstDay), getDayStartMs(lastDay) + DAY_MS];
 
 /** A span of one month is ticked by week, and a longer one by month. */
 export const hasMonthlyTicks = ({ firstDay, lastDay }: DaySpan): boolean =>
@@ -84,7 +81,7 @@ const createTimeAxis = (span: DaySpan, width: number): Axis => {
         domain: getTimeDomain(span),
         ticks: dayKeys
             .filter((_, index) => (dayKeys.length - 1 - index) % stride === 0)
-            .map((dayKey) => parseDayKey(dayKey).getTime()),
+            .map(getDayStartMs),
     };
 };
 

@@ -36,14 +36,15 @@ export const createTrendSeries = (
     chart: TrendChart,
     sets: SessionSet[],
     exercise: Exercise,
+    timeZone: string,
 ): TrendSeries => {
     if (chart.metric === 'topLoad') {
-        const points = getTopLoadTrend(sets, exercise);
+        const points = getTopLoadTrend(sets, exercise, timeZone);
         // A body-weight day keeps its point, but the line does not drop to 0 for it.
         return { chart, points, means: points.filter((point) => point.value > 0), change: null };
     }
     const { metric, axis } = chart;
-    const points = getShareTrend(sets, exercise, metric).sort(
+    const points = getShareTrend(sets, exercise, metric, timeZone).sort(
         (first, second) => first[axis] - second[axis],
     );
     const means = axis === 'timeMs' ? getMeansByDay(points) : getMeansByLoad(points);

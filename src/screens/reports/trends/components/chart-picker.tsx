@@ -10,6 +10,7 @@ import { Sheet } from '@/components/overlays/sheet';
 import { Icon } from '@/components/primitives/icon';
 import { Pressable } from '@/components/primitives/pressable';
 import { Text } from '@/components/primitives/text';
+import { useTimeZone } from '@/hooks/use-today';
 
 import { useTrendText } from '../hooks/use-trend-text';
 import { createTrendSeries, TREND_CHARTS, type TrendChart } from '../trend-series';
@@ -39,11 +40,12 @@ interface ChartPickerProps {
 const ChartOptions: FC<ChartPickerProps> = ({ sets, exercise, value, onChange }) => {
     const { t } = useTranslation('trends');
     const { describeSeries } = useTrendText();
+    const timeZone = useTimeZone();
 
     return (
         <View role="radiogroup" aria-label={t('chooseChart')}>
             {TREND_CHARTS.map((chart) => {
-                const series = createTrendSeries(chart, sets, exercise);
+                const series = createTrendSeries(chart, sets, exercise, timeZone);
                 return (
                     <RadioRow
                         key={chart.id}

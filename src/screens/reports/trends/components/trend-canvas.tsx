@@ -2,10 +2,10 @@ import {
     clampValue,
     convertFromKg,
     type DaySpan,
-    getDayKey,
     getMonthSpan,
     type MonthKey,
     type Point,
+    toDayKey,
     toPathData,
 } from '@solemap/core';
 import type { FC } from 'react';
@@ -51,8 +51,8 @@ export const TrendCanvas: FC<TrendCanvasProps & { layout: PlotLayout; width: num
     const isTimeAxis = chart.axis === 'timeMs';
     const isTopLoad = chart.metric === 'topLoad';
 
-    const dayStyle = hasMonthlyTicks(span) ? 'month' : 'short';
-    const formatTimeTick = (timeMs: number): string => formatDay(getDayKey(timeMs), dayStyle);
+    const dayStyle = hasMonthlyTicks(span) ? 'month' : 'tick';
+    const formatTimeTick = (timeMs: number): string => formatDay(toDayKey(timeMs), dayStyle);
     const formatMassTick = (kg: number): string => formatNumber(convertFromKg(kg, unit));
     const getPathData = (polylines: Point[][]): string => toPathData(polylines, (point) => point);
 

@@ -74,7 +74,7 @@ export const TrendExplorer: FC<TrendCanvasProps & { sets: SessionSet[] }> = ({
                     valueText={formatValue(chart, selectedPoint.value)}
                     spokenSet={joinFacts(
                         formatSetTitle(selectedSet),
-                        formatDayAndTime(selectedSet.recordedAt),
+                        formatDayAndTime(selectedSet),
                     )}
                     onChange={selectPoint}
                 />

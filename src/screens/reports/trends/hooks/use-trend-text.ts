@@ -1,4 +1,4 @@
-import { getDayKey, getMean } from '@solemap/core';
+import { getMean, toDayKey } from '@solemap/core';
 import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '@/hooks/use-format';
@@ -20,7 +20,7 @@ interface TrendText {
 export const useTrendText = (): TrendText => {
     const { t } = useTranslation(['trends', 'common']);
     const { formatDay, formatMass, formatNumber, formatPercent } = useFormat();
-    const formatDate = (timeMs: number): string => formatDay(getDayKey(timeMs), 'short');
+    const formatDate = (timeMs: number): string => formatDay(toDayKey(timeMs), 'short');
 
     const describeSeries = ({ chart, points, change }: TrendSeries): TrendFinding => {
         if (chart.metric === 'topLoad') {
