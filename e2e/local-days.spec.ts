@@ -121,3 +121,44 @@ for (const locale of ['en-US', 'de-DE', 'es-MX', 'ko-KR']) {
         });
     });
 }
+
+test.describe('travel', () => {
+    // Chromium accepts an override of the zone from only one debugging session.
+    test.use({ timezoneId: '', startTime: '2027-02-01T03:00:00Z' });
+
+    test('a set keeps its day and clock time while the zone changes in the running app', async ({
+        account,
+        app,
+        kiosk,
+        page,
+    }) => {
+        const session = await page.context().newCDPSession(page);
+        const changeTimeZone = (timezoneId: string) =>
+            session.send('Emulation.setTimezoneOverride', { timezoneId });
+        await changeTimeZone('Europe/London');
+        await account.seedSessions([planSession('2027-02-01T00:30:00Z', 20)]);
+        await kiosk.pairAccount(account);
+        await app.launchSignedIn(account, '/reports');
+        await expect(page.getByRole('img', { name: /^Toe share over time: 1 set/ })).toBeVisible();
+        await page.getByRole('tab', { name: 'Home' }).click();
+        await expect(page.getByText(/^Linked to/)).toBeVisible();
+        await expect(getButton(page, 'Monday, February 1 · Today · 1 set')).toBeVisible();
+
+        const update = page.waitForResponse((response) => response.request().method() === 'PATCH');
+        await changeTimeZone('America/Los_Angeles');
+        expect((await update).request().postDataJSON()).toEqual({ utcOffsetMinutes: -480 });
+        await kiosk.postSet();
+        await expect(getButton(page, 'Sunday, January 31 · Today · 2 sets')).toBeVisible();
+        await expect(getMetric(page, 'Volume: 400 kg')).toBeVisible();
+        await page.getByRole('tab', { name: 'Reports' }).click();
+        await expect(page.getByRole('img', { name: /^Toe share over time: 2 sets/ })).toBeVisible();
+
+        // Only the seeded set, which has no offset, follows the phone.
+        await changeTimeZone('Asia/Seoul');
+        await page.getByRole('tab', { name: 'History' }).click();
+        await expect(getButton(page, 'Squat · 1 set · 100 kg · 9:30 AM')).toBeVisible();
+        await getButton(page, 'Previous month').click();
+        await expect(getButton(page, 'Sunday, January 31 · 1 set')).toBeVisible();
+        await expect(getButton(page, /^Squat · 1 set · 300\skg · 7:0\d\sPM/)).toBeVisible();
+    });
+});

@@ -5,10 +5,10 @@ import { AppState, type AppStateStatus } from 'react-native';
 
 import { restoreAuthSession } from '@/api/auth-session';
 import { probeServer } from '@/api/connectivity';
-import { resetFailureReports } from '@/api/failure-reports';
 import { queryClient } from '@/queries/client';
 import { type AppServices, injectServices } from '@/services';
 import { watchPreferences } from '@/shell/watch-preferences';
+import { migrateStorage } from '@/storage/migrations';
 import { subscribeToUserId } from '@/stores/auth';
 import { restorePreferences } from '@/stores/preferences';
 
@@ -39,15 +39,15 @@ export const initializeApp = (services: AppServices): (() => void) => {
     const appStateSubscription = AppState.addEventListener('change', handleAppStateChange);
     watchNetworkState();
 
+    migrateStorage();
     restorePreferences();
     const unsubscribeFromPreferences = watchPreferences();
 
     const unsubscribeFromUserId = subscribeToUserId((userId) => {
         queryClient.clear();
-        resetFailureReports();
         services.crashReporter.setUserId(userId);
     });
-    restoreAuthSession();
+    const closeAuthSession = restoreAuthSession();
 
     // The router hides the splash screen after its first frame, which needs nothing asynchronous.
     SplashScreen.setOptions({ fade: true, duration: SPLASH_FADE_MS });
@@ -56,5 +56,6 @@ export const initializeApp = (services: AppServices): (() => void) => {
         appStateSubscription.remove();
         unsubscribeFromPreferences();
         unsubscribeFromUserId();
+        closeAuthSession();
     };
 };

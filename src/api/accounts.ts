@@ -1,46 +1,50 @@
-import type {
-    AuthResponse,
-    ChangePasswordRequest,
-    ConfirmPasswordResetRequest,
-    DeletionResponse,
-    ExportFormat,
-    ExportResponse,
-    LoginRequest,
-    PasswordResetRequest,
-    SignUpRequest,
-    UpdateUserRequest,
-    User,
+import {
+    type AuthResponse,
+    type ChangePasswordRequest,
+    type ConfirmPasswordResetRequest,
+    type DeletionResponse,
+    deletionResponseSchema,
+    type ExportFormat,
+    type ExportResponse,
+    exportResponseSchema,
+    type LoginRequest,
+    type PasswordResetRequest,
+    type SignUpRequest,
+    type UpdateUserRequest,
+    type User,
 } from '@solemap/core';
 
-import { getAuthorizedClient } from './auth-session';
-import { publicClient } from './http-client';
+import { sendPublicRequest, sendRequest } from './auth-session';
+import { responseSchemas } from './response-schemas';
 
-export const createAccount = async (body: SignUpRequest): Promise<AuthResponse> =>
-    (await publicClient.post('/auth/signup', body)).data;
+export const createAccount = (data: SignUpRequest): Promise<AuthResponse> =>
+    sendPublicRequest({ method: 'POST', url: '/auth/signup', data, schema: responseSchemas.auth });
 
-export const authenticateUser = async (body: LoginRequest): Promise<AuthResponse> =>
-    (await publicClient.post('/auth/login', body)).data;
+export const authenticateUser = (data: LoginRequest): Promise<AuthResponse> =>
+    sendPublicRequest({ method: 'POST', url: '/auth/login', data, schema: responseSchemas.auth });
 
-export const requestPasswordReset = async (body: PasswordResetRequest): Promise<void> => {
-    await publicClient.post('/auth/password-resets', body);
-};
+export const requestPasswordReset = (data: PasswordResetRequest): Promise<void> =>
+    sendPublicRequest({ method: 'POST', url: '/auth/password-resets', data });
 
-export const confirmPasswordReset = async (body: ConfirmPasswordResetRequest): Promise<void> => {
-    await publicClient.post('/auth/password-resets/confirm', body);
-};
+export const confirmPasswordReset = (data: ConfirmPasswordResetRequest): Promise<void> =>
+    sendPublicRequest({ method: 'POST', url: '/auth/password-resets/confirm', data });
 
-export const fetchUser = async (signal: AbortSignal): Promise<User> =>
-    (await getAuthorizedClient().get('/me', { signal })).data;
+export const fetchUser = (signal?: AbortSignal): Promise<User> =>
+    sendRequest({ method: 'GET', url: '/me', signal, schema: responseSchemas.user });
 
-export const updateUser = async (body: UpdateUserRequest): Promise<User> =>
-    (await getAuthorizedClient().patch('/me', body)).data;
+export const updateUser = (data: UpdateUserRequest): Promise<User> =>
+    sendRequest({ method: 'PATCH', url: '/me', data, schema: responseSchemas.user });
 
-export const changePassword = async (body: ChangePasswordRequest): Promise<void> => {
-    await getAuthorizedClient().put('/me/password', body);
-};
+export const changePassword = (data: ChangePasswordRequest): Promise<void> =>
+    sendRequest({ method: 'PUT', url: '/me/password', data });
 
-export const requestDeletion = async (): Promise<DeletionResponse> =>
-    (await getAuthorizedClient().post('/me/deletion', {})).data;
+export const requestDeletion = (): Promise<DeletionResponse> =>
+    sendRequest({ method: 'POST', url: '/me/deletion', data: {}, schema: deletionResponseSchema });
 
-export const createExport = async (format: ExportFormat): Promise<ExportResponse> =>
-    (await getAuthorizedClient().post('/me/exports', { format })).data;
+export const createExport = (format: ExportFormat): Promise<ExportResponse> =>
+    sendRequest({
+        method: 'POST',
+        url: '/me/exports',
+        data: { format },
+        schema: exportResponseSchema,
+    });

@@ -8,7 +8,7 @@ import { accountStorage, clearUserStorage } from '@/storage';
 import { useAuthStore } from '@/stores/auth';
 
 import { fetchUser, updateUser } from './accounts';
-import { restoreAuthSession, signOut, startAuthSession } from './auth-session';
+import { restoreAuthSession, sendPublicRequest, signOut, startAuthSession } from './auth-session';
 import { probeServer } from './connectivity';
 import { createPairing } from './pairings';
 import { deleteSet } from './records';
@@ -45,7 +45,14 @@ describe('token refresh', () => {
         expect(gateway.countRequests(REFRESH_ROUTE)).toBe(1);
     });
 
-    test.each(['reset', 'badGateway', 'htmlPage', 'unavailable'] as const)(
+    test.each([
+        'reset',
+        'badGateway',
+        'htmlPage',
+        'emptyBody',
+        'foreignJson',
+        'unavailable',
+    ] as const)(
         'the fault "%s" keeps the tokens, and the next call refreshes again',
         async (faultName) => {
             const { account, gateway, services, expireAccessToken } = await startHeadlessApp();
@@ -129,13 +136,40 @@ describe('sign-out', () => {
         signOut();
 
         expect(getUserId()).toBeNull();
-        await waitFor(() => expect(onlineManager.isOnline()).toBe(false));
+        await probeServer();
+        expect(onlineManager.isOnline()).toBe(false);
         gateway.clearFault();
         await probeServer();
         await waitFor(async () =>
             expect((await account.api.get('/pairings/active')).data.pairing).toBeNull(),
         );
     });
+
+    test.each([false, true])(
+        'offline is completed by the next launch (another user has signed in: %s)',
+        async (hasNextUser) => {
+            const { account, gateway, kiosk, server, services } = await startHeadlessApp();
+            const { refreshToken } = (await services.tokenStore.loadTokens())!;
+            await createPairing({ nonce: (await kiosk.createNonce()).nonce, mode: 'squat' });
+            gateway.injectFault(FAULTS.emptyBody, 'POST /auth/logout');
+            signOut();
+            if (hasNextUser) await signInAs(await createAccount(server, 'next@solemap.test'));
+            await waitFor(() => expect(gateway.countRequests('POST /auth/logout')).toBe(1));
+            expect((await account.api.get('/pairings/active')).data.pairing.state).toBe('active');
+            gateway.clearFault();
+
+            restoreAuthSession();
+
+            await waitFor(async () =>
+                expect(await services.tokenStore.loadPendingRevocations()).toEqual([]),
+            );
+            expect((await account.api.get('/pairings/active')).data.pairing).toBeNull();
+            await expect(
+                sendPublicRequest({ method: 'POST', url: '/auth/refresh', data: { refreshToken } }),
+            ).rejects.toThrow('code=invalid_token');
+            expect(getUserId() !== null).toBe(hasNextUser);
+        },
+    );
 
     test.each([
         { outcome: 'response', route: 'GET /me', sendRequest: getUser },

@@ -1,9 +1,9 @@
 import type { AuthResponse } from '@solemap/core';
-import { onlineManager } from '@tanstack/react-query';
-import { type AxiosInstance, CanceledError } from 'axios';
+import { CanceledError } from 'axios';
 
 import { getServices } from '@/services';
 import {
+    getRevocationNotice,
     restoreAuthState,
     setSignedIn,
     setSignedOut,
@@ -11,74 +11,62 @@ import {
     useAuthStore,
 } from '@/stores/auth';
 
-import { createAuthorizedClient } from './authorized-client';
-import { waitUntilReconnected } from './connectivity';
-import { isTransientError } from './errors';
-import { publicClient } from './http-client';
+import { ApiSession } from './api-session';
+import type { ApiRequest } from './http-client';
+import { TokenRevoker } from './token-revoker';
 import { TokenSession } from './token-session';
 
-const LOGOUT_RETRY_DELAY_MS = 10_000;
+let session = new ApiSession();
+let tokenRevoker: TokenRevoker | undefined;
 
-let activeAuth: { session: TokenSession; client: AxiosInstance } | null = null;
-let pendingDiscard = Promise.resolve();
-
-const closeTokenSession = (): void => {
-    activeAuth?.session.close();
-    activeAuth = null;
+const replaceSession = (nextSession: ApiSession): void => {
+    session.close();
+    session = nextSession;
 };
 
-const openTokenSession = (): void => {
-    closeTokenSession();
-    const session = new TokenSession(() => signOut({ kind: 'sessionEnded' }));
-    activeAuth = { session, client: createAuthorizedClient(session) };
+const createTokenSession = (): TokenSession =>
+    new TokenSession(() => signOut(getRevocationNotice()));
+
+/** Sends `request` as the signed-in user. */
+export const sendRequest = async <Data = void>(request: ApiRequest<Data>): Promise<Data> => {
+    if (!(session instanceof TokenSession)) throw new CanceledError('No user is signed in');
+    return session.sendAuthorizedRequest(request);
 };
 
-export const getAuthorizedClient = (): AxiosInstance => {
-    if (!activeAuth) throw new CanceledError('No user is signed in');
-    return activeAuth.client;
-};
+/** For the routes that take no access token. */
+export const sendPublicRequest = <Data = void>(request: ApiRequest<Data>): Promise<Data> =>
+    session.sendRequest(request);
 
-/** Logout also ends the pairing, so it is retried until the server responds. */
-const revokeRefreshToken = async (refreshToken: string): Promise<void> => {
-    try {
-        await publicClient.post('/auth/logout', { refreshToken });
-    } catch (error) {
-        if (!isTransientError(error)) return;
-        if (!onlineManager.isOnline()) await waitUntilReconnected();
-        else await new Promise((resolve) => setTimeout(resolve, LOGOUT_RETRY_DELAY_MS));
-        await revokeRefreshToken(refreshToken);
-    }
-};
-
-const discardStoredTokens = async (): Promise<void> => {
-    const { tokenStore, crashReporter } = getServices();
-    const tokens = await tokenStore.loadTokens().catch(() => null);
-    if (tokens) void revokeRefreshToken(tokens.refreshToken);
-    // Tokens that a failure leaves behind sign no one in, and the next launch discards them.
-    await tokenStore.clearTokens().catch((error) => crashReporter.recordError(error));
-};
-
-export const restoreAuthSession = (): void => {
+/** Returns the cleanup. */
+export const restoreAuthSession = (): (() => void) => {
+    tokenRevoker?.stop();
+    tokenRevoker = new TokenRevoker(getServices());
     restoreAuthState();
     if (useAuthStore.getState().userId) {
-        openTokenSession();
+        replaceSession(createTokenSession());
+        tokenRevoker.revokePendingTokens();
     } else {
+        replaceSession(new ApiSession());
         // The iOS keychain keeps the tokens of an earlier installation.
-        pendingDiscard = discardStoredTokens();
+        tokenRevoker.discardStoredTokens();
     }
+    return () => {
+        session.close();
+        tokenRevoker?.stop();
+    };
 };
 
 export const startAuthSession = async ({ user, ...tokens }: AuthResponse): Promise<void> => {
     // A slow discard would otherwise remove, or revoke, the new tokens.
-    await pendingDiscard;
+    await tokenRevoker?.waitForStoreUpdates();
     await getServices().tokenStore.saveTokens(tokens);
-    openTokenSession();
+    replaceSession(createTokenSession());
     setSignedIn(user.id);
 };
 
 /** Takes effect synchronously and never waits for the network. */
 export const signOut = (notice: SignOutNotice | null = null): void => {
-    closeTokenSession();
+    replaceSession(new ApiSession());
     setSignedOut(notice);
-    pendingDiscard = discardStoredTokens();
+    tokenRevoker?.discardStoredTokens();
 };

@@ -1,18 +1,12 @@
-import { onlineManager } from '@tanstack/react-query';
+import * as z from 'zod';
 
-import { publicClient } from './http-client';
+import { sendPublicRequest } from './auth-session';
 
-/** The client's interceptor turns the outcome into the online status, so it is not returned. */
+const healthSchema = z.object({ status: z.string() });
+
+/** The API session turns the outcome into the online status, so it is not returned. */
 export const probeServer = async (): Promise<void> => {
-    await publicClient.get('/health').catch(() => undefined);
+    await sendPublicRequest({ method: 'GET', url: '/health', schema: healthSchema }).catch(
+        () => undefined,
+    );
 };
-
-/** Resolves the next time that the app goes from offline to online. */
-export const waitUntilReconnected = (): Promise<void> =>
-    new Promise((resolve) => {
-        const unsubscribe = onlineManager.subscribe((isOnline) => {
-            if (!isOnline) return;
-            unsubscribe();
-            resolve();
-        });
-    });

@@ -1,11 +1,17 @@
-import { type ErrorCode, errorResponseSchema } from '@solemap/core';
-import type { AxiosError } from 'axios';
+import { type ErrorCode, errorCodeSchema } from '@solemap/core';
+import { type AxiosResponse, HttpStatusCode } from 'axios';
+import * as z from 'zod';
 
 /** Matches by position, since an id from a deep link can be any text. */
-const RECORD_ID_PATTERN = /^(\/(?:sets|sessions|pairings))\/(?!active\/)[^/]+/;
+const RECORD_ID_PATTERN =
+    /^(\/(?:sets|sessions|pairings|tags|unconfirmed-sets))\/(?!active\/)[^/]+/;
 
-/** `network`: the API sent no response, although a proxy may have sent one. */
-export type ApiErrorCode = ErrorCode | 'network';
+/**
+ * - `network`: the API sent no response, although a proxy may have sent one.
+ * - `invalid_response`: a successful response does not match its schema.
+ * - `refused`: a 4xx response has a code that this version does not know.
+ */
+export type ApiErrorCode = ErrorCode | 'network' | 'invalid_response' | 'refused';
 
 /** A failed call. It holds no header, body or id, so it is safe in a crash report. */
 export class ApiError extends Error {
@@ -14,9 +20,12 @@ export class ApiError extends Error {
     readonly status: number | undefined;
     readonly retryAfterSeconds: number | undefined;
 
-    constructor({ config, response }: AxiosError) {
-        const code = parseErrorCode(response?.data);
-        const route = `${config?.method?.toUpperCase()} ${config?.url?.replace(RECORD_ID_PATTERN, '$1/:id')}`;
+    constructor(
+        code: ApiErrorCode,
+        { method, url }: { method: string; url: string },
+        response?: AxiosResponse,
+    ) {
+        const route = `${method} ${url.replace(RECORD_ID_PATTERN, '$1/:id')}`;
         super(`${route} failed: code=${code} status=${response?.status ?? 'none'}`);
         this.code = code;
         this.status = response?.status;
@@ -24,11 +33,20 @@ export class ApiError extends Error {
     }
 }
 
-const parseErrorCode = (body: unknown): ApiErrorCode => {
+const errorBodySchema = z.object({ code: z.string() });
+
+const getFallbackCode = (status: number): ApiErrorCode => {
+    if (status >= HttpStatusCode.InternalServerError) return 'unavailable';
+    if (status === HttpStatusCode.Unauthorized) return 'unauthorized';
+    return status === HttpStatusCode.TooManyRequests ? 'rate_limited' : 'refused';
+};
+
+/** A code that a newer server has added is classified by its status. */
+export const readErrorCode = ({ status, data }: AxiosResponse): ApiErrorCode => {
     try {
-        const json =
-            body instanceof ArrayBuffer ? JSON.parse(new TextDecoder().decode(body)) : body;
-        return errorResponseSchema.parse(json).code;
+        const body = data.byteLength ? JSON.parse(new TextDecoder().decode(data)) : data;
+        const { code } = errorBodySchema.parse(body);
+        return errorCodeSchema.safeParse(code).data ?? getFallbackCode(status);
     } catch {
         return 'network';
     }
@@ -39,7 +57,7 @@ export const hasErrorCode = (error: unknown, ...codes: ApiErrorCode[]): boolean 
 
 /** Whether the same call may succeed later: a network error, a timeout or a server failure. */
 export const isTransientError = (error: unknown): boolean =>
-    hasErrorCode(error, 'network', 'unavailable', 'internal_error');
+    hasErrorCode(error, 'network', 'invalid_response', 'unavailable', 'internal_error');
 
 /** For a deletion: a record that is already gone, as after a lost response, counts as deleted. */
 export const ignoreNotFound = (error: unknown): void => {

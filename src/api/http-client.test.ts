@@ -2,20 +2,44 @@ import { inspect } from 'node:util';
 
 import { FAULTS } from '@solemap/dev/app/testing';
 import { onlineManager } from '@tanstack/react-query';
-import { type AxiosAdapter, getAdapter } from 'axios';
+import { waitFor } from '@testing-library/react-native';
 
 import { changePassword, createAccount, updateUser } from './accounts';
 import { signOut } from './auth-session';
 import { probeServer } from './connectivity';
-import { publicClient } from './http-client';
-import { fetchPackedFrames, fetchSet, updateSession } from './records';
+import { INACTIVITY_TIMEOUT_MS } from './http-client';
+import { deleteSet, fetchPackedFrames, fetchSet, updateSession } from './records';
 import { startHeadlessApp, UNKNOWN_ID } from './testing/headless-app';
+
+const REAL_TIMERS = { setTimeout, clearTimeout };
+afterEach(() => void Object.assign(globalThis, REAL_TIMERS));
+
+/** Testing Library would take a Jest spy on `setTimeout` for fake timers. */
+const captureTimeouts = () => {
+    const timeouts: { callback: () => void; isActive: boolean }[] = [];
+    Object.assign(globalThis, {
+        setTimeout: (callback: () => void, delayMs: number, ...args: unknown[]) =>
+            delayMs === INACTIVITY_TIMEOUT_MS
+                ? timeouts[timeouts.push({ callback, isActive: true }) - 1]
+                : REAL_TIMERS.setTimeout(callback, delayMs, ...args),
+        clearTimeout: (timer: never) => {
+            const timeout = timeouts.find((item) => item === timer);
+            if (timeout) timeout.isActive = false;
+            else REAL_TIMERS.clearTimeout(timer);
+        },
+    });
+    return {
+        listActiveStates: () => timeouts.map(({ isActive }) => isActive),
+        expireAll: () => timeouts.forEach(({ callback, isActive }) => isActive && callback()),
+    };
+};
 
 describe('online status', () => {
     test.each([
         { faultName: 'reset', isOnline: false },
         { faultName: 'badGateway', isOnline: false },
         { faultName: 'htmlPage', isOnline: false },
+        { faultName: 'emptyBody', isOnline: false },
         { faultName: 'unavailable', isOnline: true },
     ] as const)('is $isOnline after the fault $faultName', async ({ faultName, isOnline }) => {
         const { gateway } = await startHeadlessApp();
@@ -30,20 +54,70 @@ describe('online status', () => {
     test('is false after a timeout, unless the server has answered a later call', async () => {
         const { gateway } = await startHeadlessApp();
         gateway.injectFault(FAULTS.silence, 'GET /health');
-        const expectTimeout = (config = {}) =>
-            expect(publicClient.get('/health', { timeout: 1, ...config })).rejects.toThrow(
-                'code=network',
-            );
-        const completeLaterCallFirst: AxiosAdapter = async (config) => {
-            await updateUser({});
-            return getAdapter('http')(config);
-        };
+        const timeouts = captureTimeouts();
+        const earlierProbe = probeServer();
 
-        await expectTimeout({ adapter: completeLaterCallFirst });
+        await updateUser({});
+        timeouts.expireAll();
+        await earlierProbe;
         expect(onlineManager.isOnline()).toBe(true);
 
-        await expectTimeout();
+        const laterProbe = probeServer();
+        timeouts.expireAll();
+        await laterProbe;
         expect(onlineManager.isOnline()).toBe(false);
+    });
+});
+
+describe('responses', () => {
+    test.each([
+        { status: 404, expectedCode: 'refused' },
+        { status: 429, expectedCode: 'rate_limited' },
+        { status: 507, expectedCode: 'unavailable' },
+    ])(
+        'an unknown code with status $status is $expectedCode, and online',
+        async ({ status, expectedCode }) => {
+            const { gateway } = await startHeadlessApp();
+            gateway.injectFault((response) =>
+                response.writeHead(status).end('{"code":"new_code","message":""}'),
+            );
+
+            await expect(fetchSet(UNKNOWN_ID)).rejects.toMatchObject({ code: expectedCode });
+            await expect(fetchPackedFrames(UNKNOWN_ID)).rejects.toMatchObject({
+                code: expectedCode,
+            });
+
+            expect(onlineManager.isOnline()).toBe(true);
+        },
+    );
+
+    test.each(['emptyBody', 'htmlPage', 'foreignJson'] as const)(
+        'the fault %s is no success',
+        async (faultName) => {
+            const { gateway } = await startHeadlessApp();
+            gateway.injectFault(FAULTS[faultName]);
+
+            for (const sendRequest of [fetchSet, fetchPackedFrames, deleteSet]) {
+                await expect(sendRequest(UNKNOWN_ID)).rejects.toThrow('status=200');
+            }
+        },
+    );
+
+    test('each chunk of a download restarts the timeout', async () => {
+        const { gateway } = await startHeadlessApp();
+        const timeouts = captureTimeouts();
+        let endResponse = () => {};
+        gateway.injectFault((response) => {
+            response.setHeader('content-type', 'application/octet-stream').write(Buffer.of(1));
+            endResponse = () => void response.end(Buffer.of(2));
+        });
+
+        const download = fetchPackedFrames(UNKNOWN_ID);
+        await waitFor(() => expect(timeouts.listActiveStates()).toEqual([false, true]));
+        endResponse();
+
+        expect([...(await download)]).toEqual([1, 2]);
+        expect(timeouts.listActiveStates()).not.toContain(true);
     });
 });
 

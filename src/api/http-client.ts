@@ -1,83 +1,79 @@
-import { onlineManager } from '@tanstack/react-query';
-import {
-    AxiosError,
-    type AxiosInstance,
-    type AxiosResponse,
-    create,
-    isAxiosError,
-    isCancel,
-} from 'axios';
+import { type AxiosRequestConfig, type AxiosResponse, create, HttpStatusCode } from 'axios';
+import type * as z from 'zod';
 
 import { i18n } from '@/locale/i18n';
 import { getServices } from '@/services';
 
-import { ApiError } from './errors';
-import { recordCallSuccess, reportCallFailure } from './failure-reports';
+import { ApiError, readErrorCode } from './errors';
 
-declare module 'axios' {
-    interface AxiosRequestConfig {
-        /** On the clock of `performance.now`. */
-        sentAt?: number;
-    }
+export const INACTIVITY_TIMEOUT_MS = 10_000;
+
+export interface ApiRequest<Data = void> extends Pick<AxiosRequestConfig, 'data' | 'params'> {
+    method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
+    url: string;
+    /** Parses the response's body. Without it, the status must be 202 or 204. */
+    schema?: z.ZodType<Data>;
+    responseType?: 'arraybuffer';
+    signal?: AbortSignal;
 }
 
-const REQUEST_TIMEOUT_MS = 10_000;
+const client = create({ validateStatus: null });
 
-export const createHttpClient = (): AxiosInstance => {
-    const client = create({ timeout: REQUEST_TIMEOUT_MS });
-    client.interceptors.request.use((config) => {
-        config.sentAt = performance.now();
-        config.baseURL = getServices().apiUrl;
-        config.headers.set('Accept-Language', i18n.language);
-        return config;
-    });
-    return client;
+/** Android applies axios's own `timeout` to the whole body, which would fail a slow download. */
+const fetchResponse = async (
+    { signal, ...request }: ApiRequest<unknown>,
+    accessToken?: string,
+): Promise<AxiosResponse> => {
+    const controller = new AbortController();
+    const abortRequest = (): void => controller.abort();
+    if (signal?.aborted) abortRequest();
+    signal?.addEventListener('abort', abortRequest);
+    let timer = setTimeout(abortRequest, INACTIVITY_TIMEOUT_MS);
+    let isSettled = false;
+
+    try {
+        return await client.request({
+            ...request,
+            baseURL: getServices().apiUrl,
+            headers: {
+                'Accept-Language': i18n.language,
+                Authorization: accessToken && `Bearer ${accessToken}`,
+            },
+            signal: controller.signal,
+            onDownloadProgress: () => {
+                clearTimeout(timer);
+                if (!isSettled) timer = setTimeout(abortRequest, INACTIVITY_TIMEOUT_MS);
+            },
+        });
+    } catch (error) {
+        throw signal?.aborted ? error : new ApiError('network', request);
+    } finally {
+        isSettled = true;
+        clearTimeout(timer);
+        signal?.removeEventListener('abort', abortRequest);
+    }
 };
 
-/** A proxy's maintenance or login page can have status 200, and must not be stored as data. */
-const rejectHtmlPage = (response: AxiosResponse): AxiosResponse => {
-    if (!String(response.headers['content-type']).startsWith('text/html')) return response;
-    const { config, request } = response;
-    throw new AxiosError(
-        'The body is HTML',
-        AxiosError.ERR_BAD_RESPONSE,
-        config,
-        request,
-        response,
-    );
+/** The API's 200 always holds JSON or packed frames, unlike a proxy's or a captive portal's. */
+const isProxyResponse = ({ status, config, headers, data }: AxiosResponse): boolean => {
+    if (status !== HttpStatusCode.Ok) return false;
+    if (config.responseType !== 'arraybuffer') return typeof data !== 'object';
+    return headers['content-type'] !== 'application/octet-stream' || !data?.byteLength;
 };
 
-let lastResponseAt = -Infinity;
+/** Resolves to the parsed body, and rejects with an `ApiError` unless `signal` has aborted. */
+export const sendHttpRequest = async <Data = void>(
+    request: ApiRequest<Data>,
+    accessToken?: string,
+): Promise<Data> => {
+    const response = await fetchResponse({ ...request, schema: undefined }, accessToken);
+    if (response.status >= HttpStatusCode.MultipleChoices) {
+        throw new ApiError(readErrorCode(response), request, response);
+    }
+    if (isProxyResponse(response)) throw new ApiError('network', request, response);
+    if (!request.schema && response.status !== HttpStatusCode.Ok) return undefined as Data;
 
-const recordServerResponse = (): void => {
-    lastResponseAt = performance.now();
-    onlineManager.setOnline(true);
+    const result = request.schema?.safeParse(response.data || null);
+    if (!result?.success) throw new ApiError('invalid_response', request, response);
+    return result.data;
 };
-
-/** A call that was sent during an outage can fail after the server has answered a later one. */
-const isStaleFailure = ({ config }: AxiosError): boolean =>
-    (config?.sentAt ?? Infinity) < lastResponseAt;
-
-/** Makes `client` reject with `ApiError`, report its failures and update the online status. */
-export const addOutcomeInterceptor = (client: AxiosInstance): void => {
-    client.interceptors.response.use(rejectHtmlPage);
-    client.interceptors.response.use(
-        (response) => {
-            recordCallSuccess();
-            recordServerResponse();
-            return response;
-        },
-        (cause: unknown) => {
-            if (isCancel(cause) || !isAxiosError(cause)) throw cause;
-            const error = new ApiError(cause);
-            reportCallFailure(error);
-            if (error.code !== 'network') recordServerResponse();
-            else if (!isStaleFailure(cause)) onlineManager.setOnline(false);
-            throw error;
-        },
-    );
-};
-
-/** For the routes that take no access token. */
-export const publicClient = createHttpClient();
-addOutcomeInterceptor(publicClient);

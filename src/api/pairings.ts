@@ -1,39 +1,55 @@
-import type {
-    CreatePairingRequest,
-    KioskConnection,
-    Pairing,
-    UpdatePairingRequest,
-    WorkoutSnapshot,
+import {
+    type CreatePairingRequest,
+    type KioskConnection,
+    kioskConnectionSchema,
+    type Pairing,
+    type UpdatePairingRequest,
+    type WorkoutSnapshot,
 } from '@solemap/core';
-import { HttpStatusCode } from 'axios';
 
-import { getAuthorizedClient } from './auth-session';
+import { sendRequest } from './auth-session';
+import { responseSchemas } from './response-schemas';
 
-export const createPairing = async (
-    body: CreatePairingRequest,
-    signal?: AbortSignal,
-): Promise<Pairing> => (await getAuthorizedClient().post('/pairings', body, { signal })).data;
+export const createPairing = (data: CreatePairingRequest, signal?: AbortSignal): Promise<Pairing> =>
+    sendRequest({
+        method: 'POST',
+        url: '/pairings',
+        data,
+        signal,
+        schema: responseSchemas.pairing,
+    });
 
-export const updatePairing = async (
-    pairingId: string,
-    body: UpdatePairingRequest,
-): Promise<Pairing> => (await getAuthorizedClient().patch(`/pairings/${pairingId}`, body)).data;
+export const updatePairing = (pairingId: string, data: UpdatePairingRequest): Promise<Pairing> =>
+    sendRequest({
+        method: 'PATCH',
+        url: `/pairings/${pairingId}`,
+        data,
+        schema: responseSchemas.pairing,
+    });
 
-export const endPairing = async (pairingId: string): Promise<void> => {
-    await getAuthorizedClient().delete(`/pairings/${pairingId}`);
-};
+export const endPairing = (pairingId: string): Promise<void> =>
+    sendRequest({ method: 'DELETE', url: `/pairings/${pairingId}` });
 
-export const fetchKioskConnection = async (
+export const fetchKioskConnection = (
     pairingId: string,
     signal?: AbortSignal,
 ): Promise<KioskConnection> =>
-    (await getAuthorizedClient().get(`/pairings/${pairingId}/kiosk`, { signal })).data;
+    sendRequest({
+        method: 'GET',
+        url: `/pairings/${pairingId}/kiosk`,
+        signal,
+        schema: kioskConnectionSchema,
+    });
 
 /** Resolves to `null` when nothing changed since the cursor `since` within `timeoutMs`. */
-export const pollWorkout = async (
+export const pollWorkout = (
     params: { since?: string; timeoutMs?: number },
     signal?: AbortSignal,
-): Promise<WorkoutSnapshot | null> => {
-    const response = await getAuthorizedClient().get('/pairings/active/sets', { params, signal });
-    return response.status === HttpStatusCode.NoContent ? null : response.data;
-};
+): Promise<WorkoutSnapshot | null> =>
+    sendRequest({
+        method: 'GET',
+        url: '/pairings/active/sets',
+        params,
+        signal,
+        schema: responseSchemas.workout.nullable(),
+    });

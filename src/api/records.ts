@@ -5,53 +5,73 @@ import type {
     UpdateSessionRequest,
     UpdateSetRequest,
 } from '@solemap/core';
+import * as z from 'zod';
 
-import { getAuthorizedClient } from './auth-session';
+import { sendRequest } from './auth-session';
+import { responseSchemas } from './response-schemas';
+
+const sessionListSchema = z
+    .object({ sessions: responseSchemas.sessions })
+    .transform((body) => body.sessions);
+const setListSchema = z.object({ sets: responseSchemas.sets }).transform((body) => body.sets);
+const bytesSchema = z.custom<ArrayBuffer>().transform((buffer) => new Uint8Array(buffer));
 
 // An id can come from a deep link, so it is encoded as one path segment.
 const getSessionPath = (sessionId: string): string => `/sessions/${encodeURIComponent(sessionId)}`;
 const getSetPath = (setId: string): string => `/sets/${encodeURIComponent(setId)}`;
 
-export const fetchSessions = async (
+export const fetchSessions = (
     params: { from: string; to: string },
-    signal: AbortSignal,
+    signal?: AbortSignal,
 ): Promise<TrainingSession[]> =>
-    (await getAuthorizedClient().get('/sessions', { params, signal })).data.sessions;
+    sendRequest({ method: 'GET', url: '/sessions', params, signal, schema: sessionListSchema });
 
-export const fetchSession = async (
+export const fetchSession = (sessionId: string, signal?: AbortSignal): Promise<TrainingSession> =>
+    sendRequest({
+        method: 'GET',
+        url: getSessionPath(sessionId),
+        signal,
+        schema: responseSchemas.session,
+    });
+
+export const updateSession = (
     sessionId: string,
-    signal: AbortSignal,
+    data: UpdateSessionRequest,
 ): Promise<TrainingSession> =>
-    (await getAuthorizedClient().get(getSessionPath(sessionId), { signal })).data;
+    sendRequest({
+        method: 'PATCH',
+        url: getSessionPath(sessionId),
+        data,
+        schema: responseSchemas.session,
+    });
 
-export const updateSession = async (
-    sessionId: string,
-    body: UpdateSessionRequest,
-): Promise<TrainingSession> =>
-    (await getAuthorizedClient().patch(getSessionPath(sessionId), body)).data;
+export const deleteSession = (sessionId: string): Promise<void> =>
+    sendRequest({ method: 'DELETE', url: getSessionPath(sessionId) });
 
-export const deleteSession = async (sessionId: string): Promise<void> => {
-    await getAuthorizedClient().delete(getSessionPath(sessionId));
-};
-
-export const fetchRecentSets = async (
+export const fetchRecentSets = (
     params: { limit: number; exercise?: Exercise },
-    signal: AbortSignal,
+    signal?: AbortSignal,
 ): Promise<SetSummary[]> =>
-    (await getAuthorizedClient().get('/sets', { params, signal })).data.sets;
+    sendRequest({ method: 'GET', url: '/sets', params, signal, schema: setListSchema });
 
-export const fetchSet = async (setId: string): Promise<SetSummary> =>
-    (await getAuthorizedClient().get(getSetPath(setId), { params: { frames: false } })).data;
+export const fetchSet = (setId: string): Promise<SetSummary> =>
+    sendRequest({
+        method: 'GET',
+        url: getSetPath(setId),
+        params: { frames: false },
+        schema: responseSchemas.set,
+    });
 
-export const fetchPackedFrames = async (setId: string): Promise<Uint8Array> => {
-    const path = `${getSetPath(setId)}/frames`;
-    const response = await getAuthorizedClient().get(path, { responseType: 'arraybuffer' });
-    return new Uint8Array(response.data);
-};
+export const fetchPackedFrames = (setId: string): Promise<Uint8Array> =>
+    sendRequest({
+        method: 'GET',
+        url: `${getSetPath(setId)}/frames`,
+        responseType: 'arraybuffer',
+        schema: bytesSchema,
+    });
 
-export const updateSet = async (setId: string, body: UpdateSetRequest): Promise<SetSummary> =>
-    (await getAuthorizedClient().patch(getSetPath(setId), body)).data;
+export const updateSet = (setId: string, data: UpdateSetRequest): Promise<SetSummary> =>
+    sendRequest({ method: 'PATCH', url: getSetPath(setId), data, schema: responseSchemas.set });
 
-export const deleteSet = async (setId: string): Promise<void> => {
-    await getAuthorizedClient().delete(getSetPath(setId));
-};
+export const deleteSet = (setId: string): Promise<void> =>
+    sendRequest({ method: 'DELETE', url: getSetPath(setId) });

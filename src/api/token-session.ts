@@ -1,32 +1,37 @@
-import type { Tokens } from '@solemap/core';
+import { type Tokens, tokensSchema } from '@solemap/core';
 import { CanceledError } from 'axios';
 
 import { getServices } from '@/services';
 
+import { ApiSession } from './api-session';
 import { hasErrorCode } from './errors';
-import { publicClient } from './http-client';
+import type { ApiRequest } from './http-client';
 
-/** The tokens of one sign-in. Once it is closed, no call made under it can complete. */
-export class TokenSession {
+/** The `ApiSession` of a sign-in, which also owns its tokens. */
+export class TokenSession extends ApiSession {
     private readonly onRevoked: () => void;
-    private isClosed = false;
     private tokens: Tokens | null = null;
     private pendingRefresh: Promise<void> | null = null;
 
     constructor(onRevoked: () => void) {
+        super();
         this.onRevoked = onRevoked;
     }
 
-    close(): void {
-        this.isClosed = true;
-    }
-
-    throwIfClosed(): void {
-        if (this.isClosed) throw new CanceledError('The token session is closed');
+    /** Sends the access token and, if that is refused, refreshes once and replays. */
+    async sendAuthorizedRequest<Data>(request: ApiRequest<Data>): Promise<Data> {
+        const { accessToken } = await this.getTokens();
+        try {
+            return await this.sendRequest(request, accessToken);
+        } catch (error) {
+            if (!hasErrorCode(error, 'unauthorized')) throw error;
+            await this.refreshTokens(accessToken);
+            return this.sendRequest(request, (await this.getTokens()).accessToken);
+        }
     }
 
     /** A read error rejects without revoking the session, and the next call reads again. */
-    async getTokens(): Promise<Tokens> {
+    private async getTokens(): Promise<Tokens> {
         if (!this.tokens) {
             const storedTokens = await getServices().tokenStore.loadTokens();
             this.tokens ??= storedTokens;
@@ -36,7 +41,7 @@ export class TokenSession {
     }
 
     /** Concurrent callers share one refresh, and a token that is already replaced needs none. */
-    async refreshTokens(rejectedAccessToken: string): Promise<void> {
+    private async refreshTokens(rejectedAccessToken: string): Promise<void> {
         const { accessToken, refreshToken } = await this.getTokens();
         if (accessToken !== rejectedAccessToken) return;
         this.pendingRefresh ??= this.rotateTokens(refreshToken).finally(() => {
@@ -47,11 +52,15 @@ export class TokenSession {
 
     private async rotateTokens(refreshToken: string): Promise<void> {
         try {
-            const { data } = await publicClient.post<Tokens>('/auth/refresh', { refreshToken });
-            this.throwIfClosed();
+            const tokens = await this.sendRequest({
+                method: 'POST',
+                url: '/auth/refresh',
+                data: { refreshToken },
+                schema: tokensSchema,
+            });
             // Saved before use: if the write fails, the stored refresh token is still valid.
-            await getServices().tokenStore.saveTokens(data);
-            this.tokens = data;
+            await getServices().tokenStore.saveTokens(tokens);
+            this.tokens = tokens;
         } catch (error) {
             this.throwIfClosed();
             if (hasErrorCode(error, 'invalid_token')) this.revoke();

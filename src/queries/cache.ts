@@ -1,7 +1,7 @@
 import type { QueryFunction, QueryKey } from '@tanstack/react-query';
 
 import { queryClient } from './client';
-import { readPersistedData, removePersistedData } from './persistence';
+import { type PersistedKey, readPersistedData, removePersistedData } from './persistence';
 
 export interface PersistedQuery<Data> {
     queryKey: QueryKey;
@@ -12,7 +12,7 @@ export interface PersistedQuery<Data> {
 
 /** Options for a query that starts from the offline cache, whose data counts as stale. */
 export const createPersistedQuery = <Data>(
-    queryKey: QueryKey,
+    queryKey: PersistedKey,
     queryFn: QueryFunction<Data>,
 ): PersistedQuery<Data> => ({
     queryKey,
@@ -21,7 +21,7 @@ export const createPersistedQuery = <Data>(
     initialDataUpdatedAt: 0,
 });
 
-export const getCachedData = <Data>(queryKey: QueryKey): Data | undefined =>
+export const getCachedData = <Data>(queryKey: PersistedKey): Data | undefined =>
     queryClient.getQueryData<Data>(queryKey) ?? readPersistedData<Data>(queryKey);
 
 /** Stores the result of a mutation, and drops any response that was requested before it. */
@@ -32,15 +32,29 @@ export const setCachedData = <Data>(queryKey: QueryKey, data: Data): void => {
 
 /** Cancels first: invalidation alone would keep a first fetch that began before the change. */
 export const invalidateCachedData = (queryKey: QueryKey): void => {
-    void queryClient.cancelQueries({ queryKey, exact: true });
-    void queryClient.invalidateQueries({ queryKey, exact: true });
+    void queryClient.cancelQueries({ queryKey });
+    void queryClient.invalidateQueries({ queryKey });
 };
 
 /** Edits a query's data, in memory or only saved, and has the server confirm the result. */
-export const updateCachedData = <Data>(queryKey: QueryKey, update: (data: Data) => Data): void => {
+export const updateCachedData = <Data>(
+    queryKey: PersistedKey,
+    update: (data: Data) => Data,
+): void => {
     const data = getCachedData<Data>(queryKey);
     if (data !== undefined) setCachedData(queryKey, update(data));
     invalidateCachedData(queryKey);
+};
+
+/** Leaves the queries under `queryKey` without data, on screen too, until the server answers. */
+export const resetCachedData = (queryKey: QueryKey): void => {
+    void queryClient.cancelQueries({ queryKey });
+    // `resetQueries` would restore the data that a query read from storage when it was created.
+    for (const query of queryClient.getQueryCache().findAll({ queryKey })) {
+        query.setState({ data: undefined, error: null, status: 'pending' });
+        removePersistedData(query.queryKey);
+    }
+    void queryClient.invalidateQueries({ queryKey });
 };
 
 /** A screen that is closing keeps its copy in memory, so that it does not request it again. */

@@ -1,7 +1,7 @@
 import { onlineManager, QueryClient } from '@tanstack/react-query';
 
 import { probeServer } from '@/api/connectivity';
-import { isTransientError } from '@/api/errors';
+import { hasErrorCode, isTransientError } from '@/api/errors';
 
 import { persistQueries } from './persistence';
 
@@ -14,10 +14,12 @@ export const queryClient = new QueryClient({
     defaultOptions: {
         queries: {
             staleTime: STALE_TIME_MS,
-            // A failure is shown at once, and a transient one is refetched until it succeeds.
+            // A failure is shown at once, and refetched until it succeeds.
             retry: false,
-            refetchInterval: ({ state }): number | false =>
-                isTransientError(state.error) && RETRY_DELAY_MS,
+            refetchInterval: ({ state: { error } }): number | false => {
+                if (!error || hasErrorCode(error, 'not_found', 'invalid_request')) return false;
+                return isTransientError(error) ? RETRY_DELAY_MS : STALE_TIME_MS;
+            },
         },
         // By default an offline mutation is paused and replayed, perhaps under the next account.
         mutations: { networkMode: 'always' },

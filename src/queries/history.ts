@@ -78,7 +78,9 @@ export const useHistory = ({ firstDay, lastDay }: DaySpan): HistoryResult => {
     const options = useMemo(() => {
         const monthKeys = listMonthKeys(firstDay, lastDay).reverse();
         return {
-            queries: monthKeys.map((monthKey) => createMonthQuery(monthKey, { firstDay, lastDay }, timeZone)),
+            queries: monthKeys.map((monthKey) =>
+                createMonthQuery(monthKey, { firstDay, lastDay }, timeZone),
+            ),
             combine: (months: MonthResult[]) => combineMonths(months, monthKeys),
         };
     }, [firstDay, lastDay, timeZone]);

@@ -4,12 +4,14 @@ import type { Exercise, MonthKey } from '@solemap/core';
 export const queryKeys = {
     user: ['user'],
     workout: ['workout'],
+    kioskConnections: ['kioskConnection'],
     kioskConnection: (pairingId: string): readonly string[] => ['kioskConnection', pairingId],
     recentSets: ['recentSets'],
-    latestSet: (exercise: Exercise): readonly string[] => ['recentSets', exercise],
+    latestSets: ['latestSet'],
+    latestSet: (exercise: Exercise): readonly string[] => ['latestSet', exercise],
     months: ['month'],
-    month: (monthKey: MonthKey): readonly string[] => ['month', monthKey],
-    session: (sessionId: string): readonly string[] => ['session', sessionId],
-    set: (setId: string): readonly string[] => ['set', setId],
+    month: (monthKey: MonthKey): ['month', string] => ['month', monthKey],
+    session: (sessionId: string): ['session', string] => ['session', sessionId],
+    set: (setId: string): ['set', string] => ['set', setId],
     frames: (setId: string): readonly string[] => ['frames', setId],
 } as const;

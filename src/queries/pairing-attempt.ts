@@ -1,4 +1,4 @@
-import type { Pairing } from '@solemap/core';
+import { getSystemTimeZone, getUtcOffsetMinutes, type Pairing } from '@solemap/core';
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useRef, useState } from 'react';
 
@@ -46,7 +46,13 @@ export const usePairingAttempt = (onPaired: () => void): PairingAttempt => {
     }, []);
 
     const { mutate, reset, status, error, failureCount, variables } = useMutation({
-        mutationFn: (nonce: string) => createPairing(prepareScanRequest(nonce), signalRef.current),
+        mutationFn: (nonce: string) => {
+            const utcOffsetMinutes = getUtcOffsetMinutes(Date.now(), getSystemTimeZone());
+            return createPairing(
+                { ...prepareScanRequest(nonce), utcOffsetMinutes },
+                signalRef.current,
+            );
+        },
         retry: (retryIndex, cause) => retryIndex < MAX_RETRY_COUNT && isTransientError(cause),
         retryDelay: (retryIndex) => FIRST_RETRY_DELAY_MS * 2 ** retryIndex,
         // Read before the request, since the poll can deliver the new pairing before its response.

@@ -1,5 +1,4 @@
 import {
-    EXERCISES,
     getCoveringSpan,
     listMonthKeys,
     listSessionSets,
@@ -18,6 +17,7 @@ import {
     getCachedData,
     invalidateCachedData,
     removeCachedData,
+    resetCachedData,
     setCachedData,
     updateCachedData,
 } from './cache';
@@ -25,8 +25,6 @@ import { queryClient } from './client';
 import { queryKeys } from './keys';
 
 // These edits reach the saved queries too, so a change holds even if the network drops right after.
-
-const RECENT_SET_KEYS = [queryKeys.recentSets, ...EXERCISES.map(queryKeys.latestSet)];
 
 const listLoadedSessions = (): TrainingSession[] => [
     ...(getCachedData<WorkoutSnapshot>(queryKeys.workout)?.sessions ?? []),
@@ -44,20 +42,13 @@ export const findListedSet = (setId: string): SessionSet | undefined =>
     listSessionSets(listLoadedSessions()).find((set) => set.id === setId);
 
 const listSetMonths = (sets: Pick<SessionSet, 'recordedAt'>[]): string[] => [
-    ...new Set(sets.flatMap((set) => {
-const { firstDay, lastDay } = getCoveringSpan(set.recordedAt);
-return listMonthKeys(firstDay, lastDay);
-})),
+    ...new Set(
+        sets.flatMap((set) => {
+            const { firstDay, lastDay } = getCoveringSpan(set.recordedAt);
+            return listMonthKeys(firstDay, lastDay);
+        }),
+    ),
 ];
-
-const updateRecentSets = (update: (sets: SetSummary[]) => SetSummary[]): void => {
-    updateCachedData(queryKeys.recentSets, update);
-    for (const exercise of EXERCISES) {
-        updateCachedData<SetSummary[]>(queryKeys.latestSet(exercise), (sets) =>
-            update(sets).filter((set) => set.exercise === exercise),
-        );
-    }
-};
 
 /** Applies `update` to every cached copy of a session, and drops a copy that is left with no sets. */
 const updateSessionCopies = (
@@ -88,53 +79,67 @@ const updateSessionCopies = (
     removeCoachNoteDraft(sessionId);
 };
 
-const replaceSets = (session: TrainingSession, sets: SessionSet[]): TrainingSession => ({
-    ...session,
-    sets: sets.map((set, arrayIndex) => ({ ...set, index: arrayIndex + 1 })),
-    startedAt: sets[0]?.recordedAt ?? session.startedAt,
-    setCount: sets.length,
-    totalVolumeKg: sumTotals(sets).volumeKg,
-});
+/** Replaces each of `sets` with `replacements` in every list. */
+const replaceListedSets = (
+    sessionId: string,
+    sets: SessionSet[],
+    replacements: SetSummary[],
+): void => {
+    const replaceItems = <Item extends { id: string }>(items: Item[], newItems: Item[]): Item[] =>
+        items.flatMap((item) => (sets.some((set) => set.id === item.id) ? newItems : item));
 
-const removeSetDetails = (setId: string): void => {
-    removeCachedData(queryKeys.set(setId));
-    removeCachedData(queryKeys.frames(setId));
-    removeCachedFrames(setId);
+    updateSessionCopies(sessionId, sets, (session) => {
+        const sessionSets = replaceItems(session.sets, replacements.map(toSessionSet));
+        return {
+            ...session,
+            sets: sessionSets.map((set, arrayIndex) => ({ ...set, index: arrayIndex + 1 })),
+            startedAt: sessionSets[0]?.recordedAt ?? session.startedAt,
+            setCount: sessionSets.length,
+            totalVolumeKg: sumTotals(sessionSets).volumeKg,
+        };
+    });
+
+    const recentSets = replaceItems(
+        getCachedData<SetSummary[]>(queryKeys.recentSets) ?? [],
+        replacements,
+    );
+    // An empty list means that the user has no sets, which only the server can tell.
+    if (recentSets.length === 0) resetCachedData(queryKeys.recentSets);
+    else updateCachedData(queryKeys.recentSets, () => recentSets);
+    resetCachedData(queryKeys.latestSets);
 };
 
 export const applySetsDeletion = (sessionId: string, sets: SessionSet[]): void => {
-    const isKept = ({ id }: { id: string }): boolean => !sets.some((set) => set.id === id);
-    updateSessionCopies(sessionId, sets, (session) =>
-        replaceSets(session, session.sets.filter(isKept)),
-    );
-    updateRecentSets((recentSets) => recentSets.filter(isKept));
-    sets.forEach((set) => removeSetDetails(set.id));
+    replaceListedSets(sessionId, sets, []);
+    for (const { id } of sets) {
+        removeCachedData(queryKeys.set(id));
+        removeCachedData(queryKeys.frames(id));
+        removeCachedFrames(id);
+    }
     for (const { id, index } of findCachedSession(sessionId)?.sets ?? []) {
         updateCachedData<SetSummary>(queryKeys.set(id), (set) => ({ ...set, index }));
     }
 };
 
-export const applySetUpdate = (updatedSet: SetSummary): void => {
-    const sessionSet = toSessionSet(updatedSet);
-    updateSessionCopies(updatedSet.sessionId, [sessionSet], (session) =>
-        replaceSets(
-            session,
-            session.sets.map((set) => (set.id === updatedSet.id ? sessionSet : set)),
-        ),
-    );
-    updateRecentSets((sets) => sets.map((set) => (set.id === updatedSet.id ? updatedSet : set)));
-    updateCachedData(queryKeys.set(updatedSet.id), () => updatedSet);
+export const applySetUpdate = (set: SetSummary): void => {
+    replaceListedSets(set.sessionId, [toSessionSet(set)], [set]);
+    updateCachedData(queryKeys.set(set.id), () => set);
 };
 
+/** Copies only the note, since a set may have arrived after the response was sent. */
 export const applySessionUpdate = (session: TrainingSession): void =>
-    updateSessionCopies(session.id, session.sets, () => session);
+    updateSessionCopies(session.id, session.sets, (cachedSession) => ({
+        ...cachedSession,
+        coachNote: session.coachNote,
+    }));
 
 /** Refetches the queries that list `sessions` or their sets. */
 export const invalidateSessions = (sessions: Pick<TrainingSession, 'id' | 'sets'>[]): void => {
     if (sessions.length === 0) return;
     const sessionIds = [...new Set(sessions.map((session) => session.id))];
     [
-        ...RECENT_SET_KEYS,
+        queryKeys.recentSets,
+        queryKeys.latestSets,
         ...listSetMonths(sessions.flatMap((session) => session.sets)).map(queryKeys.month),
         ...sessionIds.map(queryKeys.session),
     ].forEach(invalidateCachedData);

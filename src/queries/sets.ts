@@ -1,8 +1,10 @@
 import {
+    type DayKey,
     decodeFrames,
     DEFAULT_SET_LIST_LIMIT,
     type Exercise,
     type FrameChannels,
+    getDayKey,
     type SessionSet,
     type SetSummary,
     toSessionSet,
@@ -19,12 +21,13 @@ import { useEffect } from 'react';
 
 import { hasErrorCode, ignoreNotFound } from '@/api/errors';
 import { deleteSet, fetchPackedFrames, fetchRecentSets, fetchSet, updateSet } from '@/api/records';
+import { useTimeZone, useToday } from '@/hooks/use-today';
 import { hasCachedFrames, readCachedFrames, writeCachedFrames } from '@/storage/frame-cache';
 
-import { createPersistedQuery, getCachedData, type PersistedQuery } from './cache';
+import { createPersistedQuery, type PersistedQuery } from './cache';
 import { queryClient } from './client';
 import { queryKeys } from './keys';
-import { removePersistedData } from './persistence';
+import { hasPersistedData, removePersistedData } from './persistence';
 import { applySetsDeletion, applySetUpdate, findListedSet, invalidateSets } from './record-cache';
 
 /** Frames are large and quick to read from the frame cache, so they leave memory early. */
@@ -54,7 +57,6 @@ const createFramesQuery = (setId: string): FetchQueryOptions<Uint8Array> => ({
     // Frames never change, and the query reads the frame cache when the phone is offline.
     staleTime: 'static',
     networkMode: 'offlineFirst',
-    meta: { isPersisted: false },
     structuralSharing: false,
     gcTime: FRAMES_GC_TIME_MS,
 });
@@ -96,7 +98,9 @@ export const useFrames = (setId: string): SetResult<FrameChannels> => {
 
 /** Saves a set for offline use, unless it is saved already. */
 export const prefetchSet = (setId: string): void => {
-    if (!getCachedData(queryKeys.set(setId))) void queryClient.prefetchQuery(createSetQuery(setId));
+    if (!hasPersistedData(queryKeys.set(setId))) {
+        void queryClient.prefetchQuery(createSetQuery(setId));
+    }
     if (!hasCachedFrames(setId)) void queryClient.prefetchQuery(createFramesQuery(setId));
 };
 
@@ -108,13 +112,21 @@ export const useRecentSets = (): UseQueryResult<SetSummary[]> =>
         ),
     );
 
+/** Today, or the later day of a set that was lifted before the user traveled west. */
+export const useLatestDay = (): DayKey => {
+    const today = useToday();
+    const timeZone = useTimeZone();
+    return (useRecentSets().data ?? [])
+        .map((set) => getDayKey(set, timeZone))
+        .reduce((latestDay, dayKey) => (dayKey > latestDay ? dayKey : latestDay), today);
+};
+
 /** The data holds the newest set of `exercise`, or no set. */
 export const useLatestSet = (exercise: Exercise): UseQueryResult<SetSummary[]> =>
-    useQuery(
-        createPersistedQuery(queryKeys.latestSet(exercise), ({ signal }) =>
-            fetchRecentSets({ limit: 1, exercise }, signal),
-        ),
-    );
+    useQuery({
+        queryKey: queryKeys.latestSet(exercise),
+        queryFn: ({ signal }) => fetchRecentSets({ limit: 1, exercise }, signal),
+    });
 
 interface SetTarget {
     sessionId: string;

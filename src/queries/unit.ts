@@ -2,10 +2,9 @@ import type { Unit } from '@solemap/core';
 import { useEffect } from 'react';
 import { useMMKVBoolean, useMMKVString } from 'react-native-mmkv';
 
-import { useIsOnline } from '@/hooks/use-is-online';
 import { accountStorage } from '@/storage';
 
-import { RETRY_DELAY_MS } from './client';
+import { useSyncMutation } from './sync-mutation';
 import { useUpdateUser, useUser } from './user';
 
 const UNIT_KEY = 'unit';
@@ -25,24 +24,16 @@ export const changeUnit = (unit: Unit): void => {
 
 export const useUnitSync = (): void => {
     const unit = useUnit();
-    const [isUnitPending] = useMMKVBoolean(IS_PENDING_KEY, accountStorage);
+    const [isUnitPending = false] = useMMKVBoolean(IS_PENDING_KEY, accountStorage);
     const serverUnit = useUser().data?.unit;
-    const isOnline = useIsOnline();
-    const { mutate, isPending: isSending, isError } = useUpdateUser();
+    const { mutateAsync: saveUser } = useUpdateUser();
 
     useEffect(() => {
         if (serverUnit && !isUnitPending) accountStorage.set(UNIT_KEY, serverUnit);
     }, [serverUnit, isUnitPending]);
 
-    useEffect(() => {
-        if (!isUnitPending || !isOnline || isSending) return;
-        const clearPendingFlag = (): void => {
-            if (accountStorage.getString(UNIT_KEY) === unit) accountStorage.remove(IS_PENDING_KEY);
-        };
-        const timer = setTimeout(
-            () => mutate({ unit }, { onSuccess: clearPendingFlag }),
-            isError ? RETRY_DELAY_MS : 0,
-        );
-        return () => clearTimeout(timer);
-    }, [unit, isUnitPending, isOnline, isSending, isError, mutate]);
+    useSyncMutation(isUnitPending, async () => {
+        await saveUser({ unit });
+        if (accountStorage.getString(UNIT_KEY) === unit) accountStorage.remove(IS_PENDING_KEY);
+    });
 };

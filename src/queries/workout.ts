@@ -16,14 +16,26 @@ import { useIsForeground } from '@/hooks/use-is-foreground';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { recordSetArrival } from '@/stores/pairing';
 
-import { createPersistedQuery, getCachedData, invalidateCachedData, setCachedData } from './cache';
+import {
+    createPersistedQuery,
+    getCachedData,
+    invalidateCachedData,
+    resetCachedData,
+    setCachedData,
+} from './cache';
 import { queryClient, RETRY_DELAY_MS } from './client';
 import { queryKeys } from './keys';
 import { invalidateSessions } from './record-cache';
 import { prefetchSet } from './sets';
+import { useUtcOffsetSync } from './utc-offset';
 
 /** An empty cursor makes the next poll return the whole snapshot at once. */
-const EMPTY_WORKOUT: WorkoutSnapshot = { cursor: '', pairing: null, sessions: [] };
+const EMPTY_WORKOUT: WorkoutSnapshot = {
+    cursor: '',
+    pairing: null,
+    sessions: [],
+    unconfirmedSetCount: 0,
+};
 
 /** TanStack Query reads an interval of 0 as "never". */
 const IMMEDIATE_INTERVAL_MS = 1;
@@ -72,9 +84,8 @@ export const useWorkoutSync = (): void => {
     const isForeground = useIsForeground();
     const isOnline = useIsOnline();
 
-    const { data: sessions } = useQuery({
+    const { data: workout } = useQuery({
         ...workoutQuery,
-        select: (workout) => workout.sessions,
         refetchOnReconnect: true,
         refetchInterval: ({ state }) => {
             if (!isForeground || state.fetchStatus !== 'idle') return false;
@@ -82,6 +93,9 @@ export const useWorkoutSync = (): void => {
             return getPollIntervalMs(state.data?.pairing);
         },
     });
+
+    const sessions = workout?.sessions;
+    useUtcOffsetSync(workout?.pairing);
 
     // The system drops a suspended app's connection, which would read as an outage on return.
     useEffect(() => {
@@ -103,6 +117,9 @@ export const useWorkoutSync = (): void => {
 
     const newestSetId = findNewestSet(sessions ?? [])?.id;
     useEffect(() => {
-        if (newestSetId) recordSetArrival(newestSetId);
+        if (!newestSetId) return;
+        recordSetArrival(newestSetId);
+        // A kiosk that has just uploaded a set is not offline.
+        resetCachedData(queryKeys.kioskConnections);
     }, [newestSetId]);
 };

@@ -5,6 +5,9 @@ export interface TokenStore {
     loadTokens(): Promise<Tokens | null>;
     saveTokens(tokens: Tokens): Promise<void>;
     clearTokens(): Promise<void>;
+    /** The refresh tokens of ended sign-ins that the server has yet to revoke. */
+    loadPendingRevocations(): Promise<string[]>;
+    savePendingRevocations(refreshTokens: string[]): Promise<void>;
 }
 
 export interface CrashReporter {

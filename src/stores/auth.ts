@@ -3,6 +3,7 @@ import { create } from 'zustand';
 import { accountStorage, clearUserStorage } from '@/storage';
 
 const USER_ID_KEY = 'userId';
+const ERASURE_AT_KEY = 'unconfirmedErasureAt';
 
 /** Why the app returned to Sign-in, when it has something to tell the user there. */
 export type SignOutNotice = { kind: 'sessionEnded' } | { kind: 'deletion'; erasureAt: string };
@@ -38,6 +39,18 @@ export const setSignedIn = (userId: string): void => {
 export const setSignedOut = (signOutNotice: SignOutNotice | null): void => {
     useAuthStore.setState({ userId: null, signOutNotice });
     clearUserStorage();
+};
+
+/** Set from the sending of a deletion request until its outcome is known. */
+export const setUnconfirmedErasure = (erasureAt: string): void =>
+    accountStorage.set(ERASURE_AT_KEY, erasureAt);
+
+export const clearUnconfirmedErasure = (): void => void accountStorage.remove(ERASURE_AT_KEY);
+
+/** A deletion request revokes the tokens, which can be noticed before or without its response. */
+export const getRevocationNotice = (): SignOutNotice => {
+    const erasureAt = accountStorage.getString(ERASURE_AT_KEY);
+    return erasureAt ? { kind: 'deletion', erasureAt } : { kind: 'sessionEnded' };
 };
 
 export const subscribeToUserId = (listener: (userId: string | null) => void): (() => void) =>

@@ -19,12 +19,15 @@ declare const startTestServer: () => Promise<DevServer & { clock: FakeClock }>;
 
 const createServices = (apiUrl: string) => {
     let storedTokens: Tokens | null = null;
+    let pendingRevocations: string[] = [];
     return {
         apiUrl,
         tokenStore: {
             loadTokens: jest.fn(async () => storedTokens),
             saveTokens: jest.fn(async (tokens: Tokens) => void (storedTokens = tokens)),
             clearTokens: jest.fn(async () => void (storedTokens = null)),
+            loadPendingRevocations: async () => pendingRevocations,
+            savePendingRevocations: async (tokens: string[]) => void (pendingRevocations = tokens),
         },
         crashReporter: { setUserId: jest.fn(), recordError: jest.fn() },
         openSystemSettings: jest.fn(async () => {}),

@@ -6,7 +6,7 @@ import { AccessibilityInfo } from 'react-native';
 import { PagerRow } from '@/components/buttons/pager-row';
 import { Heading } from '@/components/primitives/heading';
 import { useFormat } from '@/hooks/use-format';
-import { useToday } from '@/hooks/use-today';
+import { useLatestDay } from '@/queries/sets';
 
 /** The longest month name must fit between the buttons on a narrow phone. */
 const MAX_FONT_SCALE = 1.5;
@@ -20,7 +20,7 @@ interface PeriodPagerProps {
 export const PeriodPager: FC<PeriodPagerProps> = ({ period, onChange }) => {
     const { t } = useTranslation('history');
     const { formatDay, formatDaySpan } = useFormat();
-    const today = useToday();
+    const latestDay = useLatestDay();
 
     const formatPeriod = ({ kind, ...span }: Period): string =>
         kind === 'month' ? formatDay(span.firstDay, 'monthYear') : formatDaySpan(span);
@@ -35,7 +35,7 @@ export const PeriodPager: FC<PeriodPagerProps> = ({ period, onChange }) => {
         <PagerRow
             previousLabel={t(`calendar.previous.${period.kind}`)}
             nextLabel={t(`calendar.next.${period.kind}`)}
-            isLast={period.lastDay >= today}
+            isLast={period.lastDay >= latestDay}
             onStep={changePeriod}
         >
             <Heading isCentered variant="strong" maxFontSizeMultiplier={MAX_FONT_SCALE}>

@@ -24,9 +24,9 @@ export const restrictSessionsToSpan = (
 ): TrainingSession[] =>
     sessions.flatMap((session) => {
         const sets = session.sets.filter((set) => {
-const dayKey = getDayKey(set, timeZone);
-return dayKey >= firstDay && dayKey <= lastDay;
-});
+            const dayKey = getDayKey(set, timeZone);
+            return dayKey >= firstDay && dayKey <= lastDay;
+        });
         if (sets.length === 0) return [];
         const { setCount, volumeKg } = sumTotals(sets);
         const startedAt = sets[0].recordedAt;

@@ -1,4 +1,4 @@
-import { type DayKey, getDayKey, type InstantRange } from '../calendar/days';
+import { type DayKey, getDayKey } from '../calendar';
 import {
     type Analysis,
     type SessionSet,
@@ -41,17 +41,6 @@ export const isSetComparable = (
 /** Sorts oldest first. `index` orders the sets that a session holds at one instant. */
 export const compareSetOrder = (first: OrderedSet, second: OrderedSet): number =>
     Date.parse(first.recordedAt) - Date.parse(second.recordedAt) || first.index - second.index;
-
-export const filterSetsByRange = <Item extends RecordedItem>(
-    sets: readonly Item[],
-    { from, to }: InstantRange,
-): Item[] => {
-    const [fromMs, toMs] = [Date.parse(from), Date.parse(to)];
-    return sets.filter((set) => {
-        const recordedMs = Date.parse(set.recordedAt);
-        return recordedMs >= fromMs && recordedMs < toMs;
-    });
-};
 
 export const groupSetsByDay = <Item extends RecordedItem>(
     sets: readonly Item[],

@@ -23,7 +23,11 @@ export const sumTotals = (sets: readonly LoadedSet[]): Totals => ({
 });
 
 /** Returns one entry for every day of `period`, with zeros for a day without sets. */
-export const getDailyTotals = (sets: readonly SessionSet[], period: DaySpan, timeZone: string): DayTotals[] => {
+export const getDailyTotals = (
+    sets: readonly SessionSet[],
+    period: DaySpan,
+    timeZone: string,
+): DayTotals[] => {
     const setsByDay = groupItemsByDay(sets, timeZone);
     return listPeriodDays(period).map((dayKey) => ({
         dayKey,

@@ -1,9 +1,10 @@
-import { getShareValue, type ShareMetric } from '../analysis/share-metrics';
+import type { ShareMetric } from '../analysis/share-metrics';
 import { getLocalTimeMs, groupItemsByDay, toDayKey } from '../calendar';
 import type { Exercise, SessionSet } from '../contract';
 import { groupItems } from '../group-items';
-import { compareSetOrder } from '../history/sets';
+import { compareSetOrder, isSetComparable } from '../history/sets';
 import { getMean } from '../statistics';
+import { getReportedShare } from './reported-shares';
 
 const LOAD_BAND_COUNT = 8;
 
@@ -19,8 +20,13 @@ export interface TrendPoint {
 /** The mean of a group of points, through which a chart draws its line. */
 export type TrendMean = Pick<TrendPoint, 'timeMs' | 'loadKg' | 'value'>;
 
-const listWorkSets = (sets: readonly SessionSet[], exercise: Exercise): SessionSet[] =>
-    sets.filter((set) => set.exercise === exercise && !set.isWarmup).sort(compareSetOrder);
+/** A work set that was measured without a sensor fault, and that the user has not left out. */
+export const isTrendSet = (
+    set: Pick<SessionSet, 'isWarmup' | 'hasSensorFault' | 'isExcludedFromTrends'>,
+): boolean => !set.isWarmup && isSetComparable(set);
+
+const listTrendSets = (sets: readonly SessionSet[], exercise: Exercise): SessionSet[] =>
+    sets.filter((set) => set.exercise === exercise && isTrendSet(set)).sort(compareSetOrder);
 
 const toTrendPoint = (set: SessionSet, value: number, timeZone: string): TrendPoint => ({
     setId: set.id,
@@ -42,14 +48,18 @@ export const getShareTrend = (
     metric: ShareMetric,
     timeZone: string,
 ): TrendPoint[] =>
-    listWorkSets(sets, exercise).flatMap((set) => {
-        const value = getShareValue(set, metric);
+    listTrendSets(sets, exercise).flatMap((set) => {
+        const value = getReportedShare(set, metric);
         return value === null ? [] : toTrendPoint(set, value, timeZone);
     });
 
 /** Returns each day's heaviest work set, the latest of equals, oldest day first. */
-export const getTopLoadTrend = (sets: readonly SessionSet[], exercise: Exercise, timeZone: string): TrendPoint[] =>
-    Array.from(groupItemsByDay(listWorkSets(sets, exercise), timeZone).values(), (daySets) => {
+export const getTopLoadTrend = (
+    sets: readonly SessionSet[],
+    exercise: Exercise,
+    timeZone: string,
+): TrendPoint[] =>
+    Array.from(groupItemsByDay(listTrendSets(sets, exercise), timeZone).values(), (daySets) => {
         const topSet = daySets.reduce((top, set) => (set.loadKg >= top.loadKg ? set : top));
         return toTrendPoint(topSet, topSet.loadKg, timeZone);
     });

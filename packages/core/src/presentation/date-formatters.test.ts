@@ -4,7 +4,13 @@ import { createDateFormatters } from './date-formatters';
 import { createTranslator } from './translator';
 
 const createFormatters = (locale: string, uses24hourClock: boolean | null = null) =>
-    createDateFormatters(createTranslator('en'), locale, '2027-01-07', uses24hourClock);
+    createDateFormatters(
+        createTranslator('en'),
+        locale,
+        '2027-01-07',
+        'Asia/Seoul',
+        uses24hourClock,
+    );
 
 test.each([
     ['en-GB', '2027-01-04', '2027-01-10', '4 – 10 January'],
@@ -23,29 +29,29 @@ test.each([
 });
 
 test("follows the phone's 24-hour setting over the locale's", () => {
-    const instant = new Date(2027, 0, 6, 18, 42).toISOString();
+    const instant = { recordedAt: '2027-01-06T18:42:00+09:00', utcOffsetMinutes: null };
 
     expect(createFormatters('en-US', true).formatDayAndTime(instant)).toBe('Yesterday, 18:42');
     expect(createFormatters('en-GB', false).formatTime(instant)).toMatch(/^6:42\spm$/);
 });
 
 test('pads the hour on a 24-hour clock', () => {
-    const instant = new Date(2027, 0, 6, 7, 5).toISOString();
+    const instant = '2027-01-06T07:05:00+09:00';
 
     expect(createFormatters('es-ES', true).formatTime(instant)).toBe('07:05');
 });
 
-test('follows a change of time zone while the app runs', () => {
-    const { formatTime } = createFormatters('en-GB');
-    const getOffset = jest.spyOn(Date.prototype, 'getTimezoneOffset');
+test('shows the day and the clock time of the place where a set was lifted', () => {
+    const set = { recordedAt: '2027-01-06T21:30:00-05:00', utcOffsetMinutes: -300 };
 
-    const times = [-60, 480].map((offsetMinutes) => {
-        getOffset.mockReturnValue(offsetMinutes);
-        return formatTime('2027-01-07T18:30:00Z');
-    });
-    getOffset.mockRestore();
+    expect(createFormatters('en-GB').formatDayAndTime(set)).toBe('Yesterday, 21:30');
+});
 
-    expect(times).toEqual(['19:30', '10:30']);
+test("leaves last year out of an axis's tick", () => {
+    const { formatDay } = createFormatters('en-US');
+
+    expect(formatDay('2026-12-14', 'short')).toBe('Dec 14, 2026');
+    expect(formatDay('2026-12-14', 'tick')).toBe('Dec 14');
 });
 
 test('capitalizes date headings, but not dates within a sentence', () => {

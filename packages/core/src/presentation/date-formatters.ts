@@ -1,4 +1,13 @@
-import { type DayKey, type DaySpan, getDayKey, getDayStartMs, getLocalTimeMs, getMonthKey, type RecordedTime, shiftDay } from '../calendar';
+import {
+    type DayKey,
+    type DaySpan,
+    getDayKey,
+    getDayStartMs,
+    getLocalTimeMs,
+    getMonthKey,
+    type RecordedTime,
+    shiftDay,
+} from '../calendar';
 import type { Translate } from './messages';
 
 const DAY_STYLES = {
@@ -67,7 +76,7 @@ export const createDateFormatters = (
         ...(uses24hourClock !== null && { hourCycle: uses24hourClock ? 'h23' : 'h12' }),
     };
     const formatTime: DateFormatters['formatTime'] = (time) =>
- preventLineBreaks(formatLocalTime(getLocalTimeMs(time, timeZone), timeOptions));
+        preventLineBreaks(formatLocalTime(getLocalTimeMs(time, timeZone), timeOptions));
 
     const isInCurrentYear = (dayKey: DayKey): boolean => dayKey.slice(0, 4) === today.slice(0, 4);
     const formatDay: DateFormatters['formatDay'] = (dayKey, style) => {

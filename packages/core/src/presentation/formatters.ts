@@ -17,7 +17,9 @@ interface FormatSettings {
     uses24hourClock: boolean | null;
 }
 
-export type Formatters = NumberFormatters & DateFormatters & SetFormatters & { unit: Unit; timeZone: string };
+export type Formatters = NumberFormatters &
+    DateFormatters &
+    SetFormatters & { unit: Unit; timeZone: string };
 
 export const createFormatters = ({
     t,

@@ -41,7 +41,8 @@ export const useHistorySelection = (): HistorySelection => {
     const month = getPeriod('month', chosenDay ?? parseDayParam(`${params.month}-01`) ?? today);
     const history = useHistory(month);
 
-    const latestDay = listSessionSets(history.partialData).map((set) => getDayKey(set, timeZone))
+    const latestDay = listSessionSets(history.partialData)
+        .map((set) => getDayKey(set, timeZone))
         .sort()
         .at(-1);
     const isCurrentMonth = getMonthKey(today) === getMonthKey(month.firstDay);

@@ -14,7 +14,7 @@ import { useFormat } from '@/hooks/use-format';
 import { useRecentSets } from '@/queries/sets';
 
 const SOLE_HEIGHT = 116;
-const NO_SHARES = { leftMeanShares: null, rightMeanShares: null };
+const NO_SHARES = { leftMeanShares: null, rightMeanShares: null, leftShare: null };
 
 const styles = StyleSheet.create((theme) => ({
     header: {

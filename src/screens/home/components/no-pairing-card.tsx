@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
+import { hasErrorCode } from '@/api/errors';
 import { IconButton } from '@/components/buttons/icon-button';
 import { ScanButton } from '@/components/pairing/scan-button';
 import { useEndReasonText } from '@/components/pairing/use-end-reason-text';
@@ -26,13 +27,15 @@ export const NoPairingCard: FC = () => {
     const { t } = useTranslation(['home', 'live']);
     const today = useToday();
     const timeZone = useTimeZone();
-    const { data: workout, errorUpdateCount } = useWorkoutSnapshot();
+    const { data: workout, error, errorUpdateCount } = useWorkoutSnapshot();
     const hasNoSets = useRecentSets().data?.length === 0;
 
     const endReasonText = useEndReasonText(workout?.pairing);
     const { endReason, endedAt } = workout?.pairing ?? {};
     const wasInterruptedToday =
-        endReason && endReason !== 'user' && endedAt && getDayKey(endedAt, timeZone) === today;
+        endReason !== 'user' && endedAt && getDayKey(endedAt, timeZone) === today;
+    // Offline, the banner explains the saved status, and Scan is disabled.
+    const isStatusKnown = workout && (!error || hasErrorCode(error, 'network'));
     const unknownStatus = t(errorUpdateCount > 0 ? 'link.unknown' : 'link.checking');
     const hint = t(hasNoSets ? 'empty' : 'live:link.hint');
 
@@ -41,7 +44,7 @@ export const NoPairingCard: FC = () => {
             <View style={styles.status}>
                 <View style={styles.texts}>
                     <Heading variant="metric">
-                        {workout ? t('live:link.none') : unknownStatus}
+                        {isStatusKnown ? t('live:link.none') : unknownStatus}
                     </Heading>
                     <Text tone="muted">{wasInterruptedToday ? endReasonText : hint}</Text>
                 </View>

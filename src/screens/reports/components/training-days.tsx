@@ -7,7 +7,7 @@ import { StyleSheet } from 'react-native-unistyles';
 import { DayCell } from '@/components/calendar/day-cell';
 import { openHistoryDay } from '@/components/calendar/open-history-day';
 import { Text } from '@/components/primitives/text';
-import { useToday } from '@/hooks/use-today';
+import { useTimeZone, useToday } from '@/hooks/use-today';
 
 const styles = StyleSheet.create((theme) => ({
     section: { gap: theme.space(1) },
@@ -19,7 +19,7 @@ const styles = StyleSheet.create((theme) => ({
 export const TrainingDays: FC<{ sets: SessionSet[] }> = ({ sets }) => {
     const { t } = useTranslation('reports');
     const today = useToday();
-    const setsByDay = groupItemsByDay(sets, timeZone);
+    const setsByDay = groupItemsByDay(sets, useTimeZone());
 
     return (
         <View role="group" aria-label={t('chart.openDay')} style={styles.section}>

@@ -1,4 +1,10 @@
-import { type Exercise, EXERCISES, getTrailingMonths, listSessionSets } from '@solemap/core';
+import {
+    type Exercise,
+    EXERCISES,
+    exerciseSchema,
+    getTrailingMonths,
+    listSessionSets,
+} from '@solemap/core';
 import ChartScatter from 'lucide-react-native/icons/chart-scatter';
 import { type FC, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,9 +18,9 @@ import { Card } from '@/components/primitives/card';
 import { Heading } from '@/components/primitives/heading';
 import { Text } from '@/components/primitives/text';
 import { useIsOnline } from '@/hooks/use-is-online';
-import { useTimeZone, useToday } from '@/hooks/use-today';
+import { useTimeZone } from '@/hooks/use-today';
 import { useHistory } from '@/queries/history';
-import { useRecentSets } from '@/queries/sets';
+import { useLatestDay, useRecentSets } from '@/queries/sets';
 
 import { ChartPicker } from './components/chart-picker';
 import { TrendExplorer } from './components/trend-explorer';
@@ -43,10 +49,10 @@ export const Trends: FC = () => {
     const [monthCount, setMonthCount] = useState(DEFAULT_MONTH_COUNT);
     const [chart, setChart] = useState<TrendChart>(TREND_CHARTS[0]);
     const [chosenExercise, setChosenExercise] = useState<Exercise>();
-    const latestExercise = useRecentSets().data?.[0]?.exercise;
+    const latestExercise = exerciseSchema.safeParse(useRecentSets().data?.[0]?.exercise).data;
     const exercise = chosenExercise ?? latestExercise ?? EXERCISES[0];
 
-    const span = getTrailingMonths(useToday(), monthCount);
+    const span = getTrailingMonths(useLatestDay(), monthCount);
     const history = useHistory(span);
     // Offline, the saved months are all there is. Online, a finding waits for the whole range.
     const sets = listSessionSets(history.data ?? (isOnline ? [] : history.partialData));

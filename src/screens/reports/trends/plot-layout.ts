@@ -64,7 +64,10 @@ const createMassAxis = (valuesKg: number[], unit: Unit): Axis => {
     };
 };
 
-export const getTimeDomain = ({ firstDay, lastDay }: DaySpan): Interval => [getDayStartMs(firstDay), getDayStartMs(lastDay) + DAY_MS];
+export const getTimeDomain = ({ firstDay, lastDay }: DaySpan): Interval => [
+    getDayStartMs(firstDay),
+    getDayStartMs(lastDay) + DAY_MS,
+];
 
 /** A span of one month is ticked by week, and a longer one by month. */
 export const hasMonthlyTicks = ({ firstDay, lastDay }: DaySpan): boolean =>
