@@ -26,6 +26,21 @@ test('home, with history', async ({ account, app, clock, kiosk, network, page })
     await captureScreen(page, 'home-offline');
 });
 
+test('home, server unavailable', async ({ account, app, clock, monitor, network, page }) => {
+    await account.seedSessions(planDemoSessions(clock.now()).slice(-3));
+    await app.launchSignedIn(account);
+    await expect(page.getByText('Not linked')).toBeVisible();
+    await expect(page.getByRole('progressbar')).toHaveCount(0);
+
+    monitor.allowFailures(503);
+    await page.route(`${network.apiUrl}/**`, (route) =>
+        route.fulfill({ status: 503, json: { code: 'unavailable', message: '' } }),
+    );
+    await app.launch();
+    await expect(page.getByText('Could not refresh')).toBeVisible();
+    await captureScreen(page, 'home-unavailable');
+});
+
 test('home, nothing saved', async ({ account, app, network, page }) => {
     network.blockApi();
     await app.launchSignedIn(account);

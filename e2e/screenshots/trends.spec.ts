@@ -26,3 +26,13 @@ test('trends offline', async ({ network, page }) => {
     await expect(page.getByRole('dialog')).toBeHidden();
     await captureScreen(page, 'trends-offline');
 });
+
+test.describe('January', () => {
+    test.use({ startTime: '2027-01-07T19:00:00Z' });
+
+    test('trends of one month', async ({ page }) => {
+        await page.getByRole('radio', { name: '1 mo', exact: true }).click();
+        await page.getByTestId('trend-marker').scrollIntoViewIfNeeded();
+        await captureScreen(page, 'trends-january');
+    });
+});

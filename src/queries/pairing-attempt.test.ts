@@ -1,5 +1,4 @@
 import { act, renderHook } from '@testing-library/react-native';
-import type { AxiosError } from 'axios';
 
 import { ApiError } from '@/api/errors';
 import { createPairing } from '@/api/pairings';
@@ -12,13 +11,12 @@ jest.mock('@/api/pairings');
 jest.useFakeTimers();
 
 /** Submits a nonce to a server that answers with the error `code`, or not at all. */
-const startFailingAttempt = (code?: string) => {
-    const response = code && { headers: {}, data: { code, message: '' } };
+const startFailingAttempt = (code = 'network') => {
     const startMs = Date.now();
     const requests: { offsetMs: number; requestId?: string; signal?: AbortSignal }[] = [];
     jest.mocked(createPairing).mockImplementation(async ({ requestId }, signal) => {
         requests.push({ offsetMs: Date.now() - startMs, requestId, signal });
-        throw new ApiError({ response } as AxiosError);
+        throw new ApiError(code as never, { method: 'POST', url: '/pairings' });
     });
     const hook = renderHook(() => usePairingAttempt(jest.fn()), { wrapper: QueryProvider });
     act(() => hook.result.current.submitNonce('7KQ2M7KQ2M'));
@@ -29,7 +27,7 @@ const advanceTime = (durationMs: number) => act(() => jest.advanceTimersByTimeAs
 
 afterEach(() => queryClient.clear());
 
-test.each([undefined, 'unavailable', 'internal_error'])(
+test.each(['network', 'unavailable', 'internal_error'])(
     'retries after 1, 2 and 4 s with one requestId when the error code is %s',
     async (code) => {
         const { result, requests } = startFailingAttempt(code);
