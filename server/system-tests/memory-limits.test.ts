@@ -1,11 +1,22 @@
 import { once } from 'node:events';
+import { readFile } from 'node:fs/promises';
 import { request } from 'node:http';
 import { gzipSync } from 'node:zlib';
 
 import { MAX_FRAME_COUNT, MAX_REP_COUNT, MAX_UPLOAD_BYTES } from '@solemap/core';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, onTestFinished } from 'vitest';
 
-import { createKioskActor, createMeasurement, createUpload, getOutcome } from '../testing';
+import { generateSet } from '../../dev/sets/generate-set';
+import { createPostgresStorage } from '../src/db/storage';
+import { createKioskService } from '../src/modules/kiosks/service';
+import { systemClock } from '../src/time';
+import {
+    createKioskActor,
+    createMeasurement,
+    createUpload,
+    getOutcome,
+    signUpUser,
+} from '../testing';
 import { setUpDeployment } from '../testing/deployment';
 
 const createLargestMeasurement = () => {
@@ -83,6 +94,64 @@ describe('an instance with its heap capped at 256 MB', () => {
         }
 
         expect((await user.pollWorkout()).sessions[0].setCount).toBe(20);
+    });
+
+    it.runIf(process.platform === 'linux')(
+        'stays under 512 MB while 200 kiosks each upload 300 s',
+        { timeout: 180_000 },
+        async () => {
+            const { environment, instance } = await startService();
+            const storage = await createPostgresStorage(environment.DATABASE_URL);
+            onTestFinished(storage.close);
+            const kiosks = createKioskService({ ...storage, clock: systemClock });
+            // Concatenated gzip members are one gzip body, so the frames are compressed only once.
+            const bodyEnd = gzipSync(
+                JSON.stringify(generateSet({ seed: 1, durationMs: 300_000 })).slice(1),
+            );
+            const uploads = [];
+            for (let index = 0; index < 200; index++) {
+                const credentials = await kiosks.createKiosk({ name: 'Rack', location: 'Hall' });
+                const kiosk = createKioskActor(instance.transport, credentials);
+                const { id } = await (await signUpUser(instance.transport)).scanKiosk(kiosk);
+                const bodyStart = gzipSync(`{"uploadId":"${id}","pairingId":"${id}",`);
+                uploads.push({ kiosk, body: Buffer.concat([bodyStart, bodyEnd]) });
+            }
+            const sendUpload = async ({ kiosk, body }) => {
+                const headers = { 'content-encoding': 'gzip' };
+                const response = await kiosk
+                    .post('/kiosk/sets', body, { headers })
+                    .catch(() => null);
+                return !response || [429, 503].includes(response.status)
+                    ? sendUpload({ kiosk, body })
+                    : response.body.setId;
+            };
+
+            const setIds = await Promise.all(uploads.map(sendUpload));
+
+            expect(new Set(setIds.filter(Boolean)).size).toBe(200);
+            const status = await readFile(`/proc/${instance.pid}/status`, 'utf8');
+            expect(Number(/VmHWM:\s*(\d+) kB/.exec(status)[1]) * 1024).toBeLessThan(512e6);
+        },
+    );
+
+    it('stores a largest set while stalled uploads hold the whole budget', async () => {
+        const { environment, instance, user, kiosk } = await startService();
+        const { key } = await createKiosk(environment);
+        const stalledUploads = Array.from({ length: 4 }, () => startStalledUpload(instance, key));
+        onTestFinished(() => stalledUploads.forEach((upload) => upload.destroy()));
+        const refusal = Promise.any(stalledUploads.map((upload) => once(upload, 'response')));
+        const partialBody = Buffer.alloc(MAX_UPLOAD_BYTES - 1, ' ');
+        await Promise.all(
+            stalledUploads.map(
+                (upload) => new Promise((resolve) => upload.write(partialBody, resolve)),
+            ),
+        );
+        const upload = createUpload((await user.scanKiosk(kiosk)).id);
+        const body = Buffer.from(JSON.stringify(upload).padEnd(MAX_UPLOAD_BYTES));
+
+        expect(await getOutcome(kiosk.post('/kiosk/sets', body))).toBe('201');
+        const [{ statusCode, headers }] = await refusal;
+        expect([statusCode, headers['retry-after']]).toEqual([429, '1']);
     });
 
     it('serves 20 concurrent JSON exports of largest sets', { timeout: 180_000 }, async () => {

@@ -1,7 +1,7 @@
 import { execFile, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { existsSync } from 'node:fs';
-import { cp, mkdir, mkdtemp, rm, symlink } from 'node:fs/promises';
+import { cp, mkdir, mkdtemp, rm, symlink, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { dirname, join } from 'node:path';
 import { createInterface } from 'node:readline';
@@ -12,6 +12,7 @@ import { afterAll, beforeAll, onTestFinished } from 'vitest';
 
 import { createScratchDatabase } from '../../dev/database/scratch-database';
 import { SERVER_NODE_OPTIONS } from '../../dev/server/node-options';
+import journal from '../drizzle/meta/_journal.json';
 import { dependencies } from '../package.json';
 import type { KioskCredentials } from '../src/modules/kiosks/service';
 import { createKioskActor, signUpUser } from './actors';
@@ -60,7 +61,7 @@ export const setUpDeployment = () => {
             return exitCode;
         };
         onTestFinished(async () => void (await stop('SIGKILL')));
-        return { stdout: child.stdout, stderr: text(child.stderr), exitCode, stop };
+        return { pid: child.pid, stdout: child.stdout, stderr: text(child.stderr), exitCode, stop };
     };
 
     const runToExit = async (parameters: string[], environment: Environment) => {
@@ -68,10 +69,13 @@ export const setUpDeployment = () => {
         return { stdout: await text(stdout), stderr: await stderr, exitCode: await exitCode };
     };
 
-    const startInstance = async (environment: Environment) => {
-        const { stdout, stderr, stop } = spawnNode(['dist/main.js'], { PORT: '0', ...environment });
+    const launchInstance = (environment: Environment) => {
+        const { pid, stdout, stderr, stop } = spawnNode(['dist/main.js'], {
+            PORT: '0',
+            ...environment,
+        });
         const logEntries: { msg: string; statusCode?: number }[] = [];
-        const url = await new Promise<string>((resolve, reject) => {
+        const listeningUrl = new Promise<string>((resolve, reject) => {
             createInterface(stdout).on('line', (line) => {
                 logEntries.push(JSON.parse(line));
                 const match = /Server listening at ([^"]+)/.exec(line);
@@ -79,7 +83,23 @@ export const setUpDeployment = () => {
             });
             void stderr.then((output) => reject(new Error(`The server exited: ${output}`)));
         });
-        return { url, transport: createHttpTransport(url), logEntries, stop };
+        return { pid, listeningUrl, logEntries, stop };
+    };
+
+    const startInstance = async (environment: Environment) => {
+        const { listeningUrl, ...instance } = launchInstance(environment);
+        const url = await listeningUrl;
+        return { ...instance, url, transport: createHttpTransport(url) };
+    };
+
+    const getPath = (relativePath: string) => join(directory, relativePath);
+
+    /** Turns the build into a later version, for the rest of the suite. */
+    const addMigration = async (statement: string) => {
+        const when = journal.entries[journal.entries.length - 1].when + 1;
+        const entries = [...journal.entries, { tag: 'added', when }];
+        await writeFile(getPath('drizzle/added.sql'), statement);
+        await writeFile(getPath('drizzle/meta/_journal.json'), JSON.stringify({ entries }));
     };
 
     const createKiosk = async (environment: Environment): Promise<KioskCredentials> => {
@@ -111,5 +131,14 @@ export const setUpDeployment = () => {
         };
     };
 
-    return { createEnvironment, createKiosk, runToExit, startInstance, startService };
+    return {
+        addMigration,
+        createEnvironment,
+        createKiosk,
+        getPath,
+        launchInstance,
+        runToExit,
+        startInstance,
+        startService,
+    };
 };

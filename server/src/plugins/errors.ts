@@ -5,7 +5,7 @@ import { hasZodFastifySchemaValidationErrors } from 'fastify-type-provider-zod';
 import { ApiError, createValidationError } from '../api-error';
 import { isDatabaseUnavailable } from '../db/errors';
 
-const toApiError = (error: FastifyError): ApiError => {
+export const toApiError = (error: FastifyError): ApiError => {
     if (error instanceof ApiError) return error;
     if (isDatabaseUnavailable(error)) return new ApiError('unavailable');
     const { statusCode = 500, message } = error;
@@ -23,12 +23,14 @@ const toApiError = (error: FastifyError): ApiError => {
         : new ApiError('internal_error');
 };
 
-export const sendError = (
+/** Logs a server error, and sets the status and headers of `reply`. The caller sends the body. */
+export const prepareErrorReply = (
     error: FastifyError,
     request: FastifyRequest,
     reply: FastifyReply,
-): void => {
-    const { statusCode, code, message, fields, retryAfterSeconds } = toApiError(error);
+): ApiError => {
+    const apiError = toApiError(error);
+    const { statusCode, code, retryAfterSeconds } = apiError;
     if (statusCode >= 500) request.log.error({ err: error }, 'Request failed');
     if (retryAfterSeconds) reply.header('retry-after', retryAfterSeconds);
     // Closing would reset a client that is still sending, which it would take for a network error.
@@ -37,8 +39,15 @@ export const sendError = (
     // A download may fail after it has set these.
     reply.removeHeader('content-disposition').removeHeader('content-encoding');
     if (code === 'unauthorized') reply.header('www-authenticate', 'Bearer');
-    reply
-        .code(statusCode)
-        .type('application/json')
-        .send({ code, message, fields } satisfies ErrorResponse);
+    reply.code(statusCode);
+    return apiError;
+};
+
+export const sendError = (
+    error: FastifyError,
+    request: FastifyRequest,
+    reply: FastifyReply,
+): void => {
+    const { code, message, fields } = prepareErrorReply(error, request, reply);
+    reply.type('application/json').send({ code, message, fields } satisfies ErrorResponse);
 };

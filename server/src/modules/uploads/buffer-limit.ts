@@ -14,10 +14,7 @@ const getMaxBodyBytes = (headers: IncomingHttpHeaders): number => {
     return Math.min(declaredBytes * ratio, MAX_UPLOAD_BYTES);
 };
 
-/**
- * Bounds the memory of the bodies that one kiosk has in flight on this instance. The limit is
- * per kiosk, so that one with stalled connections cannot block the others.
- */
+/** Bounds the bodies that one kiosk has in flight, and so its part of the shared budget's queue. */
 export const createBufferLimitHook = (): onRequestHookHandler => {
     const reservedBytes = new Map<string, number>();
     const getReservedBytes = (kioskId: string): number => reservedBytes.get(kioskId) ?? 0;
