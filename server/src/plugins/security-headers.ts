@@ -4,7 +4,7 @@ import helmet from 'helmet';
 // Built once: `@fastify/helmet` would build this middleware anew for each request.
 const setHelmetHeaders = helmet({
     contentSecurityPolicy: { useDefaults: false, directives: { defaultSrc: ["'none'"] } },
-    // These govern only HTML pages and browser plug-ins, and the API serves neither.
+    // These govern scripts, outgoing links and browser plug-ins, which no page has.
     crossOriginOpenerPolicy: false,
     originAgentCluster: false,
     xDnsPrefetchControl: false,

@@ -1,7 +1,10 @@
 import { type ExportFormat, exportRequestSchema, exportResponseSchema } from '@solemap/core';
 import * as z from 'zod';
 
+import { createLinkErrorHandler } from '../../pages/link-errors';
+import { getLinkBaseUrl } from '../../public-url';
 import { describeDownload, type RoutePlugin } from '../../routing';
+import { DEAD_LINK_NOTICE } from './dead-link-notice';
 
 const CONTENT_TYPES: Record<ExportFormat, string> = { csv: 'text/csv', json: 'application/json' };
 
@@ -15,9 +18,9 @@ export const exportLinkRoutes: RoutePlugin = async (app, { services, publicUrl }
                 response: { 201: exportResponseSchema },
             },
         },
-        async ({ principal, body, protocol, host }, reply) => {
-            const token = await services.exports.createExportToken(principal, body.format);
-            const baseUrl = publicUrl ?? `${protocol}://${host}`;
+        async (request, reply) => {
+            const token = await services.exports.createExportToken(request.principal, request.body);
+            const baseUrl = getLinkBaseUrl(request, publicUrl);
             return reply.code(201).send({ url: `${baseUrl}/exports/${token}` });
         },
     );
@@ -27,6 +30,7 @@ export const exportDownloadRoutes: RoutePlugin = async (app, { services }) => {
     app.get(
         '/exports/:token',
         {
+            errorHandler: createLinkErrorHandler(DEAD_LINK_NOTICE),
             schema: {
                 summary: 'Download an export; the token in the path is the credential',
                 params: z.object({ token: z.string() }),

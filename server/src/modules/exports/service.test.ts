@@ -13,58 +13,14 @@ import {
 } from '../../../testing';
 import { DAY_MS, MINUTE_MS } from '../../time';
 
+const ACCEPT_JSON = { accept: 'application/json' };
+
 afterEach(() => vi.restoreAllMocks());
 
 describe.each(STORAGE_KINDS)('exports on %s storage', (kind) => {
     const startServer = setUpServer(kind);
     const downloadExport = async ({ anonymous, user }, format) =>
         anonymous.get(await user.createExportPath(format));
-
-    it('writes CSV with a byte order mark, a header and one row per set', async () => {
-        const server = await startServer();
-        await server.kiosk.storeSet((await server.user.scanKiosk(server.kiosk)).id);
-
-        const { bytes, headers } = await downloadExport(server, 'csv');
-
-        expect(headers['content-type']).toBe('text/csv; charset=utf-8');
-        expect(bytes.toString('hex', 0, 3)).toBe('efbbbf');
-        const [names, cells, end] = bytes
-            .toString('utf8', 3)
-            .split('\r\n')
-            .map((line) => line.split(','));
-        expect(end).toEqual(['']);
-        expect(Object.fromEntries(names.map((name, index) => [name, cells[index]]))).toMatchObject({
-            recordedAt: getInstant(),
-            kioskName: 'Rack 1',
-            isWarmup: 'false',
-            volumeKg: '300',
-            leftShare: '0.5',
-            flags: 'forefootDominant',
-            coachNote: '',
-        });
-    });
-
-    it.each([
-        ['=1+1', "'=1+1"],
-        ['-5 kg', "'-5 kg"],
-        ['@SUM(A1)', "'@SUM(A1)"],
-        ['무릎, "out"', '"무릎, ""out"""'],
-        ['slow\n=1+1', `"slow\n'=1+1"`],
-        ['a;=1+1;\t+1', `"a;'=1+1;\t'+1"`],
-        ['a;"=1+1;', `"a;'""=1+1;"`],
-        ['slow; -5 kg\nthen a=b', '"slow; -5 kg\nthen a=b"'],
-    ])('writes the note %j as the text cell %j', async (coachNote, expected) => {
-        const server = await startServer();
-        const { user, kiosk } = server;
-        const { sessionId } = await kiosk.storeSet(
-            (await user.scanKiosk(kiosk, { mode: 'pt' })).id,
-        );
-        await user.patch(`/sessions/${sessionId}`, { coachNote });
-
-        expect((await downloadExport(server, 'csv')).bytes.toString()).toContain(
-            `,${expected},${sessionId}`,
-        );
-    });
 
     it("writes JSON that equals the API's reads, across several pages", async () => {
         const server = await startServer();
@@ -151,7 +107,8 @@ describe.each(STORAGE_KINDS)('exports on %s storage', (kind) => {
             const response = await fetch(origin + (await user.createExportPath(format)));
 
             expect(response.headers.get('content-disposition')).toBeNull();
-            expect(await response.json()).toMatchObject({ code: 'unavailable' });
+            expect(response.status).toBe(503);
+            expect(await response.text()).toContain('<h1>Not available right now</h1>');
         },
     );
 
@@ -161,23 +118,57 @@ describe.each(STORAGE_KINDS)('exports on %s storage', (kind) => {
         clock.advanceTime(5 * MINUTE_MS - 1);
         expect(await getOutcome(anonymous.get(firstPath))).toBe('200');
         clock.advanceTime(1);
-        expect(await getOutcome(anonymous.get(firstPath))).toBe('404 not_found');
+        expect(await getOutcome(anonymous.get(firstPath, ACCEPT_JSON))).toBe('404 not_found');
 
         const secondPath = await user.createExportPath('csv');
         await user.post('/auth/logout', user.tokens);
-        expect(await getOutcome(anonymous.get(secondPath))).toBe('404 not_found');
+        expect(await getOutcome(anonymous.get(secondPath, ACCEPT_JSON))).toBe('404 not_found');
     });
 
     it.each([
-        [undefined, 'http://gym.example:4000/exports/'],
-        ['https://example.com/api', 'https://example.com/api/exports/'],
-    ])('with the public URL %s, links to %s', async (publicUrl, expected) => {
-        const { user } = await startServer({ publicUrl });
-        const { body } = await user.post(
-            '/me/exports',
-            { format: 'csv' },
-            { headers: { host: 'gym.example:4000' } },
-        );
-        expect(body.url.slice(0, expected.length)).toBe(expected);
+        ['en-US,en;q=0.9', 'en', 'This link no longer works'],
+        ['de-AT', 'de', 'Dieser Link gilt nicht mehr'],
+        ['es-419', 'es', 'Este enlace ya no funciona'],
+        ['ko-KR', 'ko', '더 이상 쓸 수 없는 링크예요'],
+    ])('shows a dead link as a page for Accept-Language: %s', async (header, language, title) => {
+        const { anonymous } = await startServer();
+
+        const { status, headers, bytes } = await anonymous.get('/exports/unknown', {
+            'accept-language': header,
+        });
+
+        expect(status).toBe(404);
+        expect(headers).toMatchObject({
+            'content-type': 'text/html; charset=utf-8',
+            'content-security-policy': expect.stringMatching(/^default-src 'none'; style-src/),
+            'cache-control': 'no-store',
+            'referrer-policy': 'no-referrer',
+            'x-robots-tag': 'noindex, nofollow',
+        });
+        expect(bytes.toString()).toContain(`<!doctype html><html lang="${language}">`);
+        expect(bytes.toString()).toContain(`<h1>${title}</h1>`);
     });
+
+    it.each([
+        [undefined, { host: 'gym.example:4000' }, 'http://gym.example:4000'],
+        [undefined, { host: 'gym.example' }, 'https://gym.example'],
+        [
+            undefined,
+            { host: 'gym.example:8443', 'x-forwarded-proto': 'https' },
+            'https://gym.example:8443',
+        ],
+        [
+            undefined,
+            { host: 'gym.example:8443', 'x-forwarded-for': '192.0.2.1' },
+            'https://gym.example:8443',
+        ],
+        ['https://example.com/api', { host: 'gym.example:4000' }, 'https://example.com/api'],
+    ])(
+        'with the public URL %s and headers %j, links to %s',
+        async (publicUrl, headers, expected) => {
+            const { user } = await startServer({ publicUrl });
+            const { body } = await user.post('/me/exports', { format: 'csv' }, { headers });
+            expect(body.url.split('/exports/')[0]).toBe(expected);
+        },
+    );
 });

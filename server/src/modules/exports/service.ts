@@ -1,6 +1,6 @@
 import type { Readable } from 'node:stream';
 
-import type { ExportFormat } from '@solemap/core';
+import type { ExportFormat, ExportRequest } from '@solemap/core';
 
 import { ApiError, requireFound } from '../../api-error';
 import type { Dependencies } from '../../dependencies';
@@ -12,10 +12,10 @@ import { createCsvStream } from './csv';
 import { openSets } from './history';
 import { createJsonStream } from './json';
 
-const LINK_LIFETIME_MS = 5 * MINUTE_MS;
+export const LINK_LIFETIME_MINUTES = 5;
 
 interface ExportService {
-    createExportToken(principal: Principal, format: ExportFormat): Promise<string>;
+    createExportToken(principal: Principal, request: ExportRequest): Promise<string>;
     openExport(token: string): Promise<{ format: ExportFormat; stream: Readable }>;
 }
 
@@ -24,7 +24,7 @@ export const createExportService = ({
     runInTransaction,
     clock,
 }: Dependencies): ExportService => ({
-    createExportToken: (principal, format) =>
+    createExportToken: (principal, { format, ...options }) =>
         runInTransaction(async (transaction) => {
             await lockPrincipal(transaction, principal);
             const token = generateSecret();
@@ -32,8 +32,8 @@ export const createExportService = ({
                 ...principal,
                 tokenHash: hashText(token),
                 format,
-                options: {},
-                expiresAt: addMs(clock.now(), LINK_LIFETIME_MS),
+                options,
+                expiresAt: addMs(clock.now(), LINK_LIFETIME_MINUTES * MINUTE_MS),
             });
             return token;
         }),
@@ -43,9 +43,10 @@ export const createExportService = ({
         const now = clock.now();
         if (!link || link.expiresAt <= now) throw new ApiError('not_found');
 
-        const { format, userId } = link;
+        const { format, options, userId } = link;
         if (format === 'csv') {
-            return { format, stream: createCsvStream(await openSets(repositories, userId)) };
+            const sets = await openSets(repositories, userId);
+            return { format, stream: createCsvStream(sets, options) };
         }
         const user = toUser(requireFound(await repositories.users.findUser(userId)));
         return { format, stream: await createJsonStream(repositories, user, now) };
