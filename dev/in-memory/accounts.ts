@@ -15,6 +15,11 @@ export const createAccountRepositories = (
         findUserByEmail: async (email) => tables.users.findRow((user) => user.email === email),
         lockUser: async (userId) => tables.users.get(userId),
         updateUser: async (userId, changes) => tables.users.updateRow(userId, changes),
+        setEmail: async (userId, email) =>
+            !tables.users.findRow((user) => user.email === email && user.id !== userId) &&
+            Boolean(tables.users.updateRow(userId, { email })),
+        listPendingDeletions: async () =>
+            tables.users.filterRows(({ deletionRequestedAt }) => deletionRequestedAt !== null),
     },
 
     tokens: {
@@ -47,6 +52,7 @@ export const createAccountRepositories = (
         upsertCode: async (code) => {
             tables.resetCodes.set(code.userId, code);
         },
+        findCode: async (userId) => tables.resetCodes.get(userId),
         incrementAttemptCount: async (userId) => {
             const attemptCount = (tables.resetCodes.get(userId)?.attemptCount ?? 0) + 1;
             return tables.resetCodes.updateRow(userId, { attemptCount });

@@ -7,7 +7,7 @@ const hasRequestedDeletion = ({ deletionRequestedAt }: UserRow, requestedBy: Dat
     deletionRequestedAt !== null && deletionRequestedAt <= requestedBy;
 
 export const createMaintenanceRepository = (tables: Tables): MaintenanceRepository => ({
-    checkConnection: async () => {},
+    checkWriteAccess: async () => {},
     deleteExpiredRows: async (now) => {
         for (const table of [tables.nonces, tables.resetCodes, tables.exportLinks]) {
             table.deleteRows(({ expiresAt }) => expiresAt <= now);
@@ -22,6 +22,13 @@ export const createMaintenanceRepository = (tables: Tables): MaintenanceReposito
         );
         cascadeDeletes(tables);
     },
+    deleteTokenFamilies: async (limit) => {
+        const familyIds = [...tables.tokenFamilies.keys()].slice(0, limit);
+        for (const familyId of familyIds) tables.tokenFamilies.delete(familyId);
+        cascadeDeletes(tables);
+        return familyIds.length;
+    },
+    deleteResetCodes: async () => tables.resetCodes.clear(),
     eraseWorkouts: async (requestedBy, limit) => {
         const batch = tables.workouts
             .filterRows(({ userId }) =>

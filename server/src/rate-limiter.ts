@@ -1,3 +1,4 @@
+import ipaddr from 'ipaddr.js';
 import type { RateLimiterAbstract, RateLimiterRes } from 'rate-limiter-flexible';
 
 import { ApiError } from './api-error';
@@ -22,6 +23,8 @@ export interface RateLimiter {
     checkLimit(name: RateLimitName, key: string): Promise<void>;
     /** Counts one event, and throws `rate_limited` if it exceeds the limit. */
     consumePoint(name: RateLimitName, key: string): Promise<void>;
+    /** Reverses one `consumePoint`. */
+    refundPoint(name: RateLimitName, key: string): Promise<void>;
 }
 
 interface CounterOptions {
@@ -29,6 +32,15 @@ interface CounterOptions {
     points: number;
     duration: number;
 }
+
+/** Returns what a limit per address counts. An IPv6 client can choose any address of its /64. */
+export const getClientAddress = (ip: string): string => {
+    if (!ipaddr.IPv6.isValid(ip)) return ip;
+    const address = ipaddr.IPv6.parse(ip);
+    return address.isIPv4MappedAddress()
+        ? address.toIPv4Address().toString()
+        : `${new ipaddr.IPv6([...address.parts.slice(0, 4), 0, 0, 0, 0])}/64`;
+};
 
 const createLimitError = ({ msBeforeNext }: RateLimiterRes): ApiError =>
     new ApiError('rate_limited', {
@@ -53,6 +65,9 @@ export const createRateLimiter = (
         consumePoint: async (name, key) => {
             const usage = await getCounter(name).penalty(hashText(key));
             if (usage.consumedPoints > RATE_LIMITS[name].points) throw createLimitError(usage);
+        },
+        refundPoint: async (name, key) => {
+            await getCounter(name).reward(hashText(key));
         },
     };
 };

@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { get } from 'node:http';
 import { connect } from 'node:net';
-import { setTimeout as sleep } from 'node:timers/promises';
+import { setImmediate, setTimeout as sleep } from 'node:timers/promises';
 
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
 
@@ -44,5 +44,52 @@ describe('closing the app', () => {
         await app.close();
 
         expect(socket.destroyed).toBe(true);
+    });
+});
+
+describe('an export that is never read', () => {
+    const startServer = setUpServer('PostgreSQL');
+
+    const startUnreadExport = async () => {
+        const { app, user, kiosk, storage } = await startServer();
+        await kiosk.storeSet((await user.scanKiosk(kiosk)).id);
+        const { exports } = storage.repositories;
+        const [row] = await exports.listSetPage(user.id, undefined, 1);
+        // An endless history fills the socket buffers of any system.
+        const listSetPage = vi
+            .spyOn(exports, 'listSetPage')
+            .mockResolvedValue(Array(100).fill(row));
+        onTestFinished(() => listSetPage.mockRestore());
+        const origin = await app.listen({ host: '127.0.0.1', port: 0 });
+        const request = get(origin + (await user.createExportPath('csv'))).on('error', () => {});
+        onTestFinished(() => request.destroy());
+        const [[socket]] = await Promise.all([
+            once(app.server, 'connection'),
+            once(request, 'response'),
+        ]);
+        return { app, socket };
+    };
+
+    it('times out', async () => {
+        const { socket } = await startUnreadExport();
+        expect(socket.timeout).toBe(30_000);
+
+        socket.setTimeout(50);
+
+        await expect.poll(() => socket.destroyed, { timeout: 20_000 }).toBe(true);
+    });
+
+    it('is aborted in time for the app to close', async () => {
+        const { app, socket } = await startUnreadExport();
+        vi.useFakeTimers({ toFake: ['setTimeout'] });
+        onTestFinished(() => vi.useRealTimers());
+        const closing = app.close();
+        while (app.server.listening) await setImmediate();
+        expect(socket.destroyed).toBe(false);
+
+        vi.advanceTimersByTime(20_000);
+
+        expect(socket.destroyed).toBe(true);
+        await closing;
     });
 });

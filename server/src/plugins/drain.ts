@@ -4,6 +4,10 @@ import { setImmediate } from 'node:timers/promises';
 import type { FastifyInstance } from 'fastify';
 
 import type { Services } from '../services';
+import { SECOND_MS } from '../time';
+
+/** After this, `app.close` aborts the transfers that remain. Their clients retry. */
+export const DRAIN_TIMEOUT_MS = 20 * SECOND_MS;
 
 type Method = (...parameters: unknown[]) => unknown;
 
@@ -18,6 +22,10 @@ const releaseConnectionsOnClose = (app: FastifyInstance): void => {
         // A connection that is busy now would otherwise stay open, idle, after its response.
         app.server.keepAliveTimeout = 1;
         for (const socket of sockets) if (socket.bytesRead === 0) socket.destroy();
+        const timer = setTimeout(() => {
+            for (const socket of sockets) socket.destroy();
+        }, DRAIN_TIMEOUT_MS).unref();
+        app.server.once('close', () => clearTimeout(timer));
     });
 };
 

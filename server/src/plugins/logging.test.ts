@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { get } from 'node:http';
 
@@ -5,7 +6,7 @@ import { DrizzleQueryError } from 'drizzle-orm';
 import { describe, expect, it, vi } from 'vitest';
 
 import { getResetCode } from '../../../dev/mailbox/mailbox';
-import { getOutcome, setUpServer } from '../../testing';
+import { getInstant, getOutcome, setUpServer } from '../../testing';
 import { createRouteRequests } from '../../testing/route-table';
 
 describe('logging', () => {
@@ -62,6 +63,45 @@ describe('logging', () => {
         ]) {
             expect(log).not.toContain(text);
         }
+    });
+
+    it('warns of a refused upload with its reason and its well-formed ids', async () => {
+        const { user, kiosk, lines } = await startLoggingServer({ logLevel: 'warn' });
+        const { id: pairingId } = await user.scanKiosk(kiosk);
+        const uploadId = randomUUID();
+
+        await kiosk.storeSet(pairingId);
+        await kiosk.postSet(pairingId, { uploadId, frameRateHz: 60 });
+        await kiosk.postSet('free text', { uploadId });
+        await kiosk.post('/kiosk/sets', Buffer.from('null'));
+
+        const refusal = {
+            level: 40,
+            msg: 'Upload refused',
+            code: 'invalid_request',
+            kioskId: kiosk.id,
+        };
+        expect(lines).toMatchObject([
+            { ...refusal, reason: 'frameRateHz: Must be 50', uploadId, pairingId },
+            { ...refusal, uploadId },
+            refusal,
+        ]);
+        expect(JSON.stringify(lines)).not.toContain('free text');
+    });
+
+    it('logs deletion requests and cancellations by user id at any level', async () => {
+        const { user, clock, lines } = await startLoggingServer({ logLevel: 'silent' });
+
+        await user.post('/me/deletion');
+        clock.advanceTime(1000);
+        for (const cancelDeletion of [false, true, true]) {
+            await user.post('/auth/login', { ...user, cancelDeletion });
+        }
+
+        expect(lines).toMatchObject([
+            { event: 'deletionRequested', userId: user.id, occurredAt: getInstant() },
+            { event: 'deletionCanceled', userId: user.id, occurredAt: getInstant(1000) },
+        ]);
     });
 
     it('logs the cause of a failed query without its parameters', async () => {

@@ -1,5 +1,6 @@
 import { DrizzleQueryError } from 'drizzle-orm';
 import {
+    type FastifyBaseLogger,
     type FastifyInstance,
     type FastifyRequest,
     type FastifyServerOptions,
@@ -10,6 +11,10 @@ import {
 import { ApiError } from '../api-error';
 
 declare module 'fastify' {
+    interface FastifyInstance {
+        /** For the lines that a restore replays, which no `logLevel` suppresses. */
+        auditLog: FastifyBaseLogger;
+    }
     interface FastifyContextConfig {
         /** Clients call the route every few seconds, so a success is logged at `debug`. */
         isPolled?: boolean;
@@ -17,6 +22,7 @@ declare module 'fastify' {
 }
 
 export interface LogOptions {
+    /** Without it, only errors are logged and `auditLog` is off. */
     logLevel?: LogLevel;
     /** Defaults to standard output. */
     logStream?: { write(line: string): void };
@@ -39,7 +45,7 @@ export const getLoggerOptions = ({
     stream: logStream,
     serializers: {
         err: serializeError,
-        // The route pattern replaces the URL, which may hold an export token.
+        // The route pattern replaces the URL, which may hold the token of a link.
         req: ({ method, routeOptions }) => ({ method, route: routeOptions.url }),
     },
     hooks: {
@@ -64,6 +70,10 @@ export class RequestLogController extends LogController {
         if (!hasClientDisconnected) request.log.error({ err: error }, 'Download failed');
     }
 }
+
+export const addAuditLog = (app: FastifyInstance, { logLevel }: LogOptions): void => {
+    app.decorate('auditLog', app.log.child({}, { level: logLevel ? 'info' : 'silent' }));
+};
 
 /** Logs one line per response, and gives the client its id as `X-Request-Id`. */
 export const addRequestLogging = (app: FastifyInstance): void => {

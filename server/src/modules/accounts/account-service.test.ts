@@ -14,6 +14,8 @@ describe.each(STORAGE_KINDS)('accounts on %s storage', (kind) => {
                 { remoteAddress },
             ),
         );
+    const postEmail = (user, email, currentPassword = user.password) =>
+        user.post('/me/email', { email, currentPassword });
 
     it('signs up with a trimmed, lowercase e-mail and a trimmed name', async () => {
         const { anonymous } = await startServer();
@@ -30,6 +32,7 @@ describe.each(STORAGE_KINDS)('accounts on %s storage', (kind) => {
             displayName: '리프터',
             unit: 'kg',
             bodyWeightKg: null,
+            focus: null,
             createdAt: getInstant(),
             deletionRequestedAt: null,
         });
@@ -94,6 +97,53 @@ describe.each(STORAGE_KINDS)('accounts on %s storage', (kind) => {
         );
     });
 
+    it('stores, keeps and clears the focus', async () => {
+        const { user } = await startServer();
+        const focus = { exercise: 'squat', measure: 'ascentLeftShare', startDay: '2026-02-28' };
+        await user.patch('/me', { focus });
+
+        expect((await user.patch('/me', { unit: 'lb' })).body.focus).toEqual(focus);
+        expect(
+            await user.patch('/me', { focus: { ...focus, startDay: '2026-02-29' } }),
+        ).toMatchObject({
+            status: 400,
+            body: { fields: [{ path: 'focus.startDay' }] },
+        });
+        expect((await user.patch('/me', { focus: null })).body.focus).toBeNull();
+    });
+
+    it('changes the e-mail, also when the request is repeated, and signs nobody out', async () => {
+        const { user, logIn } = await startServer();
+        const secondPhone = await logIn(user);
+
+        const responses = await Promise.all([1, 2].map(() => postEmail(user, ' New@Example.com ')));
+
+        expect(responses).toMatchObject(Array(2).fill({ body: { email: 'new@example.com' } }));
+        expect((await secondPhone.get('/me')).body.email).toBe('new@example.com');
+        expect(await postLogin(user)).toBe('401 invalid_credentials');
+        expect(await postLogin(user, { email: 'new@example.com' })).toBe('200');
+    });
+
+    it('gives an e-mail to one of two concurrent changes', async () => {
+        const { user, signUp } = await startServer();
+        const outcomes = await Promise.all(
+            [user, await signUp()].map((actor) => getOutcome(postEmail(actor, 'a@example.com'))),
+        );
+        expect(outcomes.sort()).toEqual(['200', '409 email_taken']);
+    });
+
+    it('counts a wrong password in an e-mail change as a failed login', async () => {
+        const { user } = await startServer();
+        for (let count = 0; count < 10; count++) {
+            expect(await getOutcome(postEmail(user, 'a@example.com', 'wrong'))).toBe(
+                '403 invalid_credentials',
+            );
+        }
+        expect(await getOutcome(postEmail(user, 'a@example.com'))).toBe('429 rate_limited');
+        expect(await postLogin(user)).toBe('429 rate_limited');
+        expect((await user.get('/me')).body.email).toBe(user.email);
+    });
+
     it('revokes every token and ends the pairing at a deletion request', async () => {
         const { user, kiosk, logIn } = await startServer();
         const secondPhone = await logIn(user);
@@ -133,6 +183,42 @@ describe.each(STORAGE_KINDS)('accounts on %s storage', (kind) => {
         clock.advanceTime(7 * DAY_MS);
         expect(await postLogin(user, { cancelDeletion: true })).toBe('401 invalid_credentials');
     });
+
+    it.each([
+        [
+            'a sign-up',
+            ({ post, password }, email) => post('/auth/signup', { email, password }),
+            '201',
+        ],
+        ['an e-mail change', postEmail, '200'],
+    ])('frees an e-mail for %s on day 7, before the cleanup', async (_, claimEmail, expected) => {
+        const { user, clock, services, signUp } = await startServer();
+        await user.post('/me/deletion');
+        clock.advanceTime(7 * DAY_MS - 1);
+        const otherUser = await signUp();
+        expect(await getOutcome(claimEmail(otherUser, user.email))).toBe('409 email_taken');
+
+        clock.advanceTime(1);
+        expect(await getOutcome(claimEmail(otherUser, user.email))).toBe(expected);
+
+        expect(await services.maintenance.runCleanup()).toEqual({ erasedUserCount: 1 });
+        expect(await postLogin(otherUser, { email: user.email })).toBe('200');
+    });
+
+    it.each([
+        [(index) => `2001:db8:0:1::${index}`, '2001:DB8:0:1:ffff::', '2001:db8:0:2::1'],
+        [() => '::ffff:192.0.2.1', '192.0.2.1', '::ffff:192.0.2.2'],
+    ])(
+        'counts an IPv6 /64 or an IPv4 address as one client (%#)',
+        async (getAddress, sameClient, otherClient) => {
+            const { user } = await startServer();
+            for (let index = 0; index < 10; index++) {
+                await postLogin(user, { password: 'wrong' }, getAddress(index));
+            }
+            expect(await postLogin(user, {}, sameClient)).toBe('429 rate_limited');
+            expect(await postLogin(user, {}, otherClient)).toBe('200');
+        },
+    );
 
     it('limits failed logins to 10 in 5 minutes per e-mail and address', async () => {
         const { user, signUp } = await startServer();

@@ -2,8 +2,8 @@ import { randomUUID } from 'node:crypto';
 
 import {
     type AuthResponse,
+    type ChangeEmailRequest,
     type DeletionResponse,
-    ERASURE_DELAY_DAYS,
     type LoginRequest,
     type SignUpRequest,
     type UpdateUserRequest,
@@ -13,21 +13,28 @@ import {
 import { ApiError, requireFound } from '../../api-error';
 import type { UserRow } from '../../db/schema';
 import type { Dependencies } from '../../dependencies';
-import { addMs, DAY_MS, getElapsedMs } from '../../time';
-import { endPairing } from '../pairings/lifecycle';
-import { verifyLoginAttempt } from './login-attempts';
+import { addMs } from '../../time';
+import { ERASURE_DELAY_MS, isErasureDue, markForDeletion, releaseEmail } from './deletion';
+import type { DeletionLogger } from './deletion-log';
+import { requireCurrentPassword, verifyLoginAttempt } from './login-attempts';
 import { hashPassword } from './passwords';
 import { createTokenFamily, lockPrincipal, type Principal } from './token-service';
 
-/** The time in which a login can cancel a deletion request. */
-export const ERASURE_DELAY_MS = ERASURE_DELAY_DAYS * DAY_MS;
-
 interface AccountService {
     signUp(request: SignUpRequest, clientAddress: string): Promise<AuthResponse>;
-    logIn(request: LoginRequest, clientAddress: string): Promise<AuthResponse>;
+    logIn(
+        request: LoginRequest,
+        clientAddress: string,
+        logDeletion: DeletionLogger,
+    ): Promise<AuthResponse>;
     getUser(userId: string): Promise<User>;
     updateUser(userId: string, changes: UpdateUserRequest): Promise<User>;
-    requestDeletion(principal: Principal): Promise<DeletionResponse>;
+    changeEmail(
+        principal: Principal,
+        request: ChangeEmailRequest,
+        clientAddress: string,
+    ): Promise<User>;
+    requestDeletion(principal: Principal, logDeletion: DeletionLogger): Promise<DeletionResponse>;
 }
 
 export const toUser = (row: UserRow): User => ({
@@ -62,13 +69,14 @@ export const createAccountService = ({
             deletionRequestedAt: null,
         };
         return runInTransaction(async (transaction) => {
+            await releaseEmail(transaction, email, user.createdAt);
             if (!(await transaction.users.insertUser(user))) throw new ApiError('email_taken');
             const tokens = await createTokenFamily(transaction, user.id, user.createdAt);
             return { ...tokens, user: toUser(user) };
         });
     },
 
-    logIn: async ({ email, password, cancelDeletion }, clientAddress) => {
+    logIn: async ({ email, password, cancelDeletion }, clientAddress, logDeletion) => {
         const account = await repositories.users.findUserByEmail(email);
         const passwordHash = account?.passwordHash;
         const attempt = { email, password, passwordHash, clientAddress };
@@ -79,16 +87,15 @@ export const createAccountService = ({
         return runInTransaction(async (transaction) => {
             // The row may have changed while the password was verified.
             const user = await transaction.users.lockUser(account.id);
-            if (!user || user.passwordHash !== passwordHash) {
+            const now = clock.now();
+            if (!user || user.passwordHash !== passwordHash || isErasureDue(user, now)) {
                 throw new ApiError('invalid_credentials');
             }
-            const now = clock.now();
             if (user.deletionRequestedAt) {
-                if (getElapsedMs(user.deletionRequestedAt, now) >= ERASURE_DELAY_MS) {
-                    throw new ApiError('invalid_credentials');
-                }
                 if (!cancelDeletion) throw new ApiError('deletion_pending');
                 await transaction.users.updateUser(user.id, { deletionRequestedAt: null });
+                // Before the commit: a restore must never miss a cancellation, even after a crash.
+                logDeletion({ event: 'deletionCanceled', userId: user.id, occurredAt: now });
             }
             const tokens = await createTokenFamily(transaction, user.id, now);
             return { ...tokens, user: toUser({ ...user, deletionRequestedAt: null }) };
@@ -105,17 +112,32 @@ export const createAccountService = ({
         return toUser(requireFound(user));
     },
 
-    requestDeletion: async (principal) => {
+    changeEmail: async (principal, { email, currentPassword }, clientAddress) => {
+        const user = requireFound(await repositories.users.findUser(principal.userId));
+        await requireCurrentPassword(rateLimiter, user, currentPassword, clientAddress);
+        // `email_taken` reveals an account as a sign-up does, so the two share a limit.
+        await rateLimiter.consumePoint('signUpsPerAddress', clientAddress);
+        return runInTransaction(async (transaction) => {
+            await lockPrincipal(transaction, principal);
+            await releaseEmail(transaction, email, clock.now());
+            if (!(await transaction.users.setEmail(user.id, email))) {
+                throw new ApiError('email_taken');
+            }
+            // The code went to the old address, which may be someone else's.
+            await transaction.resetCodes.deleteCode(user.id);
+            return toUser(requireFound(await transaction.users.findUser(user.id)));
+        });
+    },
+
+    requestDeletion: async (principal, logDeletion) => {
         const { userId } = principal;
         const requestedAt = await runInTransaction(async (transaction) => {
             await lockPrincipal(transaction, principal);
             const now = clock.now();
-            await transaction.users.updateUser(userId, { deletionRequestedAt: now });
-            await transaction.tokens.deleteUserFamilies(userId);
-            const [pairing] = await transaction.pairings.lockUnendedPairings({ userId });
-            if (pairing) await endPairing(transaction, pairing, 'user', now);
+            await markForDeletion(transaction, userId, now);
             return now;
         });
+        logDeletion({ event: 'deletionRequested', userId, occurredAt: requestedAt });
         changeNotifier.publishChange(userId);
         return { erasureAt: addMs(requestedAt, ERASURE_DELAY_MS).toISOString() };
     },

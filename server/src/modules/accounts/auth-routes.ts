@@ -9,11 +9,17 @@ import {
 } from '@solemap/core';
 
 import { ApiError } from '../../api-error';
+import { negotiateLanguage } from '../../language';
+import { getClientAddress } from '../../rate-limiter';
 import { describeError, emptyResponseSchema, type RoutePlugin } from '../../routing';
-import { createResetMail } from './reset-mail';
+import { createDeletionLogger } from './deletion-log';
+import { deliverResetCode } from './reset-delivery';
 
 export const authRoutes: RoutePlugin = async (app, { services }) => {
     const { accounts, tokens, passwords, mailer } = services;
+    const logDeletion = createDeletionLogger(app);
+    const closeController = new AbortController();
+    app.addHook('preClose', async () => closeController.abort());
 
     app.post(
         '/auth/signup',
@@ -24,7 +30,8 @@ export const authRoutes: RoutePlugin = async (app, { services }) => {
                 response: { 201: authResponseSchema, 409: describeError('email_taken') },
             },
         },
-        async ({ body, ip }, reply) => reply.code(201).send(await accounts.signUp(body, ip)),
+        async ({ body, ip }, reply) =>
+            reply.code(201).send(await accounts.signUp(body, getClientAddress(ip))),
     );
 
     app.post(
@@ -40,7 +47,7 @@ export const authRoutes: RoutePlugin = async (app, { services }) => {
                 },
             },
         },
-        ({ body, ip }) => accounts.logIn(body, ip),
+        ({ body, ip }) => accounts.logIn(body, getClientAddress(ip), logDeletion),
     );
 
     app.post(
@@ -78,16 +85,12 @@ export const authRoutes: RoutePlugin = async (app, { services }) => {
         },
         async ({ body: { email }, headers, ip, log }, reply) => {
             if (!mailer) throw new ApiError('mail_unavailable');
-            const resetCode = await passwords.createResetCode(email, ip);
-            if (resetCode) {
-                // Not awaited: SMTP's delay or failure would reveal that the account exists.
-                mailer
-                    .sendMail(createResetMail(email, resetCode, headers['accept-language']))
-                    // The message of an SMTP error quotes the recipient.
-                    .catch(({ code, responseCode }) =>
-                        log.error({ code, responseCode }, 'Reset mail delivery failed'),
-                    );
-            }
+            const code = await passwords.createResetCode(email, getClientAddress(ip));
+            // Not awaited: SMTP's delay or failure would reveal that the account exists.
+            deliverResetCode(
+                { mailer, passwords, log, signal: closeController.signal },
+                { email, code, language: negotiateLanguage(headers['accept-language']) },
+            ).catch((error: unknown) => log.error({ err: error }, 'Reset mail delivery failed'));
             return reply.code(202).send();
         },
     );
@@ -102,6 +105,6 @@ export const authRoutes: RoutePlugin = async (app, { services }) => {
             },
         },
         async ({ body, ip }, reply) =>
-            reply.code(204).send(await passwords.resetPassword(body, ip)),
+            reply.code(204).send(await passwords.resetPassword(body, getClientAddress(ip))),
     );
 };

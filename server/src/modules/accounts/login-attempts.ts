@@ -1,3 +1,5 @@
+import { ApiError } from '../../api-error';
+import type { UserRow } from '../../db/schema';
 import type { RateLimiter } from '../../rate-limiter';
 import { verifyPassword } from './passwords';
 
@@ -26,4 +28,20 @@ export const verifyLoginAttempt = async (
     // A match is checked again: concurrent guesses all pass the first check.
     await applyToLimits(isMatch ? checkLimit : consumePoint);
     return isMatch;
+};
+
+/** Throws unless `password` is that of the signed-in user. A mismatch counts as a failed login. */
+export const requireCurrentPassword = async (
+    rateLimiter: RateLimiter,
+    { email, passwordHash }: UserRow,
+    password: string,
+    clientAddress: string,
+): Promise<void> => {
+    const attempt = { email, passwordHash, password, clientAddress };
+    if (await verifyLoginAttempt(rateLimiter, attempt)) return;
+    // A 401 would make the app refresh its tokens and replay the request.
+    throw new ApiError('invalid_credentials', {
+        statusCode: 403,
+        message: 'currentPassword is wrong',
+    });
 };

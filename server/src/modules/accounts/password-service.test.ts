@@ -1,8 +1,8 @@
-import { afterAll, beforeAll, describe, expect, it } from 'vitest';
+import { afterAll, beforeAll, describe, expect, it, onTestFinished, vi } from 'vitest';
 
 import { getResetCode, startMailbox } from '../../../../dev/mailbox/mailbox';
 import { getOutcome, setUpServer, STORAGE_KINDS } from '../../../testing';
-import { MINUTE_MS } from '../../time';
+import { DAY_MS, MINUTE_MS } from '../../time';
 
 const NEW_PASSWORD = 'x'.repeat(12);
 const REFUSED = '400 invalid_reset_code';
@@ -118,6 +118,68 @@ describe.each(STORAGE_KINDS)('passwords on %s storage', (kind) => {
         await confirmReset(user, await requestCode(user));
 
         expect(await postLogin(user, NEW_PASSWORD, '192.0.2.1')).toBe('200');
+    });
+
+    it('refuses a code that was mailed before the e-mail changed', async () => {
+        const { user } = await startServer();
+        const resetCode = await requestCode(user);
+        const renamedUser = { ...user, email: 'new@example.com' };
+
+        await user.post('/me/email', { email: renamedUser.email, currentPassword: user.password });
+
+        expect(await confirmReset(user, resetCode)).toBe(REFUSED);
+        expect(await confirmReset(renamedUser, resetCode)).toBe(REFUSED);
+        expect(await confirmReset(renamedUser, await requestCode(renamedUser))).toBe('204');
+    });
+
+    it('mentions a pending deletion in the mail and at the login after the reset', async () => {
+        const { user } = await startServer();
+        expect((await requestMail(user)).text).not.toContain('deletion');
+        await user.post('/me/deletion');
+
+        const mail = await requestMail(user);
+
+        expect(mail.text).toContain('Your account is scheduled for deletion');
+        expect(await confirmReset(user, getResetCode(mail))).toBe('204');
+        expect(await postLogin(user, NEW_PASSWORD)).toBe('403 deletion_pending');
+    });
+
+    it('treats an account whose erasure is due as unknown', async () => {
+        const { user, clock, services } = await startServer();
+        await user.post('/me/deletion');
+        clock.advanceTime(7 * DAY_MS - 1);
+        const resetCode = await requestCode(user);
+        clock.advanceTime(1);
+
+        expect(await confirmReset(user, resetCode)).toBe(REFUSED);
+        expect(await services.passwords.createResetCode(user.email, '192.0.2.1')).toBeNull();
+    });
+
+    it.each([
+        ['a logout', (user) => user.post('/auth/logout', user.tokens)],
+        [
+            'a password change',
+            ({ put, password }) => put('/me/password', { currentPassword: password, password }),
+        ],
+        ['a reset', async (user) => confirmReset(user, await requestCode(user))],
+        ['a deletion request', (user) => user.post('/me/deletion')],
+        [
+            'the reuse of a refresh token',
+            async (user) => {
+                const { refreshToken } = user.tokens;
+                await user.refreshTokens();
+                await user.refreshTokens();
+                await user.post('/auth/refresh', { refreshToken });
+            },
+        ],
+    ])('publishes the revocation at %s', async (_, revokeTokens) => {
+        const { user, storage } = await startServer();
+        const publishChange = vi.spyOn(storage.changeNotifier, 'publishChange');
+        onTestFinished(() => publishChange.mockRestore());
+
+        await revokeTokens(user);
+
+        expect(publishChange.mock.calls).toEqual([[user.id]]);
     });
 
     it('answers mail_unavailable without a mailer', async () => {

@@ -1,13 +1,18 @@
 import {
+    changeEmailRequestSchema,
     changePasswordRequestSchema,
     deletionResponseSchema,
     updateUserRequestSchema,
     userSchema,
 } from '@solemap/core';
 
+import { getClientAddress } from '../../rate-limiter';
 import { describeError, emptyResponseSchema, type RoutePlugin } from '../../routing';
+import { createDeletionLogger } from './deletion-log';
 
 export const profileRoutes: RoutePlugin = async (app, { services: { accounts, passwords } }) => {
+    const logDeletion = createDeletionLogger(app);
+
     app.get(
         '/me',
         { schema: { summary: 'Read the profile', response: { 200: userSchema } } },
@@ -26,6 +31,22 @@ export const profileRoutes: RoutePlugin = async (app, { services: { accounts, pa
         ({ principal, body }) => accounts.updateUser(principal.userId, body),
     );
 
+    app.post(
+        '/me/email',
+        {
+            schema: {
+                summary: 'Change the e-mail, and revoke a reset code that was sent to the old one',
+                body: changeEmailRequestSchema,
+                response: {
+                    200: userSchema,
+                    403: describeError('invalid_credentials'),
+                    409: describeError('email_taken'),
+                },
+            },
+        },
+        ({ principal, body, ip }) => accounts.changeEmail(principal, body, getClientAddress(ip)),
+    );
+
     app.put(
         '/me/password',
         {
@@ -36,7 +57,9 @@ export const profileRoutes: RoutePlugin = async (app, { services: { accounts, pa
             },
         },
         async ({ principal, body, ip }, reply) =>
-            reply.code(204).send(await passwords.changePassword(principal, body, ip)),
+            reply
+                .code(204)
+                .send(await passwords.changePassword(principal, body, getClientAddress(ip))),
     );
 
     app.post(
@@ -48,6 +71,6 @@ export const profileRoutes: RoutePlugin = async (app, { services: { accounts, pa
             },
         },
         async ({ principal }, reply) =>
-            reply.code(202).send(await accounts.requestDeletion(principal)),
+            reply.code(202).send(await accounts.requestDeletion(principal, logDeletion)),
     );
 };

@@ -6,6 +6,7 @@ import { type ResetCodeRow, resetCodes } from '../../db/schema';
 export interface ResetCodeRepository {
     /** Replaces the user's earlier code. */
     upsertCode(code: ResetCodeRow): Promise<void>;
+    findCode(userId: string): Promise<ResetCodeRow | undefined>;
     /** Returns the updated row. */
     incrementAttemptCount(userId: string): Promise<ResetCodeRow | undefined>;
     /** Returns the deleted row. */
@@ -19,6 +20,8 @@ export const createResetCodeRepository = (db: Database): ResetCodeRepository => 
             .values(code)
             .onConflictDoUpdate({ target: resetCodes.userId, set: code });
     },
+    findCode: (userId) =>
+        db.select().from(resetCodes).where(eq(resetCodes.userId, userId)).then(getFirstRow),
     incrementAttemptCount: (userId) =>
         db
             .update(resetCodes)

@@ -75,10 +75,11 @@ export const createTokenService = ({
 
     refreshTokens: async (refreshToken) => {
         const tokenHash = hashText(refreshToken);
+        const pair = await repositories.tokens.findRefreshToken(tokenHash);
+        const now = clock.now();
+        if (!pair || pair.refreshExpiresAt <= now) throw new ApiError('invalid_token');
+
         const tokens = await runInTransaction(async (transaction) => {
-            const now = clock.now();
-            const pair = await transaction.tokens.findRefreshToken(tokenHash);
-            if (!pair || pair.refreshExpiresAt <= now) return null;
             const family = await transaction.tokens.lockFamily(pair.familyId);
             if (!family) return null;
 
@@ -90,9 +91,10 @@ export const createTokenService = ({
             await transaction.tokens.setLastUsedToken(family.id, tokenHash);
             return issueTokens(transaction, pair, tokenHash, now);
         });
-        // Thrown outside the transaction, so that a revocation is committed.
-        if (!tokens) throw new ApiError('invalid_token');
-        return tokens;
+        if (tokens) return tokens;
+        changeNotifier.publishChange(pair.userId);
+        // Thrown outside the transaction, so that the revocation is committed.
+        throw new ApiError('invalid_token');
     },
 
     logOut: async (refreshToken) => {

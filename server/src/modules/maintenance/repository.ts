@@ -13,11 +13,15 @@ import {
 } from '../../db/schema';
 
 export interface MaintenanceRepository {
-    checkConnection(): Promise<void>;
+    /** Rejects if the database is unreachable or read-only. It changes no row. */
+    checkWriteAccess(): Promise<void>;
     /** Deletes expired nonces, reset codes, export links and tokens. */
     deleteExpiredRows(now: Date): Promise<void>;
     deleteExpiredRateLimits(now: Date): Promise<void>;
     deleteEmptyTokenFamilies(): Promise<void>;
+    /** Deletes token families of any user. Returns the row count. */
+    deleteTokenFamilies(limit: number): Promise<number>;
+    deleteResetCodes(): Promise<void>;
     /** Deletes workouts of users who requested deletion by `requestedBy`. Returns the row count. */
     eraseWorkouts(requestedBy: Date, limit: number): Promise<number>;
     /** Deletes the users who requested deletion by `requestedBy`. Returns the row count. */
@@ -25,8 +29,9 @@ export interface MaintenanceRepository {
 }
 
 export const createMaintenanceRepository = (db: Database): MaintenanceRepository => ({
-    checkConnection: async () => {
-        await db.execute(sql`select 1`);
+    checkWriteAccess: async () => {
+        // The error also makes the pool discard a connection that would stay read-only.
+        await db.delete(nonces).where(sql`false`);
     },
     deleteExpiredRows: async (now) => {
         const deletions = [nonces.expiresAt, resetCodes.expiresAt, exportLinks.expiresAt].map(
@@ -44,6 +49,14 @@ export const createMaintenanceRepository = (db: Database): MaintenanceRepository
     deleteEmptyTokenFamilies: async () => {
         const pairs = db.select().from(tokenPairs).where(eq(tokenPairs.familyId, tokenFamilies.id));
         await db.delete(tokenFamilies).where(notExists(pairs));
+    },
+    deleteTokenFamilies: async (limit) => {
+        const batch = db.select({ id: tokenFamilies.id }).from(tokenFamilies).limit(limit);
+        const { rowCount } = await db.delete(tokenFamilies).where(inArray(tokenFamilies.id, batch));
+        return rowCount ?? 0;
+    },
+    deleteResetCodes: async () => {
+        await db.delete(resetCodes);
     },
     eraseWorkouts: async (requestedBy, limit) => {
         const batch = db

@@ -9,7 +9,7 @@ export const healthRoutes: RoutePlugin = async (app, { services: { maintenance }
             config: { isPolled: true },
             exposeHeadRoute: true,
             schema: {
-                summary: 'Check that the server reaches its database',
+                summary: 'Check that the server can write to its database',
                 response: { 200: z.object({ status: z.literal('ok') }) },
             },
         },

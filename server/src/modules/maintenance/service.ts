@@ -1,6 +1,6 @@
 import type { Dependencies } from '../../dependencies';
 import { addMs, systemClock } from '../../time';
-import { ERASURE_DELAY_MS } from '../accounts/account-service';
+import { ERASURE_DELAY_MS } from '../accounts/deletion';
 
 /** Keeps each statement far below the query timeout, however long a user's history is. */
 const WORKOUT_BATCH_SIZE = 25;
@@ -15,7 +15,7 @@ export const createMaintenanceService = ({
     repositories: { maintenance },
     clock,
 }: Dependencies): MaintenanceService => ({
-    checkHealth: () => maintenance.checkConnection(),
+    checkHealth: () => maintenance.checkWriteAccess(),
 
     runCleanup: async () => {
         const now = clock.now();
