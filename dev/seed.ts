@@ -1,6 +1,7 @@
+import { parseSettings } from '@solemap/core';
 import { createPostgresStorage } from '@solemap/server/db/storage';
 import { exitWithError } from '@solemap/server/fatal-error';
-import { databaseSettingsSchema, parseSettings } from '@solemap/server/settings';
+import { databaseSettingsSchema } from '@solemap/server/settings';
 
 import { DEMO_LOGIN, seedDemoAccount } from './demo/demo-account';
 

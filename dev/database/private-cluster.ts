@@ -1,15 +1,13 @@
 import { type ChildProcess, execFile, spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { chown, mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
+import { rm } from 'node:fs/promises';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { promisify } from 'node:util';
 
+import { createDaemonDirectory, daemonUser } from './daemon-directory';
 import { getPostgresProgramPath } from './postgres-programs';
 import { runQuery } from './run-query';
 
-const NOBODY_ID = 65_534;
 const READINESS_POLL_INTERVAL_MS = 50;
 
 export interface PrivateCluster {
@@ -21,12 +19,9 @@ export interface PrivateCluster {
 
 /** Starts a PostgreSQL server in a temporary directory, reachable only by a socket in it. */
 export const startPrivateCluster = async (): Promise<PrivateCluster> => {
-    const directory = await mkdtemp(join(tmpdir(), 'solemap-cluster-'));
+    const directory = await createDaemonDirectory('cluster');
     const url = `postgres://postgres@${encodeURIComponent(directory)}/postgres`;
-    // PostgreSQL refuses to run as root.
-    const owner = process.getuid?.() === 0 ? { uid: NOBODY_ID, gid: NOBODY_ID } : undefined;
-    if (owner) await chown(directory, owner.uid, owner.gid);
-    const options = { ...owner, cwd: directory, env: { ...process.env, LC_ALL: 'C' } };
+    const options = { ...daemonUser, cwd: directory, env: { ...process.env, LC_ALL: 'C' } };
     let server: ChildProcess;
     let serverExit: Promise<unknown>;
 

@@ -28,6 +28,8 @@ describe('the built admin command', () => {
                 name: 'Rack 1',
                 location: 'Hall',
                 isRevoked: true,
+                isOnline: expect.any(Boolean),
+                health: null,
                 createdAt: expect.any(String),
                 lastSeenAt: expect.any(String),
             },
@@ -41,7 +43,7 @@ describe('the built admin command', () => {
         expect(await getOutcome(kiosk.get('/kiosk/pairing'))).toBe('401 unauthorized');
     });
 
-    it('lists ids and names without quotes or escapes', async () => {
+    it('lists each status and last report, without quotes or control characters', async () => {
         const environment = await createEnvironment();
         const storage = await createPostgresStorage(environment.DATABASE_URL);
         onTestFinished(storage.close);
@@ -49,14 +51,20 @@ describe('the built admin command', () => {
         const kiosks = createKioskService({ ...storage, clock });
         const first = await kiosks.createKiosk({ name: `Jo's "랙"`, location: 'A\\B' });
         await kiosks.authenticateKiosk(first.key);
+        await kiosks.storeHealth(first.id, {
+            version: '1.1.0\x1b',
+            queuedSetCount: 12,
+            refusedSetCount: 1,
+            sensorFaults: ['left toe', 'right heel'],
+        });
         clock.advanceTime(1);
         const second = await kiosks.createKiosk({ name: 'Rack 2', location: 'Hall' });
         await kiosks.revokeKiosk(second.id);
 
         expect((await runKioskCommand(environment, 'list')).stdout.split('\n')).toEqual([
-            'ID                                    STATUS   LAST SEEN (UTC)   NAME (LOCATION)',
-            `${first.id}  active   2026-03-02 10:00  Jo's "랙" (A\\B)`,
-            `${second.id}  revoked  never             Rack 2 (Hall)`,
+            'ID                                    STATUS   LAST SEEN (UTC)   VERSION  QUEUED  REFUSED  SENSOR FAULTS         NAME (LOCATION)',
+            `${first.id}  offline  2026-03-02 10:00  1.1.0    12      1        left toe, right heel  Jo's "랙" (A\\B)`,
+            `${second.id}  revoked  never             -        -       -        -                     Rack 2 (Hall)`,
             '',
         ]);
     });

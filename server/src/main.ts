@@ -1,15 +1,20 @@
 import { hostname } from 'node:os';
 
+import { parseSettings } from '@solemap/core';
 import closeWithGrace from 'close-with-grace';
 
 import { createApp } from './app';
-import { createPostgresStorage } from './db/storage';
+import { migrateDatabase } from './db/migrate';
+import { connectPostgresStorage } from './db/storage';
 import { exitWithError } from './fatal-error';
 import { createSmtpMailer } from './mailer';
-import { parseSettings, serverSettingsSchema } from './settings';
+import { createMetricsServer } from './metrics';
+import { createKioskService } from './modules/kiosks/service';
+import { DRAIN_TIMEOUT_MS } from './plugins/drain';
+import { serverSettingsSchema } from './settings';
 import { SECOND_MS, systemClock } from './time';
 
-const DRAIN_TIMEOUT_MS = 25 * SECOND_MS;
+const EXIT_TIMEOUT_MS = DRAIN_TIMEOUT_MS + 5 * SECOND_MS;
 /** After a restart, every phone and kiosk reconnects at once. */
 const CONNECTION_BACKLOG = 4096;
 
@@ -20,21 +25,32 @@ const startServer = async (): Promise<void> => {
     const mailFrom = settings.MAIL_FROM ?? `Solemap <no-reply@${mailDomain}>`;
     const mailer = smtpUrl ? createSmtpMailer(smtpUrl, mailFrom) : null;
 
-    const storage = await createPostgresStorage(settings.DATABASE_URL, (error): void =>
+    const storage = connectPostgresStorage(settings.DATABASE_URL, (error): void =>
         app.log.warn({ err: error }, 'Database connection failed'),
     );
-    const app = createApp(
-        { ...storage, clock: systemClock, mailer },
-        { publicUrl, trustProxy: settings.TRUST_PROXY, logLevel: settings.LOG_LEVEL },
-    );
+    const dependencies = { ...storage, clock: systemClock, mailer };
+    const app = createApp(dependencies, {
+        publicUrl,
+        trustProxy: settings.TRUST_PROXY,
+        logLevel: settings.LOG_LEVEL,
+    });
+    await migrateDatabase(settings.DATABASE_URL, (message) => app.log.warn(message));
 
-    closeWithGrace({ delay: DRAIN_TIMEOUT_MS, logger: app.log }, async ({ err, signal }) => {
+    closeWithGrace({ delay: EXIT_TIMEOUT_MS, logger: app.log }, async ({ err, signal }) => {
         if (err) app.log.fatal({ err }, 'Uncaught error');
         app.log.info({ signal }, 'Draining requests');
         await app.close();
         await storage.close();
     });
 
+    if (settings.METRICS_PORT !== undefined) {
+        await createMetricsServer(app, createKioskService(dependencies))
+            .listen({ host: settings.METRICS_HOST, port: settings.METRICS_PORT })
+            .then((origin) => app.log.info(`Serving metrics at ${origin}/metrics`))
+            .catch((cause: unknown) => {
+                throw new Error('Cannot listen on METRICS_HOST and METRICS_PORT', { cause });
+            });
+    }
     await app
         .listen({ host: settings.HOST, port: settings.PORT, backlog: CONNECTION_BACKLOG })
         .catch((cause: unknown) => {

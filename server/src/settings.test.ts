@@ -1,8 +1,9 @@
+import { parseSettings } from '@solemap/core';
 import { describe, expect, it } from 'vitest';
 
 import { createInMemoryStorage } from '../../dev/in-memory/storage';
 import { createApp } from './app';
-import { parseSettings, serverSettingsSchema } from './settings';
+import { serverSettingsSchema } from './settings';
 import { systemClock } from './time';
 
 const DATABASE_URL = 'postgres://database.example/solemap';
@@ -15,6 +16,7 @@ describe('server settings', () => {
             DATABASE_URL,
             HOST: '127.0.0.1',
             PORT: 4000,
+            METRICS_HOST: '127.0.0.1',
             TRUST_PROXY: false,
             LOG_LEVEL: 'info',
         });

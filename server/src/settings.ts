@@ -1,3 +1,4 @@
+import { baseUrlSettingSchema, portSettingSchema } from '@solemap/core';
 import * as z from 'zod';
 
 const PROXY_RANGE_NAMES = ['loopback', 'linklocal', 'uniquelocal'] as const;
@@ -44,21 +45,16 @@ export const databaseSettingsSchema = z.object({
         .overwrite((url) => url.replace(/\b\/+$/, '')),
 });
 
+const hostSchema = z
+    .union([z.hostname(), z.ipv6()], 'must be a host name or an IP address')
+    .default('127.0.0.1');
+
 export const serverSettingsSchema = databaseSettingsSchema.extend({
-    HOST: z
-        .union([z.hostname(), z.ipv6()], 'must be a host name or an IP address')
-        .default('127.0.0.1'),
-    PORT: z.coerce
-        .number('must be an integer from 0 to 65535')
-        .int()
-        .min(0)
-        .max(65_535)
-        .default(4000),
-    PUBLIC_URL: z
-        .url({ protocol: /^https?$/, normalize: true, error: 'must be an http:// or https:// URL' })
-        .regex(/^[^?#]*$/, 'must be a URL without a query or a fragment')
-        .transform((url) => url.replace(/\/+$/, ''))
-        .optional(),
+    HOST: hostSchema,
+    PORT: portSettingSchema.default(4000),
+    METRICS_HOST: hostSchema,
+    METRICS_PORT: portSettingSchema.optional(),
+    PUBLIC_URL: baseUrlSettingSchema.optional(),
     TRUST_PROXY: z.string().toLowerCase().transform(parseTrustProxy).default(false),
     SMTP_URL: z
         .string()
@@ -81,19 +77,3 @@ export const serverSettingsSchema = databaseSettingsSchema.extend({
         .pipe(z.enum(LOG_LEVELS, `must be one of ${LOG_LEVELS.join(', ')}`))
         .default('info'),
 });
-
-/** Reads `environment`, where an empty value counts as unset. An error never quotes a value. */
-export const parseSettings = <Settings>(
-    schema: z.ZodType<Settings>,
-    environment: Record<string, string | undefined>,
-): Settings => {
-    const entries = Object.entries(environment).map(([name, value]) => [
-        name,
-        value?.trim() || undefined,
-    ]);
-    const result = schema.safeParse(Object.fromEntries(entries));
-    if (result.success) return result.data;
-    throw new Error(
-        result.error.issues.map(({ path, message }) => `${path.join()} ${message}`).join('\n'),
-    );
-};

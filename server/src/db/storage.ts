@@ -21,14 +21,8 @@ const createPostgresRateLimiter = (db: Database): RateLimiter =>
             }),
     );
 
-/** Migrates the database at `databaseUrl` and connects to it. */
-export const createPostgresStorage = async (
-    databaseUrl: string,
-    onError: ErrorListener = () => {},
-): Promise<Storage> => {
-    await migrateDatabase(databaseUrl).catch((cause: unknown) => {
-        throw new Error('Cannot open the database at DATABASE_URL', { cause });
-    });
+/** Connects on demand. The database must be migrated before the first query. */
+export const connectPostgresStorage = (databaseUrl: string, onError: ErrorListener): Storage => {
     const pool = createPool(databaseUrl, onError);
     const db = createDatabase(pool);
     const changeNotifier = createPostgresChangeNotifier(databaseUrl, db, onError);
@@ -61,4 +55,10 @@ export const createPostgresStorage = async (
             await pool.end();
         },
     };
+};
+
+/** Migrates the database at `databaseUrl` and connects to it, for a program without a logger. */
+export const createPostgresStorage = async (databaseUrl: string): Promise<Storage> => {
+    await migrateDatabase(databaseUrl, console.warn);
+    return connectPostgresStorage(databaseUrl, () => {});
 };
