@@ -62,11 +62,9 @@ const withBackupExclusion: ConfigPlugin = (expoConfig) =>
         return modConfig;
     });
 
-const assertHttpsApiUrl = (apiUrl: string): void => {
-    if (!apiUrl.startsWith('https://') || !URL.canParse(apiUrl)) {
-        throw new Error(
-            `EXPO_PUBLIC_API_URL must be an https:// URL in a release build, but is "${apiUrl}".`,
-        );
+const assertHttpsUrl = (name: string, url = ''): void => {
+    if (!url.startsWith('https://') || !URL.canParse(url)) {
+        throw new Error(`${name} must be an https:// URL in a release build, but is "${url}".`);
     }
 };
 
@@ -185,7 +183,11 @@ const config: ExpoConfig = {
 // it has already loaded this module, so the check belongs in the function.
 const getConfig = (): ExpoConfig => {
     if (process.env.NODE_ENV === 'production') {
-        assertHttpsApiUrl(process.env.EXPO_PUBLIC_API_URL ?? '');
+        assertHttpsUrl('EXPO_PUBLIC_API_URL', process.env.EXPO_PUBLIC_API_URL);
+        assertHttpsUrl(
+            'EXPO_PUBLIC_PRIVACY_POLICY_URL',
+            process.env.EXPO_PUBLIC_PRIVACY_POLICY_URL,
+        );
     }
     return withBackupExclusion({ ...config });
 };

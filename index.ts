@@ -14,6 +14,8 @@ if (!apiUrl) throw new Error('EXPO_PUBLIC_API_URL is not set');
 
 initializeApp({
     apiUrl,
+    // Only a development build can lack it.
+    privacyPolicyUrl: process.env.EXPO_PUBLIC_PRIVACY_POLICY_URL ?? '',
     tokenStore: secureTokenStore,
     crashReporter: createCrashlyticsReporter(),
     openSystemSettings: () => Linking.openSettings(),

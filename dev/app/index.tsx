@@ -27,6 +27,8 @@ if (isBrowser) prepareBrowser();
 
 initializeApp({
     apiUrl,
+    privacyPolicyUrl:
+        process.env.EXPO_PUBLIC_PRIVACY_POLICY_URL || 'https://solemap.example/privacy',
     tokenStore: isBrowser ? browserTokenStore : secureTokenStore,
     crashReporter: noopCrashReporter,
     openSystemSettings: isBrowser

@@ -4,7 +4,7 @@ import { join, resolve } from 'node:path';
 
 import { checkAndroidProject } from './native/android-project';
 import { checkIosProject } from './native/ios-project';
-import { checkApiUrlRefusal, checkReleaseBundle } from './native/release-bundles';
+import { checkReleaseBundle, checkUrlRefusal } from './native/release-bundles';
 import { runExpo } from './native/run-expo';
 
 /** Prebuild rewrites package.json, android/ and ios/, so it runs on a copy of its inputs. */
@@ -23,8 +23,8 @@ const runChecks = async (directory: string): Promise<void> => {
     checkIosProject(join(directory, 'ios'));
     console.log('iOS project: only the camera prompts; Firebase starts; backups hold no cache');
 
-    checkApiUrlRefusal(join(directory, 'bundle'));
-    console.log('Release build: refuses a missing or non-HTTPS API address');
+    checkUrlRefusal(join(directory, 'bundle'));
+    console.log('Release build: refuses a missing or non-HTTPS API or privacy policy address');
     for (const platform of ['ios', 'android']) {
         const summary = checkReleaseBundle(platform, join(directory, 'bundle'));
         console.log(`Release bundle for ${platform}: ${summary}, none from dev/`);

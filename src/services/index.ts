@@ -18,6 +18,7 @@ export interface CrashReporter {
 /** The app's external dependencies, injected by an entry point. */
 export interface AppServices {
     apiUrl: string;
+    privacyPolicyUrl: string;
     tokenStore: TokenStore;
     crashReporter: CrashReporter;
     openSystemSettings(): Promise<void>;

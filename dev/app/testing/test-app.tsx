@@ -22,6 +22,7 @@ const createServices = (apiUrl: string) => {
     let pendingRevocations: string[] = [];
     return {
         apiUrl,
+        privacyPolicyUrl: 'https://solemap.example/privacy',
         tokenStore: {
             loadTokens: jest.fn(async () => storedTokens),
             saveTokens: jest.fn(async (tokens: Tokens) => void (storedTokens = tokens)),

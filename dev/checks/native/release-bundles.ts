@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
-import { PLACEHOLDER_API_URL, runExpo } from './run-expo';
+import { PLACEHOLDER_URLS, runExpo } from './run-expo';
 
 /** The Hermes compiler has no build for Linux on Arm. */
 const HAS_HERMES_COMPILER = !(process.platform === 'linux' && process.arch === 'arm64');
@@ -10,17 +10,23 @@ const HAS_HERMES_COMPILER = !(process.platform === 'linux' && process.arch === '
 const DEVELOPMENT_SOURCE_PATTERN =
     /^\/(dev|e2e|bench|server)\/|\/node_modules\/(react-native-web|barcode-detector)\//;
 
-export const checkApiUrlRefusal = (outputDirectory: string): void => {
+const REFUSED_URLS = [
+    ['EXPO_PUBLIC_API_URL', ''],
+    ['EXPO_PUBLIC_API_URL', 'http://api.solemap.example'],
+    ['EXPO_PUBLIC_PRIVACY_POLICY_URL', ''],
+] as const;
+
+export const checkUrlRefusal = (outputDirectory: string): void => {
     const commands = [
         ['export', '--output-dir', outputDirectory],
         // What Xcode and Gradle run for a release.
         ['export:embed', '--dev', 'false', '--bundle-output', join(outputDirectory, 'main.js')],
     ];
     for (const command of commands) {
-        for (const apiUrl of ['', 'http://api.solemap.example']) {
+        for (const [name, url] of REFUSED_URLS) {
             assert.throws(
-                () => runExpo([...command, '--platform', 'ios'], { apiUrl }),
-                /EXPO_PUBLIC_API_URL must be an https:\/\/ URL/,
+                () => runExpo([...command, '--platform', 'ios'], { urls: { [name]: url } }),
+                new RegExp(`${name} must be an https:// URL`),
             );
         }
     }
@@ -41,7 +47,9 @@ export const checkReleaseBundle = (platform: string, outputDirectory: string): s
 
     assert.ok(sources.includes('/index.ts'), 'The bundle lacks the production entry.');
     assert.ok(sources.includes('/src/routes/_layout.tsx'), 'The bundle lacks the routes.');
-    assert.ok(bundle.includes(PLACEHOLDER_API_URL), 'The bundle lacks EXPO_PUBLIC_API_URL.');
+    for (const [name, url] of Object.entries(PLACEHOLDER_URLS)) {
+        assert.ok(bundle.includes(url), `The bundle lacks ${name}.`);
+    }
     assert.deepEqual(
         sources.filter((source) => DEVELOPMENT_SOURCE_PATTERN.test(source)),
         [],
