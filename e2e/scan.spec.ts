@@ -118,7 +118,7 @@ test('links by a typed code without the camera, and keeps the link on Back', asy
     await expect(codeField).toHaveValue('7KQ2M-7KQ2M');
     await expectNoAxeViolations(page);
     await getButton(page, 'Retry').click();
-    await expect(codeField).toHaveValue('');
+    await expect(codeField).toHaveValue('7KQ2M-7KQ2M');
     await expect(codeField).toBeFocused();
     await expect(page.getByText(EXPIRED_TEXT)).toBeHidden();
 

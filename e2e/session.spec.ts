@@ -60,7 +60,7 @@ test('a coach note is limited to 500 code points', async ({ account, app, page }
     expect(await fetchNote()).toBeNull();
 });
 
-test('a draft survives a failed save, leaving, a relaunch and a refetch', async ({
+test('a draft survives a failed save and a relaunch, and leaves a newer note intact', async ({
     account,
     app,
     monitor,
@@ -73,11 +73,12 @@ test('a draft survives a failed save, leaving, a relaunch and a refetch', async 
     await getCoachNoteField(page).fill('Heels down');
 
     monitor.allowFailures('network');
-    await page.route(`**/sessions/${id}`, (route) => route.abort());
+    await page.route(`**/sessions/${id}`, (route) =>
+        route.request().method() === 'PATCH' ? route.abort() : route.continue(),
+    );
     await getExactButton(page, 'Save').click();
     await expect(page.getByRole('alert')).toContainText('No connection');
     await expect(getCoachNoteField(page)).toHaveValue('Heels down');
-    await page.unrouteAll();
 
     await getExactButton(page, 'Back').click();
     await getButton(page, 'PT · 2 sets').click();
@@ -85,31 +86,36 @@ test('a draft survives a failed save, leaving, a relaunch and a refetch', async 
 
     await account.api.patch(`/sessions/${id}`, { coachNote: 'From another phone' });
     await app.launch(`/sessions/${id}`);
-    await expect.poll(() => readStorage(page)).toContain('From another phone');
+    await expect(page.getByText('From another phone')).toBeVisible();
+    await page.unrouteAll();
     await expect(getCoachNoteField(page)).toHaveValue('Heels down');
-    await expect(page.getByText('Unsaved draft')).toBeVisible();
+    await expect(getExactButton(page, 'Save')).toBeDisabled();
+    await expectNoAxeViolations(page);
 
-    await getExactButton(page, 'Save').click();
+    await getButton(page, 'Keep both').click();
     await expect(page.getByText('Unsaved draft')).toBeHidden();
-    expect((await account.api.get(`/sessions/${id}`)).data.coachNote).toBe('Heels down');
+    expect((await account.api.get(`/sessions/${id}`)).data.coachNote).toBe(
+        'From another phone\nHeels down',
+    );
 });
 
-test('what is typed during a save remains as a draft', async ({ account, app, page }) => {
+test('a note saves by itself, with what is typed during a save', async ({ account, app, page }) => {
     const [{ id }] = await account.seedSessions([PT_SESSION]);
     await app.launchSignedIn(account, `/sessions/${id}`);
-    await getCoachNoteField(page).fill('Heels down');
+    const sentNotes: string[] = [];
     await page.route(`**/sessions/${id}`, async (route) => {
         if (route.request().method() === 'PATCH') {
-            await getCoachNoteField(page).fill('Heels down, chest up');
+            sentNotes.push(route.request().postDataJSON().coachNote);
+            await getCoachNoteField(page).fill('Heels down, chest up ');
         }
         await route.continue();
     });
 
-    await getExactButton(page, 'Save').click();
+    await getCoachNoteField(page).fill('Heels down');
 
-    await expect(page.getByText('Coach note saved')).toBeVisible();
-    await expect(getCoachNoteField(page)).toHaveValue('Heels down, chest up');
-    await expect(page.getByText('Unsaved draft')).toBeVisible();
+    await expect(page.getByText('Saved', { exact: true })).toBeVisible();
+    expect(sentNotes).toEqual(['Heels down', 'Heels down, chest up']);
+    await expect(getCoachNoteField(page)).toHaveValue('Heels down, chest up ');
 });
 
 test('a session and each of its sets show the same note', async ({ account, app, page }) => {
@@ -122,8 +128,7 @@ test('a session and each of its sets show the same note', async ({ account, app,
     await getExactButton(page, 'Back').click();
     await expect(page).toHaveURL(`/sessions/${id}`);
     await expect(getCoachNoteField(page)).toHaveValue('Heels down');
-    await getExactButton(page, 'Save').click();
-    await expect(page.getByText('Coach note saved')).toBeVisible();
+    await expect(page.getByText('Unsaved draft')).toBeHidden();
 
     await getButton(page, 'Set 2 · 40 kg').click();
     await expect(page.getByRole('heading', { name: '40 kg × 5' })).toBeVisible();

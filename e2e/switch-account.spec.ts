@@ -50,7 +50,8 @@ test('the next account sees nothing of the previous one', async ({
     await account.api.patch(`/sessions/${sessionId}`, { coachNote: 'Previous note' });
 
     await app.launchSignedIn(account, `/sessions/${sessionId}`);
-    await getField(page, 'Coach note for this session').fill('Previous draft');
+    // A draft over the length limit is never saved.
+    await getField(page, 'Coach note for this session').fill('Previous draft'.padEnd(501, '.'));
     await getButton(page, 'Back').click();
     for (const name of ['History', 'Reports', 'Settings']) await openTab(page, name);
     await expect
@@ -69,6 +70,7 @@ test('the next account sees nothing of the previous one', async ({
     await expect.poll(() => heldResponses.length).toBeGreaterThanOrEqual(2);
 
     await getButton(page, 'Sign out').click();
+    await getButton(page, 'Sign out anyway').click();
     await expect(getField(page, 'E-mail')).toHaveValue('');
     await expect.poll(() => listUserStorageKeys(page)).toEqual([]);
 

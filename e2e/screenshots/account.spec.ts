@@ -66,6 +66,11 @@ test('profile and password forms', async ({ account, app, network, page }) => {
     await checkScreen(page, 'change-password');
 
     await getButton(page, 'Back').click();
+    await getButton(page, 'Change e-mail').click();
+    await expect(getField(page, 'New e-mail')).toBeVisible();
+    await checkScreen(page, 'change-email');
+
+    await getButton(page, 'Back').click();
     await getButton(page, 'Body weight').click();
     await network.goOffline();
     await expect(getButton(page, 'Save')).toBeDisabled();

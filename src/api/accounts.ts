@@ -1,10 +1,11 @@
 import {
     type AuthResponse,
+    type ChangeEmailRequest,
     type ChangePasswordRequest,
     type ConfirmPasswordResetRequest,
     type DeletionResponse,
     deletionResponseSchema,
-    type ExportFormat,
+    type ExportRequest,
     type ExportResponse,
     exportResponseSchema,
     type LoginRequest,
@@ -15,6 +16,7 @@ import {
 } from '@solemap/core';
 
 import { sendPublicRequest, sendRequest } from './auth-session';
+import { verifyUpdate } from './lost-response';
 import { responseSchemas } from './response-schemas';
 
 export const createAccount = (data: SignUpRequest): Promise<AuthResponse> =>
@@ -33,7 +35,18 @@ export const fetchUser = (signal?: AbortSignal): Promise<User> =>
     sendRequest({ method: 'GET', url: '/me', signal, schema: responseSchemas.user });
 
 export const updateUser = (data: UpdateUserRequest): Promise<User> =>
-    sendRequest({ method: 'PATCH', url: '/me', data, schema: responseSchemas.user });
+    verifyUpdate(
+        sendRequest({ method: 'PATCH', url: '/me', data, schema: responseSchemas.user }),
+        data,
+        fetchUser,
+    );
+
+export const changeEmail = (data: ChangeEmailRequest): Promise<User> =>
+    verifyUpdate(
+        sendRequest({ method: 'POST', url: '/me/email', data, schema: responseSchemas.user }),
+        { email: data.email },
+        fetchUser,
+    );
 
 export const changePassword = (data: ChangePasswordRequest): Promise<void> =>
     sendRequest({ method: 'PUT', url: '/me/password', data });
@@ -41,10 +54,10 @@ export const changePassword = (data: ChangePasswordRequest): Promise<void> =>
 export const requestDeletion = (): Promise<DeletionResponse> =>
     sendRequest({ method: 'POST', url: '/me/deletion', data: {}, schema: deletionResponseSchema });
 
-export const createExport = (format: ExportFormat): Promise<ExportResponse> =>
+export const createExport = (data: ExportRequest): Promise<ExportResponse> =>
     sendRequest({
         method: 'POST',
         url: '/me/exports',
-        data: { format },
+        data,
         schema: exportResponseSchema,
     });

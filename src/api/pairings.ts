@@ -1,5 +1,6 @@
 import {
     type CreatePairingRequest,
+    isPairingOpen,
     type KioskConnection,
     kioskConnectionSchema,
     type Pairing,
@@ -8,7 +9,14 @@ import {
 } from '@solemap/core';
 
 import { sendRequest } from './auth-session';
+import { verifyChange, verifyUpdate } from './lost-response';
 import { responseSchemas } from './response-schemas';
+
+/** Resolves to `null` if a later pairing has replaced it. */
+const fetchPairing = async (pairingId: string): Promise<Pairing | null> => {
+    const workout = await pollWorkout({});
+    return workout?.pairing?.id === pairingId ? workout.pairing : null;
+};
 
 export const createPairing = (data: CreatePairingRequest, signal?: AbortSignal): Promise<Pairing> =>
     sendRequest({
@@ -20,15 +28,21 @@ export const createPairing = (data: CreatePairingRequest, signal?: AbortSignal):
     });
 
 export const updatePairing = (pairingId: string, data: UpdatePairingRequest): Promise<Pairing> =>
-    sendRequest({
-        method: 'PATCH',
-        url: `/pairings/${pairingId}`,
+    verifyUpdate(
+        sendRequest({
+            method: 'PATCH',
+            url: `/pairings/${pairingId}`,
+            data,
+            schema: responseSchemas.pairing,
+        }),
         data,
-        schema: responseSchemas.pairing,
-    });
+        () => fetchPairing(pairingId),
+    );
 
 export const endPairing = (pairingId: string): Promise<void> =>
-    sendRequest({ method: 'DELETE', url: `/pairings/${pairingId}` });
+    verifyChange(sendRequest({ method: 'DELETE', url: `/pairings/${pairingId}` }), async () =>
+        isPairingOpen(await fetchPairing(pairingId)) ? false : undefined,
+    );
 
 export const fetchKioskConnection = (
     pairingId: string,

@@ -8,6 +8,7 @@ import type {
 import * as z from 'zod';
 
 import { sendRequest } from './auth-session';
+import { verifyDeletion, verifyUpdate } from './lost-response';
 import { responseSchemas } from './response-schemas';
 
 const sessionListSchema = z
@@ -38,15 +39,21 @@ export const updateSession = (
     sessionId: string,
     data: UpdateSessionRequest,
 ): Promise<TrainingSession> =>
-    sendRequest({
-        method: 'PATCH',
-        url: getSessionPath(sessionId),
-        data,
-        schema: responseSchemas.session,
-    });
+    verifyUpdate(
+        sendRequest({
+            method: 'PATCH',
+            url: getSessionPath(sessionId),
+            data,
+            schema: responseSchemas.session,
+        }),
+        { coachNote: data.coachNote },
+        () => fetchSession(sessionId),
+    );
 
 export const deleteSession = (sessionId: string): Promise<void> =>
-    sendRequest({ method: 'DELETE', url: getSessionPath(sessionId) });
+    verifyDeletion(sendRequest({ method: 'DELETE', url: getSessionPath(sessionId) }), () =>
+        fetchSession(sessionId),
+    );
 
 export const fetchRecentSets = (
     params: { limit: number; exercise?: Exercise },
@@ -71,7 +78,13 @@ export const fetchPackedFrames = (setId: string): Promise<Uint8Array> =>
     });
 
 export const updateSet = (setId: string, data: UpdateSetRequest): Promise<SetSummary> =>
-    sendRequest({ method: 'PATCH', url: getSetPath(setId), data, schema: responseSchemas.set });
+    verifyUpdate(
+        sendRequest({ method: 'PATCH', url: getSetPath(setId), data, schema: responseSchemas.set }),
+        data,
+        () => fetchSet(setId),
+    );
 
 export const deleteSet = (setId: string): Promise<void> =>
-    sendRequest({ method: 'DELETE', url: getSetPath(setId) });
+    verifyDeletion(sendRequest({ method: 'DELETE', url: getSetPath(setId) }), () =>
+        fetchSet(setId),
+    );

@@ -1,26 +1,55 @@
-import type {
-    AuthResponse,
-    ChangePasswordRequest,
-    ConfirmPasswordResetRequest,
-    DeletionResponse,
-    LoginRequest,
-    PasswordResetRequest,
-    SignUpRequest,
+import {
+    type AuthResponse,
+    type ChangePasswordRequest,
+    type ConfirmPasswordResetRequest,
+    type DeletionResponse,
+    ERASURE_DELAY_DAYS,
+    type LoginRequest,
+    type PasswordResetRequest,
+    type SignUpRequest,
 } from '@solemap/core';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { useRef } from 'react';
 
 import {
     authenticateUser,
     changePassword,
     confirmPasswordReset,
     createAccount,
+    fetchUser,
     requestDeletion,
     requestPasswordReset,
 } from '@/api/accounts';
 import { signOut, startAuthSession } from '@/api/auth-session';
+import { hasErrorCode } from '@/api/errors';
+import { UnconfirmedChangeError, verifyChange } from '@/api/lost-response';
+import { clearUnconfirmedErasure, setUnconfirmedErasure } from '@/stores/auth';
 
-import { setCachedData } from './cache';
+import { invalidateCachedData, setCachedData } from './cache';
 import { queryKeys } from './keys';
+
+const ERASURE_DELAY_MS = ERASURE_DELAY_DAYS * 24 * 60 * 60_000;
+
+/** For a change that the server refuses once it has been applied. See `verifyChange`. */
+const useVerifiedRequest = <Body, Data>(
+    sendChange: (body: Body) => Promise<Data>,
+    fetchResult: (body: NoInfer<Body>) => Promise<NoInfer<Data> | false>,
+): ((body: Body) => Promise<Data>) => {
+    const isRepeatRef = useRef(false);
+    return (body) =>
+        verifyChange(sendChange(body), () => fetchResult(body), isRepeatRef.current).catch(
+            (error: unknown) => {
+                if (error instanceof UnconfirmedChangeError) isRepeatRef.current = true;
+                throw error;
+            },
+        );
+};
+
+/** A password that the server refuses was not stored. */
+const catchWrongPassword = (error: unknown): false => {
+    if (hasErrorCode(error, 'invalid_credentials')) return false;
+    throw error;
+};
 
 const completeSignIn = async (response: AuthResponse): Promise<void> => {
     await startAuthSession(response);
@@ -40,7 +69,12 @@ export const useSignIn = (
     });
 
 export const useSignUp = (): UseMutationResult<AuthResponse, Error, SignUpRequest> =>
-    useMutation({ mutationFn: createAccount, onSuccess: completeSignIn });
+    useMutation({
+        mutationFn: useVerifiedRequest(createAccount, ({ email, password }) =>
+            authenticateUser({ email, password }).catch(catchWrongPassword),
+        ),
+        onSuccess: completeSignIn,
+    });
 
 export const useRequestPasswordReset = (): UseMutationResult<void, Error, PasswordResetRequest> =>
     useMutation({ mutationFn: requestPasswordReset });
@@ -49,13 +83,38 @@ export const useConfirmPasswordReset = (): UseMutationResult<
     void,
     Error,
     ConfirmPasswordResetRequest
-> => useMutation({ mutationFn: confirmPasswordReset });
+> =>
+    useMutation({
+        mutationFn: useVerifiedRequest(confirmPasswordReset, ({ email, password }) =>
+            authenticateUser({ email, password }).then(
+                () => undefined,
+                (error: unknown) =>
+                    hasErrorCode(error, 'deletion_pending') ? undefined : catchWrongPassword(error),
+            ),
+        ),
+    });
 
 export const useChangePassword = (): UseMutationResult<void, Error, ChangePasswordRequest> =>
-    useMutation({ mutationFn: changePassword });
+    useMutation({
+        mutationFn: useVerifiedRequest(changePassword, ({ password }) =>
+            changePassword({ currentPassword: password, password }).catch(catchWrongPassword),
+        ),
+    });
+
+/** The request revokes the tokens. A call that finds them revoked signs out with its notice. */
+const requestVerifiedDeletion = async (): Promise<DeletionResponse> => {
+    // Tokens that were revoked earlier, for another reason, must not read as a deletion.
+    await fetchUser();
+    setUnconfirmedErasure(new Date(Date.now() + ERASURE_DELAY_MS).toISOString());
+    return verifyChange(requestDeletion(), () => fetchUser().then(() => false));
+};
 
 export const useRequestDeletion = (): UseMutationResult<DeletionResponse, Error, void> =>
     useMutation({
-        mutationFn: requestDeletion,
+        mutationFn: requestVerifiedDeletion,
         onSuccess: ({ erasureAt }) => signOut({ kind: 'deletion', erasureAt }),
+        onError: (error) => {
+            if (error instanceof UnconfirmedChangeError) invalidateCachedData(queryKeys.user);
+            else clearUnconfirmedErasure();
+        },
     });

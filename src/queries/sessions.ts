@@ -6,19 +6,12 @@ import {
     type UseQueryResult,
 } from '@tanstack/react-query';
 
-import { ignoreNotFound } from '@/api/errors';
-import { deleteSession, fetchSession, updateSession } from '@/api/records';
-import { readCoachNoteDraft, removeCoachNoteDraft } from '@/stores/coach-note-drafts';
+import { deleteSession, fetchSession } from '@/api/records';
 
-import { createPersistedQuery, invalidateCachedData } from './cache';
+import { createPersistedQuery } from './cache';
 import { STALE_TIME_MS } from './client';
 import { queryKeys } from './keys';
-import {
-    applySessionUpdate,
-    applySetsDeletion,
-    findCachedSession,
-    invalidateSets,
-} from './record-cache';
+import { applySetsDeletion, findCachedSession, invalidateSets } from './record-cache';
 
 /** A session that is deleted while it is on screen remains in `data`, with no sets. */
 export const useSession = (sessionId: string): UseQueryResult<TrainingSession> =>
@@ -31,25 +24,12 @@ export const useSession = (sessionId: string): UseQueryResult<TrainingSession> =
         staleTime: ({ state }) => (state.data?.sets.length === 0 ? 'static' : STALE_TIME_MS),
     });
 
-/** A blank `text` removes the note. What was typed during the request remains a draft. */
-export const useSaveCoachNote = (
-    sessionId: string,
-): UseMutationResult<TrainingSession, Error, string> =>
-    useMutation({
-        mutationFn: (text: string) => updateSession(sessionId, { coachNote: text.trim() || null }),
-        onSuccess: (session, text) => {
-            applySessionUpdate(session);
-            if (readCoachNoteDraft(sessionId) === text) removeCoachNoteDraft(sessionId);
-        },
-        onError: () => invalidateCachedData(queryKeys.session(sessionId)),
-    });
-
 /** `onDeleted` runs before the session leaves the caches, while its caller is still mounted. */
 export const useDeleteSession = (
     onDeleted: () => void,
 ): UseMutationResult<void, Error, TrainingSession> =>
     useMutation({
-        mutationFn: (session: TrainingSession) => deleteSession(session.id).catch(ignoreNotFound),
+        mutationFn: ({ id }: TrainingSession) => deleteSession(id),
         onSuccess: (_, session) => {
             onDeleted();
             applySetsDeletion(session.id, session.sets);

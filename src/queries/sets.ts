@@ -19,7 +19,7 @@ import {
 } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
-import { hasErrorCode, ignoreNotFound } from '@/api/errors';
+import { hasErrorCode } from '@/api/errors';
 import { deleteSet, fetchPackedFrames, fetchRecentSets, fetchSet, updateSet } from '@/api/records';
 import { useTimeZone, useToday } from '@/hooks/use-today';
 import { hasCachedFrames, readCachedFrames, writeCachedFrames } from '@/storage/frame-cache';
@@ -149,7 +149,7 @@ export const useUpdateSet = ({
 /** `onDeleted` runs before the set leaves the caches, while its caller is still mounted. */
 export const useDeleteSet = (onDeleted: () => void): UseMutationResult<void, Error, SetTarget> =>
     useMutation({
-        mutationFn: ({ set }: SetTarget) => deleteSet(set.id).catch(ignoreNotFound),
+        mutationFn: ({ set }: SetTarget) => deleteSet(set.id),
         onSuccess: (_, { sessionId, set }) => {
             onDeleted();
             applySetsDeletion(sessionId, [set]);

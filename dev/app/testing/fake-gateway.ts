@@ -12,6 +12,11 @@ const createResponseFault =
 
 export const FAULTS = {
     reset: (response) => response.destroy(),
+    /** The server handles the request, and the connection breaks in place of its response. */
+    lostResponse: (response, forward) => {
+        response.writeHead = () => response.destroy();
+        forward();
+    },
     silence: () => {},
     badGateway: createResponseFault(502, 'text/plain', 'Bad Gateway'),
     htmlPage: createResponseFault(200, 'text/html; charset=utf-8', '<h1>Maintenance</h1>'),

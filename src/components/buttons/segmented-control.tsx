@@ -35,7 +35,7 @@ interface SegmentedControlProps<Value> {
     /** The accessible name of the group. */
     label: string;
     options: readonly { value: Value; label: string }[];
-    value: Value;
+    value: Value | undefined;
     onChange: (value: Value) => void;
     isOnCard?: boolean;
     disabled?: boolean;

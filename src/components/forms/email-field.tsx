@@ -6,6 +6,14 @@ import { setEmailDraft, useAuthStore } from '@/stores/auth';
 
 import { type FieldProps, TextField } from './text-field';
 
+export const EMAIL_INPUT_PROPS = {
+    // Password managers pair a password with a "username" field, not with an "email" one.
+    autoComplete: 'username',
+    inputMode: 'email',
+    autoCapitalize: 'none',
+    autoCorrect: false,
+} as const;
+
 /** Every mounted instance shows the same text. Its form's default value is `getEmailDraft()`. */
 export const EmailField = <Values extends FieldValues, Output>(
     props: Omit<FieldProps<Values, Output>, 'label'>,
@@ -25,11 +33,7 @@ export const EmailField = <Values extends FieldValues, Output>(
     return (
         <TextField
             label={t('email.label')}
-            // Password managers pair a password with a "username" field, not with an "email" one.
-            autoComplete="username"
-            inputMode="email"
-            autoCapitalize="none"
-            autoCorrect={false}
+            {...EMAIL_INPUT_PROPS}
             onChangeText={setEmailDraft}
             {...props}
         />

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ChoiceField } from './choice-field';
 
 interface ExerciseFieldProps {
-    value: Exercise;
+    value: Exercise | undefined;
     isOnCard?: boolean;
     onChange: (exercise: Exercise) => void;
 }

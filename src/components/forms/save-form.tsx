@@ -8,16 +8,13 @@ import { FormContent } from './form-content';
 
 interface SaveFormProps extends PropsWithChildren {
     form: { isDirty: boolean; errorMessage: string | undefined; submitForm: () => void };
-    mutation: { isPending: boolean; isSuccess: boolean };
+    mutation: { isPending: boolean; isSuccess: boolean; error: Error | null };
 }
 
 /** A form with a Save button. It closes once saved, and asks before it closes unsaved. */
-export const SaveForm: FC<SaveFormProps> = ({
-    form,
-    mutation: { isPending, isSuccess },
-    children,
-}) => {
+export const SaveForm: FC<SaveFormProps> = ({ form, mutation, children }) => {
     const { t } = useTranslation();
+    const { isPending, isSuccess } = mutation;
 
     // An effect runs after the render that disables `DiscardGuard`, which would block the exit.
     useEffect(() => {
@@ -33,7 +30,7 @@ export const SaveForm: FC<SaveFormProps> = ({
             onSubmit={form.submitForm}
         >
             {children}
-            <DiscardGuard hasUnsavedInput={form.isDirty && !isSuccess} />
+            <DiscardGuard hasUnsavedInput={form.isDirty && !isSuccess} mutation={mutation} />
         </FormContent>
     );
 };

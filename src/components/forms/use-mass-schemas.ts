@@ -1,4 +1,9 @@
-import { BODY_WEIGHT_RANGE_KG, LOAD_RANGE_KG, type MassRange } from '@solemap/core';
+import {
+    BODY_WEIGHT_RANGE_KG,
+    LOAD_RANGE_KG,
+    type MassRange,
+    roundMassForDisplay,
+} from '@solemap/core';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
 
@@ -12,14 +17,22 @@ interface MassSchemas {
     bodyWeightSchema: z.ZodType<number | null, MassInput>;
 }
 
-/** Schemas that turn the value of a `MassField` into kilograms, or into a translated message. */
-export const useMassSchemas = (): MassSchemas => {
+/**
+ * Schemas that turn the value of a `MassField` into kilograms, or into a translated message. A mass
+ * that is displayed like `storedKg` gives `storedKg`: retyping 132.3 lb leaves 60 kg as it is.
+ */
+export const useMassSchemas = (storedKg: number | null = null): MassSchemas => {
     const { t } = useTranslation();
     const { unit, formatMass, formatMassValue, formatNumber } = useFormat();
 
+    const snapToStored = (kg: number): number =>
+        storedKg !== null && roundMassForDisplay(kg, unit) === roundMassForDisplay(storedKg, unit)
+            ? storedKg
+            : kg;
+
     const readKg = (input: MassInput, rangeKg: MassRange, context: z.RefinementCtx): number => {
         const mass = resolveMassInput(input, unit, rangeKg);
-        if ('kg' in mass) return mass.kg;
+        if ('kg' in mass) return snapToStored(mass.kg);
         context.addIssue(
             t(`mass.error.${mass.error}`, {
                 unit,

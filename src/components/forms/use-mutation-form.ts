@@ -13,6 +13,13 @@ import type * as z from 'zod';
 import { type ApiErrorCode, hasErrorCode } from '@/api/errors';
 import { describeError } from '@/locale/describe-error';
 
+/** An API error with `code` is shown at the field `name` instead of in `errorMessage`. */
+interface FieldApiError<Values extends FieldValues> {
+    code: ApiErrorCode;
+    name: FieldPath<Values>;
+    message?: string;
+}
+
 interface MutationFormOptions<Values extends FieldValues, Body, Data> extends Pick<
     MutateOptions<Data, Error, Body>,
     'onSuccess'
@@ -20,8 +27,7 @@ interface MutationFormOptions<Values extends FieldValues, Body, Data> extends Pi
     schema: z.ZodType<NoInfer<Body>, Values>;
     defaultValues: NoInfer<DefaultValues<Values>>;
     mutation: UseMutationResult<Data, Error, Body>;
-    /** An API error with `code` is shown at the field `name` instead of in `errorMessage`. */
-    fieldApiError?: { code: ApiErrorCode; name: NoInfer<FieldPath<Values>>; message?: string };
+    fieldApiErrors?: NoInfer<FieldApiError<Values>>[];
 }
 
 export interface MutationForm<Values extends FieldValues, Body> extends Pick<
@@ -39,7 +45,7 @@ export const useMutationForm = <Values extends FieldValues, Body, Data>({
     schema,
     defaultValues,
     mutation: { mutateAsync, reset, error },
-    fieldApiError,
+    fieldApiErrors,
     onSuccess,
 }: MutationFormOptions<Values, Body, Data>): MutationForm<Values, Body> => {
     const {
@@ -61,8 +67,12 @@ export const useMutationForm = <Values extends FieldValues, Body, Data>({
         });
     }, [error, reset, subscribe]);
 
+    const findFieldApiError = (cause: Error | null): FieldApiError<Values> | undefined =>
+        fieldApiErrors?.find(({ code }) => hasErrorCode(cause, code));
+
     const showFieldApiError = (cause: Error): void => {
-        if (!fieldApiError || !hasErrorCode(cause, fieldApiError.code)) return;
+        const fieldApiError = findFieldApiError(cause);
+        if (!fieldApiError) return;
         const { name, message = describeError(cause) } = fieldApiError;
         setError(name, { message }, { shouldFocus: true });
     };
@@ -76,7 +86,6 @@ export const useMutationForm = <Values extends FieldValues, Body, Data>({
         isSubmittingRef.current = false;
     };
 
-    const isShownAtField = fieldApiError && hasErrorCode(error, fieldApiError.code);
     return {
         control,
         getValues,
@@ -84,7 +93,7 @@ export const useMutationForm = <Values extends FieldValues, Body, Data>({
         setFocus,
         setValue,
         isDirty,
-        errorMessage: isShownAtField ? undefined : describeError(error),
+        errorMessage: findFieldApiError(error) ? undefined : describeError(error),
         submitForm: () => void handleSubmit(submitBody)(),
     };
 };

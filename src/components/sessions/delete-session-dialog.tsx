@@ -1,4 +1,10 @@
-import { groupSetsByDay, joinFacts, sumTotals, type TrainingSession } from '@solemap/core';
+import {
+    getSessionStart,
+    groupItemsByDay,
+    joinFacts,
+    sumTotals,
+    type TrainingSession,
+} from '@solemap/core';
 import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -18,7 +24,7 @@ interface DeleteSessionDialogProps {
 
 export const DeleteSessionDialog: FC<DeleteSessionDialogProps> = ({ session, isOpen, onClose }) => {
     const { t } = useTranslation(['history', 'common']);
-    const { formatDayAndTime, formatSessionTitle, formatVolumeOrReps } = useFormat();
+    const { timeZone, formatDayAndTime, formatSessionTitle, formatVolumeOrReps } = useFormat();
     const noteDraft = useCoachNoteDraft(session.id);
     const mutation = useDeleteSession(() => {
         showToast(t('deletion.done'));
@@ -39,10 +45,10 @@ export const DeleteSessionDialog: FC<DeleteSessionDialogProps> = ({ session, isO
             onClose={onClose}
         >
             <Text variant="strong">
-                {joinFacts(formatSessionTitle(session), formatDayAndTime(session.startedAt))}
+                {joinFacts(formatSessionTitle(session), formatDayAndTime(getSessionStart(session)))}
             </Text>
             <Text tone="muted">{t('deletion.message', { count: totals.setCount, amount })}</Text>
-            {groupSetsByDay(session.sets).size > 1 ? (
+            {groupItemsByDay(session.sets, timeZone).size > 1 ? (
                 <Text tone="muted">{t('deletion.otherDay')}</Text>
             ) : null}
             {session.coachNote || noteDraft ? (

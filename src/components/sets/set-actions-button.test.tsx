@@ -1,5 +1,11 @@
-import { createTestApp, expectOnScreen, pressButton } from '@solemap/dev/app/testing';
-import { screen, waitFor } from '@testing-library/react-native';
+import {
+    createTestApp,
+    expectOnScreen,
+    FAULTS,
+    pressButton,
+    startFakeGateway,
+} from '@solemap/dev/app/testing';
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { queryKeys } from '@/queries/keys';
 import { readPersistedData } from '@/queries/persistence';
@@ -9,13 +15,14 @@ const launchLive = async () => {
     const app = await createTestApp();
     await app.kiosk.pairAccount(app.account);
     const { setId } = await app.kiosk.postSet();
+    const gateway = await startFakeGateway(app.services);
     await app.launchSignedIn('/live');
     const getSavedParts = () => ({
         hasFrames: hasCachedFrames(setId),
         hasSummary: readPersistedData(queryKeys.set(setId)) !== undefined,
     });
     await waitFor(() => expect(getSavedParts()).toEqual({ hasFrames: true, hasSummary: true }));
-    return { app, setId, getSavedParts };
+    return { app, gateway, setId, getSavedParts };
 };
 
 test('marks a set as a warm-up, then deletes it with its session', async () => {
@@ -62,4 +69,35 @@ test('drops a set whose change reveals that another phone deleted it', async () 
 
     await expectOnScreen(() => screen.getByText('This set was deleted'));
     expect(hasCachedFrames(sets[0].id)).toBe(false);
+});
+
+test('says why a change failed, then leaves the set out of trends', async () => {
+    const { app, gateway, setId } = await launchLive();
+    gateway.injectFault(FAULTS.unavailable, `PATCH /sets/${setId}`);
+    await pressButton('Set actions');
+
+    await pressButton(/Mark as warm-up/);
+    await expectOnScreen(() => screen.getByText(/^Solemap is unavailable/));
+    gateway.clearFault();
+    await pressButton(/Leave out of trends/);
+
+    await expectOnScreen(() => screen.getByText('Left out of trends'));
+    expect((await app.account.api.get('/sets')).data.sets).toMatchObject([
+        { isWarmup: false, isExcludedFromTrends: true },
+    ]);
+});
+
+test('cannot cancel a deletion that is in flight', async () => {
+    const { gateway, setId } = await launchLive();
+    const heldRequest = gateway.holdRequest(`DELETE /sets/${setId}`);
+    await pressButton('Set actions');
+    await pressButton('Delete set');
+
+    await pressButton('Delete');
+
+    await waitFor(() => expect(screen.getByRole('button', { name: 'Cancel' })).toBeDisabled());
+    await userEvent.press(screen.getByTestId('modal-backdrop'));
+    expect(screen.getByTestId('modal')).toHaveProp('pointerEvents', 'auto');
+    (await heldRequest)();
+    await expectOnScreen(() => screen.getByText('Set and session deleted'));
 });

@@ -1,21 +1,21 @@
-import { joinFacts, type SessionSet } from '@solemap/core';
+import { joinFacts, type SessionSet, type UpdateSetRequest } from '@solemap/core';
 import { type Href, router } from 'expo-router';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
+import ChartLine from 'lucide-react-native/icons/chart-line';
 import Flame from 'lucide-react-native/icons/flame';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
-import type { FC } from 'react';
+import type { FC, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 
-import { InlineError } from '@/components/feedback/inline-error';
-import { showToast } from '@/components/feedback/show-toast';
+import { showErrorToast, showToast } from '@/components/feedback/show-toast';
 import { ListRow } from '@/components/layout/list-row';
 import { Sheet } from '@/components/overlays/sheet';
 import { Icon } from '@/components/primitives/icon';
+import { useAppTheme } from '@/hooks/use-app-theme';
 import { useFormat } from '@/hooks/use-format';
 import { useIsOnline } from '@/hooks/use-is-online';
-import { describeError } from '@/locale/describe-error';
 import { useUpdateSet } from '@/queries/sets';
 
 interface SetActionsSheetProps {
@@ -35,49 +35,52 @@ export const SetActionsSheet: FC<SetActionsSheetProps> = ({
 }) => {
     const { t } = useTranslation(['setActions', 'common']);
     const { formatSetTitle } = useFormat();
+    const theme = useAppTheme();
     const isOnline = useIsOnline();
     const update = useUpdateSet({ sessionId, set });
+    const trendsAction = set.isExcludedFromTrends ? 'include' : 'exclude';
+    const isEditable = isOnline && !update.isPending;
     const offlineHint = isOnline ? undefined : t('common:offline.needsNetwork');
 
-    const handleClose = (): void => {
-        if (update.error) update.reset();
-        onClose();
-    };
-
     const openScreen = (href: Href): void => {
-        handleClose();
+        onClose();
         router.push(href);
     };
 
-    const toggleWarmup = (): void =>
-        update.mutate(
-            { isWarmup: !set.isWarmup },
-            {
-                onSuccess: ({ isWarmup }) => {
-                    showToast(t(isWarmup ? 'warmup.marked' : 'warmup.unmarked'));
-                    onClose();
-                },
+    const saveChanges = (changes: UpdateSetRequest, successMessage: string): void =>
+        update.mutate(changes, {
+            onSuccess: () => {
+                showToast(successMessage);
+                onClose();
             },
-        );
+            onError: showErrorToast,
+        });
+
+    const renderProgress = (field: keyof UpdateSetRequest): ReactNode =>
+        update.isPending && field in update.variables ? (
+            <ActivityIndicator aria-hidden color={theme.colors.mutedText} />
+        ) : null;
 
     return (
         <Sheet
             isOpen={isOpen}
+            isBusy={update.isPending}
             title={joinFacts(t('common:set.number', { index: set.index }), formatSetTitle(set))}
-            onClose={handleClose}
+            onClose={onClose}
         >
             <View>
                 <ListRow
                     title={t('compare')}
                     description={t('compareHint')}
                     leading={<Icon source={ArrowLeftRight} />}
+                    disabled={update.isPending}
                     onPress={() => openScreen(`/sets/${set.id}/compare`)}
                 />
                 <ListRow
                     title={t('edit.title')}
                     description={offlineHint ?? t('edit.hint')}
                     leading={<Icon source={Pencil} />}
-                    disabled={!isOnline}
+                    disabled={!isEditable}
                     onPress={() => openScreen(`/sets/${set.id}/edit`)}
                 />
                 <ListRow
@@ -86,19 +89,37 @@ export const SetActionsSheet: FC<SetActionsSheetProps> = ({
                         offlineHint ?? t(set.isWarmup ? 'warmup.unmarkHint' : 'warmup.hint')
                     }
                     leading={<Icon source={Flame} />}
-                    disabled={!isOnline || update.isPending}
-                    onPress={toggleWarmup}
+                    trailing={renderProgress('isWarmup')}
+                    disabled={!isEditable}
+                    onPress={() =>
+                        saveChanges(
+                            { isWarmup: !set.isWarmup },
+                            t(set.isWarmup ? 'warmup.unmarked' : 'warmup.marked'),
+                        )
+                    }
+                />
+                <ListRow
+                    title={t(`trends.${trendsAction}`)}
+                    description={offlineHint ?? t(`trends.${trendsAction}Hint`)}
+                    leading={<Icon source={ChartLine} />}
+                    trailing={renderProgress('isExcludedFromTrends')}
+                    disabled={!isEditable}
+                    onPress={() =>
+                        saveChanges(
+                            { isExcludedFromTrends: !set.isExcludedFromTrends },
+                            t(`trends.${trendsAction}Done`),
+                        )
+                    }
                 />
                 <ListRow
                     tone="danger"
                     title={t('delete.action')}
                     description={offlineHint}
                     leading={<Icon source={Trash} tone="danger" />}
-                    disabled={!isOnline}
+                    disabled={!isEditable}
                     onPress={onDelete}
                 />
             </View>
-            <InlineError message={describeError(update.error)} />
         </Sheet>
     );
 };

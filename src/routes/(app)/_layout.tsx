@@ -3,6 +3,7 @@ import type { FC } from 'react';
 
 import { useDeferredPairLink } from '@/navigation/use-deferred-pair-link';
 import { useStackOptions } from '@/navigation/use-stack-options';
+import { useCoachNoteSync } from '@/queries/coach-notes';
 import { useUnitSync } from '@/queries/unit';
 import { useWorkoutSync } from '@/queries/workout';
 
@@ -11,6 +12,7 @@ export const unstable_settings = { anchor: '(tabs)' };
 const AppLayout: FC = () => {
     useWorkoutSync();
     useUnitSync();
+    useCoachNoteSync();
     useDeferredPairLink();
 
     return (

@@ -23,11 +23,13 @@ export const ChangePasswordScreen: FC = () => {
         }),
         defaultValues: { currentPassword: '', password: '' },
         mutation: changePassword,
-        fieldApiError: {
-            code: 'invalid_credentials',
-            name: 'currentPassword',
-            message: t('password.wrongCurrent'),
-        },
+        fieldApiErrors: [
+            {
+                code: 'invalid_credentials',
+                name: 'currentPassword',
+                message: t('password.wrongCurrent'),
+            },
+        ],
         onSuccess: () => showToast(t('auth:password.changed')),
     });
 

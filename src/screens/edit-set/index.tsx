@@ -1,4 +1,3 @@
-import { toSessionSet } from '@solemap/core';
 import { useLocalSearchParams } from 'expo-router';
 import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -17,11 +16,7 @@ export const EditSetScreen: FC = () => {
 
     return (
         <StackFrame title={t('edit.title')}>
-            {set ? (
-                <EditSetForm set={toSessionSet(set)} sessionId={set.sessionId} />
-            ) : (
-                <ScreenFallback query={setQuery} />
-            )}
+            {set ? <EditSetForm summary={set} /> : <ScreenFallback query={setQuery} />}
         </StackFrame>
     );
 };

@@ -27,7 +27,7 @@ export const EnterCodeScreen: FC = () => {
         .string()
         .transform(normalizeNonce)
         .pipe(z.string(t('code.malformed', { length: NONCE_LENGTH })));
-    const { control, handleSubmit, setFocus, setValue, subscribe } = useForm({
+    const { control, handleSubmit, setFocus, subscribe } = useForm({
         resolver: zodResolver(z.object({ nonce: nonceSchema })),
         defaultValues: { nonce: '' },
     });
@@ -46,9 +46,9 @@ export const EnterCodeScreen: FC = () => {
         }
     }, [error, resetAttempt, subscribe]);
 
-    const clearNonce = (): void => {
+    // The server refuses a mistyped code as expired too, so the text stays for correction.
+    const editNonce = (): void => {
         resetAttempt();
-        setValue('nonce', '');
         setFocus('nonce');
     };
 
@@ -58,7 +58,7 @@ export const EnterCodeScreen: FC = () => {
                 submitLabel={t(error ? 'common:action.retry' : 'linkKiosk')}
                 isSubmitting={isSubmitting}
                 isDisabledOffline={isDisabledOffline}
-                onSubmit={status === 'expired' ? clearNonce : submitForm}
+                onSubmit={status === 'expired' ? editNonce : submitForm}
             >
                 <TextField
                     autoFocus

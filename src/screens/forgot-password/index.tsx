@@ -15,8 +15,6 @@ import { ScreenHeader } from '@/components/layout/screen-header';
 import { useRequestPasswordReset } from '@/queries/auth';
 import { getEmailDraft } from '@/stores/auth';
 
-const openCodeStep = (): void => router.navigate('/reset-password');
-
 export const ForgotPasswordScreen: FC = () => {
     const { t } = useTranslation('auth');
     const schemas = useAccountSchemas();
@@ -25,7 +23,7 @@ export const ForgotPasswordScreen: FC = () => {
         schema: z.object({ email: schemas.email }),
         defaultValues: { email: getEmailDraft() },
         mutation: requestReset,
-        onSuccess: openCodeStep,
+        onSuccess: () => router.navigate('/reset-password?code=sent'),
     });
 
     return (
@@ -48,7 +46,7 @@ export const ForgotPasswordScreen: FC = () => {
                 <Button
                     variant="plain"
                     label={t('forgotPassword.haveCode')}
-                    onPress={handleSubmit(openCodeStep)}
+                    onPress={handleSubmit(() => router.navigate('/reset-password'))}
                 />
             </FormContent>
         </Screen>

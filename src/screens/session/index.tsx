@@ -1,4 +1,4 @@
-import { joinFacts } from '@solemap/core';
+import { getSessionStart, joinFacts } from '@solemap/core';
 import { useLocalSearchParams } from 'expo-router';
 import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -22,7 +22,9 @@ export const SessionScreen: FC = () => {
     return (
         <StackFrame
             title={session ? formatSessionTitle(session) : t('session.title')}
-            subtitle={session && joinFacts(formatDayAndTime(session.startedAt), session.kioskName)}
+            subtitle={
+                session && joinFacts(formatDayAndTime(getSessionStart(session)), session.kioskName)
+            }
         >
             {session ? null : <ScreenFallback query={query} />}
             {session?.sets.length ? <SessionContent session={session} /> : null}

@@ -1,3 +1,4 @@
+import { getSystemTimeZone } from '@solemap/core';
 import {
     createTestApp,
     expectOnScreen,
@@ -5,8 +6,11 @@ import {
     pressButton,
     selectOption,
 } from '@solemap/dev/app/testing';
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import * as localization from 'expo-localization';
 import { Linking } from 'react-native';
+
+import * as accountApi from '@/api/accounts';
 
 jest.mock('expo-application', () => ({
     nativeApplicationVersion: '1.2.3',
@@ -46,6 +50,66 @@ test('saves the name, the body weight and the unit', async () => {
             unit: 'lb',
         }),
     );
+});
+
+test('leaves a profile field that another phone changed', async () => {
+    const { account, fetchUser } = await openSettings();
+    await pressButton(/^Name/);
+    await account.api.patch('/me', { bodyWeightKg: 82 });
+
+    await fillFields({ Name: 'Lifter' });
+    await pressButton('Save');
+
+    await expectOnScreen(() => screen.getByText('Profile saved'));
+    expect(await fetchUser()).toMatchObject({ displayName: 'Lifter', bodyWeightKg: 82 });
+});
+
+test('changes the e-mail only with the password', async () => {
+    const { account, fetchUser } = await openSettings();
+    await pressButton('Change e-mail');
+
+    await fillFields({ 'New e-mail': ' New@solemap.test ', 'Current password': 'wrong-password' });
+    await pressButton('Save');
+    await expectOnScreen(() => screen.getByText('That is not your current password.'));
+    await fillFields({ 'Current password': account.password });
+    await pressButton('Save');
+
+    await expectOnScreen(() => screen.getByText('new@solemap.test'));
+    expect((await fetchUser()).email).toBe('new@solemap.test');
+});
+
+test('opens the privacy policy from Settings and from sign-up', async () => {
+    const { services } = await openSettings();
+    const openUrl = jest.mocked(Linking.openURL).mockClear().mockResolvedValue(undefined);
+    const pressLink = async () =>
+        userEvent.press(await screen.findByRole('link', { name: 'Privacy policy' }));
+
+    await pressLink();
+    await pressButton('Sign out');
+    await pressButton('Create account');
+    await pressLink();
+
+    expect(openUrl.mock.calls).toEqual([[services.privacyPolicyUrl], [services.privacyPolicyUrl]]);
+});
+
+test("exports in the phone's number format and zone, and the user's unit", async () => {
+    await openSettings();
+    await selectOption('lb');
+    const createExport = jest.spyOn(accountApi, 'createExport');
+    const [locale] = localization.getLocales();
+    jest.spyOn(localization, 'getLocales').mockReturnValueOnce([
+        { ...locale, decimalSeparator: ',' },
+    ]);
+
+    await pressButton(/^Export CSV/);
+
+    expect(createExport).toHaveBeenLastCalledWith({
+        format: 'csv',
+        unit: 'lb',
+        decimalSeparator: ',',
+        timeZone: getSystemTimeZone(),
+    });
+    await expect(createExport.mock.results[0].value).resolves.toHaveProperty('url');
 });
 
 test('changes the password', async () => {

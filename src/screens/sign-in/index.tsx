@@ -1,4 +1,4 @@
-import { useNavigation } from 'expo-router';
+import { router, useNavigation } from 'expo-router';
 import { type FC, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
@@ -6,6 +6,8 @@ import { StyleSheet } from 'react-native-unistyles';
 import * as z from 'zod';
 
 import { hasErrorCode } from '@/api/errors';
+import { RestoreAccountDialog } from '@/components/account/restore-account-dialog';
+import { TextLink } from '@/components/account/text-link';
 import { EmailField } from '@/components/forms/email-field';
 import { FormContent } from '@/components/forms/form-content';
 import { PasswordField } from '@/components/forms/password-field';
@@ -17,13 +19,11 @@ import { Text } from '@/components/primitives/text';
 import { useSignIn } from '@/queries/auth';
 import { getEmailDraft, useAuthStore } from '@/stores/auth';
 
-import { RestoreAccountDialog } from './components/restore-account-dialog';
 import { SignOutNoticeCard } from './components/sign-out-notice-card';
 import { StanceArtwork } from './components/stance-artwork';
-import { TextLink } from './components/text-link';
 
-/** In points at the default text size. A shorter window has room for a notice or the artwork. */
-const MIN_TALL_WINDOW_HEIGHT = 700;
+/** In points at the default text size. In a shorter window the artwork would hide the links. */
+const MIN_ARTWORK_WINDOW_HEIGHT = { withoutNotice: 640, withNotice: 780 };
 
 const styles = StyleSheet.create((theme) => ({
     titles: { padding: theme.space(1) },
@@ -39,7 +39,8 @@ export const SignInScreen: FC = () => {
     const { t } = useTranslation(['auth', 'common']);
     const notice = useAuthStore((state) => state.signOutNotice);
     const { height, fontScale } = useWindowDimensions();
-    const hasArtwork = !notice || height / fontScale >= MIN_TALL_WINDOW_HEIGHT;
+    const hasArtwork =
+        height / fontScale >= MIN_ARTWORK_WINDOW_HEIGHT[notice ? 'withNotice' : 'withoutNotice'];
     const schemas = useAccountSchemas();
     const signIn = useSignIn();
     const { control, errorMessage, setFocus, submitForm } = useMutationForm({
@@ -83,8 +84,14 @@ export const SignInScreen: FC = () => {
                     onSubmitEditing={submitForm}
                 />
                 <View style={styles.links}>
-                    <TextLink label={t('signUp.title')} href="/sign-up" />
-                    <TextLink label={t('signIn.forgotPassword')} href="/forgot-password" />
+                    <TextLink
+                        label={t('signUp.title')}
+                        onPress={() => router.navigate('/sign-up')}
+                    />
+                    <TextLink
+                        label={t('signIn.forgotPassword')}
+                        onPress={() => router.navigate('/forgot-password')}
+                    />
                 </View>
                 <RestoreAccountDialog
                     credentials={isDeletionPending ? signIn.variables : undefined}

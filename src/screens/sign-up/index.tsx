@@ -3,6 +3,8 @@ import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
 
+import { openPrivacyPolicy } from '@/components/account/open-privacy-policy';
+import { TextLink } from '@/components/account/text-link';
 import { EmailField } from '@/components/forms/email-field';
 import { FormContent } from '@/components/forms/form-content';
 import { FormIntro } from '@/components/forms/form-intro';
@@ -27,7 +29,7 @@ export const SignUpScreen: FC = () => {
         }),
         defaultValues: { displayName: '', email: getEmailDraft(), password: '' },
         mutation: signUp,
-        fieldApiError: { code: 'email_taken', name: 'email' },
+        fieldApiErrors: [{ code: 'email_taken', name: 'email' }],
     });
 
     return (
@@ -60,6 +62,7 @@ export const SignUpScreen: FC = () => {
                     enterKeyHint="go"
                     onSubmitEditing={submitForm}
                 />
+                <TextLink role="link" label={t('privacyPolicy')} onPress={openPrivacyPolicy} />
             </FormContent>
         </Screen>
     );

@@ -1,3 +1,5 @@
+import { EXERCISES } from '@solemap/core';
+
 import { useLastLoadKg } from '@/components/pairing/use-last-load';
 import { useRecentSets } from '@/queries/sets';
 import { useWorkoutSnapshot } from '@/queries/workout';
@@ -17,10 +19,15 @@ export const useSetupDefaults = (
     const draft = usePairingStore(({ setupDraft }) =>
         setupDraft?.pairingId === pairingId ? setupDraft : null,
     );
-    const recentSets = useRecentSets().data ?? [];
-    const { sessionId, exercise: lastExercise = 'squat' } = recentSets.at(0) ?? {};
-    const openSession = useWorkoutSnapshot().data?.sessions.find(({ id }) => id === sessionId);
-    const lastChoice = { mode: openSession?.mode ?? lastExercise, exercise: lastExercise };
+    const lastSet = useRecentSets().data?.at(0);
+    const lastExercise = EXERCISES.find((exercise) => exercise === lastSet?.exercise) ?? 'squat';
+    const openSession = useWorkoutSnapshot().data?.sessions.find(
+        ({ id }) => id === lastSet?.sessionId,
+    );
+    const lastChoice: ModeChoice = {
+        mode: openSession?.mode === 'pt' ? 'pt' : lastExercise,
+        exercise: lastExercise,
+    };
     const { mode, exercise } = userChoice ?? draft ?? lastChoice;
     const lastLoadKg = useLastLoadKg(exercise);
 

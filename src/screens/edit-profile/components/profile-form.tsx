@@ -1,12 +1,13 @@
 import type { User } from '@solemap/core';
 import { useLocalSearchParams } from 'expo-router';
-import type { FC } from 'react';
+import { type FC, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
 
 import { showToast } from '@/components/feedback/show-toast';
 import { MassField } from '@/components/forms/mass-field';
 import { NameField } from '@/components/forms/name-field';
+import { pickChanges } from '@/components/forms/pick-changes';
 import { SaveForm } from '@/components/forms/save-form';
 import { useAccountSchemas } from '@/components/forms/use-account-schemas';
 import { useMassSchemas } from '@/components/forms/use-mass-schemas';
@@ -17,13 +18,16 @@ export const ProfileForm: FC<{ user: User }> = ({ user }) => {
     const { t } = useTranslation('settings');
     const { focus } = useLocalSearchParams<{ focus?: 'name' | 'bodyWeight' }>();
     const schemas = useAccountSchemas();
-    const { bodyWeightSchema } = useMassSchemas();
+    const [initialUser] = useState(user);
+    const { bodyWeightSchema } = useMassSchemas(initialUser.bodyWeightKg);
     const updateUser = useUpdateUser();
     const form = useMutationForm({
-        schema: z.object({ displayName: schemas.displayName, bodyWeightKg: bodyWeightSchema }),
+        schema: z
+            .object({ displayName: schemas.displayName, bodyWeightKg: bodyWeightSchema })
+            .transform((values) => pickChanges(values, initialUser)),
         defaultValues: {
-            displayName: user.displayName ?? '',
-            bodyWeightKg: { kg: user.bodyWeightKg },
+            displayName: initialUser.displayName ?? '',
+            bodyWeightKg: { kg: initialUser.bodyWeightKg },
         },
         mutation: updateUser,
         onSuccess: () => showToast(t('profile.saved')),

@@ -1,8 +1,9 @@
 import {
+    EXERCISES,
     getSetVolumeKg,
-    roundMassForDisplay,
-    type SessionSet,
-    type UpdateSetRequest,
+    MAX_REP_COUNT,
+    type SetSummary,
+    toSessionSet,
     updateSetRequestSchema,
 } from '@solemap/core';
 import { type FC, useState } from 'react';
@@ -13,6 +14,7 @@ import { showToast } from '@/components/feedback/show-toast';
 import { ChoiceField } from '@/components/forms/choice-field';
 import { ExerciseField } from '@/components/forms/exercise-field';
 import { MassField } from '@/components/forms/mass-field';
+import { pickChanges } from '@/components/forms/pick-changes';
 import { SaveForm } from '@/components/forms/save-form';
 import { useMassSchemas } from '@/components/forms/use-mass-schemas';
 import { useMutationForm } from '@/components/forms/use-mutation-form';
@@ -21,34 +23,31 @@ import { SetPreview } from '@/components/sets/set-preview';
 import { useFormat } from '@/hooks/use-format';
 import { useUpdateSet } from '@/queries/sets';
 
-export const EditSetForm: FC<{ set: SessionSet; sessionId: string }> = ({ set, sessionId }) => {
-    const { t } = useTranslation(['setActions', 'common']);
-    const { unit, formatMass } = useFormat();
-    const { loadSchema } = useMassSchemas();
-    const mutation = useUpdateSet({ sessionId, set });
-    const [initialSet] = useState(set);
+import { CountedRepsField, MissedRepsField } from './rep-fields';
 
-    // Loads are compared as displayed: retyping 132.3 lb must leave a stored 60 kg as it is.
-    const roundLoad = (kg: number): number => roundMassForDisplay(kg, unit);
-    const pickChanges = ({
-        loadKg,
-        exercise,
-        isWarmup,
-    }: Required<UpdateSetRequest>): UpdateSetRequest => ({
-        ...(roundLoad(loadKg) !== roundLoad(initialSet.loadKg) && { loadKg }),
-        ...(exercise !== initialSet.exercise && { exercise }),
-        ...(isWarmup !== initialSet.isWarmup && { isWarmup }),
-    });
+export const EditSetForm: FC<{ summary: SetSummary }> = ({ summary }) => {
+    const { t } = useTranslation(['setActions', 'common']);
+    const { formatMass } = useFormat();
+    const set = toSessionSet(summary);
+    const repIndexes = summary.repBoundaries.map(({ repIndex }) => repIndex);
+    const [initialSet] = useState(set);
+    const { loadSchema } = useMassSchemas(initialSet.loadKg);
+    const mutation = useUpdateSet({ sessionId: summary.sessionId, set });
 
     const form = useMutationForm({
         schema: updateSetRequestSchema
+            .omit({ tags: true })
             .required()
-            .extend({ loadKg: loadSchema })
-            .transform(pickChanges),
+            .extend({ loadKg: loadSchema, exercise: updateSetRequestSchema.shape.exercise })
+            .transform((values) => pickChanges(values, initialSet)),
         defaultValues: {
             loadKg: { kg: initialSet.loadKg },
-            exercise: initialSet.exercise,
+            // An exercise that only a newer server knows is not sent back.
+            exercise: EXERCISES.find((exercise) => exercise === initialSet.exercise),
             isWarmup: initialSet.isWarmup,
+            isExcludedFromTrends: initialSet.isExcludedFromTrends,
+            excludedRepIndexes: initialSet.excludedRepIndexes,
+            missedRepCount: initialSet.missedRepCount,
         },
         mutation,
         onSuccess: (_, changes) => {
@@ -57,7 +56,12 @@ export const EditSetForm: FC<{ set: SessionSet; sessionId: string }> = ({ set, s
     });
     const { control } = form;
     const { data: loadKg } = loadSchema.safeParse(useWatch({ control, name: 'loadKg' }));
-    const volumeKg = loadKg === undefined ? null : getSetVolumeKg({ loadKg, reps: set.reps });
+    const [excludedRepIndexes, missedRepCount] = useWatch({
+        control,
+        name: ['excludedRepIndexes', 'missedRepCount'],
+    });
+    const reps = repIndexes.length - excludedRepIndexes.length + missedRepCount;
+    const volumeKg = loadKg === undefined ? null : getSetVolumeKg({ loadKg, reps });
 
     return (
         <SaveForm form={form} mutation={mutation}>
@@ -73,6 +77,28 @@ export const EditSetForm: FC<{ set: SessionSet; sessionId: string }> = ({ set, s
                         ? undefined
                         : t('edit.volume', { volume: formatMass(volumeKg) })
                 }
+            />
+            <Controller
+                control={control}
+                name="excludedRepIndexes"
+                render={({ field }) => (
+                    <CountedRepsField
+                        repIndexes={repIndexes}
+                        excludedRepIndexes={field.value}
+                        onChange={field.onChange}
+                    />
+                )}
+            />
+            <Controller
+                control={control}
+                name="missedRepCount"
+                render={({ field }) => (
+                    <MissedRepsField
+                        count={field.value}
+                        maxCount={MAX_REP_COUNT - repIndexes.length}
+                        onChange={field.onChange}
+                    />
+                )}
             />
             <Controller
                 control={control}
@@ -94,6 +120,22 @@ export const EditSetForm: FC<{ set: SessionSet; sessionId: string }> = ({ set, s
                         ]}
                         value={field.value ? 'warmup' : 'work'}
                         onChange={(kind) => field.onChange(kind === 'warmup')}
+                    />
+                )}
+            />
+            <Controller
+                control={control}
+                name="isExcludedFromTrends"
+                render={({ field }) => (
+                    <ChoiceField
+                        label={t('trends.label')}
+                        hint={t('trends.excludeHint')}
+                        options={[
+                            { value: 'included', label: t('trends.includeOption') },
+                            { value: 'excluded', label: t('trends.excludeOption') },
+                        ]}
+                        value={field.value ? 'excluded' : 'included'}
+                        onChange={(option) => field.onChange(option === 'excluded')}
                     />
                 )}
             />

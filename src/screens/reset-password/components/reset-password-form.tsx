@@ -1,13 +1,15 @@
 import { RESET_CODE_LIFETIME_MINUTES } from '@solemap/core';
-import { router } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import MailCheck from 'lucide-react-native/icons/mail-check';
 import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
 
+import { hasErrorCode } from '@/api/errors';
+import { RestoreAccountDialog } from '@/components/account/restore-account-dialog';
 import { Button } from '@/components/buttons/button';
-import { InlineError } from '@/components/feedback/inline-error';
-import { showToast } from '@/components/feedback/show-toast';
+import { showErrorToast, showToast } from '@/components/feedback/show-toast';
+import { DiscardGuard } from '@/components/forms/discard-guard';
 import { FormContent } from '@/components/forms/form-content';
 import { FormIntro } from '@/components/forms/form-intro';
 import { PasswordField } from '@/components/forms/password-field';
@@ -16,11 +18,15 @@ import { useAccountSchemas } from '@/components/forms/use-account-schemas';
 import { useMutationForm } from '@/components/forms/use-mutation-form';
 import { Screen } from '@/components/layout/screen';
 import { ScreenHeader } from '@/components/layout/screen-header';
-import { describeError } from '@/locale/describe-error';
 import { useConfirmPasswordReset, useRequestPasswordReset, useSignIn } from '@/queries/auth';
+
+const isDeletionPending = (error: Error | null): boolean => hasErrorCode(error, 'deletion_pending');
+
+const openSignIn = (): void => router.dismissTo('/sign-in');
 
 export const ResetPasswordForm: FC<{ email: string }> = ({ email }) => {
     const { t } = useTranslation('auth');
+    const isCodeSent = useLocalSearchParams<{ code?: 'sent' }>().code === 'sent';
     const schemas = useAccountSchemas();
     const requestReset = useRequestPasswordReset();
     const confirmReset = useConfirmPasswordReset();
@@ -34,16 +40,22 @@ export const ResetPasswordForm: FC<{ email: string }> = ({ email }) => {
         }),
         defaultValues: { email, resetCode: '', password: '' },
         mutation: confirmReset,
-        fieldApiError: { code: 'invalid_reset_code', name: 'resetCode' },
+        fieldApiErrors: [{ code: 'invalid_reset_code', name: 'resetCode' }],
         onSuccess: (_, { password }) => {
             showToast(t('password.changed'));
             // The code is spent, so a failed login is retried on Sign-in.
-            signIn.mutate({ email, password }, { onError: () => router.dismissTo('/sign-in') });
+            signIn.mutate(
+                { email, password },
+                { onError: (error) => !isDeletionPending(error) && openSignIn() },
+            );
         },
     });
 
     const resendCode = (): void =>
-        requestReset.mutate({ email }, { onSuccess: () => showToast(t('resetPassword.resent')) });
+        requestReset.mutate(
+            { email },
+            { onSuccess: () => showToast(t('resetPassword.resent')), onError: showErrorToast },
+        );
 
     return (
         <Screen>
@@ -56,7 +68,7 @@ export const ResetPasswordForm: FC<{ email: string }> = ({ email }) => {
             >
                 <FormIntro
                     icon={MailCheck}
-                    text={t('resetPassword.intro', {
+                    text={t(isCodeSent ? 'resetPassword.intro' : 'resetPassword.haveCodeIntro', {
                         email,
                         minuteCount: RESET_CODE_LIFETIME_MINUTES,
                     })}
@@ -85,7 +97,11 @@ export const ResetPasswordForm: FC<{ email: string }> = ({ email }) => {
                     isLoading={requestReset.isPending}
                     onPress={resendCode}
                 />
-                <InlineError message={describeError(requestReset.error)} />
+                <DiscardGuard hasUnsavedInput={false} mutation={confirmReset} />
+                <RestoreAccountDialog
+                    credentials={isDeletionPending(signIn.error) ? signIn.variables : undefined}
+                    onClose={openSignIn}
+                />
             </FormContent>
         </Screen>
     );

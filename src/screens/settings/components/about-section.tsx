@@ -1,12 +1,17 @@
 import { nativeApplicationVersion, nativeBuildVersion } from 'expo-application';
+import ExternalLink from 'lucide-react-native/icons/external-link';
+import Shield from 'lucide-react-native/icons/shield';
 import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
+import { openPrivacyPolicy } from '@/components/account/open-privacy-policy';
 import { Chip } from '@/components/primitives/chip';
+import { Icon } from '@/components/primitives/icon';
 import { Text } from '@/components/primitives/text';
 
+import { ActionRow } from './action-row';
 import { Section } from './section';
 
 const styles = StyleSheet.create((theme) => ({
@@ -14,7 +19,7 @@ const styles = StyleSheet.create((theme) => ({
 }));
 
 export const AboutSection: FC = () => {
-    const { t } = useTranslation(['settings', 'common']);
+    const { t } = useTranslation(['settings', 'auth', 'common']);
     return (
         <Section title={t('about.title')}>
             <View style={styles.content}>
@@ -31,6 +36,13 @@ export const AboutSection: FC = () => {
                     }
                 />
             </View>
+            <ActionRow
+                role="link"
+                icon={Shield}
+                title={t('auth:privacyPolicy')}
+                trailing={<Icon source={ExternalLink} tone="muted" />}
+                onPress={openPrivacyPolicy}
+            />
         </Section>
     );
 };

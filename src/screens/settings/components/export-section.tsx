@@ -6,11 +6,10 @@ import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
-import { InlineError } from '@/components/feedback/inline-error';
+import { showErrorToast } from '@/components/feedback/show-toast';
 import { Icon } from '@/components/primitives/icon';
 import { useAppTheme } from '@/hooks/use-app-theme';
 import { useIsOnline } from '@/hooks/use-is-online';
-import { describeError } from '@/locale/describe-error';
 import { useExport } from '@/queries/exports';
 
 import { ActionRow } from './action-row';
@@ -22,7 +21,7 @@ export const ExportSection: FC = () => {
     const { t } = useTranslation('settings');
     const theme = useAppTheme();
     const isOnline = useIsOnline();
-    const { mutate, isPending, variables, error } = useExport();
+    const { mutate, isPending, variables } = useExport();
 
     return (
         <Section title={t('export.title')} footnote={isOnline ? undefined : t('export.offline')}>
@@ -41,11 +40,10 @@ export const ExportSection: FC = () => {
                         )
                     }
                     onPress={() => {
-                        if (!isPending) mutate(format);
+                        if (!isPending) mutate(format, { onError: showErrorToast });
                     }}
                 />
             ))}
-            <InlineError message={describeError(error)} />
         </Section>
     );
 };

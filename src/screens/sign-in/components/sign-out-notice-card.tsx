@@ -21,7 +21,7 @@ const styles = StyleSheet.create((theme) => ({
 
 export const SignOutNoticeCard: FC<{ notice: SignOutNotice }> = ({ notice }) => {
     const { t } = useTranslation('auth');
-    const { formatDay, formatTime } = useFormat();
+    const { timeZone, formatDay, formatTime } = useFormat();
     const title = t(`notice.${notice.kind}.title`);
 
     useAnnouncement(title);
@@ -34,7 +34,7 @@ export const SignOutNoticeCard: FC<{ notice: SignOutNotice }> = ({ notice }) => 
             <Text variant="caption" tone="onAccent">
                 {notice.kind === 'deletion'
                     ? t('notice.deletion.message', {
-                          day: formatDay(getDayKey(notice.erasureAt), 'long'),
+                          day: formatDay(getDayKey(notice.erasureAt, timeZone), 'long'),
                           time: formatTime(notice.erasureAt),
                       })
                     : t('notice.sessionEnded.message')}

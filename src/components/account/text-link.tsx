@@ -1,8 +1,7 @@
-import { type Href, router } from 'expo-router';
 import type { FC } from 'react';
 import { StyleSheet } from 'react-native-unistyles';
 
-import { Pressable } from '@/components/primitives/pressable';
+import { Pressable, type PressableProps } from '@/components/primitives/pressable';
 import { Text } from '@/components/primitives/text';
 
 const styles = StyleSheet.create((theme) => ({
@@ -15,8 +14,8 @@ const styles = StyleSheet.create((theme) => ({
 }));
 
 /** Unlike a plain `Button`, its text aligns with the field labels, and two fit on one line. */
-export const TextLink: FC<{ label: string; href: Href }> = ({ label, href }) => (
-    <Pressable style={styles.link} onPress={() => router.navigate(href)}>
+export const TextLink: FC<{ label: string } & PressableProps> = ({ label, ...props }) => (
+    <Pressable style={styles.link} {...props}>
         <Text variant="label" tone="accent">
             {label}
         </Text>
