@@ -1,8 +1,10 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
+import { toSessionSet } from '@solemap/core';
 import { createApp } from '@solemap/server/app';
 import { createPostgresStorage } from '@solemap/server/db/storage';
+import { DAY_MS } from '@solemap/server/time';
 import { describe, expect, it, onTestFinished } from 'vitest';
 
 import {
@@ -20,21 +22,61 @@ const FIXTURES_DIRECTORY = join(__dirname, 'fixtures');
 describe.each(readdirSync(FIXTURES_DIRECTORY))('a database written by version %s', (version) => {
     const readFixtureFile = (name) => readFileSync(join(FIXTURES_DIRECTORY, version, name), 'utf8');
 
-    it('migrates, and keeps every record and credential', async () => {
+    const openFixture = async () => {
         const manifest = JSON.parse(readFixtureFile('manifest.json'));
-        const { email, password, refreshToken, resetCode, nonce, uploadId, pairing } = manifest;
         const database = await createScratchDatabase();
         onTestFinished(database.drop);
         await runQuery(database.url, readFixtureFile('database.sql'));
 
         const storage = await createPostgresStorage(database.url);
         onTestFinished(storage.close);
-        const app = createApp({ ...storage, clock: new FakeClock(manifest.now), mailer: null });
+        const clock = new FakeClock(manifest.now);
+        const app = createApp({ ...storage, clock, mailer: null });
         onTestFinished(() => app.close());
 
         const transport = createInjectTransport(app);
-        const user = await logInUser(transport, { email, password });
+        const user = await logInUser(transport, manifest);
         const kiosk = createKioskActor(transport, manifest.kiosk);
+        return { manifest, clock, user, kiosk };
+    };
+
+    it("gives every session's sets the current overview", async () => {
+        const { manifest, user } = await openFixture();
+
+        for (const { id } of manifest.accountExport.sessions) {
+            const { sets } = (await user.get(`/sessions/${id}`)).body;
+            expect(sets).toEqual(
+                (await user.get(`/sessions/${id}/sets`)).body.sets.map(toSessionSet),
+            );
+            expect(sets[0]).toMatchObject({ ascentLeftShare: 0.5, hasSensorFault: false });
+        }
+    });
+
+    it('assigns late uploads to its ended and its open pairing', async () => {
+        const { manifest, clock, user, kiosk } = await openFixture();
+        const { sets, user: profile } = manifest.accountExport;
+        clock.advanceTime(30 * DAY_MS);
+        await user.refreshTokens();
+        const storeSet = async (pairingId, { recordedAt }) => {
+            const systemMassKg = profile.bodyWeightKg + 50;
+            const { setId } = await kiosk.storeSet(pairingId, { recordedAt, systemMassKg });
+            return (await user.get(`/sets/${setId}`)).body;
+        };
+        const [, endedPairingId] = /INTO public.pairings .*?'(.*?)'/.exec(
+            readFixtureFile('database.sql'),
+        );
+
+        expect((await storeSet(endedPairingId, sets[0])).sessionId).toBe(sets[0].sessionId);
+        expect(await storeSet(manifest.pairing.id, sets[1])).toMatchObject({
+            sessionId: sets[1].sessionId,
+            loadKg: manifest.pairing.loadKg,
+            measuredLoadKg: 50,
+        });
+    });
+
+    it('migrates, and keeps every record and credential', async () => {
+        const { manifest, user, kiosk } = await openFixture();
+        const { email, password, refreshToken, resetCode, nonce, uploadId, pairing } = manifest;
         expect((await user.get(await user.createExportPath('json'))).body).toMatchObject(
             manifest.accountExport,
         );

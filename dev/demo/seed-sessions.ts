@@ -56,7 +56,7 @@ const seedSession = async (
     }
     await pairings.closePairing({ userId }, pairingId);
     return coachNote
-        ? records.setCoachNote(userId, sessionId, coachNote)
+        ? records.setCoachNote(userId, sessionId, { coachNote })
         : records.getSession(userId, sessionId);
 };
 

@@ -61,11 +61,22 @@ export const createPairingRepositories = (
                 tables.pairings.set(pairing.id, { ...pairing, sequence: ++tables.lastSequence });
             },
             updateUnendedPairing,
-            setPhoneHeartbeat: (pairingId, now) =>
-                updateUnendedPairing(pairingId, {
-                    lastHeartbeatAt: now,
-                    lastPhoneHeartbeatAt: now,
-                }),
+            setPhoneHeartbeat: updateUnendedPairing,
+            updatePairing: async (pairingId, changes) => {
+                tables.pairings.updateRow(pairingId, changes);
+            },
+            insertChange: async (change) => {
+                const sequence = ++tables.lastSequence;
+                tables.pairingChanges.set(String(sequence), { ...change, sequence });
+            },
+            markPairingRead: async (pairingId, readAt) => {
+                tables.pairings.updateRow(pairingId, { unreadSince: null });
+                for (const [key, change] of tables.pairingChanges) {
+                    if (change.pairingId === pairingId && !change.readAt) {
+                        tables.pairingChanges.updateRow(key, { readAt });
+                    }
+                }
+            },
             lockPairing: async (owner, pairingId) =>
                 findLastRecord((row) => row.id === pairingId && isOwnedBy(row, owner)),
             lockUnendedPairings: async (...owners) =>
@@ -76,7 +87,10 @@ export const createPairingRepositories = (
                 const record = findLastRecord((row) => row.userId === userId);
                 if (!record) return undefined;
                 const { revision } = tables.workouts.getRow(record.workoutId);
-                return { ...record, workoutRevision: revision };
+                const unconfirmedSetCount = tables.unconfirmedSets.filterRows(
+                    (row) => row.userId === userId,
+                ).length;
+                return { ...record, workoutRevision: revision, unconfirmedSetCount };
             },
             findPairingByRequest: async (userId, requestId) =>
                 findLastRecord((row) => row.userId === userId && row.requestId === requestId),
@@ -87,16 +101,12 @@ export const createPairingRepositories = (
             },
             findKioskPairing: async (kioskId, pairingId) =>
                 tables.pairings.findRow((row) => row.id === pairingId && row.kioskId === kioskId),
-            findUnendedKioskPairing: async (kioskId) => {
-                const record = findLastRecord((row) => row.kioskId === kioskId && !row.endedAt);
+            findLatestKioskPairing: async (kioskId) => {
+                const record = findLastRecord((row) => row.kioskId === kioskId);
                 if (!record) return undefined;
                 const { displayName, unit } = tables.users.getRow(record.userId);
                 return { ...record, displayName, unit };
             },
-            findNextKioskPairing: async ({ kioskId, sequence }) =>
-                tables.pairings.findRow(
-                    (row) => row.kioskId === kioskId && row.sequence > sequence,
-                ),
         },
     };
 };

@@ -8,6 +8,8 @@ import { createMaintenanceRepository } from './maintenance';
 import { createPairingRepositories } from './pairings';
 import { createRecordRepositories } from './records';
 import { createTables, type Tables } from './tables';
+import { createTagRepository } from './tags';
+import { createUnconfirmedSetRepository } from './unconfirmed-sets';
 import { createUploadRepository } from './uploads';
 
 type Mutex = <Result>(operation: () => Promise<Result>) => Promise<Result>;
@@ -27,6 +29,8 @@ const createRepositories = (tables: Tables): Repositories => ({
     ...createPairingRepositories(tables),
     ...createRecordRepositories(tables),
     uploads: createUploadRepository(tables),
+    unconfirmedSets: createUnconfirmedSetRepository(tables),
+    tags: createTagRepository(tables),
     maintenance: createMaintenanceRepository(tables),
 });
 

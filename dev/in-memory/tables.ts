@@ -13,6 +13,8 @@ export interface Tables {
     nonces: Table<schema.NonceRow>;
     workouts: Table<schema.WorkoutRow>;
     pairings: Table<schema.PairingRow>;
+    pairingChanges: Table<schema.PairingChangeRow>;
+    unconfirmedSets: Table<schema.UnconfirmedSetRow>;
     sessions: Table<schema.SessionRow>;
     sets: Table<schema.SetRow>;
     setFrames: Table<schema.SetFramesRow>;
@@ -32,6 +34,8 @@ export const createTables = (source?: Tables): Tables => ({
     nonces: new Table(source?.nonces),
     workouts: new Table(source?.workouts),
     pairings: new Table(source?.pairings),
+    pairingChanges: new Table(source?.pairingChanges),
+    unconfirmedSets: new Table(source?.unconfirmedSets),
     sessions: new Table(source?.sessions),
     sets: new Table(source?.sets),
     setFrames: new Table(source?.setFrames),
@@ -48,13 +52,16 @@ export const cascadeDeletes = (tables: Tables): void => {
         tables.tags,
         tables.uploadReceipts,
     ]) {
-        table.deleteRows(({ userId }) => !tables.users.has(userId));
+        table.deleteRows(({ userId }) => userId !== null && !tables.users.has(userId));
     }
     for (const table of [tables.tokenPairs, tables.exportLinks]) {
         table.deleteRows(({ familyId }) => !tables.tokenFamilies.has(familyId));
     }
     for (const table of [tables.pairings, tables.sessions]) {
         table.deleteRows(({ workoutId }) => !tables.workouts.has(workoutId));
+    }
+    for (const table of [tables.pairingChanges, tables.unconfirmedSets]) {
+        table.deleteRows(({ pairingId }) => !tables.pairings.has(pairingId));
     }
     tables.sets.deleteRows(({ sessionId }) => !tables.sessions.has(sessionId));
     tables.setFrames.deleteRows(({ setId }) => !tables.sets.has(setId));

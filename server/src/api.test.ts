@@ -70,7 +70,11 @@ describe.each(STORAGE_KINDS)('authorization on %s storage', (kind) => {
         const { pairing } = await server.user.pollWorkout();
         const otherUser = await server.signUp();
         const otherKiosk = await server.createKiosk();
-        const ownerPattern = new RegExp(`${server.user.id}|${pairing.id}`);
+        const [tag] = (await server.user.get('/tags')).body.tags;
+        const [unconfirmedSet] = (await server.user.get('/unconfirmed-sets')).body.sets;
+        const ownerPattern = new RegExp(
+            [server.user, pairing, tag, unconfirmedSet].map(({ id }) => id).join('|'),
+        );
 
         for (const { name, request, isKioskRoute } of requests) {
             if (request.method !== 'GET' || name.includes(':')) continue;

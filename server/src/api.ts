@@ -14,6 +14,8 @@ import { holdIdlePolls } from './modules/pairings/idle-polls';
 import { pairingRoutes } from './modules/pairings/routes';
 import { sessionRoutes } from './modules/records/session-routes';
 import { setRoutes } from './modules/records/set-routes';
+import { tagRoutes } from './modules/tags/routes';
+import { unconfirmedSetRoutes } from './modules/unconfirmed-sets/routes';
 import { uploadRoutes } from './modules/uploads/routes';
 import { requireKiosk, requireUser } from './plugins/auth';
 import { openApiPlugin } from './plugins/openapi';
@@ -21,7 +23,15 @@ import { addSecurityHeaders } from './plugins/security-headers';
 import type { RoutePlugin } from './routing';
 
 const PUBLIC_ROUTES = [healthRoutes, authRoutes, exportDownloadRoutes, phoneLiveRoutes];
-const USER_ROUTES = [profileRoutes, exportLinkRoutes, pairingRoutes, sessionRoutes, setRoutes];
+const USER_ROUTES = [
+    profileRoutes,
+    exportLinkRoutes,
+    pairingRoutes,
+    sessionRoutes,
+    setRoutes,
+    unconfirmedSetRoutes,
+    tagRoutes,
+];
 const KIOSK_ROUTES = [kioskRoutes, uploadRoutes, kioskLiveRoutes];
 
 export const apiPlugin: RoutePlugin = async (api, context) => {

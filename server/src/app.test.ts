@@ -38,9 +38,9 @@ const COMMANDS = {
 
         const response = await sendUpload();
         const set = model.uploadSet(pairing, recordedAt, loadKg);
-        expect(await getOutcome(response)).toBe(set ? '201' : '409 pairing_ended');
-        if (!set) return;
-        Object.assign(set, response.body);
+        expect(await getOutcome(response)).toBe(set === 'refused' ? '409 pairing_ended' : '201');
+        if (set === 'refused') return;
+        if (set !== 'unconfirmed') Object.assign(set, response.body);
         repeats.push(() =>
             expect(sendUpload()).resolves.toMatchObject({ status: 200, body: response.body }),
         );
@@ -83,9 +83,7 @@ const stepArbitrary = fc.record({
 
 const expectServerToMatchModel = async ({ model, users, kiosks }) => {
     for (const [kioskIndex, kiosk] of kiosks.entries()) {
-        const expected = model
-            .getOpenPairings()
-            .find((pairing) => pairing.kioskIndex === kioskIndex);
+        const expected = model.readKioskStatus(kioskIndex);
         expect((await kiosk.get('/kiosk/pairing')).body.pairing?.id).toBe(expected?.id);
     }
     for (const [userIndex, user] of users.entries()) {

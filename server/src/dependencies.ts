@@ -9,6 +9,8 @@ import type { MaintenanceRepository } from './modules/maintenance/repository';
 import type { PairingRepository } from './modules/pairings/repository';
 import type { SessionRepository } from './modules/records/session-repository';
 import type { SetRepository } from './modules/records/set-repository';
+import type { TagRepository } from './modules/tags/repository';
+import type { UnconfirmedSetRepository } from './modules/unconfirmed-sets/repository';
 import type { UploadRepository } from './modules/uploads/repository';
 import type { RateLimiter } from './rate-limiter';
 import type { Clock } from './time';
@@ -23,6 +25,8 @@ export interface Repositories {
     uploads: UploadRepository;
     sessions: SessionRepository;
     sets: SetRepository;
+    unconfirmedSets: UnconfirmedSetRepository;
+    tags: TagRepository;
     exports: ExportRepository;
     maintenance: MaintenanceRepository;
 }

@@ -20,8 +20,10 @@ export const idParamsSchema = z.object({ id: idSchema.toLowerCase() });
 
 export const emptyResponseSchema = z.void().meta({ type: 'null', description: 'No body' });
 
-export const describeError = (code: ErrorCode): typeof errorResponseSchema =>
-    errorResponseSchema.describe(`The error code \`${code}\``);
+export const describeError = (...codes: ErrorCode[]): typeof errorResponseSchema =>
+    errorResponseSchema.describe(
+        `The error code ${codes.map((code) => `\`${code}\``).join(' or ')}`,
+    );
 
 export const describeDownload = (
     description: string,

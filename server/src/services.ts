@@ -10,6 +10,8 @@ import { createIdlePolls } from './modules/pairings/idle-polls';
 import { createPollService } from './modules/pairings/poll-service';
 import { createPairingService } from './modules/pairings/service';
 import { createRecordService } from './modules/records/service';
+import { createTagService } from './modules/tags/service';
+import { createUnconfirmedSetService } from './modules/unconfirmed-sets/service';
 import { createUploadService } from './modules/uploads/service';
 
 export interface Services extends Pick<Dependencies, 'mailer'> {
@@ -23,6 +25,8 @@ export interface Services extends Pick<Dependencies, 'mailer'> {
     live: ReturnType<typeof createLiveService>;
     uploads: ReturnType<typeof createUploadService>;
     records: ReturnType<typeof createRecordService>;
+    unconfirmedSets: ReturnType<typeof createUnconfirmedSetService>;
+    tags: ReturnType<typeof createTagService>;
     exports: ReturnType<typeof createExportService>;
     maintenance: ReturnType<typeof createMaintenanceService>;
 }
@@ -39,6 +43,8 @@ export const createServices = (dependencies: Dependencies): Services => ({
     live: createLiveService(dependencies),
     uploads: createUploadService(dependencies),
     records: createRecordService(dependencies),
+    unconfirmedSets: createUnconfirmedSetService(dependencies),
+    tags: createTagService(dependencies),
     exports: createExportService(dependencies),
     maintenance: createMaintenanceService(dependencies),
 });

@@ -13,3 +13,6 @@ export const addMs = (instant: Date, durationMs: number): Date =>
     new Date(instant.getTime() + durationMs);
 
 export const getElapsedMs = (from: Date, to: Date): number => to.getTime() - from.getTime();
+
+export const clampInstant = (instant: Date, min: Date, max: Date): Date =>
+    new Date(Math.max(min.getTime(), Math.min(max.getTime(), instant.getTime())));

@@ -36,7 +36,7 @@ export const createMeasurement = (reps = 5): SetMeasurement => ({
     })),
 });
 
-export const createUpload = (pairingId: string, overrides = {}) => ({
+export const createUpload = (pairingId: string | null, overrides = {}) => ({
     uploadId: randomUUID(),
     pairingId,
     ...createMeasurement(),
@@ -45,13 +45,13 @@ export const createUpload = (pairingId: string, overrides = {}) => ({
 
 export const createKioskActor = (transport: Transport, credentials: KioskCredentials) => {
     const client = createClient(transport, () => credentials.key);
-    const postSet = (pairingId: string, overrides = {}) =>
+    const postSet = (pairingId: string | null, overrides = {}) =>
         client.post('/kiosk/sets', createUpload(pairingId, overrides));
     return {
         ...credentials,
         ...client,
         postSet,
-        storeSet: (pairingId: string, overrides = {}) =>
+        storeSet: (pairingId: string | null, overrides = {}) =>
             getSuccessBody<UploadReceipt>(postSet(pairingId, overrides)),
         createNonce: async () =>
             (await getSuccessBody<{ nonce: string }>(client.post('/kiosk/nonces'))).nonce,

@@ -18,6 +18,9 @@ export const createRouteRequests = async (server: TestServer) => {
     const { email, password } = user;
     const pairing = await user.scanKiosk(kiosk, { mode: 'pt' });
     const { setId, sessionId } = await kiosk.storeSet(pairing.id);
+    const unconfirmedSet = await kiosk.storeSet(null);
+    await user.patch(`/sets/${setId}`, { tags: ['Belt'] });
+    const [tag] = (await user.get('/tags')).body.tags;
     const exportToken = (await user.createExportPath('csv')).split('/').at(-1);
     const { refreshToken } = (await server.logIn(user)).tokens;
 
@@ -25,6 +28,8 @@ export const createRouteRequests = async (server: TestServer) => {
         pairings: pairing.id,
         sessions: sessionId,
         sets: setId,
+        'unconfirmed-sets': unconfirmedSet.setId,
+        tags: tag.id,
         exports: exportToken,
     };
     const queries: Record<string, string> = {
@@ -50,9 +55,25 @@ export const createRouteRequests = async (server: TestServer) => {
             loadKg: 20,
             requestId: setId,
         },
-        'PATCH /pairings/:id': { mode: 'pt', loadKg: 70, exercise: 'deadlift' },
+        'PATCH /pairings/:id': {
+            mode: 'pt',
+            loadKg: 70,
+            exercise: 'deadlift',
+            isWarmup: true,
+            tags: ['Belt'],
+            utcOffsetMinutes: 60,
+        },
         'PATCH /sessions/:id': { coachNote: 'Knees out' },
-        'PATCH /sets/:id': { loadKg: 70, exercise: 'deadlift', isWarmup: true },
+        'PATCH /sets/:id': {
+            loadKg: 70,
+            exercise: 'deadlift',
+            isWarmup: true,
+            tags: ['Belt'],
+            isExcludedFromTrends: true,
+            excludedRepIndexes: [1],
+            missedRepCount: 1,
+        },
+        'PATCH /tags/:id': { name: 'No belt' },
         'PUT /kiosk/health': {
             version: '1.1.0',
             queuedSetCount: 0,
@@ -64,6 +85,10 @@ export const createRouteRequests = async (server: TestServer) => {
             mode: 'pt',
             exercise: 'squat',
             loadKg: 60,
+            zoneSource: 'estimated',
+            systemMassKg: 140,
+            bodyMassKg: 80,
+            hasSensorFault: false,
         }),
     };
 
@@ -71,7 +96,7 @@ export const createRouteRequests = async (server: TestServer) => {
         const [method, pattern] = name.split(' ');
         const route = routes.find((route) => route.method === method && route.url === pattern);
         if (route?.schema?.body && !bodies[name]) throw new Error(`${name} has no example body`);
-        const path = pattern.replace(/(\w+)\/:\w+/, (_, collection) => {
+        const path = pattern.replace(/([\w-]+)\/:\w+/, (_, collection) => {
             if (!ids[collection]) throw new Error(`${name} has no example id`);
             return `${collection}/${ids[collection]}`;
         });

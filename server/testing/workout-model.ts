@@ -11,10 +11,13 @@ interface ModelPairing {
     phoneHeartbeatAt: number;
     endedAt: number | null;
     endReason: EndReason | null;
+    isEndRead?: boolean;
+    unansweredSince?: number;
 }
 
 interface ModelSet {
     pairing: ModelPairing;
+    mode: Mode;
     recordedAt: number;
     loadKg: number;
 }
@@ -55,7 +58,7 @@ export class WorkoutModel {
             userIndex,
             kioskIndex,
             workoutIndex: isContinued ? previous.workoutIndex : this.pairings.length,
-            mode,
+            mode: mode ?? (isContinued && previous.endReason === 'replaced' ? previous.mode : null),
             startedAt: this.now,
             heartbeatAt: this.now,
             phoneHeartbeatAt: this.now,
@@ -75,23 +78,68 @@ export class WorkoutModel {
         return pairing;
     }
 
-    /** Returns the stored set, or `null` if the upload is refused. */
-    uploadSet(pairing: ModelPairing, reportedAt: number | undefined, loadKg: number) {
-        const { endedAt, endReason, kioskIndex } = pairing;
-        const recordedAt = reportedAt ?? endedAt ?? this.now;
-        const next = this.pairings
-            .slice(this.pairings.indexOf(pairing) + 1)
-            .find((later) => later.kioskIndex === kioskIndex);
-        if (!pairing.mode || (next && recordedAt > next.startedAt + 5)) return null;
-        if (endedAt === null) {
-            if (this.now - pairing.phoneHeartbeatAt <= 3600) pairing.heartbeatAt = this.now;
-        } else if (
-            this.now > endedAt + 7 * 86_400 ||
-            recordedAt > endedAt + (endReason === 'timeout' ? 3600 : 5)
-        ) {
-            return null;
+    /** Returns the kiosk's open pairing. */
+    readKioskStatus(kioskIndex: number) {
+        const pairing = this.pairings.findLast((candidate) => candidate.kioskIndex === kioskIndex);
+        if (!pairing?.endReason) return pairing;
+        pairing.isEndRead = true;
+    }
+
+    /** Returns the stamped user's pairing that a set at `reportedAt` would belong to. */
+    findOwnPairing(timeline: ModelPairing[], reportedAt: number | undefined) {
+        const { userIndex, workoutIndex } = timeline[0];
+        const pairing =
+            reportedAt === undefined
+                ? timeline.find(
+                      ({ endReason }, index) =>
+                          endReason !== 'replaced' ||
+                          timeline[index + 1]?.workoutIndex !== workoutIndex,
+                  )
+                : timeline.findLast(
+                      (later) => later.userIndex === userIndex && later.startedAt <= reportedAt,
+                  );
+        return pairing as ModelPairing;
+    }
+
+    /** `reportedAt` is the start of `stamped`, the current time, or missing. */
+    uploadSet(stamped: ModelPairing, reportedAt: number | undefined, loadKg: number) {
+        const timeline = this.pairings
+            .slice(this.pairings.indexOf(stamped))
+            .filter(({ kioskIndex }) => kioskIndex === stamped.kioskIndex);
+        const pairing = this.findOwnPairing(timeline, reportedAt);
+        const recordedAt = reportedAt ?? this.now;
+        const askUsers = (...pairings: (ModelPairing | undefined)[]) => {
+            for (const asked of pairings) {
+                if (asked && this.now - asked.phoneHeartbeatAt <= 3600) {
+                    asked.heartbeatAt = this.now;
+                }
+            }
+            return pairings.length > 0 ? 'unconfirmed' : 'refused';
+        };
+
+        if (pairing.endedAt !== null) {
+            if (reportedAt === undefined) {
+                return askUsers(
+                    pairing,
+                    timeline.find(({ userIndex }) => userIndex !== pairing.userIndex),
+                );
+            }
+            if (recordedAt >= pairing.endedAt + (pairing.endReason === 'timeout' ? 0 : 6)) {
+                return askUsers(
+                    ...[pairing, ...timeline.slice(-1)].filter(
+                        ({ endedAt, endReason, isEndRead }) =>
+                            endedAt === null ||
+                            endReason === 'timeout' ||
+                            (!isEndRead && recordedAt < endedAt + 600),
+                    ),
+                );
+            }
         }
-        const set = { pairing, recordedAt, loadKg };
+        if (recordedAt - pairing.phoneHeartbeatAt > 600) pairing.unansweredSince ??= recordedAt;
+        if (recordedAt >= (pairing.unansweredSince ?? Infinity)) return askUsers(pairing);
+
+        pairing.heartbeatAt = this.now;
+        const set = { pairing, mode: pairing.mode ?? stamped.mode ?? 'squat', recordedAt, loadKg };
         this.sets.push(set);
         return set;
     }
@@ -101,9 +149,9 @@ export class WorkoutModel {
     }
 
     /** Returns the sets of the session that holds `set`, by index. */
-    getSessionSets({ pairing: { workoutIndex, mode } }: ModelSet) {
+    getSessionSets({ pairing: { workoutIndex }, mode }: ModelSet) {
         return this.sets
-            .filter(({ pairing }) => pairing.workoutIndex === workoutIndex && pairing.mode === mode)
+            .filter((set) => set.pairing.workoutIndex === workoutIndex && set.mode === mode)
             .sort((first, second) => first.recordedAt - second.recordedAt);
     }
 
@@ -113,7 +161,7 @@ export class WorkoutModel {
                 (set) => set.pairing.userIndex === userIndex && this.getSessionSets(set)[0] === set,
             )
             .map((set) => ({
-                mode: set.pairing.mode,
+                mode: set.mode,
                 endedAt: this.pairings.findLast(
                     ({ workoutIndex }) => workoutIndex === set.pairing.workoutIndex,
                 )?.endedAt,

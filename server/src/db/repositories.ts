@@ -8,6 +8,8 @@ import { createMaintenanceRepository } from '../modules/maintenance/repository';
 import { createPairingRepository } from '../modules/pairings/repository';
 import { createSessionRepository } from '../modules/records/session-repository';
 import { createSetRepository } from '../modules/records/set-repository';
+import { createTagRepository } from '../modules/tags/repository';
+import { createUnconfirmedSetRepository } from '../modules/unconfirmed-sets/repository';
 import { createUploadRepository } from '../modules/uploads/repository';
 import type { Database } from './database';
 
@@ -20,6 +22,8 @@ export const createRepositories = (db: Database): Repositories => ({
     uploads: createUploadRepository(db),
     sessions: createSessionRepository(db),
     sets: createSetRepository(db),
+    unconfirmedSets: createUnconfirmedSetRepository(db),
+    tags: createTagRepository(db),
     exports: createExportRepository(db),
     maintenance: createMaintenanceRepository(db),
 });

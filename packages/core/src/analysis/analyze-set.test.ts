@@ -160,3 +160,36 @@ describe('any valid set', () => {
         );
     });
 });
+
+describe('what the kiosk reports about a set', () => {
+    const zones = createZones(0.6, 0, 0.4, 0);
+    const measurement = {
+        frames: createFrames(Array(200).fill({ left: zones, right: zones })),
+        repBoundaries: createReps([0, 500, 1500], [1500, 1500, 3500], [3500, 3900, 3900]).map(
+            (rep) => ({ ...rep, displacementM: 0.5 }),
+        ),
+    };
+
+    it('averages displacement over ascent time, for the reps that have both', () => {
+        expect(analyzeFrames(measurement).metrics.meanSpeedMps).toBe((0.5 + 0.25) / 2);
+        expect(
+            analyzeFrames({ ...measurement, repBoundaries: createReps([0, 500, 1500]) }).metrics
+                .meanSpeedMps,
+        ).toBeNull();
+    });
+
+    it('raises no edge flag for estimated zones', () => {
+        expect(analyzeFrames(measurement).flags).toEqual(['forefootDominant', 'innerCollapse']);
+        expect(analyzeFrames({ ...measurement, zoneSource: 'estimated' }).flags).toEqual([
+            'forefootDominant',
+        ]);
+    });
+
+    it('has no flag, note or speed after a sensor fault', () => {
+        expect(analyzeFrames({ ...measurement, hasSensorFault: true })).toMatchObject({
+            flags: [],
+            notes: [],
+            metrics: { meanSpeedMps: null },
+        });
+    });
+});

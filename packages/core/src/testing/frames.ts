@@ -1,7 +1,13 @@
 import fc from 'fast-check';
 
 import { analyzeSet } from '../analysis/analyze-set';
-import { type Frame, MAX_FRAME_TIME_MS, type RepSpan, type Zones } from '../contract';
+import {
+    type Frame,
+    MAX_FRAME_TIME_MS,
+    type RepSpan,
+    type SetMeasurement,
+    type Zones,
+} from '../contract';
 import { CHANNEL_SCALE, toFrameChannels } from '../frames/channels';
 
 export const createZones = (toe: number, heel: number, inner = 0, outer = 0): Zones => ({
@@ -31,10 +37,9 @@ export const createReps = (...spans: [number, number, number][]): RepSpan[] =>
 export const analyzeFrames = ({
     frames,
     repBoundaries,
-}: {
-    frames: Frame[];
-    repBoundaries: RepSpan[];
-}) => analyzeSet(toFrameChannels(frames), repBoundaries);
+    ...options
+}: Omit<SetMeasurement, 'reps' | 'frameRateHz'>) =>
+    analyzeSet(toFrameChannels(frames), repBoundaries, options);
 
 export const PROPERTY_OPTIONS = { seed: 1, numRuns: 200 };
 

@@ -9,3 +9,8 @@ export const exerciseEnum = pgEnum('exercise', EXERCISES);
 export const endReasonEnum = pgEnum('end_reason', END_REASONS);
 export const exportFormatEnum = pgEnum('export_format', EXPORT_FORMATS);
 export const zoneSourceEnum = pgEnum('zone_source', ZONE_SOURCES);
+export const unconfirmedReasonEnum = pgEnum('unconfirmed_reason', [
+    'other_pairing',
+    'closed_pairing',
+    'absent_phone',
+]);

@@ -1,6 +1,7 @@
 export * from './export-links';
 export * from './kiosks';
 export * from './nonces';
+export * from './pairing-changes';
 export * from './pairings';
 export * from './rate-limits';
 export * from './reset-codes';
@@ -10,6 +11,7 @@ export * from './sets';
 export * from './tags';
 export * from './token-families';
 export * from './token-pairs';
+export * from './unconfirmed-sets';
 export * from './upload-receipts';
 export * from './users';
 export * from './workouts';

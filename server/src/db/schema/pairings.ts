@@ -5,6 +5,7 @@ import {
     doublePrecision,
     index,
     integer,
+    json,
     pgTable,
     timestamp,
     uniqueIndex,
@@ -14,6 +15,12 @@ import {
 import { endReasonEnum, exerciseEnum, modeEnum } from './columns';
 import { kiosks } from './kiosks';
 import { workouts } from './workouts';
+
+/** Two consecutive heartbeats of a phone, in milliseconds since the epoch. */
+interface HeartbeatGap {
+    fromMs: number;
+    toMs: number;
+}
 
 /** The state is not stored: it follows from `mode`, `endReason` and `lastHeartbeatAt`. */
 export const pairings = pgTable(
@@ -43,10 +50,14 @@ export const pairings = pgTable(
         startedAt: timestamp({ withTimezone: true }).notNull(),
         lastHeartbeatAt: timestamp({ withTimezone: true }).notNull(),
         lastPhoneHeartbeatAt: timestamp({ withTimezone: true }).notNull(),
+        /** The gaps longer than the heartbeat timeout, oldest first. */
+        phoneHeartbeatGaps: json().$type<HeartbeatGap[]>().notNull().default([]),
         /** The time of the phone's oldest change that the kiosk has not read. */
         unreadSince: timestamp({ withTimezone: true }),
         endedAt: timestamp({ withTimezone: true }),
         endReason: endReasonEnum(),
+        /** When the kiosk learned that the pairing had closed. */
+        endReadAt: timestamp({ withTimezone: true }),
     },
     (table) => [
         uniqueIndex('pairings_open_user_unique')
@@ -64,3 +75,9 @@ export const pairings = pgTable(
 
 export type PairingRow = typeof pairings.$inferSelect;
 export type PairingTimes = Pick<PairingRow, 'endedAt' | 'lastHeartbeatAt'>;
+
+/** The values that a set takes from its pairing. */
+export type PairingSetup = Pick<
+    PairingRow,
+    'mode' | 'exercise' | 'loadKg' | 'isWarmup' | 'tagIds' | 'utcOffsetMinutes' | 'bodyWeightKg'
+>;

@@ -8,9 +8,8 @@ export const uploadReceipts = pgTable(
     {
         kioskId: uuid().notNull(),
         uploadId: uuid().notNull(),
-        userId: uuid()
-            .notNull()
-            .references(() => users.id, { onDelete: 'cascade' }),
+        /** `null` while two users are asked, so that it outlives the erasure of either. */
+        userId: uuid().references(() => users.id, { onDelete: 'cascade' }),
         setId: uuid().notNull(),
         sessionId: uuid().notNull(),
     },

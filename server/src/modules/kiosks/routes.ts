@@ -1,4 +1,9 @@
-import { kioskHealthSchema, kioskNonceSchema, kioskStatusSchema } from '@solemap/core';
+import {
+    endPairingQuerySchema,
+    kioskHealthSchema,
+    kioskNonceSchema,
+    kioskStatusSchema,
+} from '@solemap/core';
 
 import {
     describeError,
@@ -60,10 +65,15 @@ export const kioskRoutes: RoutePlugin = async (app, { services: { kiosks, pairin
             schema: {
                 summary: 'End a pairing at the kiosk',
                 params: idParamsSchema,
+                querystring: endPairingQuerySchema,
                 response: { 204: emptyResponseSchema },
             },
         },
-        async ({ kioskId, params }, reply) =>
-            reply.code(204).send(await pairings.closePairing({ kioskId }, params.id)),
+        async ({ kioskId, params, query }, reply) => {
+            const endedAt = query.endedAt ? new Date(query.endedAt) : undefined;
+            return reply
+                .code(204)
+                .send(await pairings.closePairing({ kioskId }, params.id, endedAt));
+        },
     );
 };

@@ -1,6 +1,7 @@
 import { describe, expect, it } from 'vitest';
 
 import { FakeClock } from '../../../../dev/fake-clock';
+import { setUpServer } from '../../../testing';
 import { setUpStorage, STORAGE_KINDS } from '../../../testing/test-storage';
 import { createKioskService } from './service';
 
@@ -44,4 +45,27 @@ describe.each(STORAGE_KINDS)('kiosk authentication on %s storage', (kind) => {
             expect(await getLastSeenByName()).toEqual({ A: null, B: NOW, C: null });
         });
     }
+});
+
+describe.each(STORAGE_KINDS)('kiosk health on %s storage', (kind) => {
+    const startServer = setUpServer(kind);
+
+    it('lists the latest health report, and whether the kiosk is online', async () => {
+        const { kiosk, clock, services } = await startServer();
+        const health = {
+            version: '1.1.0',
+            queuedSetCount: 3,
+            refusedSetCount: 1,
+            sensorFaults: ['left toe'],
+        };
+        expect(await services.kiosks.listKiosks()).toMatchObject([
+            { health: null, isOnline: false },
+        ]);
+
+        await kiosk.put('/kiosk/health', health);
+        expect(await services.kiosks.listKiosks()).toMatchObject([{ health, isOnline: true }]);
+
+        clock.advanceTime(30_000);
+        expect(await services.kiosks.listKiosks()).toMatchObject([{ health, isOnline: false }]);
+    });
 });

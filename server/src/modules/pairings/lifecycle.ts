@@ -10,18 +10,46 @@ import {
 import type { PairingRow, PairingTimes } from '../../db/schema';
 import type { Repositories } from '../../dependencies';
 import { addMs, getElapsedMs, HOUR_MS, MINUTE_MS, SECOND_MS } from '../../time';
-import type { PairingRecord } from './repository';
+import type { PairingRecord, PhoneHeartbeat } from './repository';
 
 const HEARTBEAT_TIMEOUT_MS = PAIRING_TIMEOUT_MINUTES * MINUTE_MS;
 const HEARTBEAT_WRITE_INTERVAL_MS = 30 * SECOND_MS;
 /** Bounds how long other people on the platform can keep a forgotten pairing open. */
 const KIOSK_HEARTBEAT_WINDOW_MS = HOUR_MS;
+/** An online kiosk reads a change well within this time. */
+const KIOSK_READ_TIMEOUT_MS = 5 * SECOND_MS;
+
+/** Returns when the pairing ended, or else when it expires without another heartbeat. */
+export const getClosingTime = ({ endedAt, lastHeartbeatAt }: PairingTimes): Date =>
+    endedAt ?? addMs(lastHeartbeatAt, HEARTBEAT_TIMEOUT_MS);
 
 /** Returns when the pairing ended or expired, or `null` if it is open at `now`. */
 export const getEndedAt = (pairing: PairingTimes, now: Date): Date | null => {
-    const expiresAt = addMs(pairing.lastHeartbeatAt, HEARTBEAT_TIMEOUT_MS);
-    return pairing.endedAt ?? (expiresAt <= now ? expiresAt : null);
+    const closingTime = getClosingTime(pairing);
+    return pairing.endedAt || closingTime <= now ? closingTime : null;
 };
+
+/** Whether the phone's last heartbeat before `instant` was over the heartbeat timeout earlier. */
+export const isPhoneAbsent = (pairing: PairingRow, instant: Date): boolean => {
+    const timeMs = instant.getTime();
+    const gap = pairing.phoneHeartbeatGaps.find(({ toMs }) => timeMs < toMs);
+    return timeMs - (gap?.fromMs ?? pairing.lastPhoneHeartbeatAt.getTime()) > HEARTBEAT_TIMEOUT_MS;
+};
+
+/** Returns the latest instant up to which the phone is known to have been present throughout. */
+export const getFirstAbsenceStart = ({
+    phoneHeartbeatGaps,
+    lastPhoneHeartbeatAt,
+}: PairingRow): Date =>
+    addMs(
+        new Date(phoneHeartbeatGaps.at(0)?.fromMs ?? lastPhoneHeartbeatAt),
+        HEARTBEAT_WRITE_INTERVAL_MS,
+    );
+
+export const isReadOverdue = (
+    { unreadSince }: Pick<PairingRow, 'unreadSince'>,
+    now: Date,
+): boolean => unreadSince !== null && getElapsedMs(unreadSince, now) >= KIOSK_READ_TIMEOUT_MS;
 
 export const getPairingState = (
     pairing: PairingTimes & Pick<PairingRow, 'mode' | 'endReason'>,
@@ -68,6 +96,18 @@ export const endPairing = (
     );
 };
 
+/** Returns the columns that a heartbeat of the phone at `now` sets. */
+export const createPhoneHeartbeat = (pairing: PairingRow, now: Date): PhoneHeartbeat => {
+    const gap = { fromMs: pairing.lastPhoneHeartbeatAt.getTime(), toMs: now.getTime() };
+    return {
+        lastHeartbeatAt: now,
+        lastPhoneHeartbeatAt: now,
+        phoneHeartbeatGaps: pairing.phoneHeartbeatGaps.concat(
+            isPhoneAbsent(pairing, now) ? gap : [],
+        ),
+    };
+};
+
 /** Returns `pairing` with the heartbeat applied. */
 export const recordPhoneHeartbeat = async <Row extends PairingRow>(
     { pairings }: Repositories,
@@ -76,20 +116,41 @@ export const recordPhoneHeartbeat = async <Row extends PairingRow>(
 ): Promise<Row> => {
     const isDue = getElapsedMs(pairing.lastPhoneHeartbeatAt, now) >= HEARTBEAT_WRITE_INTERVAL_MS;
     if (!isDue || getEndedAt(pairing, now)) return pairing;
-    await pairings.setPhoneHeartbeat(pairing.id, now);
-    return { ...pairing, lastHeartbeatAt: now, lastPhoneHeartbeatAt: now };
+    const heartbeat = createPhoneHeartbeat(pairing, now);
+    await pairings.setPhoneHeartbeat(pairing.id, heartbeat);
+    return { ...pairing, ...heartbeat };
 };
 
-export const recordKioskHeartbeat = async (
+const extendPairing = async (
     { pairings }: Repositories,
     pairing: PairingRow,
     now: Date,
 ): Promise<void> => {
-    if (
-        !getEndedAt(pairing, now) &&
-        getElapsedMs(pairing.lastHeartbeatAt, now) >= HEARTBEAT_WRITE_INTERVAL_MS &&
-        getElapsedMs(pairing.lastPhoneHeartbeatAt, now) <= KIOSK_HEARTBEAT_WINDOW_MS
-    ) {
+    const isDue = getElapsedMs(pairing.lastHeartbeatAt, now) >= HEARTBEAT_WRITE_INTERVAL_MS;
+    if (isDue && !getEndedAt(pairing, now)) {
         await pairings.updateUnendedPairing(pairing.id, { lastHeartbeatAt: now });
+    }
+};
+
+/** Someone is on the platform, who may or may not be the pairing's user. */
+export const recordKioskHeartbeat = async (
+    repositories: Repositories,
+    pairing: PairingRow,
+    now: Date,
+): Promise<void> => {
+    if (getElapsedMs(pairing.lastPhoneHeartbeatAt, now) <= KIOSK_HEARTBEAT_WINDOW_MS) {
+        await extendPairing(repositories, pairing, now);
+    }
+};
+
+/** A confirmed set shows that the user is present and that the kiosk is online. */
+export const recordConfirmedUpload = async (
+    repositories: Repositories,
+    pairing: PairingRow,
+    now: Date,
+): Promise<void> => {
+    await extendPairing(repositories, pairing, now);
+    if (isReadOverdue(pairing, now)) {
+        await repositories.pairings.updateUnendedPairing(pairing.id, { unreadSince: now });
     }
 };

@@ -3,7 +3,7 @@ import type { WorkoutPollQuery, WorkoutSnapshot } from '@solemap/core';
 import type { Dependencies } from '../../dependencies';
 import { hashText } from '../../secrets';
 import { toTrainingSessions } from '../records/mappers';
-import { getPairingState, recordPhoneHeartbeat, toPairing } from './lifecycle';
+import { recordPhoneHeartbeat, toPairing } from './lifecycle';
 import type { LatestPairingRecord } from './repository';
 
 interface PollService {
@@ -16,10 +16,9 @@ interface PollService {
 /** Covers every value of a snapshot that can change, without reading a session. */
 const createCursor = (record: LatestPairingRecord | undefined, now: Date): string => {
     if (!record) return hashText('');
-    const { id, mode, exercise, loadKg, workoutRevision } = record;
-    return hashText(
-        [id, getPairingState(record, now), mode, exercise, loadKg, workoutRevision].join(),
-    );
+    const { workoutRevision, unconfirmedSetCount } = record;
+    const pairing = { ...toPairing(record, now), lastHeartbeatAt: null };
+    return hashText(JSON.stringify([pairing, workoutRevision, unconfirmedSetCount]));
 };
 
 export const createPollService = ({
@@ -44,7 +43,7 @@ export const createPollService = ({
             cursor,
             pairing: toPairing(record, now),
             sessions: toTrainingSessions(sessions, now),
-            unconfirmedSetCount: 0,
+            unconfirmedSetCount: record.unconfirmedSetCount,
         };
     };
 

@@ -1,4 +1,4 @@
-import { and, desc, eq, getTableColumns, gt, isNull, or, type SQL, sql } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, isNull, or, type SQL, sql } from 'drizzle-orm';
 
 import { createBatchLookup } from '../../db/batch-lookup';
 import { selectTagNames } from '../../db/columns';
@@ -6,8 +6,11 @@ import { type Database, getFirstRow, prepareLazily } from '../../db/database';
 import {
     type KioskRow,
     kiosks,
+    type PairingChangeRow,
+    pairingChanges,
     type PairingRow,
     pairings,
+    unconfirmedSets,
     type UserRow,
     users,
     type WorkoutRow,
@@ -16,7 +19,14 @@ import {
 
 export type PairingOwner = { userId: string } | { kioskId: string };
 export type PairingRecord = PairingRow & { kioskName: string; tags: string[] };
-export type LatestPairingRecord = PairingRecord & { workoutRevision: number };
+export type LatestPairingRecord = PairingRecord & {
+    workoutRevision: number;
+    unconfirmedSetCount: number;
+};
+export type PhoneHeartbeat = Pick<
+    PairingRow,
+    'lastHeartbeatAt' | 'lastPhoneHeartbeatAt' | 'phoneHeartbeatGaps'
+>;
 type KioskPairingRecord = PairingRow & Pick<UserRow, 'displayName' | 'unit'>;
 
 /** An "unended" pairing has no stored `endedAt`. It may have expired all the same. */
@@ -24,9 +34,13 @@ export interface PairingRepository {
     insertWorkout(workout: WorkoutRow): Promise<void>;
     incrementWorkoutRevision(workoutId: string): Promise<void>;
     insertPairing(pairing: Omit<PairingRow, 'sequence'>): Promise<void>;
+    updatePairing(pairingId: string, changes: Partial<PairingRow>): Promise<void>;
     updateUnendedPairing(pairingId: string, changes: Partial<PairingRow>): Promise<void>;
-    /** Sets both heartbeat instants, unless the pairing has a stored `endedAt`. */
-    setPhoneHeartbeat(pairingId: string, now: Date): Promise<void>;
+    /** Has no effect on a pairing with a stored `endedAt`. */
+    setPhoneHeartbeat(pairingId: string, heartbeat: PhoneHeartbeat): Promise<void>;
+    insertChange(change: Omit<PairingChangeRow, 'sequence'>): Promise<void>;
+    /** Clears `unreadSince`, and sets `readAt` on the pairing's unread changes. */
+    markPairingRead(pairingId: string, readAt: Date): Promise<void>;
     lockPairing(owner: PairingOwner, pairingId: string): Promise<PairingRecord | undefined>;
     /** Locks in creation order, so that two users who swap kiosks cannot deadlock. */
     lockUnendedPairings(...owners: PairingOwner[]): Promise<PairingRow[]>;
@@ -37,8 +51,7 @@ export interface PairingRepository {
         pairingId: string,
     ): Promise<(Pick<KioskRow, 'lastSeenAt'> & Pick<PairingRow, 'unreadSince'>) | undefined>;
     findKioskPairing(kioskId: string, pairingId: string): Promise<PairingRow | undefined>;
-    findUnendedKioskPairing(kioskId: string): Promise<KioskPairingRecord | undefined>;
-    findNextKioskPairing(pairing: PairingRow): Promise<PairingRow | undefined>;
+    findLatestKioskPairing(kioskId: string): Promise<KioskPairingRecord | undefined>;
 }
 
 const pairingColumns = getTableColumns(pairings);
@@ -52,6 +65,13 @@ const isUnended = isNull(pairings.endedAt);
 
 const isOwnedBy = (owner: PairingOwner): SQL =>
     'userId' in owner ? eq(pairings.userId, owner.userId) : eq(pairings.kioskId, owner.kioskId);
+
+/** A literal limit lets PostgreSQL reuse one plan; Drizzle's is a parameter. */
+const isLatestPairing = (filter: SQL): SQL =>
+    sql`${pairings.id} = (
+        select ${pairings.id} from ${pairings} where ${filter}
+        order by ${desc(pairings.sequence)} limit 1
+    )`;
 
 export const createPairingRepository = (db: Database): PairingRepository => {
     const getKioskPairingStatement = prepareLazily(() =>
@@ -80,10 +100,15 @@ export const createPairingRepository = (db: Database): PairingRepository => {
             .prepare('find_paired_kiosk'),
     );
     const getHeartbeatStatement = prepareLazily(() => {
-        const now = sql`${sql.placeholder('now')}`;
+        const bindField = (field: keyof PhoneHeartbeat): SQL =>
+            sql`${sql.param(sql.placeholder(field), pairings[field])}`;
         return db
             .update(pairings)
-            .set({ lastHeartbeatAt: now, lastPhoneHeartbeatAt: now })
+            .set({
+                lastHeartbeatAt: bindField('lastHeartbeatAt'),
+                lastPhoneHeartbeatAt: bindField('lastPhoneHeartbeatAt'),
+                phoneHeartbeatGaps: bindField('phoneHeartbeatGaps'),
+            })
             .where(and(eq(pairings.id, sql.placeholder('pairingId')), isUnended))
             .prepare('set_phone_heartbeat');
     });
@@ -101,14 +126,35 @@ export const createPairingRepository = (db: Database): PairingRepository => {
         insertPairing: async (pairing) => {
             await db.insert(pairings).values(pairing);
         },
+        updatePairing: async (pairingId, changes) => {
+            await db.update(pairings).set(changes).where(eq(pairings.id, pairingId));
+        },
         updateUnendedPairing: async (pairingId, changes) => {
             await db
                 .update(pairings)
                 .set(changes)
                 .where(and(eq(pairings.id, pairingId), isUnended));
         },
-        setPhoneHeartbeat: async (pairingId, now) => {
-            await getHeartbeatStatement().execute({ pairingId, now });
+        setPhoneHeartbeat: async (pairingId, heartbeat) => {
+            await getHeartbeatStatement().execute({ pairingId, ...heartbeat });
+        },
+        insertChange: async (change) => {
+            await db.insert(pairingChanges).values(change);
+        },
+        markPairingRead: async (pairingId, readAt) => {
+            const isUnread = and(
+                eq(pairingChanges.pairingId, pairingId),
+                isNull(pairingChanges.readAt),
+            );
+            await db
+                .with(
+                    db
+                        .$with('read_changes')
+                        .as(db.update(pairingChanges).set({ readAt }).where(isUnread)),
+                )
+                .update(pairings)
+                .set({ unreadSince: null })
+                .where(eq(pairings.id, pairingId));
         },
         lockPairing: (owner, pairingId) =>
             db
@@ -130,18 +176,17 @@ export const createPairingRepository = (db: Database): PairingRepository => {
             keyType: 'uuid',
             selectRow: (userId) =>
                 db
-                    .select({ ...recordColumns, workoutRevision: workouts.revision })
+                    .select({
+                        ...recordColumns,
+                        workoutRevision: workouts.revision,
+                        unconfirmedSetCount: db
+                            .$count(unconfirmedSets, eq(unconfirmedSets.userId, pairings.userId))
+                            .as('unconfirmed_set_count'),
+                    })
                     .from(pairings)
                     .innerJoin(kiosks, isPairingKiosk)
                     .innerJoin(workouts, eq(workouts.id, pairings.workoutId))
-                    // A literal limit lets PostgreSQL reuse one plan; Drizzle's is a parameter.
-                    .where(
-                        sql`${pairings.id} = (
-                            select ${pairings.id} from ${pairings}
-                            where ${pairings.userId} = ${userId}
-                            order by ${desc(pairings.sequence)} limit 1
-                        )`,
-                    )
+                    .where(isLatestPairing(eq(pairings.userId, userId)))
                     .limit(1),
         }),
         findPairingByRequest: (userId, requestId) =>
@@ -155,24 +200,16 @@ export const createPairingRepository = (db: Database): PairingRepository => {
             getPairedKioskStatement().execute({ userId, pairingId }).then(getFirstRow),
         findKioskPairing: (kioskId, pairingId) =>
             getKioskPairingStatement().execute({ kioskId, pairingId }).then(getFirstRow),
-        findUnendedKioskPairing: createBatchLookup(db, {
-            name: 'find_unended_kiosk_pairings',
+        findLatestKioskPairing: createBatchLookup(db, {
+            name: 'find_latest_kiosk_pairings',
             keyType: 'uuid',
             selectRow: (kioskId) =>
                 db
                     .select({ ...pairingColumns, displayName: users.displayName, unit: users.unit })
                     .from(pairings)
                     .innerJoin(users, eq(users.id, pairings.userId))
-                    .where(and(eq(pairings.kioskId, kioskId), isUnended))
+                    .where(isLatestPairing(eq(pairings.kioskId, kioskId)))
                     .limit(1),
         }),
-        findNextKioskPairing: ({ kioskId, sequence }) =>
-            db
-                .select()
-                .from(pairings)
-                .where(and(isOwnedBy({ kioskId }), gt(pairings.sequence, sequence)))
-                .orderBy(pairings.sequence)
-                .limit(1)
-                .then(getFirstRow),
     };
 };

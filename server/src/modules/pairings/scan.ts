@@ -2,12 +2,14 @@ import { randomUUID } from 'node:crypto';
 
 import { type CreatePairingRequest, normalizeNonce, type Pairing } from '@solemap/core';
 
-import type { KioskRow } from '../../db/schema';
+import type { KioskRow, PairingRow, PairingSetup } from '../../db/schema';
 import type { Repositories, Transaction } from '../../dependencies';
 import { hashText } from '../../secrets';
 import { type Clock, getElapsedMs, MINUTE_MS } from '../../time';
 import { lockPrincipal, type Principal } from '../accounts/token-service';
-import { endPairing, resolveExercise, toPairing } from './lifecycle';
+import { endPairing, toPairing } from './lifecycle';
+import type { PairingRecord } from './repository';
+import { applySetupRequest, EMPTY_SETUP } from './setup';
 
 const MAX_WORKOUT_GAP_MS = 30 * MINUTE_MS;
 
@@ -29,25 +31,31 @@ const consumeNonce = async (
     return kiosk?.keyHash ? kiosk : null;
 };
 
-/** Returns the id of the workout that a new pairing continues or starts. */
-const findOrCreateWorkout = async (
+/** Returns the user's latest pairing, if it closed recently and not by the user's choice. */
+const findInterruptedPairing = async (
     { pairings }: Repositories,
     userId: string,
-    kioskId: string,
     now: Date,
-): Promise<string> => {
-    const previous = await pairings.findLatestPairing(userId);
-    if (
-        previous?.endedAt &&
-        previous.kioskId === kioskId &&
-        previous.endReason !== 'user' &&
-        getElapsedMs(previous.endedAt, now) < MAX_WORKOUT_GAP_MS
-    ) {
-        return previous.workoutId;
-    }
+): Promise<PairingRecord | undefined> => {
+    const latest = await pairings.findLatestPairing(userId);
+    const isInterrupted =
+        latest?.endedAt &&
+        latest.endReason !== 'user' &&
+        getElapsedMs(latest.endedAt, now) < MAX_WORKOUT_GAP_MS;
+    return isInterrupted ? latest : undefined;
+};
+
+const createWorkout = async ({ pairings }: Repositories, userId: string): Promise<string> => {
     const id = randomUUID();
     await pairings.insertWorkout({ id, userId, revision: 0 });
     return id;
+};
+
+/** Tags outlast any interruption. A rescan of the paired kiosk keeps the whole setup. */
+const getInheritedSetup = (previous: PairingRow | undefined, kioskId: string): PairingSetup => {
+    if (!previous) return EMPTY_SETUP;
+    const isRescan = previous.kioskId === kioskId && previous.endReason === 'replaced';
+    return isRescan ? previous : { ...EMPTY_SETUP, tagIds: previous.tagIds };
 };
 
 /**
@@ -58,7 +66,7 @@ export const applyScan = async (
     transaction: Transaction,
     clock: Clock,
     principal: Principal,
-    { nonce, mode, loadKg, utcOffsetMinutes, requestId }: CreatePairingRequest,
+    { nonce, requestId, ...setupRequest }: CreatePairingRequest,
 ): Promise<ScanResult | null> => {
     const { userId, familyId } = principal;
     await lockPrincipal(transaction, principal);
@@ -85,30 +93,31 @@ export const applyScan = async (
         await endPairing(transaction, conflict, endReason, now);
     }
 
+    const previous = await findInterruptedPairing(transaction, userId, now);
     const row = {
         id: randomUUID(),
         userId,
         kioskId: kiosk.id,
-        workoutId: await findOrCreateWorkout(transaction, userId, kiosk.id, now),
+        workoutId:
+            previous?.kioskId === kiosk.id
+                ? previous.workoutId
+                : await createWorkout(transaction, userId),
         familyId,
         requestId: requestId ?? null,
-        mode: mode ?? null,
-        exercise: mode ? resolveExercise(mode) : null,
-        loadKg: loadKg ?? 0,
-        isWarmup: false,
-        tagIds: [],
-        utcOffsetMinutes: utcOffsetMinutes ?? null,
+        ...applySetupRequest(getInheritedSetup(previous, kiosk.id), setupRequest),
         bodyWeightKg: (await transaction.users.findUser(userId))?.bodyWeightKg ?? null,
         startedAt: now,
         lastHeartbeatAt: now,
         lastPhoneHeartbeatAt: now,
+        phoneHeartbeatGaps: [],
         unreadSince: now,
         endedAt: null,
         endReason: null,
+        endReadAt: null,
     };
     await transaction.pairings.insertPairing(row);
     return {
-        pairing: toPairing({ ...row, kioskName: kiosk.name, tags: [] }, now),
+        pairing: toPairing({ ...row, kioskName: kiosk.name, tags: previous?.tags ?? [] }, now),
         affectedUserIds: new Set([userId, ...conflicts.map((conflict) => conflict.userId)]),
     };
 };

@@ -84,13 +84,23 @@ describe.each(STORAGE_KINDS)('pairings on %s storage', (kind) => {
         expect(await fetchConnection()).toEqual({ isOnline: false, hasReadPairing: false });
     });
 
+    it('reports the kiosk as online once a set arrives', async () => {
+        const { user, kiosk, clock } = await startServer();
+        const { id } = await user.scanKiosk(kiosk);
+        clock.advanceTime(MINUTE_MS);
+
+        await kiosk.storeSet(id);
+
+        expect((await user.get(`/pairings/${id}/kiosk`)).body.isOnline).toBe(true);
+    });
+
     it('sends the kiosk a change that is committed while it marks the pairing as read', async () => {
         const { user, kiosk, storage } = await startServer();
         const { id } = await user.scanKiosk(kiosk);
         const { pairings } = storage.repositories;
-        const { findUnendedKioskPairing } = pairings;
-        vi.spyOn(pairings, 'findUnendedKioskPairing').mockImplementationOnce(async (kioskId) => {
-            const staleRecord = await findUnendedKioskPairing(kioskId);
+        const { findLatestKioskPairing } = pairings;
+        vi.spyOn(pairings, 'findLatestKioskPairing').mockImplementationOnce(async (kioskId) => {
+            const staleRecord = await findLatestKioskPairing(kioskId);
             await user.patch(`/pairings/${id}`, { loadKg: 70 });
             return staleRecord;
         });
@@ -126,7 +136,7 @@ describe.each(STORAGE_KINDS)('pairings on %s storage', (kind) => {
         expect((await kiosk.get('/kiosk/pairing')).body.pairing).toBeNull();
         clock.advanceTime(MINUTE_MS);
         await user.pollWorkout();
-        await kiosk.storeSet(id);
+        await kiosk.storeSet(id, { recordedAt: getInstant() });
         expect(await getOutcome(user.patch(`/pairings/${id}`, {}))).toBe('409 pairing_ended');
         expect(await getOutcome(kiosk.post(`/kiosk/pairings/${id}/heartbeat`))).toBe(
             '409 pairing_ended',

@@ -8,22 +8,22 @@ import type {
 
 import { ApiError, requireFound } from '../../api-error';
 import type { Dependencies } from '../../dependencies';
-import { getElapsedMs, SECOND_MS } from '../../time';
+import { clampInstant } from '../../time';
 import type { Principal } from '../accounts/token-service';
 import { isKioskOnline } from '../kiosks/service';
+import { findOrCreateTags } from '../tags/service';
 import {
+    createPhoneHeartbeat,
     endPairing,
     getEndedAt,
     getPairingState,
+    isReadOverdue,
     recordKioskHeartbeat,
-    resolveExercise,
     toPairing,
 } from './lifecycle';
 import type { PairingOwner } from './repository';
 import { applyScan } from './scan';
-
-/** An online kiosk reads a change well within this time. */
-const KIOSK_READ_TIMEOUT_MS = 5 * SECOND_MS;
+import { applySetupRequest, storeSetup } from './setup';
 
 interface PairingService {
     createPairing(principal: Principal, request: CreatePairingRequest): Promise<Pairing>;
@@ -34,7 +34,8 @@ interface PairingService {
     ): Promise<Pairing>;
     getOpenPairing(userId: string): Promise<Pairing | null>;
     getKioskConnection(userId: string, pairingId: string): Promise<KioskConnection>;
-    closePairing(owner: PairingOwner, pairingId: string): Promise<void>;
+    /** `reportedEnd` backdates the end to when it was requested at an offline kiosk. */
+    closePairing(owner: PairingOwner, pairingId: string, reportedEnd?: Date): Promise<void>;
     getKioskStatus(kioskId: string): Promise<KioskStatus>;
     receiveKioskHeartbeat(kioskId: string, pairingId: string): Promise<void>;
 }
@@ -56,23 +57,22 @@ export const createPairingService = ({
     },
 
     updatePairing: async (userId, pairingId, request) => {
-        const pairing = await runInTransaction(async ({ pairings }) => {
-            const record = requireFound(await pairings.lockPairing({ userId }, pairingId));
+        const pairing = await runInTransaction(async (transaction) => {
+            const tags =
+                request.tags && (await findOrCreateTags(transaction, userId, request.tags));
+            const record = requireFound(
+                await transaction.pairings.lockPairing({ userId }, pairingId),
+            );
             const now = clock.now();
             if (getEndedAt(record, now)) throw new ApiError('pairing_ended');
 
-            const mode = request.mode ?? record.mode;
-            const previousChoice = record.mode === 'pt' ? record.exercise : null;
-            const changes = {
-                mode,
-                exercise: mode && resolveExercise(mode, request.exercise ?? previousChoice),
-                loadKg: request.loadKg ?? record.loadKg,
-                lastHeartbeatAt: now,
-                lastPhoneHeartbeatAt: now,
-                unreadSince: record.unreadSince ?? now,
-            };
-            await pairings.updateUnendedPairing(pairingId, changes);
-            return toPairing({ ...record, ...changes }, now);
+            const tagIds = tags?.map(({ id }) => id) ?? record.tagIds;
+            const setup = { ...applySetupRequest(record, request), tagIds };
+            const heartbeat = createPhoneHeartbeat(record, now);
+            await storeSetup(transaction, record, setup, now);
+            await transaction.pairings.setPhoneHeartbeat(pairingId, heartbeat);
+            const tagNames = tags?.map(({ name }) => name) ?? record.tags;
+            return toPairing({ ...record, ...setup, ...heartbeat, tags: tagNames }, now);
         });
         changeNotifier.publishChange(userId);
         return pairing;
@@ -85,36 +85,49 @@ export const createPairingService = ({
     },
 
     getKioskConnection: async (userId, pairingId) => {
-        const { lastSeenAt, unreadSince } = requireFound(
-            await repositories.pairings.findPairedKiosk(userId, pairingId),
-        );
+        const row = requireFound(await repositories.pairings.findPairedKiosk(userId, pairingId));
         const now = clock.now();
-        const isSeen = isKioskOnline({ lastSeenAt }, now);
-        const isReadOverdue =
-            !!unreadSince && getElapsedMs(unreadSince, now) >= KIOSK_READ_TIMEOUT_MS;
-        return { isOnline: isSeen && !isReadOverdue, hasReadPairing: !unreadSince };
+        return {
+            isOnline: isKioskOnline(row, now) && !isReadOverdue(row, now),
+            hasReadPairing: !row.unreadSince,
+        };
     },
 
-    closePairing: async (owner, pairingId) => {
+    closePairing: async (owner, pairingId, reportedEnd) => {
         const userId = await runInTransaction(async (transaction) => {
             const record = requireFound(await transaction.pairings.lockPairing(owner, pairingId));
             const endReason = 'userId' in owner ? 'user' : 'kiosk';
-            await endPairing(transaction, record, endReason, clock.now());
+            const now = clock.now();
+            if (reportedEnd && reportedEnd < (getEndedAt(record, now) ?? now)) {
+                const endedAt = clampInstant(reportedEnd, record.startedAt, now);
+                await transaction.pairings.updatePairing(pairingId, {
+                    endedAt,
+                    endReason,
+                    endReadAt: endedAt,
+                });
+            } else {
+                await endPairing(transaction, record, endReason, now);
+            }
             return record.userId;
         });
         changeNotifier.publishChange(userId);
     },
 
     getKioskStatus: async (kioskId) => {
-        let record = await repositories.pairings.findUnendedKioskPairing(kioskId);
-        if (record?.unreadSince) {
-            await repositories.pairings.updateUnendedPairing(record.id, { unreadSince: null });
+        const { pairings } = repositories;
+        let record = await pairings.findLatestKioskPairing(kioskId);
+        if (record?.unreadSince && !getEndedAt(record, clock.now())) {
+            await pairings.markPairingRead(record.id, clock.now());
             // The write also marks a change since the first read, so the response must include it.
-            record = await repositories.pairings.findUnendedKioskPairing(kioskId);
+            record = await pairings.findLatestKioskPairing(kioskId);
         }
         const now = clock.now();
         const serverTime = now.toISOString();
-        if (!record || getEndedAt(record, now)) return { serverTime, pairing: null };
+        if (!record) return { serverTime, pairing: null };
+        if (getEndedAt(record, now)) {
+            if (!record.endReadAt) await pairings.updatePairing(record.id, { endReadAt: now });
+            return { serverTime, pairing: null };
+        }
 
         const { id, mode, exercise, loadKg, unit } = record;
         const state = getPairingState(record, now);

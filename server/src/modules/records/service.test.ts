@@ -164,4 +164,20 @@ describe.each(STORAGE_KINDS)('records on %s storage', (kind) => {
         }
         expect(await getOutcome(patchNote('a', receipts[1].sessionId))).toBe('409 not_pt_mode');
     });
+
+    it('refuses a coach note whose base is outdated, and accepts a repeat', async () => {
+        const { user, kiosk } = await startServer();
+        const { sessionId } = await kiosk.storeSet(
+            (await user.scanKiosk(kiosk, { mode: 'pt' })).id,
+        );
+        const patchNote = (baseCoachNote, coachNote) =>
+            getOutcome(user.patch(`/sessions/${sessionId}`, { baseCoachNote, coachNote }));
+
+        expect(await patchNote('', 'Knees out')).toBe('200');
+        expect(await patchNote(null, 'Knees out')).toBe('200');
+        const outcomes = await Promise.all(
+            ['Slower', 'Deeper'].map((note) => patchNote('Knees out', note)),
+        );
+        expect(outcomes.sort()).toEqual(['200', '409 coach_note_changed']);
+    });
 });

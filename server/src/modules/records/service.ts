@@ -3,12 +3,15 @@ import type {
     SetListQuery,
     SetSummary,
     TrainingSession,
+    UpdateSessionRequest,
     UpdateSetRequest,
 } from '@solemap/core';
 
 import { ApiError, requireFound } from '../../api-error';
 import type { Dependencies, Repositories } from '../../dependencies';
+import { findOrCreateTags } from '../tags/service';
 import { toSetSummary, toTrainingSession, toTrainingSessions } from './mappers';
+import { deriveRepColumns } from './rep-corrections';
 
 interface RecordService {
     listSessions(userId: string, range: SessionRangeQuery): Promise<TrainingSession[]>;
@@ -16,7 +19,7 @@ interface RecordService {
     setCoachNote(
         userId: string,
         sessionId: string,
-        coachNote: string | null,
+        request: UpdateSessionRequest,
     ): Promise<TrainingSession>;
     deleteSession(userId: string, sessionId: string): Promise<void>;
     listSessionSets(userId: string, sessionId: string): Promise<SetSummary[]>;
@@ -26,6 +29,8 @@ interface RecordService {
     updateSet(userId: string, setId: string, changes: UpdateSetRequest): Promise<SetSummary>;
     deleteSet(userId: string, setId: string): Promise<void>;
 }
+
+const normalizeCoachNote = (note: string | null): string | null => (note?.trim() ? note : null);
 
 export const createRecordService = ({
     repositories,
@@ -66,12 +71,25 @@ export const createRecordService = ({
                 clock.now(),
             ),
 
-        setCoachNote: async (userId, sessionId, coachNote) => {
+        setCoachNote: async (userId, sessionId, { coachNote, baseCoachNote }) => {
             const record = requireFound(await repositories.sessions.findSession(userId, sessionId));
             if (record.mode !== 'pt') throw new ApiError('not_pt_mode');
-            await changeWorkout(record, ({ sessions }) =>
-                sessions.setCoachNote(userId, sessionId, coachNote?.trim() ? coachNote : null),
-            );
+            const newNote = normalizeCoachNote(coachNote);
+            await changeWorkout(record, async ({ sessions }) => {
+                if (baseCoachNote !== undefined) {
+                    const storedNote = requireFound(
+                        await sessions.findSession(userId, sessionId),
+                    ).coachNote;
+                    // A repeat after a lost response finds its own note, and succeeds.
+                    if (
+                        storedNote !== normalizeCoachNote(baseCoachNote) &&
+                        storedNote !== newNote
+                    ) {
+                        throw new ApiError('coach_note_changed');
+                    }
+                }
+                await sessions.setCoachNote(userId, sessionId, newNote);
+            });
             return getSession(userId, sessionId);
         },
 
@@ -95,11 +113,21 @@ export const createRecordService = ({
         getCompressedFrames: async (userId, setId) =>
             requireFound(await repositories.sets.findCompressedFrames(userId, setId)),
 
-        updateSet: async (userId, setId, changes) => {
-            if (Object.keys(changes).length > 0) {
-                const record = requireFound(await repositories.sets.findSet(userId, setId));
-                await changeWorkout(record, ({ sets }) => sets.updateSet(userId, setId, changes));
-            }
+        updateSet: async (userId, setId, { tags: tagNames, ...changes }) => {
+            const { workoutId } = requireFound(await repositories.sets.findSet(userId, setId));
+            await runInTransaction(async (transaction) => {
+                const { pairings, sets } = transaction;
+                const tags = tagNames && (await findOrCreateTags(transaction, userId, tagNames));
+                await pairings.incrementWorkoutRevision(workoutId);
+                // Read under the workout's lock, so that `reps` includes a concurrent correction.
+                const set = requireFound(await sets.findSet(userId, setId));
+                await sets.updateSet(userId, setId, {
+                    ...changes,
+                    ...(await deriveRepColumns(sets, set, changes)),
+                    tagIds: tags?.map(({ id }) => id) ?? set.tagIds,
+                });
+            });
+            changeNotifier.publishChange(userId);
             return getSet(userId, setId);
         },
 

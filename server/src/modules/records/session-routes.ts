@@ -61,11 +61,13 @@ export const sessionRoutes: RoutePlugin = async (app, { services: { records } })
                 summary: 'Set or clear the coach note',
                 params: idParamsSchema,
                 body: updateSessionRequestSchema,
-                response: { 200: trainingSessionSchema, 409: describeError('not_pt_mode') },
+                response: {
+                    200: trainingSessionSchema,
+                    409: describeError('not_pt_mode', 'coach_note_changed'),
+                },
             },
         },
-        ({ principal, params, body }) =>
-            records.setCoachNote(principal.userId, params.id, body.coachNote),
+        ({ principal, params, body }) => records.setCoachNote(principal.userId, params.id, body),
     );
 
     app.delete(

@@ -84,7 +84,7 @@ export const setRoutes: RoutePlugin = async (app, { services: { records } }) => 
         '/sets/:id',
         {
             schema: {
-                summary: 'Change the load, exercise or warm-up mark of a set',
+                summary: 'Correct the load, exercise, reps, marks or tags of a set',
                 params: idParamsSchema,
                 body: updateSetRequestSchema,
                 response: { 200: setSummarySchema },

@@ -19,6 +19,9 @@ describe('parseUpload', () => {
         ['mode', 'bench', 'Must be one of squat, deadlift, pt'],
         ['loadKg', '60', 'Must be number'],
         ['loadKg', 500.1, 'Must be <= 500'],
+        ['systemMassKg', 1001, 'Must be <= 1000'],
+        ['zoneSource', 'guessed', 'Must be one of measured, estimated'],
+        ['repBoundaries.1.displacementM', -0.1, 'Must be >= 0'],
         ['reps', 201, 'Must be <= 200'],
         ['reps', 4, 'Must equal the length of repBoundaries'],
         ['frames.7.left.toe', null, 'Must be number'],
@@ -41,6 +44,20 @@ describe('parseUpload', () => {
         );
     });
 
+    it.each([
+        ['frames.7.left.toe', 1.00004, 1],
+        ['frames.7.right.heel', -1e-17, 0],
+        ['frames.7.cogY', -1.0000001, -1],
+        ['repBoundaries.0.displacementM', -0.00004, 0],
+        ['loadKg', 500.00001, 500],
+    ])('rounds %s = %d into its range', (path, value, expected) => {
+        expect(parseUpload(createUploadWith(path, value))).toEqual({
+            ...parseUpload(createUploadWith(path, expected)),
+            uploadId: expect.any(String),
+            pairingId: expect.any(String),
+        });
+    });
+
     it('refuses a span that starts before the first frame', () => {
         expect(() => parseUpload(createUploadWith('frames.0.t', 1))).toThrow(
             'repBoundaries.0.startT',
@@ -61,7 +78,7 @@ describe('parseUpload', () => {
 
         const upload = parseUpload(createUpload(randomUUID(), { reps: 2, repBoundaries }));
 
-        expect(upload.repBoundaries).toEqual([
+        expect(upload.measurement.repBoundaries).toEqual([
             { repIndex: 1, ...spans[0] },
             { repIndex: 2, ...spans[1] },
         ]);

@@ -4,11 +4,15 @@ import { analyzeSet, toSetOverview, type UploadReceipt } from '@solemap/core';
 
 import { ApiError, requireFound } from '../../api-error';
 import { OVERVIEW_VERSION } from '../../db/schema';
-import type { Dependencies } from '../../dependencies';
-import { recordKioskHeartbeat, resolveExercise } from '../pairings/lifecycle';
+import type { Dependencies, Repositories } from '../../dependencies';
+import { recordConfirmedUpload, recordKioskHeartbeat } from '../pairings/lifecycle';
 import { compressFrames } from '../records/compressed-frames';
+import { storeUnconfirmedSet } from '../unconfirmed-sets/service';
+import { type Assignment, type AssignmentContext, assignSet } from './assignment';
 import type { ParsedUpload } from './parse-upload';
-import { findTimingViolation, resolveRecordedAt } from './timing';
+import type { NewSet, PairingHistory } from './repository';
+import { resolveSetSetup } from './set-setup';
+import { getMeasuredLoadKg, hasSameLifterMass } from './weighed-mass';
 
 interface UploadResult {
     receipt: UploadReceipt;
@@ -16,72 +20,135 @@ interface UploadResult {
 }
 
 interface UploadService {
-    /** Resolves after the set is committed. */
+    /** Resolves after the set is committed, whether or not it is confirmed. */
     storeUpload(kioskId: string, upload: ParsedUpload): Promise<UploadResult>;
 }
 
-export const createUploadService = ({
-    repositories,
-    changeNotifier,
-    clock,
-}: Dependencies): UploadService => ({
-    storeUpload: async (kioskId, upload) => {
-        const { uploads } = repositories;
-        const { uploadId, channels, repBoundaries } = upload;
-        const ids = { kioskId, uploadId, pairingId: upload.pairingId };
-        const state = await uploads.findUploadState(ids);
-        if (state?.receipt) return { receipt: state.receipt, isRepeat: true };
+const loadTimeline = async (
+    { uploads }: Repositories,
+    kioskId: string,
+    {
+        upload: { recordedAt, isTimeEstimated },
+        stampedPairing,
+        now,
+    }: Omit<AssignmentContext, 'timeline'>,
+): Promise<PairingHistory[]> => {
+    if (!stampedPairing) {
+        const instant = recordedAt && !isTimeEstimated && recordedAt < now ? recordedAt : now;
+        return uploads.listKioskPairings(kioskId, instant, instant);
+    }
+    // The usual upload needs no query: an unended pairing is its kiosk's latest.
+    const { startedAt, endedAt } = stampedPairing;
+    return !endedAt && (!recordedAt || recordedAt >= startedAt)
+        ? [stampedPairing]
+        : uploads.listKioskPairings(kioskId, startedAt);
+};
 
-        const pairing = requireFound(state?.pairing);
-        if (!pairing.mode) {
-            throw new ApiError('pairing_ended', { message: 'The pairing was never active' });
-        }
-        const now = clock.now();
-        const recordedAt = resolveRecordedAt(pairing, upload.recordedAt, now);
-        const violation = await findTimingViolation(repositories, pairing, recordedAt, now);
-        if (violation) throw new ApiError('pairing_ended', { message: violation });
-        await recordKioskHeartbeat(repositories, pairing, now);
+const createRefusal = ({ upload, stampedPairing }: AssignmentContext): ApiError =>
+    upload.pairingId && !stampedPairing
+        ? new ApiError('not_found')
+        : new ApiError('pairing_ended', { message: 'No pairing was open at recordedAt' });
 
-        const mode = upload.mode ?? pairing.mode;
-        const analysis = analyzeSet(channels, repBoundaries, upload);
-        const lifterKg = upload.bodyMassKg ?? pairing.bodyWeightKg;
-        const receipt = await uploads.insertSet({
-            setId: randomUUID(),
-            newSessionId: randomUUID(),
+/** Returns the set as it would be stored for each pairing of the assignment. */
+const createCandidateSets = (
+    context: AssignmentContext,
+    { pairings, recordedAt }: Assignment,
+): NewSet[] => {
+    const { uploadId, measurement, channels } = context.upload;
+    const setId = randomUUID();
+    const analysis = analyzeSet(channels, measurement.repBoundaries, measurement);
+    const compressedFrames = compressFrames(channels);
+    return pairings.map((pairing) => {
+        const setup = resolveSetSetup(context, pairing, recordedAt);
+        return {
+            setId,
             uploadId,
-            kioskId,
+            pairingId: pairing.id,
+            kioskId: pairing.kioskId,
             userId: pairing.userId,
             workoutId: pairing.workoutId,
-            mode,
-            exercise: resolveExercise(mode, upload.exercise ?? pairing.exercise),
-            loadKg: upload.loadKg ?? pairing.loadKg,
-            reps: upload.reps,
-            isWarmup: pairing.isWarmup,
-            tagIds: pairing.tagIds,
-            utcOffsetMinutes: pairing.utcOffsetMinutes,
-            zoneSource: upload.zoneSource ?? 'measured',
-            hasSensorFault: upload.hasSensorFault ?? false,
-            systemMassKg: upload.systemMassKg ?? null,
-            bodyMassKg: upload.bodyMassKg ?? null,
-            measuredLoadKg:
-                upload.systemMassKg && lifterKg && !upload.hasSensorFault
-                    ? Math.max(0, upload.systemMassKg - lifterKg)
-                    : null,
+            newSessionId: randomUUID(),
+            recordedAt,
+            mode: setup.mode,
+            exercise: setup.exercise,
+            loadKg: setup.loadKg,
+            isWarmup: setup.isWarmup,
+            tagIds: setup.tagIds,
+            utcOffsetMinutes: setup.utcOffsetMinutes,
+            measuredLoadKg: getMeasuredLoadKg(
+                measurement,
+                setup.bodyWeightKg ?? pairing.bodyWeightKg,
+            ),
             isExcludedFromTrends: false,
             excludedRepIndexes: [],
             missedRepCount: 0,
-            overviewVersion: OVERVIEW_VERSION,
-            recordedAt,
-            repBoundaries,
             analysis,
             overview: toSetOverview(analysis),
-            compressedFrames: compressFrames(channels),
-        });
-        if (!receipt) {
-            const concurrentState = await uploads.findUploadState(ids);
-            return { receipt: requireFound(concurrentState?.receipt), isRepeat: true };
+            overviewVersion: OVERVIEW_VERSION,
+            compressedFrames,
+            ...measurement,
+        };
+    });
+};
+
+export const createUploadService = ({
+    repositories,
+    runInTransaction,
+    changeNotifier,
+    clock,
+}: Dependencies): UploadService => {
+    const isLifterRecognized = async (set: NewSet, pairing: PairingHistory): Promise<boolean> => {
+        const sessions = await repositories.sessions.listWorkoutSessions(set.userId, set.workoutId);
+        return hasSameLifterMass(
+            set,
+            pairing,
+            sessions.flatMap(({ sets }) => sets),
+        );
+    };
+
+    /** Returns `undefined` if a concurrent request has stored the upload. */
+    const storeSet = async (
+        context: AssignmentContext,
+        assignment: Assignment,
+    ): Promise<UploadReceipt | undefined> => {
+        const { pairings, reason } = assignment;
+        const sets = createCandidateSets(context, assignment);
+        if (
+            !reason ||
+            (reason === 'absent_phone' && (await isLifterRecognized(sets[0], pairings[0])))
+        ) {
+            await recordConfirmedUpload(repositories, pairings[0], context.now);
+            return repositories.uploads.insertSet(sets[0]);
         }
-        changeNotifier.publishChange(pairing.userId);
-        return { receipt, isRepeat: false };
-    },
-});
+        for (const pairing of pairings) {
+            await recordKioskHeartbeat(repositories, pairing, context.now);
+        }
+        const rows = sets.map((set) => ({ ...set, reason }));
+        return runInTransaction((transaction) => storeUnconfirmedSet(transaction, rows));
+    };
+
+    return {
+        storeUpload: async (kioskId, upload) => {
+            const ids = { kioskId, uploadId: upload.uploadId, pairingId: upload.pairingId };
+            const state = requireFound(await repositories.uploads.findUploadState(ids));
+            if (state.receipt) return { receipt: state.receipt, isRepeat: true };
+            if (state.pairing && state.pairing.kioskId !== kioskId) throw new ApiError('not_found');
+
+            const request = { upload, stampedPairing: state.pairing, now: clock.now() };
+            const context = {
+                ...request,
+                timeline: await loadTimeline(repositories, kioskId, request),
+            };
+            const assignment = assignSet(context);
+            if (assignment.pairings.length === 0) throw createRefusal(context);
+
+            const receipt = await storeSet(context, assignment);
+            if (!receipt) {
+                const concurrentState = await repositories.uploads.findUploadState(ids);
+                return { receipt: requireFound(concurrentState?.receipt), isRepeat: true };
+            }
+            for (const { userId } of assignment.pairings) changeNotifier.publishChange(userId);
+            return { receipt, isRepeat: false };
+        },
+    };
+};
