@@ -109,7 +109,7 @@ describe.each(STORAGE_KINDS)('the setup of a set on %s storage', (kind) => {
     });
 
     it('moves the cursor for tags and the mark, which the kiosk need not read', async () => {
-        const { user, kiosk, pairingPath } = await startPairing();
+        const { user, pairingPath } = await startPairing();
         const cursors = new Set();
         for (const changes of [{}, { tags: ['Belt'] }, { isWarmup: true }]) {
             await user.patch(pairingPath, changes);
