@@ -3,12 +3,15 @@ import { sumValues } from '@solemap/core';
 import { type ForceHistory, SAMPLE_INTERVAL_S } from './force-history';
 import { GRAVITY_MPS2 } from './gravity';
 import { getCenterIndex, type Span } from './phases';
-import { createTrajectory, getRise, type Trajectory } from './trajectory';
+import { createTrajectory, getRise, getVelocity, type Trajectory } from './trajectory';
 
 /** With uneven gains, the weight reads differently as the load moves between the sensors. */
 const WEIGHT_TOLERANCE_RATIO = 0.004;
 /** The sway in height of someone who stands still. */
 const STILL_TOLERANCE_M = 0.002;
+
+/** The height that whip leaves uncanceled, per m/s of its range of velocities. */
+const WHIP_LEAKAGE_S = 0.04;
 
 /** A known change in height. `toleranceM` is its standard deviation. */
 export interface Constraint extends Span {
@@ -17,13 +20,20 @@ export interface Constraint extends Span {
 }
 
 /** Pairs each sample in the first half of `span` with one in the second, so that whip cancels. */
-export const listStillConstraints = ({ startIndex, endIndex }: Span): Constraint[] => {
+export const listStillConstraints = (
+    trajectory: Trajectory,
+    { startIndex, endIndex }: Span,
+): Constraint[] => {
+    const velocitiesMps = Array.from({ length: endIndex - startIndex + 1 }, (_, offset) =>
+        getVelocity(trajectory, startIndex + offset),
+    );
+    const swayM = WHIP_LEAKAGE_S * (Math.max(...velocitiesMps) - Math.min(...velocitiesMps));
     const pairCount = (endIndex - startIndex + 1) >> 1;
     return Array.from({ length: pairCount }, (_, offset) => ({
         startIndex: startIndex + offset,
         endIndex: startIndex + offset + pairCount,
         riseM: 0,
-        toleranceM: STILL_TOLERANCE_M * Math.sqrt(pairCount),
+        toleranceM: (STILL_TOLERANCE_M + swayM) * Math.sqrt(pairCount),
     }));
 };
 

@@ -1,64 +1,83 @@
+import { MAX_PULL_M } from './find-pull';
 import { type Constraint, fitTrajectory, listStillConstraints } from './fit-trajectory';
-import { DEAD_STOP_IMPULSE_MPS, findContact, getFloorImpulse, MAX_PULL_M } from './find-pull';
+import { findTurnaround, isDeadStop } from './floor-contact';
 import { countSamples, SAMPLE_INTERVAL_S } from './force-history';
 import { findFirstIndex, findMinIndex } from './index-search';
 import { findPhase, findStillSpan, getCenterIndex, type Span } from './phases';
-import { type MeasuredRep, type ProvisionalRep } from './reps';
+import {
+    MAX_FALL_SPEED_MPS,
+    type MeasuredRep,
+    MIN_SUPPORT_RATIO,
+    type ProvisionalRep,
+} from './reps';
 import { createTrajectory, getHeight, getRise, getVelocity, type Trajectory } from './trajectory';
 
+/** Boundaries and drift depend on each other, and converge within this many passes. */
 const PASS_COUNT = 3;
-/** The hips are already rising while the bar bends. */
-const LIFTOFF_TOLERANCE_MPS = 0.005;
+const REST_TOLERANCE_MPS = 0.005;
 /** How much the posture differs between liftoff and touchdown. */
 const FLOOR_TOLERANCE_M = 0.02;
-/** A bar that falls faster than this was dropped, not lowered. */
-const MAX_LOWERING_SPEED_MPS = 1.2;
+/** How much the displacement differs between full pulls, and the difference of a partial one. */
+const FULL_PULL_TOLERANCE_M = 0.01;
+const PARTIAL_PULL_DIFFERENCE_M = 0.1;
+/** Far enough to pass the peak speed of a lowering, and short of the floor. */
+const LOWERING_SEARCH_RATIO = 0.8;
 const LIFTOFF_SEARCH_SAMPLES = countSamples(0.5);
 
-interface Pull extends MeasuredRep {
+export interface MeasuredPull extends MeasuredRep {
     liftoffIndex: number;
-    lockout: Span;
+    hold: Span;
+    /** At rest in the middle of `hold`. */
+    lockout: Trajectory;
 }
 
-const measurePull = (
-    trajectory: Trajectory,
-    liftoffIndex: number,
-    topIndex: number,
-    limitIndex: number,
-): Pull => {
-    const bounds = { startIndex: liftoffIndex, endIndex: limitIndex };
+/** `bounds` runs from liftoff to the last sample that may belong to this pull. */
+const describePull = (trajectory: Trajectory, topIndex: number, bounds: Span): MeasuredPull => {
+    const { history, weightN } = trajectory;
+    const liftoffIndex = bounds.startIndex;
     const { startIndex, endIndex } = findPhase(trajectory, liftoffIndex, topIndex, bounds);
-    const lockout = findStillSpan(trajectory, endIndex, limitIndex);
-    const displacementM = getRise(trajectory, liftoffIndex, getCenterIndex(lockout));
+    const hold = findStillSpan(trajectory, endIndex, bounds.endIndex);
+    const index = getCenterIndex(hold);
+    const radius = index - hold.startIndex;
+    const impulse = radius > 0 ? history.getMeanImpulse(index - radius, index + radius) : undefined;
     return {
         startIndex,
         bottomIndex: startIndex,
         endIndex,
-        displacementM,
+        displacementM: getRise(trajectory, liftoffIndex, index),
         trajectory,
         liftoffIndex,
-        lockout,
+        hold,
+        lockout: createTrajectory(history, index, weightN, impulse),
     };
 };
 
+const createRestConstraint = (index: number): Constraint => ({
+    startIndex: index - 1,
+    endIndex: index + 1,
+    riseM: 0,
+    toleranceM: 2 * SAMPLE_INTERVAL_S * REST_TOLERANCE_MPS,
+});
+
 /** The last sample at which the plates carry the whole weight, if they lose it before `limitIndex`. */
-const findRelease = ({ trajectory, endIndex }: Pull, limitIndex: number): number | null => {
+const findRelease = ({ trajectory, endIndex }: MeasuredPull, limitIndex: number): number | null => {
     const { history, weightN } = trajectory;
-    const releasedIndex = findFirstIndex(
+    const fallIndex = findFirstIndex(
         endIndex,
         limitIndex,
-        (index) => getVelocity(trajectory, index) < -DEAD_STOP_IMPULSE_MPS,
+        (index) => getVelocity(trajectory, index) < -MAX_FALL_SPEED_MPS,
     );
-    if (releasedIndex === limitIndex) return null;
+    if (fallIndex === limitIndex) return null;
     return findFirstIndex(
-        releasedIndex,
+        fallIndex,
         endIndex,
-        (index) => history.getMeanForce(index - 2, index) >= 0.985 * weightN,
+        (index) => history.getMeanForce(index - 2, index) >= MIN_SUPPORT_RATIO * weightN,
     );
 };
 
+/** Whether the forces fit a bar that was still at the top, at rest, at `releaseIndex`. */
 const isDropped = (
-    { trajectory: { history }, liftoffIndex }: Pull,
+    { trajectory: { history }, liftoffIndex }: MeasuredPull,
     releaseIndex: number,
 ): boolean => {
     const held = createTrajectory(
@@ -73,90 +92,91 @@ const isDropped = (
     );
 };
 
-/** A lowered bar ends on the floor, where it began. */
-const listFloorConstraints = (pull: Pull, limitIndex: number): Constraint[] => {
-    const endIndex = findRelease(pull, limitIndex);
-    if (endIndex === null || isDropped(pull, endIndex)) return [];
-    return [{ startIndex: pull.liftoffIndex, endIndex, riseM: 0, toleranceM: FLOOR_TOLERANCE_M }];
-};
-
-const measureFromRest = ({ top, bottomIndex }: ProvisionalRep, bounds: Span): Pull => {
-    let pull = measurePull(top, bottomIndex, top.index, bounds.endIndex);
-    for (let pass = 0; pass < PASS_COUNT; pass++) {
-        const { liftoffIndex, lockout } = pull;
-        const trajectory = fitTrajectory(top.history, pull.trajectory.weightN, [
-            {
-                startIndex: liftoffIndex,
-                endIndex: liftoffIndex + 1,
-                riseM: 0,
-                toleranceM: LIFTOFF_TOLERANCE_MPS * SAMPLE_INTERVAL_S,
-            },
-            ...listStillConstraints(lockout),
-            ...listFloorConstraints(pull, bounds.endIndex),
-        ]);
-        const slowestIndex = findMinIndex(
-            Math.max(bounds.startIndex, liftoffIndex - LIFTOFF_SEARCH_SAMPLES),
-            pull.startIndex,
-            (index) => getVelocity(trajectory, index),
-        );
-        pull = measurePull(trajectory, slowestIndex, lockout.startIndex, bounds.endIndex);
+/** The bar starts at rest, stays still at lockout and, if lowered, ends on the floor where it began. */
+const refineFromRest = (pull: MeasuredPull, bounds: Span): MeasuredPull => {
+    const { liftoffIndex, hold, lockout } = pull;
+    const constraints = [
+        createRestConstraint(liftoffIndex),
+        ...listStillConstraints(lockout, hold),
+    ];
+    const releaseIndex = findRelease(pull, bounds.endIndex);
+    if (releaseIndex !== null && !isDropped(pull, releaseIndex)) {
+        constraints.push({
+            startIndex: liftoffIndex,
+            endIndex: releaseIndex,
+            riseM: 0,
+            toleranceM: FLOOR_TOLERANCE_M,
+        });
     }
-    return pull;
-};
-
-const getLockoutRest = ({ trajectory, lockout }: Pull, weightN: number): Trajectory => {
-    const index = getCenterIndex(lockout);
-    const radius = index - lockout.startIndex;
-    const { history } = trajectory;
-    return createTrajectory(
-        history,
-        index,
-        weightN,
-        radius > 0 ? history.getMeanImpulse(index - radius, index + radius) : undefined,
+    const trajectory = fitTrajectory(lockout.history, lockout.weightN, constraints);
+    const startIndex = findMinIndex(
+        Math.max(bounds.startIndex + 1, liftoffIndex - LIFTOFF_SEARCH_SAMPLES),
+        pull.startIndex,
+        (index) => getVelocity(trajectory, index),
     );
+    return describePull(trajectory, hold.startIndex, { ...bounds, startIndex });
 };
 
-const measureTouchAndGo = (rep: ProvisionalRep, previous: Pull, limitIndex: number): Pull => {
-    const { history, weightN } = previous.trajectory;
-    const before = getLockoutRest(previous, weightN);
-    let pull = measurePull(rep.top, rep.bottomIndex, rep.top.index, limitIndex);
-    for (let pass = 0; pass < PASS_COUNT; pass++) {
-        const after = getLockoutRest(pull, weightN);
-        const firstIndex = findContact(before, after) ?? before.index;
-        const liftoffIndex = findMinIndex(firstIndex, after.index, (index) =>
-            getHeight(after, index),
-        );
-        pull = measurePull(after, liftoffIndex, after.index, limitIndex);
-    }
-    return pull;
+/** The speed at the floor is unknown, but floor and lockout are as far apart as in the last pull. */
+const refineTouchAndGo = (
+    pull: MeasuredPull,
+    previous: MeasuredPull,
+    endIndex: number,
+): MeasuredPull => {
+    const lockout = { ...pull.lockout, weightN: previous.lockout.weightN };
+    const startIndex = findTurnaround(previous.lockout, lockout, previous.displacementM);
+    const refined = describePull(lockout, lockout.index, { startIndex, endIndex });
+    const differenceM = refined.displacementM - previous.displacementM;
+    return Math.abs(differenceM) > PARTIAL_PULL_DIFFERENCE_M
+        ? refined
+        : {
+              ...refined,
+              displacementM:
+                  previous.displacementM +
+                  (differenceM * FULL_PULL_TOLERANCE_M) / PARTIAL_PULL_DIFFERENCE_M,
+          };
 };
 
-const findLoweringStart = (previous: Pull, limitIndex: number): number | null => {
-    const { trajectory, endIndex, displacementM } = previous;
+/** Returns `null` if the bar was dropped. */
+const findLoweringStart = (pull: MeasuredPull, limitIndex: number): number | null => {
+    const { trajectory, endIndex, displacementM } = pull;
+    const releaseIndex = findRelease(pull, limitIndex);
+    if (releaseIndex !== null && isDropped(pull, releaseIndex)) return null;
     const loweredIndex = findFirstIndex(
         endIndex,
         limitIndex,
-        (index) => getRise(trajectory, endIndex, index) < -0.8 * displacementM,
+        (index) => getRise(trajectory, index, endIndex) > LOWERING_SEARCH_RATIO * displacementM,
     );
-    const lowering = findPhase(trajectory, endIndex, loweredIndex);
-    return lowering.peakSpeedMps > MAX_LOWERING_SPEED_MPS ? null : lowering.startIndex;
+    return findPhase(trajectory, endIndex, loweredIndex).startIndex;
+};
+
+/** The lowering of `previous` becomes the descent of the result. */
+export const measurePull = (
+    { top, bottomIndex }: ProvisionalRep,
+    previous: MeasuredPull | undefined,
+    bounds: Span,
+): MeasuredPull => {
+    const { endIndex } = bounds;
+    let pull = describePull(top, top.index, { startIndex: bottomIndex, endIndex });
+    for (let pass = 0; pass < PASS_COUNT; pass++) {
+        pull =
+            previous && !isDeadStop(previous.lockout, top)
+                ? refineTouchAndGo(pull, previous, endIndex)
+                : refineFromRest(pull, {
+                      startIndex: previous?.endIndex ?? bounds.startIndex,
+                      endIndex,
+                  });
+    }
+    const loweringIndex = previous && findLoweringStart(previous, pull.bottomIndex);
+    return { ...pull, startIndex: loweringIndex ?? pull.startIndex };
 };
 
 /** Measures the counted pulls of a finished set, from the samples within `bounds`. */
 export const measurePulls = (counted: ProvisionalRep[], bounds: Span): MeasuredRep[] => {
-    let previous: Pull | undefined;
-    return counted.map((rep, index) => {
+    const pulls: MeasuredPull[] = [];
+    counted.forEach((rep, index) => {
         const endIndex = counted[index + 1]?.bottomIndex ?? bounds.endIndex;
-        const pull =
-            previous && getFloorImpulse(counted[index - 1].top, rep.top) < DEAD_STOP_IMPULSE_MPS
-                ? measureTouchAndGo(rep, previous, endIndex)
-                : measureFromRest(rep, {
-                      startIndex: previous?.endIndex ?? bounds.startIndex,
-                      endIndex,
-                  });
-        const startIndex =
-            (previous && findLoweringStart(previous, pull.bottomIndex)) ?? pull.startIndex;
-        previous = pull;
-        return { ...pull, startIndex };
+        pulls.push(measurePull(rep, pulls.at(-1), { ...bounds, endIndex }));
     });
+    return pulls;
 };

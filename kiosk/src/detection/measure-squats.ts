@@ -2,23 +2,30 @@ import { getMean } from '@solemap/core';
 
 import { fitTrajectory, listStillConstraints } from './fit-trajectory';
 import { findMinIndex } from './index-search';
-import { findPhase, findStillSpan, getCenterIndex, type Span } from './phases';
+import { findPhase, findStillSpan, getCenterIndex, getPauseLength, type Span } from './phases';
 import type { MeasuredRep, ProvisionalRep } from './reps';
 import { getHeight, getRise, type Trajectory } from './trajectory';
 
 /** Boundaries and drift depend on each other, and converge within this many passes. */
-const PASS_COUNT = 3;
+const PASS_COUNT = 5;
 /** How much the upright posture differs before and after a rep. */
 const UPRIGHT_TOLERANCE_M = 0.005;
 
+export interface MeasuredSquat extends MeasuredRep {
+    /** The number of samples between descent and ascent. */
+    pauseLength: number;
+}
+
 /** `tops` holds an upright moment on each side of the rep. */
-const measureSquat = (trajectory: Trajectory, tops: Span, bounds: Span): MeasuredRep => {
+const measureSquat = (trajectory: Trajectory, tops: Span, bounds: Span): MeasuredSquat => {
     const lowestIndex = findMinIndex(tops.startIndex, tops.endIndex, (index) =>
         getHeight(trajectory, index),
     );
     const ascent = findPhase(trajectory, lowestIndex, tops.endIndex, bounds);
+    const descent = findPhase(trajectory, tops.startIndex, lowestIndex, bounds);
     return {
-        startIndex: findPhase(trajectory, tops.startIndex, lowestIndex, bounds).startIndex,
+        pauseLength: getPauseLength(trajectory, descent, ascent),
+        startIndex: descent.startIndex,
         bottomIndex: ascent.startIndex,
         endIndex: ascent.endIndex,
         displacementM: getRise(trajectory, lowestIndex, tops.endIndex),
@@ -27,20 +34,24 @@ const measureSquat = (trajectory: Trajectory, tops: Span, bounds: Span): Measure
 };
 
 /** A squatter stands at the same height, at rest, before and after a rep. */
-const refineSquat = (rep: MeasuredRep, bounds: Span, weightN: number): MeasuredRep => {
-    const before = findStillSpan(rep.trajectory, rep.startIndex, bounds.startIndex);
-    const after = findStillSpan(rep.trajectory, rep.endIndex, bounds.endIndex);
+const refineSquat = (rep: MeasuredSquat, bounds: Span, weightN: number): MeasuredSquat => {
+    const phaseLength = (rep.endIndex - rep.startIndex - rep.pauseLength) / 2;
+    const before = findStillSpan(rep.trajectory, rep.startIndex, bounds.startIndex, phaseLength);
+    const after = findStillSpan(rep.trajectory, rep.endIndex, bounds.endIndex, phaseLength);
     const tops = { startIndex: getCenterIndex(before), endIndex: getCenterIndex(after) };
     const trajectory = fitTrajectory(rep.trajectory.history, weightN, [
         { ...tops, riseM: 0, toleranceM: UPRIGHT_TOLERANCE_M },
-        ...listStillConstraints(before),
-        ...listStillConstraints(after),
+        ...listStillConstraints(rep.trajectory, before),
+        ...listStillConstraints(rep.trajectory, after),
     ]);
     return measureSquat(trajectory, tops, bounds);
 };
 
 /** Measures the counted squats of a finished set, from the samples within `bounds`. */
-export const measureSquats = (counted: ProvisionalRep[], bounds: Span): MeasuredRep[] => {
+export const measureSquats = (
+    counted: readonly ProvisionalRep[],
+    bounds: Span,
+): MeasuredSquat[] => {
     let reps = counted.map(({ startIndex, top }) => {
         const tops = { startIndex, endIndex: top.index };
         return measureSquat(top, tops, tops);

@@ -1,29 +1,76 @@
 import { countSamples, type ForceHistory } from './force-history';
-import { isWeightSupported } from './reps';
+import { ENTRY_SAMPLES, LOAD_RAMP_SAMPLES, MAX_SETUP_RATIO } from './pull-load';
+import { getRelativeError, isWeightSupported, MAX_FALL_M } from './reps';
 import { FULL_WINDOW_RADIUS, type RestPoint } from './rest-points';
 import { getHeight, getVelocity } from './trajectory';
 
-const MIN_AGE_SAMPLES = countSamples(0.8);
-const MAX_AGE_SAMPLES = countSamples(2.6);
+/** The ages of the rest points that precede a usual descent, and a 4 s one. */
+const AGE_RANGES = [
+    { minAge: countSamples(0.8), maxAge: countSamples(2.6), minCount: 2 },
+    { minAge: countSamples(2.2), maxAge: countSamples(3.4), minCount: 6 },
+];
+/** Deeper than a step or the dip under a racked bar. */
+const MIN_DESCENT_M = 0.11;
 
-export const isDescending = (history: ForceHistory, restPoints: RestPoint[]): boolean => {
-    const { lastIndex } = history;
-    let voteCount = 0;
-    let descentCount = 0;
-    for (let position = restPoints.length - 1; position >= 0; position--) {
-        const { trajectory, radius } = restPoints[position];
-        const age = lastIndex - trajectory.index;
-        if (age > MAX_AGE_SAMPLES) break;
-        if (age < MIN_AGE_SAMPLES || radius < FULL_WINDOW_RADIUS) continue;
-        voteCount++;
-        const heightM = getHeight(trajectory, lastIndex);
-        if (
-            heightM < -0.11 &&
-            heightM > -0.6 &&
-            getVelocity(trajectory, lastIndex) < -0.09 &&
-            isWeightSupported(history, trajectory.weightN)
-        )
-            descentCount++;
+/** The mean speed of a 4 s descent. */
+const MIN_DESCENT_SPEED_MPS = 0.09;
+/** A rest point in a steady rise mistakes the stop for a descent, so most must agree. */
+const MIN_AGREEMENT_RATIO = 0.7;
+
+/** Three of these outlast a tug. */
+const LOAD_WINDOW_SAMPLES = countSamples(0.24);
+/** The braking of the slowest ascent changes the force by more than this, and standing by less. */
+const MIN_MOVEMENT_RATIO = 0.01;
+const MOVEMENT_SAMPLES = countSamples(0.4);
+const BASELINE_SAMPLES = countSamples(3);
+
+export const isMoving = (history: ForceHistory): boolean =>
+    getRelativeError(
+        history.getRecentForce(MOVEMENT_SAMPLES),
+        history.getRecentForce(BASELINE_SAMPLES),
+    ) > MIN_MOVEMENT_RATIO;
+
+const isDescendingFrom = ({ trajectory }: RestPoint): boolean => {
+    const { history } = trajectory;
+    const depthM = -getHeight(trajectory, history.lastIndex);
+    return (
+        depthM > MIN_DESCENT_M &&
+        depthM < MAX_FALL_M &&
+        getVelocity(trajectory, history.lastIndex) < -MIN_DESCENT_SPEED_MPS &&
+        isWeightSupported(trajectory)
+    );
+};
+
+/** If the lifter is descending, returns a rest point from before the descent. */
+export const findDescentOrigin = (
+    history: ForceHistory,
+    restPoints: RestPoint[],
+): RestPoint | null => {
+    for (const { minAge, maxAge, minCount } of AGE_RANGES) {
+        const candidates = restPoints.filter(({ trajectory, radius }) => {
+            const age = history.lastIndex - trajectory.index;
+            return radius === FULL_WINDOW_RADIUS && age >= minAge && age <= maxAge;
+        });
+        const origins = candidates.filter(isDescendingFrom);
+        if (origins.length >= Math.max(minCount, MIN_AGREEMENT_RATIO * candidates.length))
+            return origins[0];
     }
-    return descentCount >= 3 && descentCount >= 0.7 * voteCount;
+    return null;
+};
+
+/** Whether the force has just risen to a sustained level above both its earlier one and `minForceN`. */
+export const isTakingLoad = (history: ForceHistory, minForceN: number): boolean => {
+    const getForce = (age: number): number =>
+        history.getMeanForce(
+            history.lastIndex - age - LOAD_WINDOW_SAMPLES,
+            history.lastIndex - age,
+        );
+
+    if (history.lastIndex < LOAD_RAMP_SAMPLES + ENTRY_SAMPLES) return false;
+    const sustainedN = Math.min(
+        getForce(0),
+        getForce(LOAD_WINDOW_SAMPLES),
+        getForce(2 * LOAD_WINDOW_SAMPLES),
+    );
+    return sustainedN > minForceN && getForce(LOAD_RAMP_SAMPLES) < MAX_SETUP_RATIO * sustainedN;
 };

@@ -4,6 +4,8 @@ import { getRise, getVelocity, type Trajectory } from './trajectory';
 
 /** A phase starts and ends where the speed passes this fraction of its peak. */
 const BOUNDARY_SPEED_RATIO = 0.1;
+/** Over a long pause, drift alone can exceed `BOUNDARY_SPEED_RATIO`. */
+const PAUSE_SPEED_RATIO = 0.4;
 /** A sticking point can be slower than that, but lies at least this far inside the travel. */
 const CORE_MARGIN_RATIO = 0.2;
 
@@ -15,12 +17,15 @@ const MOVEMENT_ONSET_SAMPLES = countSamples(0.3);
 /** The time in which the speed decays from a phase's boundary to 0. */
 const PHASE_TAIL_SAMPLES = countSamples(0.1);
 
+const PHASE_TAIL_RATIO = 0.12;
+
 export interface Span {
     startIndex: number;
     endIndex: number;
 }
 
 export interface Phase extends Span {
+    peakIndex: number;
     peakSpeedMps: number;
 }
 
@@ -44,16 +49,29 @@ export const findPhase = (
         fromIndex,
         (index) => getProgress(index) < CORE_MARGIN_RATIO,
     );
-    const peakSpeedMps = getSpeed(
-        findMinIndex(coreStartIndex, coreEndIndex, (index) => -getSpeed(index)),
-    );
+    const peakIndex = findMinIndex(fromIndex, toIndex, (index) => -getSpeed(index));
+    const peakSpeedMps = getSpeed(peakIndex);
     const isSlow = (index: number): boolean =>
         getSpeed(index) < BOUNDARY_SPEED_RATIO * peakSpeedMps;
     return {
         startIndex: findFirstIndex(coreStartIndex, bounds.startIndex, isSlow),
         endIndex: findFirstIndex(coreEndIndex, bounds.endIndex, isSlow),
+        peakIndex,
         peakSpeedMps,
     };
+};
+
+/** The number of samples between a descent and an ascent. */
+export const getPauseLength = (trajectory: Trajectory, descent: Phase, ascent: Phase): number => {
+    const findSlowIndex = (from: Phase, to: Phase): number =>
+        findFirstIndex(
+            from.peakIndex,
+            to.peakIndex,
+            (index) =>
+                getVelocity(trajectory, index) / getVelocity(trajectory, from.peakIndex) <
+                PAUSE_SPEED_RATIO,
+        );
+    return findSlowIndex(ascent, descent) - findSlowIndex(descent, ascent);
 };
 
 /** Finds the time upright between a phase's boundary and `limitIndex`, on either side. It may be empty. */
@@ -61,10 +79,14 @@ export const findStillSpan = (
     trajectory: Trajectory,
     boundaryIndex: number,
     limitIndex: number,
+    phaseLength = 0,
 ): Span => {
     const direction = Math.sign(limitIndex - boundaryIndex);
     const gapLength = Math.abs(limitIndex - boundaryIndex);
-    const tailLength = Math.min(PHASE_TAIL_SAMPLES, gapLength >> 1);
+    const tailLength = Math.min(
+        Math.max(PHASE_TAIL_SAMPLES, Math.round(PHASE_TAIL_RATIO * phaseLength)),
+        gapLength >> 1,
+    );
     const nearIndex = boundaryIndex + direction * tailLength;
     const searchLength = Math.min(
         gapLength - 2 * tailLength,

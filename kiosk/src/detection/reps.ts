@@ -1,13 +1,27 @@
 import { countSamples, type ForceHistory } from './force-history';
+import { findMinIndex } from './index-search';
 import type { Span } from './phases';
-import { getHeight, getVelocity, type Trajectory } from './trajectory';
+import { getHeight, getRise, getVelocity, type Trajectory } from './trajectory';
 
 /** A quarter squat. Unracking, a step and a heel raise all move less than 0.1 m. */
 export const MIN_DISPLACEMENT_M = 0.15;
-/** A 4 s descent, a long pause and a grinding ascent. */
-export const MAX_REP_SAMPLES = countSamples(12);
+/** Slower than the peak of any finished ascent, and faster than drift. */
+export const MIN_PEAK_SPEED_MPS = 0.14;
 /** Averages out muscle tremor, which is near 10 Hz. */
 export const TREMOR_SAMPLES = countSamples(0.1);
+/** Two standard deviations of standing below the weight. */
+export const MIN_SUPPORT_RATIO = 0.985;
+
+/** A descent is braking before it is this deep and this fast. */
+export const MAX_FALL_M = 0.6;
+export const MAX_FALL_SPEED_MPS = 1.4;
+/** Less than an empty bar takes off the heaviest lifter. */
+const MAX_RELEASED_FORCE_RATIO = 0.93;
+/** More than the rebound of a whipping bar. */
+const MAX_REBOUND_M = 0.04;
+const MAX_REBOUND_SPEED_MPS = 0.14;
+/** After this time, drift alone can exceed that rebound. */
+const MAX_REBOUND_SAMPLES = countSamples(2);
 
 /** A rep as it is counted, before the samples after it are known. */
 export interface ProvisionalRep {
@@ -21,6 +35,7 @@ export interface ProvisionalRep {
 }
 
 export interface MeasuredRep extends Span {
+    /** The start of the ascent, so that a pause belongs to the descent. */
     bottomIndex: number;
     displacementM: number;
     trajectory: Trajectory;
@@ -29,19 +44,25 @@ export interface MeasuredRep extends Span {
 export const getRelativeError = (value: number, expected: number): number =>
     Math.abs(value / expected - 1);
 
-/** Whether the latest force is back at `weightN`, within the noise of standing. */
-export const isWeightSupported = (history: ForceHistory, weightN: number): boolean =>
-    history.getRecentForce(TREMOR_SAMPLES) >= 0.985 * weightN;
+export const isWeightSupported = ({ history, weightN }: Trajectory): boolean =>
+    history.getRecentForce(TREMOR_SAMPLES) >= MIN_SUPPORT_RATIO * weightN;
 
-/**
- * Weight that leaves the plates looks like a fall that never ends. A descent is braking before it
- * is this deep and this fast.
- */
+/** Weight that leaves the plates looks like a fall from `upright` that never ends. */
 export const isWeightReleased = (upright: Trajectory): boolean => {
     const { history, weightN } = upright;
     return (
-        history.getRecentForce(TREMOR_SAMPLES) < 0.95 * weightN &&
-        getHeight(upright, history.lastIndex) < -0.6 &&
-        getVelocity(upright, history.lastIndex) < -1.4
+        history.getRecentForce(TREMOR_SAMPLES) < MAX_RELEASED_FORCE_RATIO * weightN &&
+        getHeight(upright, history.lastIndex) < -MAX_FALL_M &&
+        getVelocity(upright, history.lastIndex) < -MAX_FALL_SPEED_MPS
     );
+};
+
+/** Nobody rises above upright, so such a rise shows that the lifter was sinking at `top`. */
+export const isRisingPastTop = (top: Trajectory): boolean => {
+    const { lastIndex } = top.history;
+    if (lastIndex - top.index > MAX_REBOUND_SAMPLES) return false;
+    if (getVelocity(top, lastIndex) < MAX_REBOUND_SPEED_MPS) return false;
+    const lowestIndex = findMinIndex(top.index, lastIndex, (index) => getHeight(top, index));
+    const isNextRep = getHeight(top, lowestIndex) < -MIN_DISPLACEMENT_M;
+    return !isNextRep && getRise(top, lowestIndex, lastIndex) > MAX_REBOUND_M;
 };

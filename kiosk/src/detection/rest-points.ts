@@ -1,4 +1,5 @@
-import { countSamples, type ForceHistory } from './force-history';
+import { countSamples, type ForceHistory, SAMPLE_INTERVAL_S } from './force-history';
+import { GRAVITY_MPS2 } from './gravity';
 import { createTrajectory, getVelocity, type Trajectory } from './trajectory';
 
 /** Two periods of bar whip or gait, which therefore cancel in its mean. */
@@ -7,8 +8,12 @@ export const FULL_WINDOW_RADIUS = countSamples(0.5);
 const WINDOWS = [
     { radius: FULL_WINDOW_RADIUS, maxSpeedMps: 0.14 },
     { radius: countSamples(0.3), maxSpeedMps: 0.06 },
-    { radius: countSamples(0.12), maxSpeedMps: 0.01 },
+    { radius: countSamples(0.12), maxSpeedMps: 0.025 },
 ];
+/** Uneven gains read a weight up to 0.5% differently in a rep, and noise adds to that. */
+const GAIN_TOLERANCE = 0.01;
+/** The fraction of a window's sway that remains in its mean force. */
+const SWAY_LEAKAGE = 0.4;
 
 /**
  * The center of a window of steady force, where a rep may begin. Motion at a constant velocity
@@ -19,7 +24,17 @@ export interface RestPoint {
     radius: number;
     /** The peak speed within the window. */
     speedMps: number;
+    /** How far the mean force of a rep from here may lie from this weight, as a fraction. */
+    weightTolerance: number;
 }
+
+/** The next rep may begin at the top of the last one, with no steady force between them. */
+export const createTopRestPoint = (top: Trajectory): RestPoint => ({
+    trajectory: top,
+    radius: 0,
+    speedMps: 0,
+    weightTolerance: 2 * GAIN_TOLERANCE,
+});
 
 /** Returns the longest steady window that ends at the last sample and follows `firstIndex`. */
 export const findRestPoint = (history: ForceHistory, firstIndex: number): RestPoint | null => {
@@ -36,7 +51,14 @@ export const findRestPoint = (history: ForceHistory, firstIndex: number): RestPo
         for (let atIndex = index - radius; atIndex <= lastIndex; atIndex += 2) {
             speedMps = Math.max(speedMps, Math.abs(getVelocity(trajectory, atIndex)));
         }
-        if (speedMps <= maxSpeedMps) return { trajectory, radius, speedMps };
+        if (speedMps > maxSpeedMps) continue;
+        const swayRatio = speedMps / (GRAVITY_MPS2 * radius * SAMPLE_INTERVAL_S);
+        return {
+            trajectory,
+            radius,
+            speedMps,
+            weightTolerance: GAIN_TOLERANCE + SWAY_LEAKAGE * swayRatio,
+        };
     }
     return null;
 };

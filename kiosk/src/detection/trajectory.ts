@@ -40,3 +40,10 @@ export const getHeight = (trajectory: Trajectory, atIndex: number): number => {
 
 export const getRise = (trajectory: Trajectory, fromIndex: number, toIndex: number): number =>
     getHeight(trajectory, toIndex) - getHeight(trajectory, fromIndex);
+
+/** Offsets the velocity so that the height at `atIndex` equals that at `trajectory.index`. */
+export const alignHeights = (trajectory: Trajectory, atIndex: number): Trajectory => {
+    const { history, index, weightN } = trajectory;
+    const impulse = history.getMeanImpulse(atIndex, index) + (weightN * (index - atIndex)) / 2;
+    return createTrajectory(history, index, weightN, impulse);
+};
