@@ -25,7 +25,7 @@ export const useUtcOffsetSync = (pairing: Pairing | null | undefined): void => {
     }, [hasSyncedPairing, utcOffsetMinutes]);
 
     useSyncMutation(hasSyncedPairing && syncedOffsetMinutes !== utcOffsetMinutes, async () => {
-        await updatePairing(pairing!.id, { utcOffsetMinutes });
+        if (pairing) await updatePairing(pairing.id, { utcOffsetMinutes });
         saveSyncedOffset(utcOffsetMinutes);
     });
 };
