@@ -173,3 +173,21 @@ test('a deletion request clears the phone, and signing in can cancel it', async 
     await expect(page.getByText('60 kg × 5')).toBeVisible();
     expect((await account.api.get('/me')).data.deletionRequestedAt).toBeNull();
 });
+
+test('at 320 × 568 a long dialog shows that it scrolls, and Sign in shows Create account', async ({
+    account,
+    app,
+    page,
+}) => {
+    await page.setViewportSize({ width: 320, height: 568 });
+    await app.launchSignedIn(account, '/settings');
+
+    await getButton(page, 'Request data deletion').click();
+    await expect(page.getByTestId('dialog-overflow')).toBeInViewport();
+    await page.getByText('erased permanently').evaluate((element) => element.scrollIntoView());
+    await expect(page.getByTestId('dialog-overflow')).toBeHidden();
+
+    await getButton(page, 'Cancel').click();
+    await getButton(page, 'Sign out').click();
+    await expect(getButton(page, 'Create account')).toBeInViewport({ ratio: 1 });
+});

@@ -51,6 +51,15 @@ const catchWrongPassword = (error: unknown): false => {
     throw error;
 };
 
+/** Resolves to `false` unless the account has `password`. The tokens of the login are not kept. */
+const checkPassword = async ({ email, password }: LoginRequest): Promise<false | undefined> => {
+    try {
+        await authenticateUser({ email, password });
+    } catch (error) {
+        if (!hasErrorCode(error, 'deletion_pending')) return catchWrongPassword(error);
+    }
+};
+
 const completeSignIn = async (response: AuthResponse): Promise<void> => {
     await startAuthSession(response);
     setCachedData(queryKeys.user, response.user);
@@ -85,19 +94,13 @@ export const useConfirmPasswordReset = (): UseMutationResult<
     ConfirmPasswordResetRequest
 > =>
     useMutation({
-        mutationFn: useVerifiedRequest(confirmPasswordReset, ({ email, password }) =>
-            authenticateUser({ email, password }).then(
-                () => undefined,
-                (error: unknown) =>
-                    hasErrorCode(error, 'deletion_pending') ? undefined : catchWrongPassword(error),
-            ),
-        ),
+        mutationFn: useVerifiedRequest(confirmPasswordReset, checkPassword),
     });
 
 export const useChangePassword = (): UseMutationResult<void, Error, ChangePasswordRequest> =>
     useMutation({
-        mutationFn: useVerifiedRequest(changePassword, ({ password }) =>
-            changePassword({ currentPassword: password, password }).catch(catchWrongPassword),
+        mutationFn: useVerifiedRequest(changePassword, async ({ password }) =>
+            checkPassword({ email: (await fetchUser()).email, password }),
         ),
     });
 

@@ -23,9 +23,9 @@ test('sets a new password with the mailed code, and signs in', async () => {
 
 test('takes an earlier code, and offers to cancel a pending deletion', async () => {
     const { account, server, launch } = await createTestApp();
-    await account.api.post('/me/deletion', {});
     await account.api.post('/auth/password-resets', { email: account.email });
     const [resetCode] = (await server.mailbox.takeMail(account.email)).text.match(/\w{5}-\w{5}/)!;
+    await account.api.post('/me/deletion', {});
     await launch('/forgot-password');
 
     await fillFields({ 'E-mail': account.email });
