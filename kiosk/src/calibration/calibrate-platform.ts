@@ -1,5 +1,6 @@
 import { roundMassForDisplay, sumValues } from '@solemap/core';
 
+import { GRAVITY_MPS2 } from '../detection/gravity';
 import type { Platform, PlatformSensor } from '../platform/platform';
 import { parseMassKg } from './answers';
 import { solveGains } from './gains';
@@ -9,7 +10,6 @@ import { type Baseline, readBaseline, type Reading, readLoad } from './readings'
 import type { Row, RowCollector } from './row-collector';
 import { measureTiming, type Timing } from './timing';
 
-const GRAVITY_MPS2 = 9.80665;
 const MAX_ATTEMPT_COUNT = 5;
 /** How many one-second windows an attempt waits for a usable reading. */
 const MAX_WINDOW_COUNT = 8;

@@ -3,6 +3,8 @@ import { MS_PER_TIME_UNIT, type PlatformTime, SAMPLE_RATE_RANGE_HZ } from '../pl
 /** The longest interval between two samples that is bridged by interpolation. */
 export const MAX_GAP_MS = 500;
 const MAX_FIRST_INTERVAL_MS = 2000 / SAMPLE_RATE_RANGE_HZ.min;
+/** A longer jump is a clock that was set, not time that passed. */
+const MAX_PAUSE_MS = 24 * 3600 * 1000;
 const COUNTER_MODULUS = 2 ** 32;
 
 /**
@@ -40,7 +42,7 @@ const createCounterClock = (msPerUnit: number): SampleClock => {
             lastCounter += step;
         } else {
             // After a reboot, or a jump that the next value does not confirm, one interval passes.
-            if (step < 0 || (!isWithin(step, MAX_GAP_MS) && !(nextStep >= 0))) {
+            if (!isWithin(step, nextStep >= 0 ? MAX_PAUSE_MS : MAX_GAP_MS)) {
                 step = isWithin(nextStep, MAX_GAP_MS) ? nextStep : lastStep;
             }
             lastCounter = counter;

@@ -3,12 +3,13 @@ import { once } from 'node:events';
 import { createInterface } from 'node:readline';
 
 import { createRandom } from '../../../../dev/sets/random';
+import { GRAVITY_MPS2 } from '../../detection/gravity';
 import type { VirtualPort } from '../../input/testing/virtual-port';
 import type { Platform } from '../../platform/platform';
 import { getSensorPosition } from '../../platform/sensor-position';
 import { convertToRawValue } from '../../platform/testing/platforms';
 
-const WEIGHT_N = 20 * 9.80665;
+const WEIGHT_N = 20 * GRAVITY_MPS2;
 const NOISE_N = 0.3;
 /** What a plate passes to each other corner. */
 const CROSSTALK_SHARE = 0.08;

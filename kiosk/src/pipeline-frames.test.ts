@@ -1,0 +1,69 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import { join } from 'node:path';
+
+import { analyzeSet, findMeasurementError, getQuantile, setUploadSchema, splitBalance, toFrameChannels } from '@solemap/core';
+import { describe, expect, it } from 'vitest';
+
+import { generateRows, joinRows, runPipeline } from './input/testing/run-pipeline';
+import { loadPlatform } from './platform/platform-file';
+
+const { STREAMS_DIR, RECORDINGS_DIR } = process.env;
+
+const analyzeMeasurement = ({ frames, repBoundaries }) => analyzeSet(toFrameChannels(frames), repBoundaries);
+
+const measureSet = (platformKind, pattern) => {
+    const { platform, rows } = generateRows({ platformKind, visits: [{ movement: 'squat', repCount: 3, pattern }] });
+    return runPipeline(platform, joinRows(rows)).sets[0];
+};
+
+describe('measured sets', () => {
+    it.each([
+        ['zones', 'measured'],
+        ['plates', 'estimated'],
+    ])('on %s are valid uploads with %s zones', (platformKind, zoneSource) => {
+        const { startMs: _, ...measurement } = measureSet(platformKind, 'even');
+        const upload = { uploadId: crypto.randomUUID(), pairingId: null, ...measurement };
+        expect(setUploadSchema.parse(upload)).toEqual({ ...upload, zoneSource });
+        expect(findMeasurementError(measurement)).toBeNull();
+        expect(measurement.frames.map(({ t }) => t)).toEqual(measurement.frames.map((_, index) => index * 20));
+    });
+
+    it.each([
+        ['zones', 'forefootDominant', ['forefootDominant']],
+        ['zones', 'innerCollapse', ['innerCollapse']],
+        ['zones', 'asymmetry', ['asymmetry']],
+        ['plates', 'asymmetry', ['asymmetry']],
+        ['plates', 'innerCollapse', []],
+        ['plates', 'outerRoll', []],
+    ])('on %s turn the pattern %s into the flags %j', (platformKind, pattern, expectedFlags) => {
+        expect(analyzeMeasurement(measureSet(platformKind, pattern)).flags).toEqual(expectedFlags);
+    });
+});
+
+describe.skipIf(!STREAMS_DIR || !RECORDINGS_DIR)('recorded streams', () => {
+    const analyzeStream = async (name) => {
+        const platform = await loadPlatform(join(STREAMS_DIR, 'platform.json'));
+        const { sets } = runPipeline(platform, readFileSync(join(STREAMS_DIR, `${name}.csv`), 'utf8'));
+        expect(sets).toMatchObject([{ reps: 5, hasSensorFault: false }]);
+        return analyzeMeasurement(sets[0]);
+    };
+
+    it('reads a balance of 55 / 45 in opencap-squat-09', async () => {
+        const { metrics } = await analyzeStream('opencap-squat-09');
+        expect(splitBalance(metrics.leftShare)).toEqual({ left: 55, right: 45 });
+    });
+
+    it('agrees with the recordings, whose zones come from foot markers', async () => {
+        const heelErrors = [];
+        for (const fileName of readdirSync(RECORDINGS_DIR).filter((name) => name.startsWith('opencap'))) {
+            const { expected } = JSON.parse(readFileSync(join(RECORDINGS_DIR, fileName), 'utf8'));
+            const { metrics, meanShares } = await analyzeStream(fileName.replace('.json', ''));
+            expect(metrics.leftShare).toBeCloseTo(expected.metrics.leftShare, 2);
+            for (const { inner, outer } of [metrics.leftMeanShares, metrics.rightMeanShares]) {
+                expect(inner).toBeCloseTo(outer, 1);
+            }
+            heelErrors.push(Math.abs(meanShares.heel - expected.meanShares.heel));
+        }
+        expect(getQuantile(heelErrors, 0.5)).toBeLessThan(0.05);
+    });
+});
