@@ -2,21 +2,37 @@ import { describe, expect, it } from 'vitest';
 
 import { GRAVITY_MPS2 } from './detection/gravity';
 import { describeFault } from './forces/fault-monitor';
-import { expectSimilarSets, generateRows, joinRows, runPipeline } from './input/testing/run-pipeline';
+import {
+    expectSimilarSets,
+    generateRows,
+    joinRows,
+    runPipeline,
+} from './input/testing/run-pipeline';
 
 describe.each([
     ['zones', 'left toe'],
     ['plates', 'left front outer'],
 ])('forces on %s', (platformKind, firstSensorName) => {
-    const { platform, rows, sets: [trueSet], findRowIndex } = generateRows({ platformKind });
+    const {
+        platform,
+        rows,
+        sets: [trueSet],
+        findRowIndex,
+    } = generateRows({ platformKind });
     const { sensors } = platform;
     const repRowIndex = findRowIndex(trueSet.reps[1].startMs + 400);
     const standingRowIndex = findRowIndex(trueSet.reps[0].startMs - 400);
 
     /** Renumbers the time column, so that rows can be spliced. */
     const runRows = (variantRows, variantPlatform = platform) =>
-        runPipeline(variantPlatform, joinRows(variantRows.map((row, index) => row.with(0, index * 12.5))));
-    const mapCells = (row, mapCell) => [row[0], ...sensors.map((sensor) => mapCell(row[sensor.column], sensor))];
+        runPipeline(
+            variantPlatform,
+            joinRows(variantRows.map((row, index) => row.with(0, index * 12.5))),
+        );
+    const mapCells = (row, mapCell) => [
+        row[0],
+        ...sensors.map((sensor) => mapCell(row[sensor.column], sensor)),
+    ];
     const addMass = (row, massKg) =>
         mapCells(row, (value, { newtonsPerUnit }) =>
             Math.round(value + (massKg * GRAVITY_MPS2) / sensors.length / newtonsPerUnit),
@@ -60,7 +76,11 @@ describe.each([
             ['stays', 25],
             ['is removed', 0],
         ])('ignores a 25 kg plate that is left on the platform and %s', (_, remainingKg) => {
-            const plateRows = [...createStillRows(2), ...createStillRows(3, 25), ...createStillRows(1, remainingKg)];
+            const plateRows = [
+                ...createStillRows(2),
+                ...createStillRows(3, 25),
+                ...createStillRows(1, remainingKg),
+            ];
             const result = runRows([...plateRows, ...rows.map((row) => addMass(row, remainingKg))]);
             expectSimilarSets(result, runRows([...createStillRows(6), ...rows]));
             expect(result.frames.findIndex(({ isOccupied }) => isOccupied)).toBeGreaterThan(300);
@@ -91,7 +111,9 @@ describe.each([
 
     describe('faults', () => {
         const overrideCell = (startIndex, value, endIndex = Infinity) =>
-            rows.map((row, index) => (index >= startIndex && index < endIndex ? row.with(1, value) : row));
+            rows.map((row, index) =>
+                index >= startIndex && index < endIndex ? row.with(1, value) : row,
+            );
 
         it.each([
             ['stuck', 'at its zero from the start', overrideCell(0, rows[0][1])],
@@ -110,7 +132,10 @@ describe.each([
         });
 
         it('clears the fault once the sensor recovers', () => {
-            const { faultLists, sets } = runRows([...overrideCell(repRowIndex, 8_388_607, repRowIndex + 20), ...rows]);
+            const { faultLists, sets } = runRows([
+                ...overrideCell(repRowIndex, 8_388_607, repRowIndex + 20),
+                ...rows,
+            ]);
             expect(faultLists.map((faults) => faults.length)).toEqual([1, 0]);
             expect(sets.map(({ hasSensorFault }) => hasSensorFault)).toEqual([true, false]);
         });
@@ -119,9 +144,16 @@ describe.each([
             const newtonsPerUnit = stepKg * GRAVITY_MPS2;
             const { faultLists, sets } = runRows(
                 rows.map((row) =>
-                    mapCells(row, (value, sensor) => Math.round(((value - sensor.zeroValue) * sensor.newtonsPerUnit) / newtonsPerUnit)),
+                    mapCells(row, (value, sensor) =>
+                        Math.round(
+                            ((value - sensor.zeroValue) * sensor.newtonsPerUnit) / newtonsPerUnit,
+                        ),
+                    ),
                 ),
-                { ...platform, sensors: sensors.map((sensor) => ({ ...sensor, newtonsPerUnit, zeroValue: 0 })) },
+                {
+                    ...platform,
+                    sensors: sensors.map((sensor) => ({ ...sensor, newtonsPerUnit, zeroValue: 0 })),
+                },
             );
             expect(faultLists).toEqual([]);
             expect(sets).toMatchObject([{ reps: 3 }]);
@@ -132,7 +164,11 @@ describe.each([
             ['is clamped at 0', 0, (value) => Math.max(0, value)],
         ])('sees no fault in an unloaded toe sensor that %s', (_, zeroValue, limitValue) => {
             const variantRows = rows
-                .map((row) => mapCells(row, (value, sensor) => Math.round((value - sensor.zeroValue) * sensor.newtonsPerUnit * 200)))
+                .map((row) =>
+                    mapCells(row, (value, sensor) =>
+                        Math.round((value - sensor.zeroValue) * sensor.newtonsPerUnit * 200),
+                    ),
+                )
                 .map((row) => row.with(1, 0).with(2, row[1] + row[2]))
                 .map((row) => mapCells(row, (value) => zeroValue + limitValue(value)));
             const { faultLists, sets } = runRows(variantRows, {

@@ -1,7 +1,14 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
-import { analyzeSet, findMeasurementError, getQuantile, setUploadSchema, splitBalance, toFrameChannels } from '@solemap/core';
+import {
+    analyzeSet,
+    findMeasurementError,
+    getQuantile,
+    setUploadSchema,
+    splitBalance,
+    toFrameChannels,
+} from '@solemap/core';
 import { describe, expect, it } from 'vitest';
 
 import { generateRows, joinRows, runPipeline } from './input/testing/run-pipeline';
@@ -9,10 +16,14 @@ import { loadPlatform } from './platform/platform-file';
 
 const { STREAMS_DIR, RECORDINGS_DIR } = process.env;
 
-const analyzeMeasurement = ({ frames, repBoundaries }) => analyzeSet(toFrameChannels(frames), repBoundaries);
+const analyzeMeasurement = ({ frames, repBoundaries }) =>
+    analyzeSet(toFrameChannels(frames), repBoundaries);
 
 const measureSet = (platformKind, pattern) => {
-    const { platform, rows } = generateRows({ platformKind, visits: [{ movement: 'squat', repCount: 3, pattern }] });
+    const { platform, rows } = generateRows({
+        platformKind,
+        visits: [{ movement: 'squat', repCount: 3, pattern }],
+    });
     return runPipeline(platform, joinRows(rows)).sets[0];
 };
 
@@ -25,7 +36,9 @@ describe('measured sets', () => {
         const upload = { uploadId: crypto.randomUUID(), pairingId: null, ...measurement };
         expect(setUploadSchema.parse(upload)).toEqual({ ...upload, zoneSource });
         expect(findMeasurementError(measurement)).toBeNull();
-        expect(measurement.frames.map(({ t }) => t)).toEqual(measurement.frames.map((_, index) => index * 20));
+        expect(measurement.frames.map(({ t }) => t)).toEqual(
+            measurement.frames.map((_, index) => index * 20),
+        );
     });
 
     it.each([
@@ -43,7 +56,10 @@ describe('measured sets', () => {
 describe.skipIf(!STREAMS_DIR || !RECORDINGS_DIR)('recorded streams', () => {
     const analyzeStream = async (name) => {
         const platform = await loadPlatform(join(STREAMS_DIR, 'platform.json'));
-        const { sets } = runPipeline(platform, readFileSync(join(STREAMS_DIR, `${name}.csv`), 'utf8'));
+        const { sets } = runPipeline(
+            platform,
+            readFileSync(join(STREAMS_DIR, `${name}.csv`), 'utf8'),
+        );
         expect(sets).toMatchObject([{ reps: 5, hasSensorFault: false }]);
         return analyzeMeasurement(sets[0]);
     };
@@ -55,7 +71,9 @@ describe.skipIf(!STREAMS_DIR || !RECORDINGS_DIR)('recorded streams', () => {
 
     it('agrees with the recordings, whose zones come from foot markers', async () => {
         const heelErrors = [];
-        for (const fileName of readdirSync(RECORDINGS_DIR).filter((name) => name.startsWith('opencap'))) {
+        for (const fileName of readdirSync(RECORDINGS_DIR).filter((name) =>
+            name.startsWith('opencap'),
+        )) {
             const { expected } = JSON.parse(readFileSync(join(RECORDINGS_DIR, fileName), 'utf8'));
             const { metrics, meanShares } = await analyzeStream(fileName.replace('.json', ''));
             expect(metrics.leftShare).toBeCloseTo(expected.metrics.leftShare, 2);

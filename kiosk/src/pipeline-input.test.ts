@@ -2,9 +2,19 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
 import { describeInputProblem } from './input/input-problem';
-import { expectSimilarSets, generateRows, joinRows, runPipeline } from './input/testing/run-pipeline';
+import {
+    expectSimilarSets,
+    generateRows,
+    joinRows,
+    runPipeline,
+} from './input/testing/run-pipeline';
 
-const { platform, rows, sets: [trueSet], findRowIndex } = generateRows();
+const {
+    platform,
+    rows,
+    sets: [trueSet],
+    findRowIndex,
+} = generateRows();
 const text = joinRows(rows);
 const clean = runPipeline(platform, text);
 /** A row in the descent of the second rep. */
@@ -29,7 +39,13 @@ describe('line formats', () => {
         ['semicolons', joinRows(rows, ';')],
         ['tabs', joinRows(rows, '\t')],
         ['commas and spaces', joinRows(rows, ', ')],
-        ['aligning spaces', joinRows(rows.map((row) => row.map((value) => `${value}`.padStart(10))), '')],
+        [
+            'aligning spaces',
+            joinRows(
+                rows.map((row) => row.map((value) => `${value}`.padStart(10))),
+                '',
+            ),
+        ],
         ['CRLF', joinRows(rows, ',', '\r\n')],
         ['CR', joinRows(rows, ',', '\r')],
         ['trailing delimiters and blank lines', joinRows(rows, ',', ',\n \n')],
@@ -61,7 +77,12 @@ describe('line formats', () => {
     });
 
     it('skips and counts headers, banners and fragments, also within a rep', () => {
-        const extraRows = [['time', 'cell 1'], ['ets Jun  8 2016 00:22:57'], ['12,"34'], ['\0\xff']];
+        const extraRows = [
+            ['time', 'cell 1'],
+            ['ets Jun  8 2016 00:22:57'],
+            ['12,"34'],
+            ['\0\xff'],
+        ];
         const variant = [...extraRows, ...rows.toSpliced(repRowIndex, 0, ...extraRows)];
         expect(runPipeline(platform, joinRows(variant))).toEqual({ ...clean, skippedLineCount: 8 });
     });
@@ -95,12 +116,18 @@ describe('line formats', () => {
             pushBytes(Buffer.alloc(20_000, 0xf8));
             pushBytes(Buffer.from(`\n${text}`));
         });
-        expect(problems).toEqual([{ kind: 'noSamples', cause: expect.stringContaining('baud rate') }, null]);
+        expect(problems).toEqual([
+            { kind: 'noSamples', cause: expect.stringContaining('baud rate') },
+            null,
+        ]);
         expect(sets).toEqual(clean.sets);
     });
 
     it('finds the set after any numbers', () => {
-        const rowArbitrary = fc.array(fc.oneof(fc.double(), fc.integer()), { minLength: 9, maxLength: 9 });
+        const rowArbitrary = fc.array(fc.oneof(fc.double(), fc.integer()), {
+            minLength: 9,
+            maxLength: 9,
+        });
         fc.assert(
             fc.property(fc.array(rowArbitrary), (randomRows) => {
                 const { sets } = runPipeline(platform, joinRows(randomRows) + text);
@@ -116,14 +143,30 @@ describe('time', () => {
     const editRepTime = (value) => mapTimes((timeMs) => (timeMs === repTimeMs ? value : timeMs));
 
     it.each([
-        ['microseconds that wrap', setTimeUnit('us'), mapTimes((ms) => ((ms - repTimeMs) * 1000 + 77) >>> 0)],
-        ['signed microseconds that wrap', setTimeUnit('us'), mapTimes((ms) => ((ms - repTimeMs) * 1000 + 2 ** 31) | 0)],
-        ['a reboot', platform, mapTimes((ms) => (ms < repTimeMs ? ms + 86_400_000 : ms - repTimeMs))],
+        [
+            'microseconds that wrap',
+            setTimeUnit('us'),
+            mapTimes((ms) => ((ms - repTimeMs) * 1000 + 77) >>> 0),
+        ],
+        [
+            'signed microseconds that wrap',
+            setTimeUnit('us'),
+            mapTimes((ms) => ((ms - repTimeMs) * 1000 + 2 ** 31) | 0),
+        ],
+        [
+            'a reboot',
+            platform,
+            mapTimes((ms) => (ms < repTimeMs ? ms + 86_400_000 : ms - repTimeMs)),
+        ],
         ['one value that is too small', platform, editRepTime(7)],
         ['one value that is too large', platform, editRepTime(repTimeMs * 1000)],
         ['one value that is slightly too large', platform, editRepTime(repTimeMs + 100)],
         ['a cut-off first value', platform, mapTimes((ms, index) => (index === 0 ? 0 : ms + 9e6))],
-        ['a sample rate in place of a time', { ...platform, time: { sampleRateHz: 80 } }, mapTimes(() => 'x')],
+        [
+            'a sample rate in place of a time',
+            { ...platform, time: { sampleRateHz: 80 } },
+            mapTimes(() => 'x'),
+        ],
     ])('gives the same result with %s', (_, variantPlatform, variantRows) => {
         expect(runPipeline(variantPlatform, joinRows(variantRows))).toEqual(clean);
     });
@@ -138,14 +181,20 @@ describe('time', () => {
     });
 
     it.each([40, 50, 333, 2000])('finds the same set at %d Hz', (sampleRateHz) => {
-        const variantRows = generateRows({ sampleRateHz }).rows.map((row) => row.with(0, Math.round(row[0])));
+        const variantRows = generateRows({ sampleRateHz }).rows.map((row) =>
+            row.with(0, Math.round(row[0])),
+        );
         const result = runPipeline(platform, joinRows(variantRows));
         expect(result).toMatchObject({ sampleCount: variantRows.length, problems: [] });
         expectSimilarSets(result, clean);
     });
 
     it.each([
-        [platform, rows.filter((_, index) => index % 8 === 0), '10 samples a second, but at least 40'],
+        [
+            platform,
+            rows.filter((_, index) => index % 8 === 0),
+            '10 samples a second, but at least 40',
+        ],
         [setTimeUnit('s'), rows, '0.08 samples a second, but at least 40'],
         [setTimeUnit('us'), rows, '80000 samples a second, but at most 2000'],
     ])('refuses an unsupported rate (%#)', (variantPlatform, variantRows, expectedText) => {

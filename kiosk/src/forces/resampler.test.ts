@@ -18,7 +18,10 @@ describe('createResampler', () => {
             fc.property(forcesArbitrary, fc.integer({ min: 40, max: 2000 }), (forces, rateHz) => {
                 const padding = Array(Math.ceil(rateHz / 10)).fill(0);
                 const frames = resampleValues([...padding, ...forces, ...padding], 1000 / rateHz);
-                expect(sumValues(frames.map(({ mean }) => mean)) / 50).toBeCloseTo(sumValues(forces) / rateHz, 6);
+                expect(sumValues(frames.map(({ mean }) => mean)) / 50).toBeCloseTo(
+                    sumValues(forces) / rateHz,
+                    6,
+                );
             }),
             { seed: 1, numRuns: 200 },
         );

@@ -9,7 +9,12 @@ describe('estimateZoneForces', () => {
         const tiltArbitrary = fc.double({ min: 0.1, max: 10, noNaN: true });
         fc.assert(
             fc.property(tiltArbitrary, tiltArbitrary, (forward, outward) => {
-                const zones = { toe: 350 * forward, heel: 350 / forward, inner: 150 / outward, outer: 150 * outward };
+                const zones = {
+                    toe: 350 * forward,
+                    heel: 350 / forward,
+                    inner: 150 / outward,
+                    outer: 150 * outward,
+                };
                 const forceN = zones.toe + zones.heel + zones.inner + zones.outer;
                 const outwardMm = (37.8 * (zones.outer - zones.inner)) / forceN;
                 const forwardMm = (94.5 * (zones.toe - zones.heel)) / forceN;

@@ -33,8 +33,12 @@ export const runPipeline = (platform: Platform, input: string | ((pipeline: Pipe
     return {
         ...pipeline.getCounts(),
         frames: events.filter((event) => event.type === 'frame'),
-        faultLists: events.flatMap((event) => (event.type === 'faultsChanged' ? [event.faults] : [])),
-        problems: events.flatMap((event) => (event.type === 'inputProblemChanged' ? [event.problem] : [])),
+        faultLists: events.flatMap((event) =>
+            event.type === 'faultsChanged' ? [event.faults] : [],
+        ),
+        problems: events.flatMap((event) =>
+            event.type === 'inputProblemChanged' ? [event.problem] : [],
+        ),
         sets: events.flatMap((event) =>
             event.type === 'setEnded' ? { startMs: event.startMs, ...event.measurement } : [],
         ),
