@@ -1,4 +1,4 @@
-import { readdirSync, readFileSync } from 'node:fs';
+import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 import {
@@ -11,10 +11,12 @@ import {
 } from '@solemap/core';
 import { describe, expect, it } from 'vitest';
 
+import { readRecordings } from '../../dev/sets/recordings';
 import { generateRows, joinRows, runPipeline } from './input/testing/run-pipeline';
 import { loadPlatform } from './platform/platform-file';
 
-const { STREAMS_DIR, RECORDINGS_DIR } = process.env;
+const streamsDirectory = process.env.STREAMS_DIR;
+const recordings = readRecordings().filter(({ name }) => name.startsWith('opencap'));
 
 const analyzeMeasurement = ({ frames, repBoundaries }) =>
     analyzeSet(toFrameChannels(frames), repBoundaries);
@@ -53,12 +55,12 @@ describe('measured sets', () => {
     });
 });
 
-describe.skipIf(!STREAMS_DIR || !RECORDINGS_DIR)('recorded streams', () => {
+describe.skipIf(!streamsDirectory || recordings.length === 0)('recorded streams', () => {
     const analyzeStream = async (name) => {
-        const platform = await loadPlatform(join(STREAMS_DIR, 'platform.json'));
+        const platform = await loadPlatform(join(streamsDirectory, 'platform.json'));
         const { sets } = runPipeline(
             platform,
-            readFileSync(join(STREAMS_DIR, `${name}.csv`), 'utf8'),
+            readFileSync(join(streamsDirectory, `${name}.csv`), 'utf8'),
         );
         expect(sets).toMatchObject([{ reps: 5, hasSensorFault: false }]);
         return analyzeMeasurement(sets[0]);
@@ -71,11 +73,8 @@ describe.skipIf(!STREAMS_DIR || !RECORDINGS_DIR)('recorded streams', () => {
 
     it('agrees with the recordings, whose zones come from foot markers', async () => {
         const heelErrors = [];
-        for (const fileName of readdirSync(RECORDINGS_DIR).filter((name) =>
-            name.startsWith('opencap'),
-        )) {
-            const { expected } = JSON.parse(readFileSync(join(RECORDINGS_DIR, fileName), 'utf8'));
-            const { metrics, meanShares } = await analyzeStream(fileName.replace('.json', ''));
+        for (const { name, expected } of recordings) {
+            const { metrics, meanShares } = await analyzeStream(name);
             expect(metrics.leftShare).toBeCloseTo(expected.metrics.leftShare, 2);
             for (const { inner, outer } of [metrics.leftMeanShares, metrics.rightMeanShares]) {
                 expect(inner).toBeCloseTo(outer, 1);

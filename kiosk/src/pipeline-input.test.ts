@@ -61,6 +61,11 @@ describe('line formats', () => {
         expect(runPipeline(platform, variant)).toEqual(clean);
     });
 
+    it('reads the columns after quoted text that holds the delimiter', () => {
+        const variant = joinRows(mapTimes(() => '"Jan 8, 10:00"'));
+        expect(runPipeline({ ...platform, time: { sampleRateHz: 80 } }, variant)).toEqual(clean);
+    });
+
     it('does not depend on the chunk boundaries', () => {
         const bytes = Buffer.from(`\ufeff${joinRows(rows, ',', '\r\n')}`);
         fc.assert(

@@ -4,22 +4,32 @@ import { parse } from 'csv-parse/sync';
 export const DELIMITERS = [';', '\t', ',', ' '] as const;
 export type Delimiter = (typeof DELIMITERS)[number];
 
-/** Each line is split by itself, so that a quote in a cut-off line cannot absorb the next lines. */
+const QUOTED_NUMBER = /"(-?\d+)(?:[.,](\d+))?"/g;
+
+const hasUnpairedQuote = (field: string): boolean => field.split('"').length % 2 === 0;
+
+/**
+ * Each line is split by itself, so that a quote in a cut-off line cannot absorb the next lines.
+ * csv-parse is five times slower when called per line, so it gets only quoted text that holds the
+ * delimiter.
+ */
 export const splitFields = (line: string, delimiter: Delimiter): string[] => {
-    const text = delimiter === ' ' ? line.trim().replace(/\s+/g, ' ') : line;
-    if (!text.includes('"')) return text.split(delimiter);
+    let text = delimiter === ' ' ? line.trim().replace(/\s+/g, ' ') : line;
+    if (text.includes('"')) text = text.replace(QUOTED_NUMBER, '$1.$2');
+    const fields = text.split(delimiter);
+    if (!text.includes('"') || !fields.some(hasUnpairedQuote)) return fields;
     try {
         return parse(text, { delimiter, bom: true, relax_quotes: true })[0];
     } catch {
-        return text.split(delimiter);
+        return fields;
     }
 };
 
-/** Accepts a decimal comma. Returns NaN unless `field` is a finite number. */
+/** Accepts quotes and a decimal comma. Returns NaN unless `field` is a finite number. */
 export const parseNumber = (field: string | undefined): number => {
     if (field === undefined) return NaN;
     const value = Number(field);
-    if (Number.isNaN(value)) return Number(field.replace(/,(?=\d)/, '.'));
+    if (Number.isNaN(value)) return Number(field.replace(/"(\s*[^"\s]+\s*)"/, '$1').replace(/,(?=\d)/, '.'));
     return Number.isFinite(value) && (value !== 0 || field.trim() !== '') ? value : NaN;
 };
 
