@@ -38,6 +38,7 @@ const matchPlatform = (platform) => ({
     })),
 });
 
+const getTemperature = (index) => (211 + Math.floor(index / 300)) / 10;
 const replaceTime = (getTime) => (values, index) => values.with(0, getTime(index));
 
 describe('calibratePlatform', () => {
@@ -85,7 +86,7 @@ describe('calibratePlatform', () => {
         const { result } = startCalibration({
             editValues: (values, index) => [
                 ...(index % 37 === 0 ? values.with(1 + (index % 8), 8_388_607) : values),
-                21.5 + Math.floor(index / 300) / 10,
+                getTemperature(index),
                 (index * 7919) % 65_536,
             ],
         });
@@ -99,6 +100,7 @@ describe('calibratePlatform', () => {
     ])('repeats a step when the weight is %s', async (_, step, expectedText) => {
         let attemptCount = 0;
         const { result, lines } = startCalibration({
+            editValues: (values, index) => [...values, getTemperature(index)],
             editAnswer: (prompt, answerPrompt) =>
                 prompt.includes(step) && attemptCount++ === 0 ? '' : answerPrompt(prompt),
         });

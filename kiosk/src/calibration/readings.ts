@@ -47,6 +47,10 @@ const getLevel = (values: number[]): number => {
 const getSpread = (values: number[]): number =>
     getQuantile(values, 0.75) - getQuantile(values, 0.25);
 
+/** Half a unit of the last printed digit, which is the noise of a column that prints a constant. */
+const getRoundingError = (values: number[]): number =>
+    0.5 / 10 ** Math.max(...values.map((value) => String(value).split('.')[1]?.length ?? 0));
+
 const splitHalves = (values: number[]): number[][] => [
     values.slice(0, values.length / 2),
     values.slice(values.length / 2),
@@ -77,11 +81,10 @@ export const readBaseline = (rows: Row[], excludedColumns: number[]): Baseline |
 export const readLoad = (rows: Row[], baseline: Baseline): Reading | 'empty' | 'unsteady' => {
     const columns = listColumns(rows);
     const deltas = columns.map((values, column) => getLevel(values) - baseline.values[column]);
-    const responses = deltas.map((delta, column) =>
-        Math.abs(delta) > MIN_RESPONSE_TO_NOISE_RATIO * baseline.noises[column]
-            ? Math.abs(delta)
-            : 0,
-    );
+    const responses = deltas.map(Math.abs).map((delta, column) => {
+        const noise = Math.max(baseline.noises[column], getRoundingError(columns[column]));
+        return delta > MIN_RESPONSE_TO_NOISE_RATIO * noise ? delta : 0;
+    });
     const peakResponse = Math.max(...responses);
     if (peakResponse === 0) return 'empty';
     const isUnsteady = columns.some(
