@@ -23,7 +23,7 @@ export const formatSetRow = (
         `${reps}`,
         `${systemMassKg?.toFixed(1)} kg`,
         `${Math.round(meanRiseM * 100)} cm`,
-        `${left} / ${right}`,
+        [left, right].map((share) => Math.round((share ?? 0) * 100)).join(' / '),
         `${zoneSource}`,
         hasSensorFault ? 'fault' : 'ok',
     ];

@@ -29,8 +29,9 @@ export const splitFields = (line: string, delimiter: Delimiter): string[] => {
 export const parseNumber = (field: string | undefined): number => {
     if (field === undefined) return NaN;
     const value = Number(field);
-    if (Number.isNaN(value))
+    if (Number.isNaN(value)) {
         return Number(field.replace(/"(\s*[^"\s]+\s*)"/, '$1').replace(/,(?=\d)/, '.'));
+    }
     return Number.isFinite(value) && (value !== 0 || field.trim() !== '') ? value : NaN;
 };
 

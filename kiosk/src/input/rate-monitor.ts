@@ -30,22 +30,28 @@ export const findRateProblem = (exactRateHz: number): InputProblem | null => {
 export const createRateMonitor = (
     onResult: (problem: InputProblem | null) => void,
 ): RateMonitor => {
-    let [count, durationMs, longCount] = [0, 0, 0];
+    let [count, durationMs, longCount, longDurationMs] = [0, 0, 0, 0];
 
     const flush = (): void => {
         if (count < WINDOW_INTERVAL_COUNT.min) return;
         const meanRateHz = (count * 1000) / Math.max(durationMs, 1);
         // A slow converter lengthens nearly every interval. Dropped lines and jitter lengthen some.
-        const hasGaps = meanRateHz < MIN_RATE_HZ && longCount < count * MIN_LONG_INTERVAL_SHARE;
-        onResult(hasGaps ? null : findRateProblem(meanRateHz));
-        [count, durationMs, longCount] = [0, 0, 0];
+        const isSlow = meanRateHz < MIN_RATE_HZ && longCount >= count * MIN_LONG_INTERVAL_SHARE;
+        const rateHz = isSlow
+            ? (longCount * 1000) / longDurationMs
+            : Math.max(meanRateHz, MIN_RATE_HZ);
+        onResult(findRateProblem(rateHz));
+        [count, durationMs, longCount, longDurationMs] = [0, 0, 0, 0];
     };
 
     return {
         pushInterval: (intervalMs) => {
             count++;
             durationMs += intervalMs;
-            if (intervalMs > 1000 / MIN_RATE_HZ) longCount++;
+            if (intervalMs > 1000 / MIN_RATE_HZ) {
+                longCount++;
+                longDurationMs += intervalMs;
+            }
             if (durationMs >= WINDOW_MS || count >= WINDOW_INTERVAL_COUNT.max) flush();
         },
         flush,
