@@ -160,7 +160,20 @@ describe.each([
             expect(sets).toMatchObject([{ reps: 3 }]);
         });
 
-        if (platformKind === 'plates') return;
+        it('marks a set whose sensor fails after the last detected rep', () => {
+            const startIndex = findRowIndex(trueSet.reps[2].endMs + 1200);
+            const { sets } = runRows(overrideCell(startIndex, 8_388_607));
+            expect(sets).toMatchObject([{ reps: 3, hasSensorFault: true }]);
+        });
+
+        if (platformKind === 'plates') {
+            it('names a corner that prints only noise, and still counts the reps', () => {
+                const { faultLists, sets } = runRows(rows.map((row, index) => row.with(1, rows[index % 97][1])));
+                expect(faultLists).toMatchObject([[{ column: 1, kind: 'stuck' }]]);
+                expect(sets).toMatchObject([{ reps: 3, hasSensorFault: true }]);
+            });
+            return;
+        }
 
         it.each([
             ['prints its zero without noise', 5000, (value) => (Math.abs(value) < 500 ? 0 : value)],

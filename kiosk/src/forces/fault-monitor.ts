@@ -33,6 +33,7 @@ export interface SensorFault {
 /** A sensor, and what has happened since its value last changed. */
 interface Channel {
     sensor: PlatformSensor;
+    index: number;
     value: number;
     forceN: number;
     changedAtMs: number;
@@ -57,8 +58,9 @@ const isUnusableValue = (value: number, { zeroValue }: PlatformSensor): boolean 
     isConverterLimit(value) ||
     (isBusErrorValue(value) && Math.abs(zeroValue) > MAX_ZERO_BASED_VALUE);
 
-const createChannel = (sensor: PlatformSensor): Channel => ({
+const createChannel = (sensor: PlatformSensor, index: number): Channel => ({
     sensor,
+    index,
     value: Infinity,
     forceN: NaN,
     changedAtMs: 0,
@@ -72,6 +74,7 @@ const createChannel = (sensor: PlatformSensor): Channel => ({
 
 export const createFaultMonitor = (
     platform: Platform,
+    isUnresponsive: (sensorIndex: number) => boolean,
     onChange: (faults: SensorFault[]) => void,
 ): FaultMonitor => {
     const channels = platform.sensors.map(createChannel);
@@ -106,6 +109,7 @@ export const createFaultMonitor = (
     };
 
     const detectFault = (channel: Channel, timeMs: number): SensorFault['kind'] | null => {
+        if (isUnresponsive(channel.index)) return 'stuck';
         const constantMs = timeMs - channel.changedAtMs;
         if (constantMs < MIN_SATURATED_MS) return null;
         if (isConverterLimit(channel.value)) return 'saturated';

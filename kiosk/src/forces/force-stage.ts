@@ -1,8 +1,9 @@
-import type { Platform } from '../platform/platform';
-import { getMirrorIndexes } from '../platform/sensor-position';
+import { hasZoneSensors, type Platform } from '../platform/platform';
 import { createFaultMonitor, type SensorFault } from './fault-monitor';
 import { createGlitchFilter } from './glitch-filter';
 import { createResampler } from './resampler';
+import { createResponseMonitor } from './response-monitor';
+import { estimateByRatio, findNeighbors } from './sensor-estimates';
 import { createTare, MIN_OCCUPIED_N } from './tare';
 
 const MAX_FLIGHT_MS = 900;
@@ -34,20 +35,27 @@ export const createForceStage = ({
     onFaultsChange,
 }: ForceStageOptions): ForceStage => {
     const sensorCount = platform.sensors.length;
-    const mirrorIndexes = getMirrorIndexes(platform);
-    const faultMonitor = createFaultMonitor(platform, onFaultsChange);
+    const hasPlates = !hasZoneSensors(platform);
+    const neighborLists = platform.sensors.map((sensor) => findNeighbors(platform, sensor));
+    const responseMonitor = createResponseMonitor(neighborLists);
+    const faultMonitor = createFaultMonitor(platform, responseMonitor.isUnresponsive, onFaultsChange);
     const tare = createTare(sensorCount);
+    const taredN = new Float64Array(sensorCount);
     const forcesN = new Float64Array(sensorCount);
     let loadedAtMs = -Infinity;
 
     const resampler = createResampler(sensorCount, (timeMs, untaredN) => {
+        for (let index = 0; index < sensorCount; index++) {
+            taredN[index] = untaredN[index] - tare.offsetsN[index];
+        }
+        if (hasPlates) responseMonitor.pushFrame(taredN);
+
         let totalN = 0;
         let hasFault = false;
         for (let index = 0; index < sensorCount; index++) {
-            // The other foot's sensor replaces an unusable one, which keeps the reps detectable.
-            const isUsable = Number.isFinite(untaredN[index]);
-            const sourceIndex = isUsable ? index : mirrorIndexes[index];
-            forcesN[index] = untaredN[sourceIndex] - tare.offsetsN[sourceIndex] || 0;
+            // An estimate replaces an unusable sensor, which keeps the reps detectable.
+            const isUsable = Number.isFinite(taredN[index]) && !responseMonitor.isUnresponsive(index);
+            forcesN[index] = isUsable ? taredN[index] : estimateByRatio(taredN, neighborLists[index]) || 0;
             totalN += forcesN[index];
             hasFault ||= !isUsable && faultMonitor.hasFault();
         }

@@ -26,15 +26,15 @@ export const createSetRecorder = (platform: Platform): SetRecorder => {
     const { sensors } = platform;
     const { sensorStance, getPressure } = createPressureModel(platform);
     const forceBuffer = new Float32Array(BUFFER_FRAME_COUNT * sensors.length);
-    const faultBuffer = new Uint8Array(BUFFER_FRAME_COUNT);
     const frameForcesN = new Float64Array(sensors.length);
+    let lastFaultMs = -Infinity;
 
-    const getBufferIndex = (timeMs: number): number =>
-        Math.round(timeMs / FRAME_INTERVAL_MS) % BUFFER_FRAME_COUNT;
+    const getBufferOffset = (timeMs: number): number =>
+ (Math.round(timeMs / FRAME_INTERVAL_MS) % BUFFER_FRAME_COUNT) * sensors.length;
 
     /** The returned array is reused. */
     const readForces = (timeMs: number): Float64Array => {
-        const offset = getBufferIndex(timeMs) * sensors.length;
+        const offset = getBufferOffset(timeMs);
         for (let index = 0; index < sensors.length; index++) {
             frameForcesN[index] = forceBuffer[offset + index];
         }
@@ -60,9 +60,8 @@ export const createSetRecorder = (platform: Platform): SetRecorder => {
 
     return {
         pushFrame: ({ timeMs, forcesN, hasFault }) => {
-            const index = getBufferIndex(timeMs);
-            forceBuffer.set(forcesN, index * sensors.length);
-            faultBuffer[index] = Number(hasFault);
+            forceBuffer.set(forcesN, getBufferOffset(timeMs));
+            if (hasFault) lastFaultMs = timeMs;
         },
         buildMeasurement: (set) => {
             const times = listFrameTimes(set);
@@ -79,7 +78,8 @@ export const createSetRecorder = (platform: Platform): SetRecorder => {
                 zoneSource: hasZoneSensors(platform) ? 'measured' : 'estimated',
                 systemMassKg: set.systemMassKg,
                 bodyMassKg: set.bodyMassKg,
-                hasSensorFault: times.some((timeMs) => faultBuffer[getBufferIndex(timeMs)] === 1),
+                // A fault after the last detected rep may have hidden further reps.
+                hasSensorFault: lastFaultMs >= set.startMs,
                 repBoundaries: set.reps.map((rep, index) => ({
                     repIndex: index + 1,
                     startT: getSetTime(rep.startMs),

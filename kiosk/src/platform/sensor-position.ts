@@ -15,13 +15,3 @@ export const getSensorPosition = (
     const isRight = xMm > getMeanPosition(plateSensors, 'xMm');
     return `${isFront ? 'front' : 'back'}${isRight === (foot === 'left') ? 'Inner' : 'Outer'}`;
 };
-
-/** For each sensor, the index of the one at the same position under the other foot, or -1. */
-export const getMirrorIndexes = (platform: Platform): number[] =>
-    platform.sensors.map((sensor) =>
-        platform.sensors.findIndex(
-            (other) =>
-                other.foot !== sensor.foot &&
-                getSensorPosition(platform, other) === getSensorPosition(platform, sensor),
-        ),
-    );
