@@ -51,9 +51,9 @@ export const createBodyScale = (): BodyScale => {
 
             if (weightN - trajectory.weightN > MAX_LEAN_N) weightN = trajectory.weightN;
             // A smaller loss is either a plate that was put away or a hand on the rack.
-            if (getRelativeError(trajectory.weightN, weightN) <= SAME_WEIGHT_TOLERANCE)
+            if (getRelativeError(trajectory.weightN, weightN) <= SAME_WEIGHT_TOLERANCE) {
                 isInDoubt = false;
-            else if (trajectory.weightN < weightN && !hasDescended) isInDoubt = true;
+            } else if (trajectory.weightN < weightN && !hasDescended) isInDoubt = true;
         },
         pushDescent: (origin) => {
             const isLighter =

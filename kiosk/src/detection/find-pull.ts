@@ -37,7 +37,7 @@ type PullEstimator = (topIndex: number) => ProvisionalRep | null;
 const createPull = (top: Trajectory, bottomIndex: number, expectedM: number): ProvisionalRep => {
     const displacementM = -getHeight(top, bottomIndex);
     const cost = getRelativeError(displacementM, expectedM);
-    return { startIndex: bottomIndex, bottomIndex, top, displacementM, cost };
+    return { startIndex: bottomIndex, bottomIndex, endIndex: top.index, top, displacementM, cost };
 };
 
 /**
@@ -126,8 +126,9 @@ export const findPull = (
     isPullExpected = false,
 ): ProvisionalRep | null => {
     const pull = estimateFromRest(history, firstIndex, getLastTopIndex(history), TYPICAL_PULL_M);
-    if (!pull || pull.displacementM < MIN_DISPLACEMENT_M || !isWeightSupported(pull.top))
+    if (!pull || pull.displacementM < MIN_DISPLACEMENT_M || !isWeightSupported(pull.top)) {
         return null;
+    }
     if (pull.displacementM <= MAX_PULL_M) return hasPullShape(pull) ? pull : null;
     return isPullExpected && hasSupportJustResumed(pull.top)
         ? findEarlierLockout(pull, TYPICAL_PULL_M)

@@ -1,6 +1,6 @@
 import { sumValues } from '@solemap/core';
 
-import { type ForceHistory, SAMPLE_INTERVAL_S } from './force-history';
+import { countSamples, type ForceHistory, SAMPLE_INTERVAL_S } from './force-history';
 import { GRAVITY_MPS2 } from './gravity';
 import { getCenterIndex, type Span } from './phases';
 import { createTrajectory, getRise, getVelocity, type Trajectory } from './trajectory';
@@ -13,6 +13,9 @@ const STILL_TOLERANCE_M = 0.002;
 /** The height that whip leaves uncanceled, per m/s of its range of velocities. */
 const WHIP_LEAKAGE_S = 0.04;
 
+/** A shorter span is the turn between two phases, whose velocity is not known to be 0. */
+const MIN_STILL_SAMPLES = countSamples(0.14);
+
 /** A known change in height. `toleranceM` is its standard deviation. */
 export interface Constraint extends Span {
     riseM: number;
@@ -24,6 +27,7 @@ export const listStillConstraints = (
     trajectory: Trajectory,
     { startIndex, endIndex }: Span,
 ): Constraint[] => {
+    if (endIndex - startIndex < MIN_STILL_SAMPLES) return [];
     const velocitiesMps = Array.from({ length: endIndex - startIndex + 1 }, (_, offset) =>
         getVelocity(trajectory, startIndex + offset),
     );

@@ -7,7 +7,7 @@ import type { MeasuredRep, ProvisionalRep } from './reps';
 import { getHeight, getRise, type Trajectory } from './trajectory';
 
 /** Boundaries and drift depend on each other, and converge within this many passes. */
-const PASS_COUNT = 5;
+const PASS_COUNT = 3;
 /** How much the upright posture differs before and after a rep. */
 const UPRIGHT_TOLERANCE_M = 0.005;
 
@@ -26,7 +26,7 @@ const measureSquat = (trajectory: Trajectory, tops: Span, bounds: Span): Measure
     return {
         pauseLength: getPauseLength(trajectory, descent, ascent),
         startIndex: descent.startIndex,
-        bottomIndex: ascent.startIndex,
+        bottomIndex: ascent.startIndex - 1,
         endIndex: ascent.endIndex,
         displacementM: getRise(trajectory, lowestIndex, tops.endIndex),
         trajectory,

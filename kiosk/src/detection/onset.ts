@@ -52,8 +52,9 @@ export const findDescentOrigin = (
             return radius === FULL_WINDOW_RADIUS && age >= minAge && age <= maxAge;
         });
         const origins = candidates.filter(isDescendingFrom);
-        if (origins.length >= Math.max(minCount, MIN_AGREEMENT_RATIO * candidates.length))
+        if (origins.length >= Math.max(minCount, MIN_AGREEMENT_RATIO * candidates.length)) {
             return origins[0];
+        }
     }
     return null;
 };

@@ -17,6 +17,7 @@ const MOVEMENT_ONSET_SAMPLES = countSamples(0.3);
 /** The time in which the speed decays from a phase's boundary to 0. */
 const PHASE_TAIL_SAMPLES = countSamples(0.1);
 
+/** The same, as a fraction of a slow phase. */
 const PHASE_TAIL_RATIO = 0.12;
 
 export interface Span {
@@ -54,8 +55,8 @@ export const findPhase = (
     const isSlow = (index: number): boolean =>
         getSpeed(index) < BOUNDARY_SPEED_RATIO * peakSpeedMps;
     return {
-        startIndex: findFirstIndex(coreStartIndex, bounds.startIndex, isSlow),
-        endIndex: findFirstIndex(coreEndIndex, bounds.endIndex, isSlow),
+        startIndex: findFirstIndex(coreStartIndex, bounds.startIndex, (index) => isSlow(index - 1)),
+        endIndex: findFirstIndex(coreEndIndex, bounds.endIndex, (index) => isSlow(index + 1)),
         peakIndex,
         peakSpeedMps,
     };

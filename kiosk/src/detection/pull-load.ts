@@ -16,6 +16,9 @@ export const ENTRY_SAMPLES = countSamples(1);
 const MAX_ENTRY_FORCE_N = 600;
 /** Longer than a tug. */
 const MIN_HOLD_SAMPLES = countSamples(0.6);
+/** Mistaking a descent for rest overestimates the weight by up to 9%. */
+const MIN_HELD_RATIO = 0.91;
+/** A descent fast enough for that mistake unloads the plates to below this fraction. */
 const DESCENT_FORCE_RATIO = 0.96;
 /** The heaviest weight plate is 25 kg. */
 export const MAX_PLATE_N = 28 * GRAVITY_MPS2;
@@ -41,7 +44,7 @@ const followsDescent = ({ top: { history, weightN }, bottomIndex }: ProvisionalR
     let heldN = 0;
     for (let index = fromIndex; index < bottomIndex; index++) {
         const forceN = history.getMeanForce(index - MIN_HOLD_SAMPLES, index);
-        if (heldN > MAX_SETUP_RATIO * weightN && forceN < DESCENT_FORCE_RATIO * heldN) return true;
+        if (heldN > MIN_HELD_RATIO * weightN && forceN < DESCENT_FORCE_RATIO * heldN) return true;
         heldN = Math.max(heldN, forceN);
     }
     return false;

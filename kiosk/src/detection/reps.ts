@@ -1,4 +1,4 @@
-import { countSamples, type ForceHistory } from './force-history';
+import { countSamples } from './force-history';
 import { findMinIndex } from './index-search';
 import type { Span } from './phases';
 import { getHeight, getRise, getVelocity, type Trajectory } from './trajectory';
@@ -24,10 +24,9 @@ const MAX_REBOUND_SPEED_MPS = 0.14;
 const MAX_REBOUND_SAMPLES = countSamples(2);
 
 /** A rep as it is counted, before the samples after it are known. */
-export interface ProvisionalRep {
-    startIndex: number;
+export interface ProvisionalRep extends Span {
     bottomIndex: number;
-    /** At rest at the end of the rep. */
+    /** At rest at, or soon after, the end of the rep. */
     top: Trajectory;
     displacementM: number;
     /** Ranks the estimates of one rep: the lowest is the most plausible. */

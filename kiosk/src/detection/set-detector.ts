@@ -15,7 +15,7 @@ export const createSetDetector = (options: SetDetectorOptions): SetDetector => {
     let emptySampleCount = 0;
 
     const finishSet = (): void => {
-        tracker?.closeSet();
+        tracker?.finishSet();
         tracker = null;
         history.clear();
     };
@@ -28,8 +28,9 @@ export const createSetDetector = (options: SetDetectorOptions): SetDetector => {
             tracker ??= createSetTracker(history, timeMs, options);
             history.pushForce(totalN, leftN);
             tracker.update(totalN);
-            if (emptySampleCount > STEP_OFF_SAMPLES || history.lastIndex > MAX_STAY_SAMPLES)
+            if (emptySampleCount > STEP_OFF_SAMPLES || history.lastIndex > MAX_STAY_SAMPLES) {
                 finishSet();
+            }
         },
     };
 };

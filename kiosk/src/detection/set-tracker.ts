@@ -30,7 +30,7 @@ const MAX_AIRBORNE_N = 60;
 export interface SetTracker {
     /** Call after each sample has been added to the history. */
     update: (forceN: number) => void;
-    closeSet: () => void;
+    finishSet: () => void;
 }
 
 const convertToKg = (weightN: number): number => Math.round((10 * weightN) / GRAVITY_MPS2) / 10;
@@ -162,7 +162,10 @@ export const createSetTracker = (
     };
 
     return {
-        closeSet,
+        finishSet: () => {
+            counter.flush(restPoints, firstIndex);
+            closeSet();
+        },
         update: (forceN) => {
             const { lastIndex } = history;
             if (forceN < MAX_AIRBORNE_N) firstIndex = lastIndex;

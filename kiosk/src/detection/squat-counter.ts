@@ -3,94 +3,67 @@ import { getMean } from '@solemap/core';
 import { findSquat } from './find-squat';
 import { countSamples, type ForceHistory } from './force-history';
 import { type MeasuredSquat, measureSquats } from './measure-squats';
-import { findPhase, findStillSpan, getPauseLength, type Span } from './phases';
+import { findStillSpan, type Span } from './phases';
 import {
-    getRelativeError,
     isRisingPastTop,
     isWeightReleased,
     isWeightSupported,
     type ProvisionalRep,
+    TREMOR_SAMPLES,
 } from './reps';
 import { createTopRestPoint, type RestPoint } from './rest-points';
-import { alignHeights, getRise, getVelocity, type Trajectory } from './trajectory';
+import { traceSquats } from './trace-squats';
+import { alignHeights, type Trajectory } from './trajectory';
+import { type Squat, verifySquat } from './verify-squat';
 
-/** A count of three at the bottom. Someone who stays down for longer is doing something else. */
-export const MAX_PAUSE_SAMPLES = countSamples(3.9);
-
-/** How long after its top a better estimate may replace a rep. */
-const REVISION_SAMPLES = countSamples(0.6);
-/** How long an ambiguous rep must go uncontradicted before it is counted. */
-const CONFIRMATION_SAMPLES = countSamples(0.36);
+/** How long after its end a better estimate may replace a rep. No rep is shorter. */
+const REVISION_SAMPLES = countSamples(0.7);
+/** How long an ambiguous first rep must go uncontradicted before it is counted. */
+const FIRST_CONFIRMATION_SAMPLES = countSamples(0.36);
 /** Earlier reps have shown the gain error, so a failed rep is the likelier cause. */
 const LATER_CONFIRMATION_SAMPLES = countSamples(1.2);
 /** Longer than the steady sinking of a failed rep, and shorter than a walk to the rack. */
 const MIN_UPRIGHT_SAMPLES = countSamples(0.7);
-/** The standing before a descent, as far as it has the weight of the rep. */
-const STANDING_SAMPLES = countSamples(2.5);
-const STANDING_WEIGHT_TOLERANCE = 0.03;
-/** A failed rep stalls below this fraction of its depth. */
-const MAX_STALL_RATIO = 0.5;
-/** That fraction, plus a margin for drift. */
-const MIN_RETURN_RATIO = 0.65;
-
-/** A failed rep sinks faster than this fraction of the speed at which it rose. */
-const MAX_DRIFT_RATIO = 0.3;
-
-interface Squat extends ProvisionalRep {
-    /**
-     * Under the weight known beforehand, the lifter did not come back up. That is a gain error in
-     * a slow rep, or else a failed rep or a load that was put down.
-     */
-    isAmbiguous: boolean;
-}
+/** Bounds the work of tracing a set that has no pause. */
+const MAX_TRACED_SET_SAMPLES = countSamples(90);
 
 export interface SquatCounter {
-    readonly reps: readonly ProvisionalRep[];
+    readonly reps: readonly Squat[];
     /** `firstIndex` is the earliest sample at which a rep may begin. */
     update: (restPoints: RestPoint[], firstIndex: number) => void;
+    /** Counts a rep that ends at the last sample, when no more will follow. */
+    flush: (restPoints: RestPoint[], firstIndex: number) => void;
     measureReps: (bounds: Span) => MeasuredSquat[];
 }
 
-const isBetter = (squat: Squat, other: Squat): boolean =>
-    squat.isAmbiguous === other.isAmbiguous ? squat.cost < other.cost : other.isAmbiguous;
-
-/** The motion since the standing before `squat`, whose median rest point is robust to whip. */
-const getKnownTrajectory = (
-    { startIndex, top }: ProvisionalRep,
-    restPoints: RestPoint[],
-): Trajectory | undefined => {
-    const standing = restPoints
-        .map(({ trajectory }) => trajectory)
-        .filter(({ index }) => index <= startIndex && index >= startIndex - STANDING_SAMPLES)
-        .filter(({ weightN }) => getRelativeError(weightN, top.weightN) < STANDING_WEIGHT_TOLERANCE)
-        .sort((first, second) => first.weightN - second.weightN);
-    return standing[standing.length >> 1];
-};
-
-const verifySquat = (squat: ProvisionalRep, known: Trajectory): Squat | null => {
-    const { startIndex, bottomIndex, top } = squat;
-    const ascent = findPhase(top, bottomIndex, top.index);
-    if (getPauseLength(known, findPhase(top, startIndex, bottomIndex), ascent) > MAX_PAUSE_SAMPLES)
-        return null;
-    const travelsM = [startIndex, top.index].map((index) => getRise(known, bottomIndex, index));
-    const returnRatio = Math.min(...travelsM) / Math.max(...travelsM.map(Math.abs));
-    const hasStopped =
-        Math.abs(getVelocity(known, top.index)) <
-        MAX_DRIFT_RATIO * getVelocity(known, ascent.peakIndex);
-    return {
-        ...squat,
-        isAmbiguous: returnRatio < (hasStopped ? MAX_STALL_RATIO : MIN_RETURN_RATIO),
-    };
-};
-
 /**
  * With no pause, the moment of rest at a top is uncertain. The set's mean weight and the equal
- * heights around the last rep give its velocity without it.
+ * heights around the last rep give the velocity without it.
  */
-const getLastTop = (reps: Squat[]): Trajectory => {
-    const { startIndex, top } = reps[reps.length - 1];
-    const weightN = getMean(reps.map((rep) => rep.top.weightN));
-    return alignHeights({ ...top, weightN }, startIndex);
+const getLastTop = (reps: Squat[]): Trajectory | undefined => {
+    const last = reps.at(-1);
+    const weightN = getMean(reps.map(({ top }) => top.weightN));
+    return last && alignHeights({ ...last.top, weightN }, last.startIndex);
+};
+
+const findBestSquat = (origins: RestPoint[], topRadius: number): ProvisionalRep | null => {
+    let best: ProvisionalRep | null = null;
+    for (const origin of origins) {
+        const squat = findSquat(origin, topRadius);
+        if (squat && (!best || squat.cost < best.cost)) best = squat;
+    }
+    return best;
+};
+
+const isFollowedByStanding = (
+    { trajectory, endIndex }: MeasuredSquat,
+    lastIndex: number,
+): boolean => {
+    const upright = findStillSpan(trajectory, endIndex, lastIndex);
+    return (
+        upright.endIndex - upright.startIndex >= MIN_UPRIGHT_SAMPLES ||
+        lastIndex - upright.endIndex <= MIN_UPRIGHT_SAMPLES
+    );
 };
 
 /** Counts the squats of one set, and takes back a rep that later samples contradict. */
@@ -98,64 +71,76 @@ export const createSquatCounter = (history: ForceHistory): SquatCounter => {
     const reps: Squat[] = [];
     let pending: Squat | null = null;
 
-    const getAge = ({ top }: Squat): number => history.lastIndex - top.index;
+    const getAge = ({ endIndex }: Squat): number => history.lastIndex - endIndex;
 
     const countSquat = (squat: Squat): void => {
         const last = reps.at(-1);
-        if (!last || squat.startIndex > last.bottomIndex) reps.push(squat);
-        else if (squat.bottomIndex < last.top.index && isBetter(squat, last))
-            reps[reps.length - 1] = squat;
+        if (!last || squat.startIndex > last.bottomIndex) {
+            reps.push(squat);
+        } else if (squat.bottomIndex < last.endIndex) {
+            const isAmbiguous = squat.isAmbiguous && last.isAmbiguous;
+            reps[reps.length - 1] = { ...(squat.cost < last.cost ? squat : last), isAmbiguous };
+        }
         pending = null;
     };
 
-    const findBestSquat = (restPoints: RestPoint[], firstIndex: number): Squat | null => {
-        const settled = reps.filter((rep) => getAge(rep) > REVISION_SAMPLES);
-        const previous = settled.length > 0 ? getLastTop(settled) : undefined;
+    const findLatestSquat = (
+        restPoints: RestPoint[],
+        firstIndex: number,
+        topRadius: number,
+    ): Squat | null => {
+        const top = getLastTop(reps.filter((rep) => getAge(rep) > REVISION_SAMPLES));
         const origins =
-            previous && previous.index >= firstIndex
+            top && top.index >= firstIndex
                 ? [
-                      createTopRestPoint(previous),
-                      ...restPoints.filter(({ trajectory }) => trajectory.index > previous.index),
+                      createTopRestPoint(top),
+                      ...restPoints.filter(({ trajectory }) => trajectory.index > top.index),
                   ]
                 : restPoints;
-        let best: ProvisionalRep | null = null;
-        for (const origin of origins) {
-            const squat = findSquat(origin);
-            if (squat && (!best || squat.cost < best.cost)) best = squat;
-        }
-        const known = best && (getKnownTrajectory(best, origins) ?? best.top);
-        return (
-            best && known && verifySquat(best, { ...known, weightN: (previous ?? known).weightN })
-        );
+        const best = findBestSquat(origins, topRadius);
+        return best && verifySquat(best, origins, top?.weightN);
     };
 
     const resolvePending = (squat: Squat): void => {
-        const minAge = reps.length === 0 ? CONFIRMATION_SAMPLES : LATER_CONFIRMATION_SAMPLES;
+        const minAge = reps.length === 0 ? FIRST_CONFIRMATION_SAMPLES : LATER_CONFIRMATION_SAMPLES;
         if (isWeightReleased(squat.top) || isRisingPastTop(squat.top)) pending = null;
         else if (getAge(squat) >= minAge && isWeightSupported(squat.top)) countSquat(squat);
+    };
+
+    const countTracedSquats = ({ trajectory, radius }: RestPoint, firstIndex: number): void => {
+        if (trajectory.index + radius !== history.lastIndex) return;
+        const limitIndex = Math.max(firstIndex, history.lastIndex - MAX_TRACED_SET_SAMPLES);
+        for (const traced of traceSquats(trajectory, limitIndex)) {
+            const squat = verifySquat(traced, []);
+            if (squat) countSquat(squat);
+        }
     };
 
     return {
         reps,
         update: (restPoints, firstIndex) => {
-            const squat = findBestSquat(restPoints, firstIndex);
-            if (squat && !squat.isAmbiguous) countSquat(squat);
-            else if (squat && (!pending || isBetter(squat, pending))) pending = squat;
+            const squat = findLatestSquat(restPoints, firstIndex, TREMOR_SAMPLES);
+            if (squat) {
+                const isCounted = squat.bottomIndex < (reps.at(-1)?.endIndex ?? 0);
+                if (isCounted || !squat.isAmbiguous) countSquat(squat);
+                else if (!pending || squat.cost < pending.cost) pending = squat;
+            }
             if (pending) resolvePending(pending);
 
-            const last = reps.at(-1);
+            const [last, restPoint] = [reps.at(-1), restPoints.at(-1)];
             if (last?.isAmbiguous && isRisingPastTop(last.top)) reps.pop();
+            if (!last && restPoint) countTracedSquats(restPoint, firstIndex);
+        },
+        flush: (restPoints, firstIndex) => {
+            const squat = pending ?? findLatestSquat(restPoints, firstIndex, 1);
+            if (squat) countSquat(squat);
         },
         measureReps: (bounds) => {
             const measured = measureSquats(reps, bounds);
-            const lastFinishedIndex = measured.findLastIndex(({ trajectory, endIndex }, index) => {
-                const upright = findStillSpan(trajectory, endIndex, bounds.endIndex);
-                const requiredIndex = Math.min(
-                    upright.startIndex + MIN_UPRIGHT_SAMPLES,
-                    bounds.endIndex - MIN_UPRIGHT_SAMPLES,
-                );
-                return !reps[index].isAmbiguous || upright.endIndex >= requiredIndex;
-            });
+            const lastFinishedIndex = measured.findLastIndex(
+                (rep, index) =>
+                    !reps[index].isAmbiguous || isFollowedByStanding(rep, bounds.endIndex),
+            );
             return measured.slice(0, lastFinishedIndex + 1);
         },
     };
