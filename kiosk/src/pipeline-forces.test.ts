@@ -168,7 +168,9 @@ describe.each([
 
         if (platformKind === 'plates') {
             it('names a corner that prints only noise, and still counts the reps', () => {
-                const { faultLists, sets } = runRows(rows.map((row, index) => row.with(1, rows[index % 97][1])));
+                const { faultLists, sets } = runRows(
+                    rows.map((row, index) => row.with(1, rows[index % 97][1])),
+                );
                 expect(faultLists).toMatchObject([[{ column: 1, kind: 'stuck' }]]);
                 expect(sets).toMatchObject([{ reps: 3, hasSensorFault: true }]);
             });

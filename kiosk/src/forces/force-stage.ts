@@ -38,7 +38,11 @@ export const createForceStage = ({
     const hasPlates = !hasZoneSensors(platform);
     const neighborLists = platform.sensors.map((sensor) => findNeighbors(platform, sensor));
     const responseMonitor = createResponseMonitor(neighborLists);
-    const faultMonitor = createFaultMonitor(platform, responseMonitor.isUnresponsive, onFaultsChange);
+    const faultMonitor = createFaultMonitor(
+        platform,
+        responseMonitor.isUnresponsive,
+        onFaultsChange,
+    );
     const tare = createTare(sensorCount);
     const taredN = new Float64Array(sensorCount);
     const forcesN = new Float64Array(sensorCount);
@@ -54,8 +58,11 @@ export const createForceStage = ({
         let hasFault = false;
         for (let index = 0; index < sensorCount; index++) {
             // An estimate replaces an unusable sensor, which keeps the reps detectable.
-            const isUsable = Number.isFinite(taredN[index]) && !responseMonitor.isUnresponsive(index);
-            forcesN[index] = isUsable ? taredN[index] : estimateByRatio(taredN, neighborLists[index]) || 0;
+            const isUsable =
+                Number.isFinite(taredN[index]) && !responseMonitor.isUnresponsive(index);
+            forcesN[index] = isUsable
+                ? taredN[index]
+                : estimateByRatio(taredN, neighborLists[index]) || 0;
             totalN += forcesN[index];
             hasFault ||= !isUsable && faultMonitor.hasFault();
         }

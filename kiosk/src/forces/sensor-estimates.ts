@@ -27,7 +27,9 @@ export const findNeighbors = (platform: Platform, sensor: PlatformSensor): Neigh
         platform.sensors.flatMap((other, index) => {
             if (!other.zone && other.foot !== sensor.foot) return [];
             const [otherSide, otherEnd] = getCoordinates(other);
-            return (otherSide === side) === isSameSide && (otherEnd === end) === isSameEnd ? index : [];
+            return (otherSide === side) === isSameSide && (otherEnd === end) === isSameEnd
+                ? index
+                : [];
         });
     return {
         lateral: listIndexes(false, true),

@@ -30,7 +30,7 @@ export const createSetRecorder = (platform: Platform): SetRecorder => {
     let lastFaultMs = -Infinity;
 
     const getBufferOffset = (timeMs: number): number =>
- (Math.round(timeMs / FRAME_INTERVAL_MS) % BUFFER_FRAME_COUNT) * sensors.length;
+        (Math.round(timeMs / FRAME_INTERVAL_MS) % BUFFER_FRAME_COUNT) * sensors.length;
 
     /** The returned array is reused. */
     const readForces = (timeMs: number): Float64Array => {
