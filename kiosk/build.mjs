@@ -17,6 +17,15 @@ await build({
     entryPoints: ['src/cli.ts'],
     outdir: outputDirectory,
     external: Object.keys(dependencies),
+    splitting: true,
     platform: 'node',
     target: 'node20',
+});
+
+await build({
+    ...sharedOptions,
+    entryPoints: ['index.html', 'main.tsx', 'styles.css'].map((name) => `src/screen/page/${name}`),
+    outdir: `${outputDirectory}/page`,
+    loader: { '.html': 'copy', '.ttf': 'file' },
+    minify: true,
 });

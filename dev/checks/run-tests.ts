@@ -32,13 +32,14 @@ const runTests = (): void => {
     });
     rmSync(reportDirectory, { recursive: true });
 
-    const total: TestCounts = { passed: 0, failed: 0 };
-    for (const { name, passed, failed } of results) {
-        console.log(`${name}: ${passed} of ${passed + failed} tests`);
+    const total: TestCounts = { passed: 0, failed: 0, skipped: 0 };
+    for (const { name, passed, failed, skipped } of results) {
+        console.log(`${name}: ${passed} of ${passed + failed + skipped} tests`);
         total.passed += passed;
         total.failed += failed;
+        total.skipped += skipped;
     }
-    console.log(`${total.passed} passed, ${total.failed} failed`);
+    console.log(`${total.passed} passed, ${total.failed} failed, ${total.skipped} skipped`);
     process.exitCode = total.failed === 0 ? 0 : 1;
 };
 

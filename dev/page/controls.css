@@ -20,7 +20,8 @@ select,
     background-image: linear-gradient(#ffffff1a 0 0);
 }
 
-button:active {
+button:active,
+button:disabled {
     opacity: 0.7;
 }
 
@@ -61,6 +62,7 @@ select {
 .chips {
     display: flex;
     flex-wrap: wrap;
+    align-items: center;
     gap: 8px;
     padding: 0;
     border: 0;

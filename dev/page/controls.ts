@@ -1,6 +1,6 @@
-import type { ErrorResponse, SetMeasurement } from '@solemap/core';
+import { type ErrorResponse, LANGUAGES, type SetMeasurement } from '@solemap/core';
 
-import type { SetRequest } from '../server/kiosk-routes';
+import type { LiftRequest, SetRequest } from '../server/kiosk-routes';
 import { SET_PATTERNS, type SetPattern } from '../sets/patterns';
 import { createElement, getElement, setText } from './dom';
 
@@ -27,6 +27,7 @@ const sendCommand = async (method: string, path: string, body: object = {}): Pro
 };
 
 const postSet = (request: SetRequest): Promise<void> => sendCommand('POST', '/sets', request);
+const playLift = (request: LiftRequest): Promise<void> => sendCommand('POST', '/lifts', request);
 
 /** Accepts an upload body, or a recording that holds one under `set`. */
 const readMeasurement = async (file: File): Promise<SetMeasurement> => {
@@ -70,12 +71,15 @@ export const bindControls = (refreshState: () => Promise<void>): void => {
         ),
     );
     bindCommand('platform', 'submit', () =>
-        postSet({
+        playLift({
             pattern: new FormData(getElement<HTMLFormElement>('platform')).get(
                 'pattern',
             ) as SetPattern,
             reps: getElement<HTMLInputElement>('reps').valueAsNumber,
         }),
+    );
+    bindCommand('play-stream', 'click', () =>
+        playLift({ stream: getElement<HTMLSelectElement>('streams').value }),
     );
     bindCommand('standard-set', 'click', () => postSet({ loadKg: 60 }));
     bindCommand('replay', 'click', () =>
@@ -88,7 +92,13 @@ export const bindControls = (refreshState: () => Promise<void>): void => {
         input.value = '';
         if (file) await postSet(await readMeasurement(file));
     });
-    bindCommand('unlink', 'click', () => sendCommand('DELETE', '/pairing'));
+    const languageNames = new Intl.DisplayNames('en', { type: 'language' });
+    getElement('language').append(
+        ...LANGUAGES.map((language) => new Option(languageNames.of(language), language)),
+    );
+    bindCommand('language', 'change', async ({ value }) => {
+        getElement<HTMLIFrameElement>('kiosk').src = `/dev/screen/${value}/`;
+    });
     bindCommand('network', 'change', ({ checked }) =>
         sendCommand('PATCH', '/switches', { isNetworkEnabled: checked }),
     );

@@ -19,28 +19,16 @@
         </section>
 
         <main>
-            <section id="kiosk" class="kiosk" aria-label="Kiosk screen">
-                <header>
-                    <h1>Solemap <span id="kiosk-name"></span></h1>
-                    <span id="connection" class="badge">Connecting</span>
-                </header>
-                <div class="kiosk-status">
-                    <div role="status">
-                        <p id="headline" class="headline"></p>
-                        <p id="load" class="load" hidden></p>
-                        <p id="instruction" class="instruction"></p>
-                        <p id="offline-notice" class="instruction offline" hidden>
-                            Offline: this kiosk cannot take a new lifter or a new load. Wait until
-                            it is back before you scan.
-                        </p>
-                    </div>
-                    <button id="unlink" type="button" hidden>Not you? Unlink</button>
-                </div>
-                <div class="kiosk-code">
-                    <img id="qr-code" alt="Pairing QR code" width="200" height="200" />
-                    <div id="code"></div>
-                </div>
-            </section>
+            <iframe id="kiosk" class="kiosk" title="Kiosk screen" src="/dev/screen/en/"></iframe>
+            <header>
+                <h1>Solemap <span id="kiosk-name"></span></h1>
+                <label class="switch"
+                    ><input id="network" type="checkbox" role="switch" checked /> Kiosk
+                    network</label
+                >
+                <select id="language" aria-label="Kiosk language"></select>
+                <div id="code"></div>
+            </header>
 
             <form id="platform" class="card" aria-labelledby="platform-title">
                 <header>
@@ -49,24 +37,24 @@
                         ><input id="occupied" type="checkbox" role="switch" /> Someone is standing
                         on it</label
                     >
-                    <label class="switch"
-                        ><input id="network" type="checkbox" role="switch" checked /> Kiosk
-                        network</label
-                    >
                 </header>
                 <fieldset id="patterns" class="chips" aria-label="Where the load goes"></fieldset>
                 <div class="controls">
                     <label class="field"
-                        >Reps <input id="reps" type="number" min="1" max="200" value="5" required
+                        >Reps <input id="reps" type="number" min="1" max="50" value="5" required
                     /></label>
-                    <button class="primary" type="submit">Lift a set</button>
+                    <button id="lift" class="primary" type="submit">Lift a set</button>
+                    <select id="streams" aria-label="Stream" hidden></select>
+                    <button id="play-stream" type="button" hidden>Play</button>
+                </div>
+                <div class="controls">
+                    <span class="hint">Post a finished set</span>
                     <button id="standard-set" type="button">5 reps at 60 kg</button>
-                    <span class="controls">
-                        <select id="recordings" aria-label="Recording" hidden></select>
-                        <button id="replay" type="button" hidden>Replay</button>
-                        <button id="choose-file" type="button">Replay a file…</button>
-                        <input id="file" type="file" accept=".json,application/json" hidden />
-                    </span>
+
+                    <select id="recordings" aria-label="Recording" hidden></select>
+                    <button id="replay" type="button" hidden>Replay</button>
+                    <button id="choose-file" type="button">Replay a file…</button>
+                    <input id="file" type="file" accept=".json,application/json" hidden />
                 </div>
                 <p id="error" class="error" role="alert"></p>
             </form>

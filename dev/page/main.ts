@@ -1,8 +1,7 @@
 import type { DevState } from '../server/page-routes';
 import { bindControls } from './controls';
 import { getElement } from './dom';
-import { renderConnection, renderNonce, renderPairing } from './kiosk-screen';
-import { renderMails, renderSettings, renderUploads } from './panels';
+import { renderMails, renderNonce, renderSettings, renderUploads } from './panels';
 
 const POLL_INTERVAL_MS = 500;
 
@@ -25,12 +24,13 @@ const refreshState = async (): Promise<void> => {
     const state = await fetch('/dev/state')
         .then((response) => (response.ok ? (response.json() as Promise<DevState>) : null))
         .catch(() => null);
-    renderIfChanged(renderConnection, state?.kiosk.isConnected ?? false);
     if (!state) return;
 
     const { settings, kiosk, mails } = state;
     renderIfChanged(renderSettings, settings);
-    renderIfChanged(renderPairing, kiosk.pairing);
+    for (const id of ['lift', 'play-stream']) {
+        getElement<HTMLButtonElement>(id).disabled = kiosk.isLifting;
+    }
     renderIfChanged(renderNonce, kiosk.nonce);
     renderIfChanged(renderSwitches, {
         network: kiosk.isNetworkEnabled,

@@ -1,7 +1,8 @@
-import type { UploadRecord } from '../kiosk/upload-queue';
+import { formatNonce, roundMassForDisplay, SHARED_MESSAGES } from '@solemap/core';
+
+import type { UploadRecord } from '../kiosk/dev-kiosk';
 import type { DevState } from '../server/page-routes';
 import { createCopyButton, createElement, getElement, setText } from './dom';
-import { EXERCISE_LABELS, formatLoad } from './kiosk-screen';
 
 const APP_RETRY_DELAY_MS = 500;
 
@@ -16,7 +17,7 @@ const createRow = (title: string, detail: string, className = ''): HTMLLIElement
 const createUploadRow = ({ exercise, loadKg, reps, response }: UploadRecord): HTMLLIElement => {
     const title =
         exercise && typeof loadKg === 'number'
-            ? `${EXERCISE_LABELS[exercise]} · ${formatLoad(loadKg)} × ${reps}`
+            ? `${SHARED_MESSAGES.en.mode[exercise]} · ${roundMassForDisplay(loadKg, 'kg')} kg × ${reps}`
             : `Set of ${reps}`;
     if (!response) return createRow(title, 'Queued, retrying', 'queued');
     return 'code' in response.body
@@ -26,6 +27,16 @@ const createUploadRow = ({ exercise, loadKg, reps, response }: UploadRecord): HT
 
 export const renderUploads = (uploads: UploadRecord[]): void =>
     getElement('uploads').replaceChildren(...uploads.map(createUploadRow));
+
+export const renderNonce = (nonce: string | null): void =>
+    getElement('code').replaceChildren(
+        nonce ? createCopyButton('Copy code', formatNonce(nonce)) : '',
+    );
+
+const renderFileNames = (selectId: string, buttonId: string, names: string[]): void => {
+    getElement(selectId).replaceChildren(...names.map((name) => new Option(name)));
+    getElement(selectId).hidden = getElement(buttonId).hidden = names.length === 0;
+};
 
 export const renderMails = (mails: DevState['mails']): void =>
     getElement('mails').replaceChildren(
@@ -45,14 +56,15 @@ export const renderSettings = ({
     appUrl,
     kioskName,
     recordingNames,
+    streamNames,
     demoLogin,
     isPersistent,
 }: DevState['settings']): void => {
     if (appUrl) loadApp(appUrl);
     setText('kiosk-name', kioskName);
 
-    getElement('recordings').replaceChildren(...recordingNames.map((name) => new Option(name)));
-    getElement('recordings').hidden = getElement('replay').hidden = recordingNames.length === 0;
+    renderFileNames('recordings', 'replay', recordingNames);
+    renderFileNames('streams', 'play-stream', streamNames);
 
     const loginButtons = demoLogin
         ? [

@@ -1,38 +1,9 @@
-@import './kiosk-screen.css';
+@import '../../kiosk/src/screen/page/theme.css';
 @import './controls.css';
 
-@font-face {
-    font-family: Inter;
-    font-weight: 400;
-    src: url('@expo-google-fonts/inter/400Regular/Inter_400Regular.ttf');
-}
-@font-face {
-    font-family: Inter;
-    font-weight: 600;
-    src: url('@expo-google-fonts/inter/600SemiBold/Inter_600SemiBold.ttf');
-}
-@font-face {
-    font-family: Inter;
-    font-weight: 800;
-    src: url('@expo-google-fonts/inter/800ExtraBold/Inter_800ExtraBold.ttf');
-}
-
 :root {
-    --background: #0a0a0a;
-    --card: #171717;
-    --control: #2a2a2a;
     --bezel: #333;
-    --text: #fafafa;
-    --muted: #a3a3a3;
-    --accent: #5eead4;
-    --warning: #fdba74;
     --error: #fca5a5;
-    color-scheme: dark;
-}
-
-* {
-    box-sizing: border-box;
-    margin: 0;
 }
 
 [hidden] {
@@ -46,8 +17,6 @@ body {
     justify-content: center;
     gap: 32px;
     padding: 16px 24px;
-    background: var(--background);
-    color: var(--text);
     font:
         14px/1.45 Inter,
         system-ui,
@@ -63,13 +32,17 @@ main {
     container-type: inline-size;
 }
 
+h1,
 h2 {
     font-size: 16px;
 }
 
-h2,
-strong {
-    font-weight: 600;
+.kiosk {
+    width: 100%;
+    aspect-ratio: 16 / 9;
+    max-height: 50vh;
+    border: 10px solid var(--bezel);
+    border-radius: 32px;
 }
 
 .phone {
@@ -159,6 +132,7 @@ header > :first-child {
     color: var(--text);
 }
 
+h1 span,
 .rows,
 .hint {
     color: var(--muted);

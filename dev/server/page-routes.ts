@@ -1,11 +1,13 @@
 import path from 'node:path';
 
+import { LANGUAGES } from '@solemap/core';
+import { screenRoutes } from '@solemap/kiosk/screen/screen-routes';
 import { requireFound } from '@solemap/server/api-error';
 import type { Mail } from '@solemap/server/mailer';
 import { build, type OutputFile } from 'esbuild';
-import type { FastifyPluginAsync, FastifyReply } from 'fastify';
+import type { FastifyPluginAsync, RouteHandler } from 'fastify';
 
-import type { KioskSimulator, KioskState } from '../kiosk/kiosk-simulator';
+import type { DevKiosk, DevKioskState } from '../kiosk/dev-kiosk';
 import type { Mailbox } from '../mailbox/mailbox';
 
 const CONTENT_TYPES: Record<string, string> = {
@@ -20,48 +22,57 @@ export interface DevState {
         appUrl: string | null;
         kioskName: string;
         recordingNames: string[];
+        streamNames: string[];
         isPersistent: boolean;
         demoLogin: { email: string; password: string } | null;
     };
-    kiosk: KioskState;
+    kiosk: DevKioskState;
     mails: Mail[];
 }
 
 interface PageOptions extends Pick<DevState, 'settings'> {
-    kiosk: KioskSimulator;
+    kiosk: DevKiosk;
     mailbox: Mailbox;
 }
 
-const bundlePage = async (): Promise<OutputFile[]> => {
-    const { outputFiles } = await build({
-        absWorkingDir: path.join(__dirname, '../page'),
-        entryPoints: ['index.html', 'main.ts', 'styles.css'],
-        loader: { '.html': 'copy', '.ttf': 'file' },
-        bundle: true,
-        format: 'esm',
-        outdir: 'assets',
-        write: false,
-    });
-    return outputFiles;
+/** Serves the page in `directory`, bundled at the first request: most tests never open it. */
+const createPageHandler = (directory: string): RouteHandler<{ Params: { fileName?: string } }> => {
+    let bundle: Promise<{ outputFiles: OutputFile[] }> | undefined;
+    return async (request, reply) => {
+        bundle ??= build({
+            absWorkingDir: path.join(__dirname, directory),
+            entryPoints: ['index.html', 'main.ts*', 'styles.css'],
+            loader: { '.html': 'copy', '.ttf': 'file' },
+            bundle: true,
+            format: 'esm',
+            outdir: 'assets',
+            write: false,
+        });
+        const fileName = request.params.fileName || 'index.html';
+        const { outputFiles } = await bundle;
+        const file = requireFound(
+            outputFiles.find((output) => path.basename(output.path) === fileName),
+        );
+        return reply.type(CONTENT_TYPES[path.extname(fileName)]).send(file.contents);
+    };
 };
 
-/** Serves the page that shows the app beside the kiosk simulator. */
+/** Serves the page that shows the app beside the kiosk's screen. */
 export const devPageRoutes: FastifyPluginAsync<PageOptions> = async (
     app,
     { settings, kiosk, mailbox },
 ) => {
-    // Bundled at the first request: most tests never open the page.
-    let bundle: OutputFile[] | undefined;
-    const sendAsset = async (reply: FastifyReply, fileName: string): Promise<FastifyReply> => {
-        bundle ??= await bundlePage();
-        const file = requireFound(bundle.find((output) => path.basename(output.path) === fileName));
-        return reply.type(CONTENT_TYPES[path.extname(fileName)]).send(file.contents);
-    };
+    const sendPageFile = createPageHandler('../page');
+    app.get('/', sendPageFile);
+    app.get('/assets/:fileName', sendPageFile);
 
-    app.get('/', (_request, reply) => sendAsset(reply, 'index.html'));
-    app.get<{ Params: { fileName: string } }>('/assets/:fileName', (request, reply) =>
-        sendAsset(reply, request.params.fileName),
-    );
+    const sendScreenFile = createPageHandler('../../kiosk/src/screen/page');
+    for (const language of LANGUAGES) {
+        const prefix = `/screen/${language}`;
+        app.get(`${prefix}/:fileName`, sendScreenFile);
+        app.register(screenRoutes, { prefix, kiosk: kiosk.program, language });
+    }
+
     app.get('/state', (): DevState => ({
         settings,
         kiosk: kiosk.getState(),

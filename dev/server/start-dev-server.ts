@@ -1,4 +1,5 @@
 import type { TrainingSession } from '@solemap/core';
+import { createHttpTransport } from '@solemap/kiosk/server/transport';
 import { createApp } from '@solemap/server/app';
 import { createPostgresStorage } from '@solemap/server/db/storage';
 import { createKioskService } from '@solemap/server/modules/kiosks/service';
@@ -7,7 +8,8 @@ import { type Clock, systemClock } from '@solemap/server/time';
 import { DEMO_LOGIN, seedDemoAccount } from '../demo/demo-account';
 import { type SeedSession, seedSessions } from '../demo/seed-sessions';
 import { createInMemoryStorage } from '../in-memory/storage';
-import { KioskSimulator } from '../kiosk/kiosk-simulator';
+import { DevKiosk } from '../kiosk/dev-kiosk';
+import { listStreamNames } from '../kiosk/sensor-streams';
 import { type Mailbox, startMailbox } from '../mailbox/mailbox';
 import { listRecordingNames } from '../sets/recordings';
 import { LOOPBACK_HOST } from './addresses';
@@ -36,7 +38,7 @@ export interface DevServer {
     close(): Promise<void>;
 }
 
-/** Starts the real routes and services with a kiosk simulator, a mailbox and the `/dev` routes. */
+/** Starts the real routes and services with a kiosk, a mailbox and the `/dev` routes. */
 export const startDevServer = async (options: DevServerOptions): Promise<DevServer> => {
     const {
         databaseUrl,
@@ -49,6 +51,7 @@ export const startDevServer = async (options: DevServerOptions): Promise<DevServ
         appUrl: options.appUrl ?? null,
         kioskName: KIOSK_NAME,
         recordingNames: listRecordingNames(),
+        streamNames: listStreamNames(),
         isPersistent: Boolean(databaseUrl),
         demoLogin: hasDemoAccount ? DEMO_LOGIN : null,
     };
@@ -64,16 +67,13 @@ export const startDevServer = async (options: DevServerOptions): Promise<DevServ
     const mailbox = await startMailbox();
 
     const app = createApp({ ...storage, clock, mailer: mailbox.mailer });
-    const kiosk = new KioskSimulator({
-        key,
-        sendRequest: (path, init) => fetch(app.listeningOrigin + path, init),
-    });
+    const kiosk = await DevKiosk.open(() => createHttpTransport(app.listeningOrigin, key), clock);
     app.register(devKioskRoutes, { prefix: '/dev/kiosk', kiosk });
     app.register(devPageRoutes, { prefix: '/dev', settings, kiosk, mailbox });
     // A browser's unused preconnection would otherwise hold the server open.
     app.addHook('preClose', async () => app.server.closeAllConnections());
     const url = await app.listen({ host, port });
-    await kiosk.start();
+    await kiosk.program.start();
 
     return {
         url,

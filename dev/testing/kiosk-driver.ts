@@ -1,12 +1,12 @@
 import type { CreatePairingRequest, KioskNonce, Pairing, UploadReceipt } from '@solemap/core';
 import type { AxiosInstance } from 'axios';
 
-import type { KioskSwitches } from '../kiosk/kiosk-simulator';
-import type { SetRequest } from '../server/kiosk-routes';
+import type { KioskSwitches } from '../kiosk/dev-kiosk';
+import type { LiftRequest, SetRequest } from '../server/kiosk-routes';
 import type { TestAccount } from './account';
 import { createApiClient } from './api-client';
 
-/** Operates the dev server's kiosk simulator. */
+/** Operates the dev server's kiosk. */
 export class KioskDriver {
     private readonly api: AxiosInstance;
 
@@ -31,6 +31,11 @@ export class KioskDriver {
     /** By default, 5 reps at the pairing's load. */
     async postSet(request: SetRequest = {}): Promise<UploadReceipt> {
         return (await this.api.post('/sets', request)).data;
+    }
+
+    /** Starts to play a sensor stream through the kiosk program, and resolves at once. */
+    async playLift(request: LiftRequest = {}): Promise<void> {
+        await this.api.post('/lifts', request);
     }
 
     /** Resolves once the kiosk has tried to read its pairing and to send its queued uploads. */

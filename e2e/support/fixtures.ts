@@ -4,7 +4,7 @@ import { join } from 'node:path';
 
 import { expect, test as baseTest } from '@playwright/test';
 import type { SetSummary } from '@solemap/core';
-import { require as requireWithTsx } from 'tsx/cjs/api';
+import { register as registerTsx } from 'tsx/cjs/api';
 
 import { getChromiumPath } from '../../dev/checks/chromium';
 import { runQuery } from '../../dev/database/run-query';
@@ -42,10 +42,12 @@ interface TestFixtures {
 export const DEFAULT_SET = { recordedAt: '2027-01-07T18:20:00Z', loadKg: 60, reps: 5, seed: 1 };
 
 // Playwright compiles these tests to CommonJS, and cannot translate the server's `import.meta`.
-const { startDevServer }: typeof DevServerModule = requireWithTsx(
+// tsx's own `require` would change the path by which esbuild finds its binary for the dev page.
+const unregisterTsx = registerTsx();
+const { startDevServer }: typeof DevServerModule = module.require(
     '../../dev/server/start-dev-server',
-    __filename,
 );
+unregisterTsx();
 
 const TRUNCATE_TABLES_SQL = `do $$ begin
     execute (select 'truncate ' || string_agg(quote_ident(tablename), ', ')

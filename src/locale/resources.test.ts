@@ -50,28 +50,33 @@ const readSourceFiles = (directory: string) =>
         .filter((path) => /(?<!\.test)\.tsx?$/.test(path))
         .map((path) => readFileSync(join(directory, path), 'utf8'));
 
-/**
- * A pattern for each literal of `source` that can be a key, qualified by the default namespaces of
- * that file. A template's substitution matches any one key segment.
- */
-const listKeyPatterns = (source: string) => {
-    const namespaces = listMatches(
+const listDefaultNamespaces = (source: string) =>
+    listMatches(
         source,
         /(?:useTranslation\(|: TFunction<?|: Translate|i18n\.t(?=\())(?:\[?'(\w+)')?/g,
     ).map((namespace = 'common') => namespace);
 
-    return listMatches(source, /['`](\w(?:[\w.:]|\${[^}]+})*)['`]/g)
+/**
+ * A pattern for each literal of `source` that can be a key, qualified by `namespaces`. A
+ * template's substitution matches any one key segment.
+ */
+const listKeyPatterns = (source: string, namespaces: string[]) =>
+    listMatches(source, /['`](\w(?:[\w.:]|\${[^}]+})*)['`]/g)
         .map((literal) => literal.replace(/\${[^}]+}/g, '\\w+').replaceAll('.', '\\.'))
         .flatMap((pattern) =>
             pattern.includes(':') ? pattern : namespaces.map((name) => `${name}:${pattern}`),
         );
-};
 
-test('the app uses every English key', () => {
+test('the app and the kiosk use every English key', () => {
     const sources = ['..', '../../packages/core/src/presentation'].flatMap((path) =>
         readSourceFiles(join(__dirname, path)),
     );
-    const patterns = new Set(sources.flatMap(listKeyPatterns));
+    const patterns = new Set([
+        ...sources.flatMap((source) => listKeyPatterns(source, listDefaultNamespaces(source))),
+        ...readSourceFiles(join(__dirname, '../../kiosk/src/screen/page')).flatMap((source) =>
+            listKeyPatterns(source, ['kiosk', 'common']),
+        ),
+    ]);
     const usedKeyPattern = new RegExp(`^(${[...patterns].join('|')})$`);
 
     expect(

@@ -1,0 +1,136 @@
+import {
+    analyzeSet,
+    type HeadlineSource,
+    type LiveFrame,
+    type SetMeasurement,
+    toFrameChannels,
+    toSetOverview,
+} from '@solemap/core';
+
+import type { PipelineEvent } from './pipeline';
+import { createQueueEntry } from './queue/entry';
+import type { UploadOutcome, UploadQueue } from './queue/upload-queue';
+import type { KioskPairing, PairingTracker } from './server/pairing-tracker';
+import type { Clock } from './time/clock';
+import type { ServerClock } from './time/server-clock';
+
+/** Whose set it is. It is fixed at the start, so that a takeover does not take a set in progress. */
+interface SetStamp {
+    pairing: KioskPairing | null;
+    /** When `pairing` took these values. */
+    changeUptimeMs: number;
+    uptimeMs: number;
+}
+
+export interface FinishedSet {
+    uploadId: string;
+    pairing: KioskPairing | null;
+    reps: number;
+    overview: HeadlineSource;
+    /** When the last rep ended. */
+    endUptimeMs: number;
+    /** `null` while the set is queued. */
+    outcome: UploadOutcome | null;
+}
+
+interface SetTrackerOptions {
+    pairings: PairingTracker;
+    queue: UploadQueue;
+    clock: Clock;
+    serverClock: ServerClock;
+}
+
+/** Gives each detected set its lifter and its time, and queues it. */
+export class SetTracker {
+    repCount = 0;
+    lastSet: FinishedSet | null = null;
+    private stamp: SetStamp | null = null;
+    private isOccupied = false;
+    /** Uptime minus sample time, at the latest frame. */
+    private sampleTimeOffsetMs = 0;
+
+    constructor(private readonly options: SetTrackerOptions) {
+        options.queue.on('settled', (uploadId, outcome) => {
+            if (this.lastSet?.uploadId === uploadId) this.lastSet.outcome = outcome;
+        });
+    }
+
+    getActivity(): LiveFrame['activity'] {
+        if (this.stamp) return 'lifting';
+        return this.isOccupied ? 'standing' : 'empty';
+    }
+
+    /** The pairing of the person on the platform. */
+    getLifterPairing(): KioskPairing | null {
+        return this.stamp ? this.stamp.pairing : this.options.pairings.getActivePairing();
+    }
+
+    /** Without samples, nobody counts as present. */
+    clearOccupancy(): void {
+        this.isOccupied = false;
+    }
+
+    handleEvent(event: PipelineEvent): void {
+        switch (event.type) {
+            case 'frame':
+                this.isOccupied = event.isOccupied;
+                this.sampleTimeOffsetMs = this.options.clock.getUptimeMs() - event.timeMs;
+                break;
+            case 'setStarted':
+                this.stamp = this.createStamp();
+                break;
+            case 'repCounted':
+                // A link confirmed just before the set may have been read only during its first rep.
+                if (this.repCount === 0 && !this.stamp?.pairing) this.stamp = this.createStamp();
+                this.repCount = event.repCount;
+                break;
+            case 'setEnded':
+                this.queueSet(event.startMs + this.sampleTimeOffsetMs, event.measurement);
+                this.closeSet();
+                break;
+            case 'setCanceled':
+                this.closeSet();
+        }
+    }
+
+    private createStamp(): SetStamp {
+        const { pairings, clock } = this.options;
+        const pairing = pairings.getActivePairing();
+        return {
+            pairing,
+            changeUptimeMs: pairing ? pairings.changeUptimeMs : -Infinity,
+            uptimeMs: clock.getUptimeMs(),
+        };
+    }
+
+    private closeSet(): void {
+        this.stamp = null;
+        this.repCount = 0;
+    }
+
+    private queueSet(startUptimeMs: number, measurement: SetMeasurement): void {
+        const { pairings, queue, serverClock } = this.options;
+        const { pairing, changeUptimeMs, uptimeMs } = this.stamp ?? this.createStamp();
+        // The frames begin before the first rep, and so perhaps before the stamped pairing.
+        const timestamp = serverClock.createTimestamp(Math.max(startUptimeMs, changeUptimeMs));
+        const entry = createQueueEntry(pairing, measurement, timestamp);
+        // An offline kiosk cannot know whether someone has scanned its last code.
+        const isUnowned = !pairing && pairings.isConnectedSince(uptimeMs);
+        if (!isUnowned) void queue.enqueue(entry);
+
+        const { reps, frames, repBoundaries, zoneSource, hasSensorFault } = measurement;
+        const analysis = analyzeSet(toFrameChannels(frames), repBoundaries, measurement);
+        this.lastSet = {
+            uploadId: entry.upload.uploadId,
+            pairing,
+            reps,
+            overview: {
+                ...toSetOverview(analysis),
+                zoneSource: zoneSource ?? 'measured',
+                hasSensorFault: Boolean(hasSensorFault),
+            },
+            endUptimeMs: startUptimeMs + repBoundaries[repBoundaries.length - 1].endT,
+            outcome: isUnowned ? 'unowned' : null,
+        };
+    }
+}
