@@ -1,3 +1,5 @@
+import { FEET, ZONE_NAMES } from '@solemap/core';
+
 import {
     confirmDeletion,
     expect,
@@ -10,11 +12,10 @@ import {
     openTab,
     test,
 } from './support';
+import { readZoneColor } from './support/zone-color';
 
-const getLuminance = (color: string | null) => {
-    const [red, green, blue] = color!.match(/\d+/g)!.map(Number);
-    return 0.2126 * red + 0.7152 * green + 0.0722 * blue;
-};
+const getLuminance = ([red, green, blue]: number[]) =>
+    0.2126 * red + 0.7152 * green + 0.0722 * blue;
 
 test('New account: Home shows the empty-state prompt and zero volume', async ({ app, page }) => {
     await app.launch();
@@ -120,12 +121,11 @@ test('Heatmap: a toe share of 0.6 is the hottest zone, with its note and the dis
     await app.launchSignedIn(account, `/sets/${setId}`);
 
     const soles = page.getByTestId('soles-card');
-    for (const foot of ['left', 'right']) {
-        const [toe, ...otherZones] = await Promise.all(
-            Object.keys(zones).map(async (zone) =>
-                getLuminance(await soles.getByTestId(`sole-${foot}-${zone}`).getAttribute('fill')),
-            ),
-        );
+    for (const foot of FEET) {
+        const luminances = [];
+        for (const zone of ZONE_NAMES)
+            luminances.push(getLuminance(await readZoneColor(page, foot, zone)));
+        const [toe, ...otherZones] = luminances;
         expect(toe).toBeGreaterThan(Math.max(...otherZones));
     }
     await expect(soles.getByText('60%')).toHaveCount(2);

@@ -13,11 +13,13 @@ test('every chart has a spoken summary, and a number explains itself', async ({
     page,
 }) => {
     await openSet({ pattern: 'forefoot' });
+    await getButton(page, 'More numbers').click();
 
     for (const name of [
         /^Left foot: Toe [56]\d%, Heel \d+%, Inner \d+%, Outer \d+%$/,
         /^Right foot: Toe [56]\d%/,
         /^Color scale/,
+        /^Left \/ right balance of every rep/,
         /^Zone shares over .* Both feet: Toe from \d+% to \d+%/,
         /^Path of the center of gravity.* Descent: Toward the toes in \d of 5 reps.* Ascent: Toward the heels/,
         /^Left share by rep: first \d+%/,
@@ -31,6 +33,8 @@ test('every chart has a spoken summary, and a number explains itself', async ({
     );
     await page.getByRole('radio', { name: 'Right' }).click();
     await expect(page.getByRole('img', { name: /^Zone shares .* Right foot:/ })).toBeVisible();
+    await page.getByRole('radio', { name: 'Average rep' }).click();
+    await expect(page.getByRole('img', { name: /^Zone shares over [1-3]\.\d\ss/ })).toBeVisible();
     await expectNoAxeViolations(page);
     await page.emulateMedia({ colorScheme: 'dark' });
     await expectNoAxeViolations(page);
@@ -83,6 +87,8 @@ test('earlier sets give a usual range and a comparison', async ({ account, openS
     ]);
     const { id } = await openSet({ pattern: 'forefoot' });
 
+    await expect(page.getByText(/^Toe share is usually [23]\d%\sto\s3\d% for you$/)).toBeVisible();
+    await getButton(page, 'More numbers').click();
     await expect(
         getButton(page, /^Toe share: (59|60|61)% · Usual: [23]\d% to 3\d%$/),
     ).toBeVisible();
@@ -93,8 +99,8 @@ test('earlier sets give a usual range and a comparison', async ({ account, openS
 for (const [name, set, expectedText] of [
     ['1 rep', { reps: 1 }, 'Close to even on both feet'],
     ['200 reps', { reps: 200, durationMs: 600_000, pattern: 'heel' }, 'More load on the heels'],
-    ['one foot off', { pattern: 'oneFootOff' }, /Left 100%.*Foot off.*Right 0%/],
-    ['an empty platform', { pattern: 'emptyPlatform' }, /No load was recorded.*Left –.*Right –/],
+    ['one foot off', { pattern: 'oneFootOff' }, /Foot off.*Left\s1000\sRight/],
+    ['an empty platform', { pattern: 'emptyPlatform' }, /No load was recorded.*Left\s––\sRight/],
 ] as const) {
     test(`a set with ${name} shows and plays without NaN`, async ({ openSet, page }) => {
         const expectFiniteValues = async () =>
@@ -103,6 +109,7 @@ for (const [name, set, expectedText] of [
         await openSet(set);
         await expect(page.getByTestId('soles-card')).toContainText(expectedText);
         await expect(page.getByTestId('cog-card')).toBeVisible();
+        await getButton(page, 'More numbers').click();
         await expectFiniteValues();
 
         await page.getByRole('radio', { name: 'Rep 1', exact: true }).click();
@@ -165,6 +172,7 @@ for (const [recording, expectedSentence, changeCount] of [
         const { setId } = await kiosk.postSet({ recording });
         await app.launchSignedIn(account, `/sets/${setId}`);
 
+        await getButton(page, 'More numbers').click();
         await expect(page.getByRole('main')).toContainText(expectedSentence);
         await expect(page.getByTestId('rep-change')).toHaveCount(changeCount);
     });

@@ -1,9 +1,11 @@
 import type { Locator, Page } from '@playwright/test';
+import { getHeatColor, ZONE_NAMES } from '@solemap/core';
 
 import { expect, expectNoAxeViolations, getButton, getExactButton, test } from './support';
+import { readZoneColor } from './support/zone-color';
 
 const SLIDER_THUMB_SIZE = 20;
-const FOOT_OFF_COLOR = '#bdbdbd';
+const FOOT_OFF_COLOR = [189, 189, 189];
 
 const getCenter = async (locator: Locator) => {
     const { x, y, width, height } = (await locator.boundingBox())!;
@@ -95,18 +97,23 @@ test('playback pauses on request and when another screen opens', async ({ openSe
 });
 
 test('only the lifted foot turns gray, and only while it is off', async ({ openSet, page }) => {
-    const { repBoundaries } = await openSet({ pattern: 'liftedFoot', durationMs: 18_000 });
-    await expect(page.getByTestId('soles-card').getByTestId('sole-right-heel')).not.toHaveAttribute(
-        'fill',
-        FOOT_OFF_COLOR,
-    );
+    const { analysis, repBoundaries } = await openSet({
+        pattern: 'liftedFoot',
+        durationMs: 18_000,
+    });
+    for (const zone of ZONE_NAMES) {
+        const expectedColor = getHeatColor(analysis.metrics.rightMeanShares![zone]).match(/\d+/g)!;
+        expect(await readZoneColor(page, 'right', zone)).toEqual(
+            expectedColor.map((value) => expect.closeTo(Number(value), -1)),
+        );
+    }
 
     await seekToFraction(page, repBoundaries[2].endT / 18_000);
 
     const soles = page.getByTestId('soles-card');
     await expect(soles.getByRole('img', { name: 'Right foot: Foot off' })).toBeVisible();
-    await expect(soles.getByTestId('sole-right-heel')).toHaveAttribute('fill', FOOT_OFF_COLOR);
-    await expect(soles.getByTestId('sole-left-heel')).not.toHaveAttribute('fill', FOOT_OFF_COLOR);
+    await expect.poll(() => readZoneColor(page, 'right', 'heel')).toEqual(FOOT_OFF_COLOR);
+    expect(await readZoneColor(page, 'left', 'heel')).not.toEqual(FOOT_OFF_COLOR);
 });
 
 test('the table and the selector reach any of 200 reps', async ({ openSet, page }) => {
@@ -130,13 +137,11 @@ test('the two feet add up to 100% on every frame of playback', async ({ openSet,
     await openSet({ durationMs: 60_000 });
     await getExactButton(page, 'Play').click();
 
-    const sums = await page.getByTestId('soles-card').evaluate(async (card) => {
+    const sums = await page.getByTestId('soles-card').evaluate(async (card: HTMLElement) => {
         const frameSums = new Set<number>();
         for (let frameIndex = 0; frameIndex < 60; frameIndex++) {
             await new Promise(requestAnimationFrame);
-            const [, left, right] = /Left (\d+)%(?!Left).*Right (\d+)%(?!Right)/.exec(
-                card.textContent,
-            )!;
+            const [, left, right] = /Left\s(\d+)\s+(\d+)\sRight/.exec(card.innerText)!;
             frameSums.add(Number(left) + Number(right));
         }
         return [...frameSums];

@@ -1,5 +1,6 @@
 import { planDemoSessions } from '../../dev/demo/training-plan';
 import { captureScreen, expect, getButton, test } from '../support';
+import { createWeighedSet } from '../support/measured-set';
 
 test.beforeEach(({ app }) => app.writeStorage({ 'device\\hasSeenSetGuide': 'true' }));
 
@@ -13,10 +14,34 @@ test('set detail', async ({ account, clock, openSet, page }) => {
     await captureScreen(page, 'set-detail-rep');
 });
 
+test('set detail, weighed', async ({ account, app, kiosk, page }) => {
+    await kiosk.pairAccount(account);
+    const { setId } = await kiosk.postSet({ ...createWeighedSet() });
+    await account.api.patch(`/sets/${setId}`, {
+        tags: ['Heeled', 'Belt', 'Knees out, spread floor'],
+        excludedRepIndexes: [3],
+        isExcludedFromTrends: true,
+    });
+    await app.launchSignedIn(account, `/sets/${setId}`);
+    await expect(page.getByRole('slider')).toBeVisible();
+    await captureScreen(page, 'set-detail-weighed');
+});
+
+test('set detail, sensor fault', async ({ account, app, kiosk, page }) => {
+    await kiosk.pairAccount(account);
+    const { setId } = await kiosk.postSet({ pattern: 'asymmetry', hasSensorFault: true });
+    await app.launchSignedIn(account, `/sets/${setId}`);
+    await expect(page.getByRole('slider')).toBeVisible();
+    await captureScreen(page, 'set-detail-sensor-fault');
+});
+
 test('set detail, help', async ({ openSet, page }) => {
     await openSet({ pattern: 'drift' });
     await getButton(page, 'How to read a set').click();
     await captureScreen(page, 'set-detail-guide');
+
+    await getButton(page, 'More numbers').click();
+    await captureScreen(page, 'set-detail-numbers');
 
     await getButton(page, '95% ellipse').click();
     await captureScreen(page, 'set-detail-explanation');

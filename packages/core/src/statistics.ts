@@ -3,8 +3,10 @@ export const sumValues = (values: readonly number[]): number =>
 
 export const getMean = (values: readonly number[]): number => sumValues(values) / values.length;
 
-export const clampValue = (value: number, min: number, max: number): number =>
-    Math.min(max, Math.max(min, value));
+export const clampValue = (value: number, min: number, max: number): number => {
+    'worklet';
+    return Math.min(max, Math.max(min, value));
+};
 
 /** Interpolates linearly between the order statistics of `values`, which must not be empty. */
 export const getQuantile = (values: readonly number[], probability: number): number => {

@@ -1,4 +1,4 @@
-import { FEET, getBalanceBarFill, getHeavierFoot, splitBalance } from '@solemap/core';
+import { FEET, type Foot, getBalanceBarFill, getHeavierFoot, splitBalance } from '@solemap/core';
 import type { FC, PropsWithChildren } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
@@ -14,7 +14,13 @@ const styles = StyleSheet.create((theme) => ({
         borderRadius: theme.radius.pill,
         backgroundColor: theme.colors.line,
     }),
-    fill: { position: 'absolute', height: '100%', backgroundColor: theme.colors.accentText },
+    fill: { height: '100%', backgroundColor: theme.colors.accentText },
+    fillBounds: (start: number, width: number) => ({
+        position: 'absolute',
+        left: `${100 * start}%`,
+        width: `${100 * width}%`,
+        height: '100%',
+    }),
     left: { borderTopLeftRadius: theme.radius.pill, borderBottomLeftRadius: theme.radius.pill },
     right: { borderTopRightRadius: theme.radius.pill, borderBottomRightRadius: theme.radius.pill },
     centerMark: (trackHeight: number) => ({
@@ -33,22 +39,23 @@ export const BalanceTrack: FC<PropsWithChildren<{ height: number }>> = ({ height
     </View>
 );
 
+/** Fills its parent, with the end that points to `foot` rounded. */
+export const BalanceFill: FC<{ foot: Foot }> = ({ foot }) => (
+    <View style={[styles.fill, styles[foot]]} />
+);
+
 interface BalanceProps {
     leftShare: number | null;
 }
 
 /** Grows from the middle toward the heavier foot. It is decorative: a text gives the numbers. */
 export const BalanceBar: FC<BalanceProps & { height: number }> = ({ leftShare, height }) => {
-    const { start, width } = getBalanceBarFill(leftShare);
+    const { start, width } = getBalanceBarFill(splitBalance(leftShare).left);
     return (
         <BalanceTrack height={height}>
-            <View
-                style={[
-                    styles.fill,
-                    styles[getHeavierFoot(leftShare ?? 0)],
-                    { left: `${100 * start}%`, width: `${100 * width}%` },
-                ]}
-            />
+            <View style={styles.fillBounds(start, width)}>
+                <BalanceFill foot={getHeavierFoot(leftShare ?? 0)} />
+            </View>
         </BalanceTrack>
     );
 };

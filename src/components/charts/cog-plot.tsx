@@ -3,6 +3,7 @@ import type { FC, PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
+import { StyleSheet } from 'react-native-unistyles';
 
 import { useAppTheme } from '@/hooks/use-app-theme';
 import { useFormat } from '@/hooks/use-format';
@@ -13,6 +14,22 @@ import { ChartLine, type ChartLineProps } from './chart-line';
 /** Room for the direction labels on each side of the plotted square. */
 const MARGIN = 18;
 const LABEL_BASELINE_OFFSET = 4;
+const DOT_SIZE = 14;
+
+const styles = StyleSheet.create((theme) => ({
+    dot: {
+        width: DOT_SIZE,
+        height: DOT_SIZE,
+        transform: [{ translateX: -DOT_SIZE / 2 }, { translateY: -DOT_SIZE / 2 }],
+        borderWidth: 2,
+        borderRadius: theme.radius.pill,
+        borderColor: theme.colors.card,
+        backgroundColor: theme.colors.text,
+    },
+}));
+
+/** The center of gravity at one instant, centered on the top left corner of its parent. */
+export const CogDot: FC = () => <View style={styles.dot} />;
 
 export interface CogTrace extends Omit<ChartLineProps, 'pathData' | 'testID'> {
     /** Unique within a plot. The path's test id is `cog-<id>`. */
@@ -21,14 +38,17 @@ export interface CogTrace extends Omit<ChartLineProps, 'pathData' | 'testID'> {
     polylines: Point[][];
 }
 
-/** Maps platform units to plot coordinates, clamping a point outside the square to its edge. */
+/** A worklet from platform units to plot coordinates. It clamps a point to the plotted square. */
 export const createCogProjection = (size: number, zoomStep: number): ((point: Point) => Point) => {
     const center = size / 2;
     const radius = center - MARGIN;
-    return ({ x, y }) => ({
-        x: center + clampValue(x / zoomStep, -1, 1) * radius,
-        y: center - clampValue(y / zoomStep, -1, 1) * radius,
-    });
+    return ({ x, y }) => {
+        'worklet';
+        return {
+            x: center + clampValue(x / zoomStep, -1, 1) * radius,
+            y: center - clampValue(y / zoomStep, -1, 1) * radius,
+        };
+    };
 };
 
 interface CogCanvasProps {

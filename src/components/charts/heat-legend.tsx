@@ -1,25 +1,31 @@
-import { HEAT_GRADIENT, MAX_HEAT_SHARE } from '@solemap/core';
-import { type FC, useId } from 'react';
+import { MAX_HEAT_SHARE } from '@solemap/core';
+import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { MAX_FONT_SCALES, Text } from '@/components/primitives/text';
 import { useFormat } from '@/hooks/use-format';
 
+import { HeatGradient } from './heat-gradient';
+
 const BAR_HEIGHT = 6;
 
 const styles = StyleSheet.create((theme) => ({
     legend: { flexDirection: 'row', alignItems: 'center', gap: theme.space(2) },
-    bar: { flex: 1, minWidth: theme.space(12), height: BAR_HEIGHT },
+    bar: {
+        flex: 1,
+        minWidth: theme.space(12),
+        height: BAR_HEIGHT,
+        overflow: 'hidden',
+        borderRadius: theme.radius.pill,
+    },
     maxLabel: { flexShrink: 1 },
 }));
 
 export const HeatLegend: FC = () => {
     const { t } = useTranslation('setDetail');
     const { formatPercent } = useFormat();
-    const gradientId = `heat${useId().replace(/\W/g, '')}`;
     const range = { min: formatPercent(0), max: formatPercent(MAX_HEAT_SHARE) };
 
     return (
@@ -28,21 +34,7 @@ export const HeatLegend: FC = () => {
                 {range.min}
             </Text>
             <View style={styles.bar}>
-                <Svg width="100%" height={BAR_HEIGHT}>
-                    <Defs>
-                        <LinearGradient id={gradientId}>
-                            {HEAT_GRADIENT.map(({ offset, color }) => (
-                                <Stop key={offset} offset={offset} stopColor={color} />
-                            ))}
-                        </LinearGradient>
-                    </Defs>
-                    <Rect
-                        width="100%"
-                        height={BAR_HEIGHT}
-                        rx={BAR_HEIGHT / 2}
-                        fill={`url(#${gradientId})`}
-                    />
-                </Svg>
+                <HeatGradient />
             </View>
             <Text
                 variant="caption"

@@ -7,51 +7,60 @@ import {
     ZONE_REGIONS,
     type ZoneName,
 } from '@solemap/core';
-import { type FC, type PropsWithChildren, type ReactElement, useId } from 'react';
+import { type FC, type PropsWithChildren, useId } from 'react';
 import { View } from 'react-native';
 import Svg, { ClipPath, type ColumnMajorTransformMatrix, Defs, G, Path } from 'react-native-svg';
 
 /** A matrix, since react-native-svg would parse a string on every render. */
 const MIRROR_TRANSFORM: ColumnMajorTransformMatrix = [-1, 0, 0, 1, SOLE_WIDTH, 0];
+const MASK_BOUNDS = `M0 0H${SOLE_WIDTH}V${SOLE_HEIGHT}H0Z`;
 
-export interface ZoneProps {
-    foot: Foot;
-    zone: ZoneName;
-}
-
-export const ZoneRegion: FC<ZoneProps & { fill: string }> = ({ foot, zone, fill }) => (
-    <Path testID={`sole-${foot}-${zone}`} d={ZONE_REGIONS[zone]} fill={fill} />
-);
-
-interface SoleShapeProps extends PropsWithChildren {
+interface SoleCanvasProps extends PropsWithChildren {
     foot: Foot;
     height: number;
-    /** Returns a `ZoneRegion`, or a component that renders one, with a key. */
-    renderZone: (zone: ZoneName) => ReactElement;
 }
 
-/**
- * A sole in four zones. `children` are its labels. They lie over the `Svg` instead of inside it,
- * because Android redraws all of an `Svg`, with a font lookup for each text, on every change.
- */
-export const SoleShape: FC<SoleShapeProps> = ({ foot, height, renderZone, children }) => {
+/** `children` are drawn in the coordinates of the right sole. */
+const SoleCanvas: FC<SoleCanvasProps> = ({ foot, height, children }) => (
+    <Svg
+        width={(height * SOLE_WIDTH) / SOLE_HEIGHT}
+        height={height}
+        viewBox={`0 0 ${SOLE_WIDTH} ${SOLE_HEIGHT}`}
+    >
+        <G transform={foot === 'left' ? MIRROR_TRANSFORM : undefined}>{children}</G>
+    </Svg>
+);
+
+/** Covers everything but the four zones with `color`, so that views behind it fill the zones. */
+export const SoleMask: FC<SoleCanvasProps & { color: string }> = ({ foot, height, color }) => (
+    <SoleCanvas foot={foot} height={height}>
+        {[SOLE_OUTLINE, Object.values(ZONE_REGIONS).join('')].map((cutout) => (
+            <Path key={cutout} d={MASK_BOUNDS + cutout} fill={color} fillRule="evenodd" />
+        ))}
+    </SoleCanvas>
+);
+
+interface SoleShapeProps extends SoleCanvasProps {
+    getZoneColor: (zone: ZoneName) => string;
+}
+
+/** A sole in four zones. `children` are its labels, which lie over the `Svg`. */
+export const SoleShape: FC<SoleShapeProps> = ({ foot, height, getZoneColor, children }) => {
     const clipId = `sole${useId().replace(/\W/g, '')}`;
     return (
         <View aria-hidden>
-            <Svg
-                width={(height * SOLE_WIDTH) / SOLE_HEIGHT}
-                height={height}
-                viewBox={`0 0 ${SOLE_WIDTH} ${SOLE_HEIGHT}`}
-            >
+            <SoleCanvas foot={foot} height={height}>
                 <Defs>
                     <ClipPath id={clipId}>
                         <Path d={SOLE_OUTLINE} />
                     </ClipPath>
                 </Defs>
-                <G transform={foot === 'left' ? MIRROR_TRANSFORM : undefined}>
-                    <G clipPath={`url(#${clipId})`}>{ZONE_NAMES.map(renderZone)}</G>
+                <G clipPath={`url(#${clipId})`}>
+                    {ZONE_NAMES.map((zone) => (
+                        <Path key={zone} d={ZONE_REGIONS[zone]} fill={getZoneColor(zone)} />
+                    ))}
                 </G>
-            </Svg>
+            </SoleCanvas>
             {children}
         </View>
     );

@@ -3,28 +3,23 @@ import type { FC } from 'react';
 
 import { useAppTheme } from '@/hooks/use-app-theme';
 
-import { SoleShape, type ZoneProps, ZoneRegion } from './sole-shape';
-
-/** Without a `share` the zone is gray: its foot was off the platform. */
-export const HeatZone: FC<ZoneProps & { share: number | undefined }> = ({ foot, zone, share }) => {
-    const { colors } = useAppTheme();
-    const fill = share === undefined ? colors.footOff : getHeatColor(share);
-    return <ZoneRegion foot={foot} zone={zone} fill={fill} />;
-};
+import { SoleShape } from './sole-shape';
 
 interface SoleProps {
     foot: Foot;
+    /** `null` grays the sole: the foot was off the platform. */
     shares: Zones | null;
     height: number;
 }
 
 /** One sole colored by each zone's share. It is decorative: its parent speaks the numbers. */
-export const Sole: FC<SoleProps> = ({ foot, shares, height }) => (
-    <SoleShape
-        foot={foot}
-        height={height}
-        renderZone={(zone) => (
-            <HeatZone key={zone} foot={foot} zone={zone} share={shares?.[zone]} />
-        )}
-    />
-);
+export const Sole: FC<SoleProps> = ({ foot, shares, height }) => {
+    const { colors } = useAppTheme();
+    return (
+        <SoleShape
+            foot={foot}
+            height={height}
+            getZoneColor={(zone) => (shares ? getHeatColor(shares[zone]) : colors.footOff)}
+        />
+    );
+};

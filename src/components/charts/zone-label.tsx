@@ -8,8 +8,8 @@ import { useAppTheme } from '@/hooks/use-app-theme';
 
 /** In the units of the sole's box, like the font sizes. */
 const LABEL_WIDTH = 90;
-const WIDE_FONT_SIZES = { value: 20, name: 11 };
-const NARROW_FONT_SIZES = { value: 13, name: 9 };
+const WIDE_FONT_SIZES = { value: 21, name: 12 };
+const NARROW_FONT_SIZES = { value: 14, name: 10 };
 const FONT_SIZES = {
     toe: WIDE_FONT_SIZES,
     heel: WIDE_FONT_SIZES,
@@ -27,14 +27,14 @@ const styles = StyleSheet.create((theme) => ({
             width: LABEL_WIDTH * scale,
         };
     },
-    line: (fontSize: number, isBold: boolean) => ({
+    line: (fontSize: number, isBold: boolean, color: string) => ({
+        color,
         fontFamily: theme.fontFamily,
         fontSize,
         fontWeight: isBold ? '700' : '500',
         lineHeight: fontSize * 1.2,
         textAlign: 'center',
     }),
-    color: (color: string) => ({ color }),
 }));
 
 interface LabelLineProps extends PropsWithChildren {
@@ -43,10 +43,9 @@ interface LabelLineProps extends PropsWithChildren {
     isBold?: boolean;
 }
 
-// All lines of one color share the inner style: in a browser, a new style rebuilds the whole sheet.
 const LabelLine: FC<LabelLineProps> = ({ fontSize, color, isBold = false, children }) => (
-    <Text allowFontScaling={false} style={styles.line(fontSize, isBold)}>
-        <Text style={styles.color(color)}>{children}</Text>
+    <Text allowFontScaling={false} style={styles.line(fontSize, isBold, color)}>
+        {children}
     </Text>
 );
 
@@ -57,7 +56,7 @@ interface ZoneLabelProps extends PropsWithChildren {
     color: string;
 }
 
-/** A value above the zone's name, as a child of `SoleShape`. */
+/** A value above the zone's name, laid over a sole. */
 export const ZoneLabel: FC<ZoneLabelProps> = ({ foot, zone, soleHeight, color, children }) => {
     const { t } = useTranslation();
     const scale = soleHeight / SOLE_HEIGHT;

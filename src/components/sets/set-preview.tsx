@@ -8,6 +8,8 @@ import { SolePair } from '@/components/charts/sole-pair';
 import { Text } from '@/components/primitives/text';
 import { useFormat } from '@/hooks/use-format';
 
+import { useSetNumber } from './use-set-number';
+
 const SOLE_HEIGHT = 48;
 
 const styles = StyleSheet.create((theme) => ({
@@ -19,15 +21,14 @@ const styles = StyleSheet.create((theme) => ({
 export const SetPreview: FC<{ set: SessionSet }> = ({ set }) => {
     const { t } = useTranslation();
     const { formatSetTitle, formatDayAndTime } = useFormat();
+    const setNumber = useSetNumber(set);
     return (
         <View accessible style={styles.row}>
             <SolePair shares={set} height={SOLE_HEIGHT} />
             <View style={styles.texts}>
-                <Text variant="strong">
-                    {joinFacts(t('set.number', { index: set.index }), formatSetTitle(set))}
-                </Text>
+                <Text variant="strong">{joinFacts(setNumber, formatSetTitle(set))}</Text>
                 <Text variant="caption" tone="muted">
-                    {joinFacts(t(`mode.${set.exercise}`), formatDayAndTime(set.recordedAt))}
+                    {joinFacts(t(`mode.${set.exercise}`), formatDayAndTime(set))}
                 </Text>
             </View>
         </View>

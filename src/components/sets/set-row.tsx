@@ -1,4 +1,4 @@
-import { joinFacts, type SessionSet } from '@solemap/core';
+import { getWorkSetNumber, joinFacts, type SessionSet, type TrainingSession } from '@solemap/core';
 import { router } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { FC } from 'react';
@@ -11,7 +11,7 @@ import { Icon } from '@/components/primitives/icon';
 import { Text } from '@/components/primitives/text';
 import { useFormat } from '@/hooks/use-format';
 
-const SOLE_HEIGHT = 44;
+const SOLE_HEIGHT = 40;
 
 const styles = StyleSheet.create((theme) => ({
     index: { minWidth: theme.space(5) },
@@ -19,35 +19,46 @@ const styles = StyleSheet.create((theme) => ({
 
 interface SetRowProps {
     set: SessionSet;
-    /** `session` numbers the set, `day` names its exercise, and `mixed` names its day too. */
-    listKind: 'session' | 'day' | 'mixed';
+    /** In a list of this session's sets, the row has a number and names only another exercise. */
+    session?: Pick<TrainingSession, 'mode' | 'sets'>;
+    /** A `mixed` list spans several days, so the row names its day. */
+    listKind?: 'day' | 'mixed';
     /** Replaces opening the set. */
     onPress?: () => void;
 }
 
-export const SetRow: FC<SetRowProps> = ({ set, listKind, onPress }) => {
+export const SetRow: FC<SetRowProps> = ({ set, session, listKind = 'day', onPress }) => {
     const { t } = useTranslation();
-    const { formatSetTitle, formatSetHeadline, formatTime, formatRecency } = useFormat();
-    const isInSession = listKind === 'session';
+    const format = useFormat();
+    const setNumber = getWorkSetNumber(set, session?.sets ?? []);
 
-    const title = joinFacts(!isInSession && t(`mode.${set.exercise}`), formatSetTitle(set));
+    const title = joinFacts(
+        set.exercise !== session?.mode && t(`mode.${set.exercise}`),
+        format.formatSetTitle(set),
+    );
+    const marks = joinFacts(
+        !session && set.isWarmup && t('set.warmup'),
+        format.formatSetMarks(set),
+    );
     const description = joinFacts(
-        listKind === 'mixed' ? formatRecency(set.recordedAt) : formatTime(set.recordedAt),
-        set.isWarmup ? t('set.warmup') : formatSetHeadline(set),
+        listKind === 'mixed' ? format.formatRecency(set) : format.formatTime(set),
+        format.formatSetHeadline(set),
     );
 
     return (
         <ListRow
             aria-label={joinFacts(
-                isInSession && t('set.number', { index: set.index }),
+                session && format.formatSetNumber(setNumber),
                 title,
                 description,
+                marks,
             )}
+            overline={marks}
             title={title}
             description={description}
             leading={
                 <>
-                    {isInSession ? (
+                    {session ? (
                         <Text
                             isCentered
                             isTabular
@@ -55,7 +66,7 @@ export const SetRow: FC<SetRowProps> = ({ set, listKind, onPress }) => {
                             tone="muted"
                             style={styles.index}
                         >
-                            {set.index}
+                            {format.formatShortSetNumber(setNumber)}
                         </Text>
                     ) : null}
                     <SolePair shares={set} height={SOLE_HEIGHT} />

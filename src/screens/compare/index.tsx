@@ -6,7 +6,11 @@ import { QueryFallback } from '@/components/feedback/query-fallback';
 import { StackScreen } from '@/components/layout/stack-screen';
 import { useListedSet } from '@/queries/sets';
 
-import { ChosenComparison, DefaultComparison } from './components/comparison-loaders';
+import {
+    ChosenComparison,
+    DefaultComparison,
+    SensorFaultMessage,
+} from './components/comparison-loaders';
 
 export const CompareScreen: FC = () => {
     const { t } = useTranslation('compare');
@@ -18,6 +22,8 @@ export const CompareScreen: FC = () => {
         <StackScreen title={t('title')}>
             {!set ? (
                 <QueryFallback query={setQuery} />
+            ) : set.hasSensorFault ? (
+                <SensorFaultMessage />
             ) : otherSetId && otherSetId !== id ? (
                 <ChosenComparison set={set} otherSetId={otherSetId} />
             ) : (

@@ -1,12 +1,17 @@
 import {
     type Analysis,
+    COG_DECIMAL_COUNT,
     convertToKg,
     type Formatters,
+    getCogMetric,
     getPhaseMeans,
     getSetVolumeKg,
     getShareValue,
+    isMetricReported,
     NO_VALUE,
+    PHASE_TIME_DECIMAL_COUNT,
     PHASES,
+    roundForDisplay,
     roundMassForDisplay,
     roundShareForDisplay,
     type SessionSet,
@@ -48,12 +53,12 @@ export const listNumberRows = (
         formatMagnitude: (value) => t('numbers.points', { count: toPercentage(value) }),
     };
     const time: Quantity = {
-        roundValue: (timeMs) => Math.round(timeMs / 100) * 100,
-        formatValue: format.formatSeconds,
+        roundValue: (timeMs) => roundForDisplay(timeMs / 1000, PHASE_TIME_DECIMAL_COUNT) * 1000,
+        formatValue: (timeMs) => format.formatSeconds(timeMs, PHASE_TIME_DECIMAL_COUNT),
     };
     const distance: Quantity = {
-        roundValue: (value) => Math.round(value * 100) / 100,
-        formatValue: (value) => format.formatNumber(value, 2),
+        roundValue: (value) => roundForDisplay(value, COG_DECIMAL_COUNT),
+        formatValue: (value) => format.formatNumber(value, COG_DECIMAL_COUNT),
     };
 
     const createRow = <Source>(
@@ -76,8 +81,11 @@ export const listNumberRows = (
         return { ...row, change: format.formatChange(later - earlier, formatMagnitude) };
     };
 
+    const shareMetrics = SHARE_METRICS.filter((metric) =>
+        PAIR_ORDER.every((position) => isMetricReported(sets[position], metric)),
+    );
     const rows = [
-        ...SHARE_METRICS.map((metric) =>
+        ...shareMetrics.map((metric) =>
             createRow(t(`common:share.${metric}`), share, sets, (set) =>
                 getShareValue(set, metric),
             ),
@@ -98,7 +106,9 @@ export const listNumberRows = (
             ),
         ),
         ...(['cogRangeY', 'cogRangeX'] as const).map((key) =>
-            createRow(t(`numbers.${key}`), distance, analyses, ({ metrics }) => metrics[key]),
+            createRow(t(`numbers.${key}`), distance, analyses, (analysis) =>
+                getCogMetric(analysis, key),
+            ),
         ),
     ];
 };

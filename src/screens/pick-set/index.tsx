@@ -26,12 +26,12 @@ const styles = StyleSheet.create((theme) => ({
 /** Picks the set that Compare shows beside the set `id`. */
 export const PickSetScreen: FC = () => {
     const { t } = useTranslation('compare');
-    const { formatSetTitle } = useFormat();
+    const { formatSetTitle, timeZone } = useFormat();
     const { id } = useLocalSearchParams<{ id: string }>();
     const { data: set } = useListedSet(id);
     const today = useToday();
     const [chosenMonth, setChosenMonth] = useState<Period>();
-    const month = chosenMonth ?? getPeriod('month', set ? getDayKey(set.recordedAt) : today);
+    const month = chosenMonth ?? getPeriod('month', set ? getDayKey(set, timeZone) : today);
 
     return (
         <StackFrame

@@ -12,11 +12,13 @@ import type { ScreenHeaderProps } from '@/components/layout/screen-header';
 import { ScrollContent } from '@/components/layout/scroll-content';
 import { StackFrame } from '@/components/layout/stack-screen';
 import { SetActionsButton } from '@/components/sets/set-actions-button';
+import { useSetNumber } from '@/components/sets/use-set-number';
 import { useFormat } from '@/hooks/use-format';
 import { navigateBack } from '@/navigation/navigate-back';
 import { useFrames, useListedSet, useSet } from '@/queries/sets';
 
 import { SetContent } from './components/set-content';
+import { MAX_HEADER_TAG_COUNT } from './layout';
 
 // From iOS 26, a swipe anywhere on the screen goes back by default, even one on the slider.
 const SCREEN_OPTIONS = { fullScreenGestureEnabled: false };
@@ -36,19 +38,20 @@ const DeletedMessage: FC = () => {
 
 export const SetDetailScreen: FC = () => {
     const { t } = useTranslation(['setDetail', 'common']);
-    const { formatDayAndTime, formatSetTitle } = useFormat();
+    const { formatDayAndTime, formatSetMarks, formatSetTitle } = useFormat();
     const { id } = useLocalSearchParams<{ id: string }>();
     const setQuery = useSet(id);
     const framesQuery = useFrames(id);
     const { data: listedSet } = useListedSet(id);
+    const setNumber = useSetNumber(listedSet);
 
     const formatHeader = (headerSet: SessionSet): ScreenHeaderProps => ({
         title: formatSetTitle(headerSet),
         subtitle: joinFacts(
             t(`common:mode.${headerSet.exercise}`),
-            t('common:set.number', { index: headerSet.index }),
-            headerSet.isWarmup && t('common:set.warmup'),
-            formatDayAndTime(headerSet.recordedAt),
+            setNumber,
+            formatSetMarks(headerSet, MAX_HEADER_TAG_COUNT),
+            formatDayAndTime(headerSet),
         ),
     });
 

@@ -2,7 +2,10 @@ import {
     averageSeries,
     downsampleSeries,
     type FrameChannels,
+    getAverageRep,
     getExtent,
+    getMeanProfile,
+    getRepProfile,
     getSetSpan,
     type Interval,
     mapZones,
@@ -10,6 +13,7 @@ import {
     type RepSpan,
     type ShareSeries,
     type TimeSpan,
+    toProfilePolylines,
     type ZoneName,
 } from '@solemap/core';
 
@@ -35,7 +39,12 @@ export interface ZoneGraphData {
     lines: Record<ZoneName, ZoneLine>;
     /** The lines are means, because the set has too many reps to tell apart. */
     isAveraged: boolean;
+    /** Present when `span` is the average rep, onto which each of `reps` maps. */
+    alignment?: { reps: RepSpan[]; axisRep: RepSpan };
 }
+
+const getShareRange = (polylines: Point[][]): Interval | null =>
+    polylines.length === 0 ? null : getExtent(polylines.flat().map((point) => point.y));
 
 const alignRep = (
     channels: FrameChannels,
@@ -69,8 +78,7 @@ export const getZoneGraphData = (
 
     const lines = mapZones((zone): ZoneLine => {
         const polylines = downsampleSeries(channels, series[zone], span, COLUMN_COUNT);
-        const shares = polylines.flat().map((point) => point.y);
-        const shareRange = shares.length === 0 ? null : getExtent(shares);
+        const shareRange = getShareRange(polylines);
         if (isAveraged) {
             const means = averageSeries(channels, series[zone], repBoundaries, MAX_MEAN_COUNT);
             return { polylines: [means], backgroundPolylines: polylines, shareRange };
@@ -83,4 +91,25 @@ export const getZoneGraphData = (
         return { polylines, backgroundPolylines, shareRange };
     });
     return { span, reps: selectedRep ? [selectedRep] : repBoundaries, lines, isAveraged };
+};
+
+/** The mean of `reps`, phase by phase, over the length of their average rep. */
+export const getAverageRepGraphData = (
+    channels: FrameChannels,
+    series: ShareSeries,
+    reps: RepSpan[],
+): ZoneGraphData => {
+    const axisRep = getAverageRep(reps);
+    const lines = mapZones((zone): ZoneLine => {
+        const profiles = reps.map((rep) => getRepProfile(channels, series[zone], rep));
+        const polylines = toProfilePolylines(getMeanProfile(profiles), axisRep);
+        return { polylines, backgroundPolylines: [], shareRange: getShareRange(polylines) };
+    });
+    return {
+        span: axisRep,
+        reps: [axisRep],
+        lines,
+        isAveraged: false,
+        alignment: { reps, axisRep },
+    };
 };

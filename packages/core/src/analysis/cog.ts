@@ -1,6 +1,7 @@
-import type { SetMetrics } from '../contract';
+import type { Foot, SetMetrics } from '../contract';
 import { CHANNEL_SCALE, type FrameChannels } from '../frames/channels';
-import { type FrameRange, getFrameIndexAt, type TimeSpan } from '../frames/frame-ranges';
+import type { FrameRange, TimeSpan } from '../frames/frame-ranges';
+import { getFramePositionAt, interpolateValue } from '../frames/interpolation';
 
 const ELLIPSE_COVERAGE = 0.95;
 
@@ -10,15 +11,12 @@ export interface Point {
 }
 
 /** Interpolates linearly between the two nearest frames, and clamps outside the frames. */
-export const getCogAt = (channels: FrameChannels, timeMs: number): Point => {
-    const { t, cogX, cogY, frameCount } = channels;
-    const index = getFrameIndexAt(channels, timeMs);
-    const nextIndex = Math.min(index + 1, frameCount - 1);
-    const fraction =
-        nextIndex === index ? 0 : Math.max(0, (timeMs - t[index]) / (t[nextIndex] - t[index]));
+export const getCogAt = (channels: Omit<FrameChannels, Foot>, timeMs: number): Point => {
+    'worklet';
+    const position = getFramePositionAt(channels, timeMs);
     return {
-        x: (cogX[index] + (cogX[nextIndex] - cogX[index]) * fraction) / CHANNEL_SCALE,
-        y: (cogY[index] + (cogY[nextIndex] - cogY[index]) * fraction) / CHANNEL_SCALE,
+        x: interpolateValue(channels.cogX, position) / CHANNEL_SCALE,
+        y: interpolateValue(channels.cogY, position) / CHANNEL_SCALE,
     };
 };
 

@@ -16,6 +16,7 @@ export interface FrameRange {
 export type TimeSpan = Pick<RepSpan, 'startT' | 'endT'>;
 
 const countFramesUpTo = ({ t, frameCount }: FrameTimes, timeMs: number): number => {
+    'worklet';
     let low = 0;
     let high = frameCount;
     while (low < high) {
@@ -27,8 +28,10 @@ const countFramesUpTo = ({ t, frameCount }: FrameTimes, timeMs: number): number 
 };
 
 /** Returns the index of the last frame at or before `timeMs`, or 0 before the first frame. */
-export const getFrameIndexAt = (channels: FrameTimes, timeMs: number): number =>
-    Math.max(0, countFramesUpTo(channels, timeMs) - 1);
+export const getFrameIndexAt = (channels: FrameTimes, timeMs: number): number => {
+    'worklet';
+    return Math.max(0, countFramesUpTo(channels, timeMs) - 1);
+};
 
 export const getFrameRange = (channels: FrameTimes, { startT, endT }: TimeSpan): FrameRange => ({
     start: countFramesUpTo(channels, Math.ceil(startT) - 1),

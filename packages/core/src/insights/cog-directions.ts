@@ -1,32 +1,71 @@
-import type { Point } from '../analysis/cog';
+import { getCogAt, type Point } from '../analysis/cog';
 import type { Phase } from '../analysis/phases';
-import type { Analysis } from '../contract';
+import type { Analysis, RepSpan } from '../contract';
+import type { FrameChannels } from '../frames/channels';
 import { listRepShifts } from '../playback/phase-summary';
+import { roundForDisplay } from '../units/shares';
 import { reachesThreshold } from './thresholds';
 
-/** In platform units. A smaller shift is within sensor noise and has no direction. */
+export const COG_DECIMAL_COUNT = 2;
+
+/** In platform units. A smaller displayed shift is within sensor noise and has no direction. */
 const MIN_COG_SHIFT = 0.02;
 
-export type CogDirection = 'toes' | 'heels' | 'left' | 'right';
+/** The positive direction of each axis, then the negative one. */
+const AXIS_DIRECTIONS = { y: ['toes', 'heels'], x: ['right', 'left'] } as const;
 
-export interface CogDirectionCounts extends Record<CogDirection, number> {
-    /** The number of reps that have the phase. */
+export type CogDirection = (typeof AXIS_DIRECTIONS)[keyof Point][number];
+
+/** `fromLeft` is a shift to the right that ends closer to the center than it starts. */
+export type CogMovement = CogDirection | 'fromLeft' | 'fromRight';
+
+export interface CogMovements {
+    /** The number of reps in which the phase was measured. */
     repCount: number;
+    counts: { movement: CogMovement; count: number }[];
 }
 
-/** Counts the reps whose COG moved in each direction. A rep counts at most once on each axis. */
-export const countCogDirections = (analysis: Analysis, phase: Phase): CogDirectionCounts => {
-    const shifts = listRepShifts(analysis, phase).filter((shift) => shift !== null);
-    const countShifts = (axis: keyof Point, sign: 1 | -1): number =>
-        shifts.filter(
-            (shift) =>
-                Math.sign(shift[axis]) === sign && reachesThreshold(shift[axis], MIN_COG_SHIFT),
-        ).length;
+export const getShiftDirection = (shift: Point, axis: keyof Point): CogDirection | null =>
+    reachesThreshold(roundForDisplay(shift[axis], COG_DECIMAL_COUNT), MIN_COG_SHIFT)
+        ? AXIS_DIRECTIONS[axis][shift[axis] > 0 ? 0 : 1]
+        : null;
+
+/**
+ * Counts the reps that moved in the more frequent direction of each axis, or in both where they
+ * tie. `reps` are the reps of `analysis`.
+ */
+export const countCogMovements = (
+    channels: FrameChannels,
+    reps: readonly RepSpan[],
+    analysis: Analysis,
+    phase: Phase,
+): CogMovements => {
+    const shifts = listRepShifts(analysis, phase).flatMap((shift, index) =>
+        shift ? { shift, rep: reps[index] } : [],
+    );
+
+    const toMovement = (direction: CogDirection, { bottomT, endT }: RepSpan): CogMovement => {
+        if (phase === 'descent' || direction === 'toes' || direction === 'heels') return direction;
+        const [start, end] = [bottomT, endT].map((timeMs) => getCogAt(channels, timeMs).x);
+        if (Math.abs(end) >= Math.abs(start)) return direction;
+        return direction === 'right' ? 'fromLeft' : 'fromRight';
+    };
+
+    const movements = (['y', 'x'] as const).flatMap((axis) => {
+        const groups = AXIS_DIRECTIONS[axis].map((direction) =>
+            shifts
+                .filter(({ shift }) => getShiftDirection(shift, axis) === direction)
+                .map(({ rep }) => toMovement(direction, rep)),
+        );
+        const maxCount = Math.max(...groups.map((group) => group.length));
+        return groups.filter((group) => group.length === maxCount).flat();
+    });
+
     return {
         repCount: shifts.length,
-        toes: countShifts('y', 1),
-        heels: countShifts('y', -1),
-        left: countShifts('x', -1),
-        right: countShifts('x', 1),
+        counts: [...new Set(movements)].map((movement) => ({
+            movement,
+            count: movements.filter((other) => other === movement).length,
+        })),
     };
 };

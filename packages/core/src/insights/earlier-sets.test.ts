@@ -30,6 +30,15 @@ describe('findReferenceSet', () => {
         expect(findReferenceSet(set, unrelatedSets)).toBeNull();
     });
 
+    it.each(['isWarmup', 'hasSensorFault', 'isExcludedFromTrends'])(
+        'skips a set with %s for a work set',
+        (field) => {
+            expect(findReferenceSet(set, [{ ...sameLoadSet, [field]: true }, previousSet])).toBe(
+                previousSet,
+            );
+        },
+    );
+
     it('orders sets of one instant by index', () => {
         const firstSet = { ...set, id: 'first', index: 1 };
         expect(findReferenceSet(set, [set, firstSet])).toBe(firstSet);
@@ -47,6 +56,9 @@ describe('getUsualRange', () => {
         const [first, ...others] = createHistory([0.4, 0.45, 0.5, 0.55, 0.6]);
         expect(
             getUsualRange(set, [{ ...first, isWarmup: true }, ...others, set], 'leftShare'),
+        ).toBeNull();
+        expect(
+            getUsualRange(set, [{ ...first, hasSensorFault: true }, ...others], 'leftShare'),
         ).toBeNull();
         expect(getUsualRange(set, [first, ...others, set], 'leftShare')).toEqual({
             min: expect.closeTo(0.42, 9),

@@ -1,8 +1,11 @@
+export * from './balance-peak';
 export * from './cog-directions';
 export * from './earlier-sets';
 export * from './headline';
+export * from './measured-load';
 export * from './one-foot-flags';
 export * from './rep-change';
+export * from './rep-speeds';
 export * from './reported-shares';
 export * from './set-comparison';
 export { getMinShareDifference } from './thresholds';

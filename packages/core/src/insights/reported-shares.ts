@@ -1,10 +1,8 @@
 import { getShareValue, type ShareMetric } from '../analysis/share-metrics';
 import type { LoadDistribution } from '../analysis/shares';
+import type { SetMeasurement } from '../contract';
 
-export interface MeasurementQuality {
-    zoneSource?: 'measured' | 'estimated';
-    hasSensorFault?: boolean;
-}
+export type MeasurementQuality = Pick<SetMeasurement, 'zoneSource' | 'hasSensorFault'>;
 
 /** Estimated zones do not resolve the edges of a foot, and a sensor fault invalidates every share. */
 export const isMetricReported = (

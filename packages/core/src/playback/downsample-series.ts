@@ -3,7 +3,7 @@ import type { FrameChannels } from '../frames/channels';
 import { getFrameRange, type TimeSpan } from '../frames/frame-ranges';
 
 /** Frames further apart than this are not joined: the platform dropped the stretch between. */
-const MAX_FRAME_GAP_MS = 200;
+export const MAX_FRAME_GAP_MS = 200;
 
 /**
  * Reduces `values` within `span` to the minimum and maximum of each of `columnCount` columns, so

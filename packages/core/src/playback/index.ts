@@ -3,5 +3,7 @@ export * from './cog-path';
 export * from './downsample-series';
 export * from './phase-summary';
 export * from './position';
+export * from './rep-profile';
 export * from './share-series';
 export * from './smooth-series';
+export * from './sole-frame';

@@ -1,7 +1,7 @@
 import { expect, it } from 'vitest';
 
 import { analyzeFrames, createFrames, createReps, EMPTY_ZONES } from '../testing/frames';
-import { getPhaseMeans, listRepShifts } from './phase-summary';
+import { getCogMetric, getPhaseMeans, listRepShifts } from './phase-summary';
 
 const frames = createFrames([
     { right: EMPTY_ZONES },
@@ -29,4 +29,16 @@ it('lists one shift for each rep, null where the phase is missing', () => {
         { x: 0, y: 0.25 },
         { x: -0.5, y: 0 },
     ]);
+});
+
+it.each([
+    ['an empty platform', createFrames(Array(3).fill({ left: EMPTY_ZONES, right: EMPTY_ZONES }))],
+    ['a rep with no frames', createFrames([{}, { t: 1000 }])],
+])('has no shift and no range for %s', (_, unmeasuredFrames) => {
+    const emptyAnalysis = analyzeFrames({
+        frames: unmeasuredFrames,
+        repBoundaries: createReps([10, 20, 40]),
+    });
+    expect(listRepShifts(emptyAnalysis, 'descent')).toEqual([null]);
+    expect(getCogMetric(emptyAnalysis, 'cogRangeX')).toBeNull();
 });

@@ -1,13 +1,17 @@
 import type { Point } from '../analysis/cog';
 import type { Phase } from '../analysis/phases';
-import type { Analysis, Exercise } from '../contract';
+import type { Analysis, RecordedExercise, SetMetrics } from '../contract';
 import { getMean } from '../statistics';
 
 /** A squat is read from its descent to the bottom position, and a deadlift from its pull. */
-export const PHASE_ORDERS: Record<Exercise, readonly [leading: Phase, other: Phase]> = {
+export const PHASE_ORDERS: Record<RecordedExercise, readonly [leading: Phase, other: Phase]> = {
     squat: ['descent', 'ascent'],
     deadlift: ['ascent', 'descent'],
+    other: ['descent', 'ascent'],
 };
+
+/** Of a phase's time in seconds, wherever it is displayed. */
+export const PHASE_TIME_DECIMAL_COUNT = 2;
 
 interface PhaseMeans {
     leftShare: number | null;
@@ -26,11 +30,20 @@ export const getPhaseMeans = ({ metrics }: Analysis, phase: Phase): PhaseMeans =
     };
 };
 
-/** Each rep's COG shift during `phase`, or `null` for a rep without that phase. */
+/** Each rep's COG shift during `phase`, or `null` if that phase has no frame with a load. */
 export const listRepShifts = (analysis: Analysis, phase: Phase): (Point | null)[] => {
     const shifts =
         phase === 'descent'
             ? analysis.perRep.map((rep) => [rep.mlShift, rep.apShift])
             : analysis.metrics.perRep.map((rep) => [rep.ascentMlShift, rep.ascentApShift]);
-    return shifts.map(([x, y]) => (x === null || y === null ? null : { x, y }));
+    return shifts.map(([x, y], index) => {
+        const isMeasured = analysis.metrics.perRep[index][`${phase}LeftShare`] !== null;
+        return isMeasured && x !== null && y !== null ? { x, y } : null;
+    });
 };
+
+/** Returns `null` for an empty platform, whose frames hold a COG of 0 that was not measured. */
+export const getCogMetric = (
+    { metrics }: Analysis,
+    metric: keyof SetMetrics & `cog${string}`,
+): number | null => (metrics.leftShare === null ? null : metrics[metric]);

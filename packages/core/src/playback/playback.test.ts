@@ -4,8 +4,9 @@ import { toFrameChannels } from '../frames/channels';
 import { getFrameIndexAt } from '../frames/frame-ranges';
 import { createFrames, createReps, createZones, EMPTY_ZONES } from '../testing/frames';
 import { getCogSegments, getCogZoomStep } from './cog-path';
-import { getFrameDistribution, getRepPositionAt } from './position';
+import { getRepPositionAt } from './position';
 import { getShareSeries } from './share-series';
+import { createSoleFrameReader } from './sole-frame';
 
 describe('frames', () => {
     const left = createZones(0.75, 0.25);
@@ -24,12 +25,16 @@ describe('frames', () => {
     });
 
     it('has no shares for only the foot that is off', () => {
-        expect(getFrameDistribution(channels, 1)).toEqual({
-            meanShares: left,
+        expect(createSoleFrameReader(channels)(20)).toEqual({
+            cog: { x: 0, y: 0 },
             leftMeanShares: left,
             rightMeanShares: null,
             leftShare: 1,
         });
+    });
+
+    it('interpolates the loads between two frames', () => {
+        expect(createSoleFrameReader(channels)(10).leftShare).toBeCloseTo(2 / 3, 9);
     });
 
     it.each([

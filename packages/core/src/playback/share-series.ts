@@ -33,3 +33,14 @@ export const getShareSeries = (channels: FrameChannels, selection: FootSelection
         return shares;
     });
 };
+
+/** The left share of each frame; `NaN` where both feet are off the platform. */
+export const getLeftShareSeries = (channels: FrameChannels): Float32Array => {
+    const { left, right, minOnFootSum } = getFootLoads(channels);
+    const shares = new Float32Array(channels.frameCount);
+    for (let index = 0; index < shares.length; index++) {
+        const isLoaded = left[index] >= minOnFootSum || right[index] >= minOnFootSum;
+        shares[index] = isLoaded ? left[index] / (left[index] + right[index]) : NaN;
+    }
+    return shares;
+};

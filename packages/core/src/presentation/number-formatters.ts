@@ -1,9 +1,16 @@
 import type { Unit } from '../contract';
-import { MASS_DECIMALS, roundMassForDisplay, toPercentage } from '../units';
+import { SPEED_DECIMAL_COUNT } from '../insights/rep-speeds';
+import { MASS_DECIMALS, roundForDisplay, roundMassForDisplay, toPercentage } from '../units';
 import type { Translate } from './messages';
 
 /** Stands for a value that was not measured. */
 export const NO_VALUE = '–';
+
+/** Users of pounds read inches. */
+const LENGTH_UNITS: Record<Unit, { symbol: string; perMeter: number }> = {
+    kg: { symbol: 'cm', perMeter: 100 },
+    lb: { symbol: 'in', perMeter: 1 / 0.0254 },
+};
 
 export interface NumberFormatters {
     formatNumber: (value: number | null, decimalCount?: number) => string;
@@ -13,6 +20,8 @@ export interface NumberFormatters {
     formatMassValue: (kg: number) => string;
     formatMass: (kg: number) => string;
     formatSeconds: (milliseconds: number | null, decimalCount?: number) => string;
+    formatLength: (meters: number) => string;
+    formatSpeed: (metersPerSecond: number) => string;
     /** A difference with its sign, such as "+5 kg" or "−3". */
     formatChange: (difference: number, formatMagnitude: (magnitude: number) => string) => string;
 }
@@ -38,7 +47,7 @@ export const createNumberFormatters = (
             maximumFractionDigits: decimalCount,
         });
         // Rounding here avoids "-0" and the half-to-even rounding of Android's formatter.
-        return decimalFormats[decimalCount].format(Number(value.toFixed(decimalCount)) || 0);
+        return decimalFormats[decimalCount].format(roundForDisplay(value, decimalCount));
     };
     const formatMassValue = (kg: number): string =>
         massFormat.format(roundMassForDisplay(kg, unit));
@@ -56,6 +65,10 @@ export const createNumberFormatters = (
             milliseconds === null
                 ? NO_VALUE
                 : t('format.seconds', { value: formatNumber(milliseconds / 1000, decimalCount) }),
+        formatLength: (meters) =>
+            `${formatNumber(meters * LENGTH_UNITS[unit].perMeter)}\u00a0${LENGTH_UNITS[unit].symbol}`,
+        formatSpeed: (metersPerSecond) =>
+            `${formatNumber(metersPerSecond, SPEED_DECIMAL_COUNT)}\u00a0m/s`,
         formatChange: (difference, formatMagnitude) => {
             const sign = difference > 0 ? '+' : difference < 0 ? '−' : '';
             return `${sign}${formatMagnitude(Math.abs(difference))}`;

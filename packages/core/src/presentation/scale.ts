@@ -7,11 +7,13 @@ export const getExtent = (values: number[]): Interval => [
     values.reduce((max, value) => Math.max(max, value)),
 ];
 
-/** Maps `domain` onto `range`. A domain of no length maps to the middle of the range. */
-export const createLinearScale = ([from, to]: Interval, [start, end]: Interval): Scale =>
-    from === to
-        ? (): number => (start + end) / 2
-        : (value): number => start + ((value - from) / (to - from)) * (end - start);
+/** Returns a worklet from `domain` onto `range`. A domain of no length maps to the range's middle. */
+export const createLinearScale =
+    ([from, to]: Interval, [start, end]: Interval): Scale =>
+    (value) => {
+        'worklet';
+        return start + (from === to ? 0.5 : (value - from) / (to - from)) * (end - start);
+    };
 
 /** Multiples of 1, 2 or 5 × 10ⁿ inside the domain, at most `maxStepCount` steps apart in all. */
 export const listTicks = ([from, to]: Interval, maxStepCount: number): number[] => {

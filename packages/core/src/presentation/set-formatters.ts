@@ -29,9 +29,13 @@ export interface SetFormatters {
     formatSetNumber: (workSetNumber: number | null) => string;
     /** "2" or "W". */
     formatShortSetNumber: (workSetNumber: number | null) => string;
+    /** The set's tags, then what keeps it out of trends. Tags past `maxTagCount` read as "+2". */
+    formatSetMarks: (
+        set: Pick<SessionSet, 'tags' | 'isExcludedFromTrends'>,
+        maxTagCount?: number,
+    ) => string;
     /** The set's highest-ranked finding, such as "More on the left with each rep". */
     formatSetHeadline: (set: HeadlineSource) => string;
-    formatHeadline: (headline: Headline) => string;
     /** The words under a running rep count, without the number: "reps so far". */
     formatRepsSoFar: (repCount: number) => string;
     /** The text at one end of a balance bar: "Left 55" or "45 Right". */
@@ -40,7 +44,7 @@ export interface SetFormatters {
     formatBalance: (leftShare: number | null) => string;
     /** "48 / 52". */
     formatShortBalance: (leftShare: number | null) => string;
-    /** "Left share rose from 52% to 57% over 5 reps". */
+    /** "Left share rose from 52% to 57% over 5 reps". It names the last rep's heavier foot. */
     formatRepChange: (change: RepChange) => string;
     /** The spoken form of a sole heatmap. */
     formatSoleSummary: (foot: Foot, shares: Zones | null) => string;
@@ -97,7 +101,12 @@ export const createSetFormatters = (
 
     formatSetHeadline: (set) => describeHeadline(t, getHeadline(set)),
 
-    formatHeadline: (headline) => describeHeadline(t, headline),
+    formatSetMarks: ({ tags, isExcludedFromTrends }, maxTagCount = tags.length) =>
+        joinFacts(
+            tags.slice(0, maxTagCount).join(', ') +
+                (tags.length > maxTagCount ? `\u00a0+${tags.length - maxTagCount}` : ''),
+            isExcludedFromTrends && t('set.excludedFromTrends'),
+        ),
 
     formatRepsSoFar: (count) => t('count.repsSoFar', { count }),
 
@@ -118,9 +127,14 @@ export const createSetFormatters = (
     },
 
     formatRepChange: ({ metric, direction, first, last, repCount }) => {
-        const formatValue = metric === 'durationMs' ? formatSeconds : formatPercent;
-        return t(`repChange.${direction}`, {
-            metric: t(`repMetric.${metric}`),
+        const isRightShare = metric === 'leftShare' && getHeavierFoot(last.value) === 'right';
+        const formatValue = (value: number): string =>
+            metric === 'durationMs'
+                ? formatSeconds(value)
+                : formatPercent(isRightShare ? splitBalance(value).right : value);
+        const isIncrease = (direction === 'increase') !== isRightShare;
+        return t(isIncrease ? 'repChange.increase' : 'repChange.decrease', {
+            metric: isRightShare ? t('repMetric.rightShare') : t(`repMetric.${metric}`),
             first: formatValue(first.value),
             last: formatValue(last.value),
             repCount,

@@ -1,5 +1,7 @@
 import type { Foot, ZoneName } from '../contract';
 
+type Box = Record<'x' | 'y' | 'width' | 'height', number>;
+
 /** The box of one sole. The paths describe the right sole, seen from above with the toes up. */
 export const SOLE_WIDTH = 120;
 export const SOLE_HEIGHT = 300;
@@ -10,10 +12,23 @@ export const SOLE_OUTLINE =
 
 /** Regions that the outline clips. The gaps between them show the surface behind the chart. */
 export const ZONE_REGIONS: Record<ZoneName, string> = {
-    toe: 'M0 0H120V114Q60 100 0 108Z',
-    inner: 'M0 112Q31 108 62 109L66 217Q33 217 0 211Z',
-    outer: 'M66 109Q93 111 120 118V211Q95 216 70 217Z',
-    heel: 'M0 215Q64 227 120 215V300H0Z',
+    toe: 'M0 0H120V109Q60 102 0 108Z',
+    inner: 'M0 112.5Q31 109.6 62.5 109.8L65 217Q33 217 0 211Z',
+    outer: 'M66.5 109.8Q93 110 120 113.5V211Q95 216 69 217Z',
+    heel: 'M0 215.5Q64 227 120 215.5V300H0Z',
+};
+
+/** Rectangles that each cover one zone, and whose shared edges lie in the gaps between zones. */
+const ZONE_BOXES: Record<ZoneName, Box> = {
+    toe: { x: 3, y: 2, width: 112, height: 107 },
+    inner: { x: 3, y: 109, width: 62.75, height: 109 },
+    outer: { x: 65.75, y: 109, width: 49.25, height: 109 },
+    heel: { x: 24, y: 218, width: 80, height: 80 },
+};
+
+export const getZoneBox = (foot: Foot, zone: ZoneName): Box => {
+    const box = ZONE_BOXES[zone];
+    return foot === 'left' ? { ...box, x: SOLE_WIDTH - box.x - box.width } : box;
 };
 
 /** The middle of each label's top edge. */

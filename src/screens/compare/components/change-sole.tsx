@@ -2,33 +2,34 @@ import {
     type Foot,
     getMinShareDifference,
     SOLE_HEIGHT,
-    ZONE_NAMES,
     type ZoneName,
     type Zones,
 } from '@solemap/core';
 import type { FC } from 'react';
 
 import { Sole } from '@/components/charts/sole';
-import { SoleShape, ZoneRegion } from '@/components/charts/sole-shape';
+import { SoleShape } from '@/components/charts/sole-shape';
 import { ZoneLabel } from '@/components/charts/zone-label';
 import { useAppTheme } from '@/hooks/use-app-theme';
 import { useFormat } from '@/hooks/use-format';
 
 interface ChangeSoleProps {
     foot: Foot;
+    /** The zones that both sets resolve. The others stay blank. */
+    zones: ZoneName[];
     /** In percentage points. `null` if the foot was off the platform in either set. */
     changes: Zones | null;
 }
 
 /** Only a change that is large enough to be put into words fills its zone. */
-export const ChangeSole: FC<ChangeSoleProps> = ({ foot, changes }) => {
+export const ChangeSole: FC<ChangeSoleProps> = ({ foot, zones, changes }) => {
     const { colors } = useAppTheme();
     const { formatChange, formatNumber } = useFormat();
 
     if (!changes) return <Sole foot={foot} shares={null} height={SOLE_HEIGHT} />;
 
     const getZoneColors = (zone: ZoneName): { fill: string; label: string } => {
-        if (Math.abs(changes[zone]) / 100 < getMinShareDifference(zone)) {
+        if (!zones.includes(zone) || Math.abs(changes[zone]) / 100 < getMinShareDifference(zone)) {
             return { fill: colors.line, label: colors.text };
         }
         return changes[zone] > 0
@@ -40,11 +41,9 @@ export const ChangeSole: FC<ChangeSoleProps> = ({ foot, changes }) => {
         <SoleShape
             foot={foot}
             height={SOLE_HEIGHT}
-            renderZone={(zone) => (
-                <ZoneRegion key={zone} foot={foot} zone={zone} fill={getZoneColors(zone).fill} />
-            )}
+            getZoneColor={(zone) => getZoneColors(zone).fill}
         >
-            {ZONE_NAMES.map((zone) => (
+            {zones.map((zone) => (
                 <ZoneLabel
                     key={zone}
                     foot={foot}

@@ -1,5 +1,6 @@
 import { findReferenceSet, listSessionSets, type SessionSet } from '@solemap/core';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
+import Unplug from 'lucide-react-native/icons/unplug';
 import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -12,11 +13,22 @@ import { useListedSet } from '@/queries/sets';
 import { Comparison } from './comparison';
 import { PickSetButton } from './pick-set-button';
 
+export const SensorFaultMessage: FC = () => {
+    const { t } = useTranslation('compare');
+    return (
+        <StateMessage
+            icon={Unplug}
+            title={t('sensorFault.title')}
+            description={t('sensorFault.description')}
+        />
+    );
+};
+
 /** Compares `set` with its reference set. */
 export const DefaultComparison: FC<{ set: SessionSet }> = ({ set }) => {
     const { t } = useTranslation('compare');
     const isOnline = useIsOnline();
-    const history = useEarlierHistory(set.recordedAt);
+    const history = useEarlierHistory(set);
     // Online, every month must be loaded, or the reference could change as another one arrives.
     const sessions = history.data ?? (isOnline ? [] : history.partialData);
     const referenceSet = findReferenceSet(set, listSessionSets(sessions));
@@ -44,11 +56,12 @@ export const ChosenComparison: FC<{ set: SessionSet; otherSetId: string }> = ({
 }) => {
     const { t } = useTranslation('compare');
     const otherSetQuery = useListedSet(otherSetId);
+    const otherSet = otherSetQuery.data;
 
-    if (otherSetQuery.data) return <Comparison set={set} otherSet={otherSetQuery.data} />;
+    if (otherSet && !otherSet.hasSensorFault) return <Comparison set={set} otherSet={otherSet} />;
     return (
         <>
-            <QueryFallback query={otherSetQuery} />
+            {otherSet ? <SensorFaultMessage /> : <QueryFallback query={otherSetQuery} />}
             <PickSetButton setId={set.id} label={t('chooseAnother')} />
         </>
     );

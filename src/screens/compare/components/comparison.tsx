@@ -26,9 +26,10 @@ export const Comparison: FC<{ set: SessionSet; otherSet: SessionSet }> = ({ set,
         if (set.leftShare === null || otherSet.leftShare === null) return t('headline.noLoad');
         const mainDifference = findMainDifference(sets.later, sets.earlier);
         if (!mainDifference) return t('headline.none');
-        const { metric, difference, value, referenceValue } = mainDifference;
+        const { metric, foot, difference, value, referenceValue } = mainDifference;
+        const label = t(`common:share.${metric}`);
         return t(difference > 0 ? 'headline.increase' : 'headline.decrease', {
-            metric: t(`common:share.${metric}`),
+            metric: foot ? t(`headline.${foot}Share`, { metric: label }) : label,
             earlier: formatPercent(referenceValue),
             later: formatPercent(value),
         });

@@ -8,6 +8,7 @@ import { HeatLegend } from '@/components/charts/heat-legend';
 import { SolePair } from '@/components/charts/sole-pair';
 import { Card } from '@/components/primitives/card';
 import { Text, type TextProps } from '@/components/primitives/text';
+import { useSetNumber } from '@/components/sets/use-set-number';
 import { useCardWidth } from '@/hooks/use-card-width';
 import { useFormat } from '@/hooks/use-format';
 
@@ -21,7 +22,7 @@ const MAX_FONT_SCALE = 1.4;
 const styles = StyleSheet.create((theme) => ({
     columns: { flexDirection: 'row', gap: COLUMN_GAP },
     column: { flex: 1 },
-    soles: { alignSelf: 'center', marginVertical: theme.space(2) },
+    soles: { alignSelf: 'center', gap: theme.space(1), marginVertical: theme.space(2) },
 }));
 
 const ColumnText: FC<TextProps> = (props) => (
@@ -36,7 +37,14 @@ const ColumnText: FC<TextProps> = (props) => (
 
 const SetColumn: FC<{ set: SessionSet; position: PairPosition }> = ({ set, position }) => {
     const { t } = useTranslation(['compare', 'common']);
-    const { formatSetTitle, formatDayAndTime, formatSoleSummary } = useFormat();
+    const {
+        formatSetTitle,
+        formatDayAndTime,
+        formatSetMarks,
+        formatShortBalance,
+        formatBalance,
+        formatSoleSummary,
+    } = useFormat();
     const soleWidth = (useCardWidth() - COLUMN_GAP) / (PAIR_ORDER.length * FEET.length);
     const soleHeight = Math.min((soleWidth * SOLE_HEIGHT) / SOLE_WIDTH, MAX_SOLE_HEIGHT);
 
@@ -44,21 +52,32 @@ const SetColumn: FC<{ set: SessionSet; position: PairPosition }> = ({ set, posit
     const title = formatSetTitle(set);
     const kind = joinFacts(
         t(`common:mode.${set.exercise}`),
-        set.isWarmup ? t('common:set.warmup') : t('common:set.number', { index: set.index }),
+        useSetNumber(set),
+        formatSetMarks(set),
     );
-    const time = formatDayAndTime(set.recordedAt);
+    const time = formatDayAndTime(set);
     const soleSummaries = FEET.map((foot) => formatSoleSummary(foot, set[`${foot}MeanShares`]));
 
     return (
         <View
             accessible
             role="img"
-            aria-label={joinFacts(order, title, kind, time, ...soleSummaries)}
+            aria-label={joinFacts(
+                order,
+                title,
+                kind,
+                time,
+                formatBalance(set.leftShare),
+                ...soleSummaries,
+            )}
             style={styles.column}
         >
             <ColumnText variant="label">{order}</ColumnText>
             <View style={styles.soles}>
                 <SolePair shares={set} height={soleHeight} />
+                <ColumnText variant="label" tone="default">
+                    {formatShortBalance(set.leftShare)}
+                </ColumnText>
             </View>
             <ColumnText variant="strong" tone="default">
                 {title}

@@ -1,4 +1,4 @@
-import { FEET, getZonePointChanges, ZONE_NAMES } from '@solemap/core';
+import { FEET, getZonePointChanges, isMetricReported, ZONE_NAMES } from '@solemap/core';
 import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -20,6 +20,9 @@ const styles = StyleSheet.create((theme) => ({
 export const ZoneChangeCard: FC<{ sets: SetPair }> = ({ sets }) => {
     const { t } = useTranslation(['compare', 'common']);
     const { formatChange, formatNumber } = useFormat();
+    const zones = ZONE_NAMES.filter(
+        (zone) => isMetricReported(sets.earlier, zone) && isMetricReported(sets.later, zone),
+    );
 
     return (
         <Card>
@@ -31,10 +34,12 @@ export const ZoneChangeCard: FC<{ sets: SetPair }> = ({ sets }) => {
                         sets.earlier[`${foot}MeanShares`],
                     );
                     const description = changes
-                        ? ZONE_NAMES.map(
-                              (zone) =>
-                                  `${t(`common:zone.${zone}`)} ${formatChange(changes[zone], formatNumber)}`,
-                          ).join(', ')
+                        ? zones
+                              .map(
+                                  (zone) =>
+                                      `${t(`common:zone.${zone}`)} ${formatChange(changes[zone], formatNumber)}`,
+                              )
+                              .join(', ')
                         : t('zones.footOff');
                     return (
                         <View
@@ -44,7 +49,7 @@ export const ZoneChangeCard: FC<{ sets: SetPair }> = ({ sets }) => {
                             aria-label={`${t(`common:foot.${foot}`)}: ${description}`}
                             style={styles.foot}
                         >
-                            <ChangeSole foot={foot} changes={changes} />
+                            <ChangeSole foot={foot} zones={zones} changes={changes} />
                             <Text isCentered variant="label">
                                 {changes ? t(`common:side.${foot}`) : description}
                             </Text>
@@ -54,6 +59,7 @@ export const ZoneChangeCard: FC<{ sets: SetPair }> = ({ sets }) => {
             </View>
             <Text isCentered variant="caption" tone="muted">
                 {t('zones.hint')}
+                {zones.length < ZONE_NAMES.length ? ` ${t('zones.estimated')}` : null}
             </Text>
         </Card>
     );

@@ -1,4 +1,4 @@
-import { joinFacts, type Mode, type SessionSet, sumTotals } from '@solemap/core';
+import { joinFacts, sumTotals, type TrainingSession } from '@solemap/core';
 import { type FC, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -16,13 +16,14 @@ const styles = StyleSheet.create((theme) => ({
 }));
 
 interface EarlierSetsProps {
-    /** Oldest first. They are listed newest first. */
-    sets: SessionSet[];
-    /** Heads the list, for a session other than the current one. */
-    mode?: Mode;
+    session: TrainingSession;
+    /** The current session's newest set has its own card, and its list has no heading. */
+    isCurrent?: boolean;
 }
 
-export const EarlierSets: FC<EarlierSetsProps> = ({ sets, mode }) => {
+/** Lists a session's sets, newest first. */
+export const EarlierSets: FC<EarlierSetsProps> = ({ session, isCurrent = false }) => {
+    const sets = isCurrent ? session.sets.slice(0, -1) : session.sets;
     const { t } = useTranslation();
     const { formatMass } = useFormat();
     const { setCount, volumeKg } = sumTotals(sets);
@@ -31,10 +32,10 @@ export const EarlierSets: FC<EarlierSetsProps> = ({ sets, mode }) => {
     if (setCount === 0) return null;
     return (
         <View>
-            {mode ? (
+            {!isCurrent ? (
                 <Heading variant="label" tone="muted" style={styles.heading}>
                     {joinFacts(
-                        t(`mode.${mode}`),
+                        t(`mode.${session.mode}`),
                         t('count.sets', { count: setCount }),
                         formatMass(volumeKg),
                     )}
@@ -44,7 +45,7 @@ export const EarlierSets: FC<EarlierSetsProps> = ({ sets, mode }) => {
                 .slice(-rowCount)
                 .reverse()
                 .map((set) => (
-                    <SetRow key={set.id} set={set} listKind="session" />
+                    <SetRow key={set.id} set={set} session={session} />
                 ))}
         </View>
     );

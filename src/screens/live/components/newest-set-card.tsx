@@ -1,4 +1,4 @@
-import { joinFacts, type SessionSet, type TrainingSession } from '@solemap/core';
+import { getWorkSetNumber, joinFacts, type SessionSet, type TrainingSession } from '@solemap/core';
 import { router } from 'expo-router';
 import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -44,17 +44,18 @@ interface NewestSetCardProps {
 
 export const NewestSetCard: FC<NewestSetCardProps> = ({ set, session }) => {
     const { t } = useTranslation();
-    const { formatSetTitle, formatSetHeadline, formatTime } = useFormat();
+    const { formatSetTitle, formatSetHeadline, formatSetMarks, formatSetNumber, formatTime } =
+        useFormat();
     const { width } = useWindowDimensions();
     const { metrics, repChangeText } = useSetHighlights(set, session);
 
-    const setNumber = t('set.number', { index: set.index });
+    const setNumber = formatSetNumber(getWorkSetNumber(set, session.sets));
     const title = formatSetTitle(set);
     const headline = formatSetHeadline(set);
     const details = joinFacts(
-        formatTime(set.recordedAt),
+        formatTime(set),
         set.exercise !== session.mode && t(`mode.${set.exercise}`),
-        set.isWarmup && t('set.warmup'),
+        formatSetMarks(set),
     );
     const spokenMetrics = metrics.map(({ value, label }) => `${value} ${label}`);
 

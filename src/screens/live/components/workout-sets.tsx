@@ -72,11 +72,11 @@ export const WorkoutSets: FC<WorkoutSetsProps> = ({ pairing, sessions }) => {
                         description={isKioskReady ? t('waiting.description') : undefined}
                     />
                 )}
-                {session ? <EarlierSets sets={session.sets.slice(0, -1)} /> : null}
+                {session ? <EarlierSets isCurrent session={session} /> : null}
                 {sessions
                     .filter((otherSession) => otherSession !== session)
-                    .map(({ id, mode, sets }) => (
-                        <EarlierSets key={id} mode={mode} sets={sets} />
+                    .map((otherSession) => (
+                        <EarlierSets key={otherSession.id} session={otherSession} />
                     ))}
             </ScrollContent>
         </>

@@ -1,10 +1,10 @@
 import {
     findMainDifference,
-    findOneFootFlags,
     findReferenceSet,
-    findRepChange,
-    type Flag,
+    FLAG_ZONES,
+    getHeadline,
     getShareValue,
+    getWorkSetNumber,
     joinFacts,
     type SessionSet,
     type ShareMetric,
@@ -16,17 +16,11 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '@/hooks/use-format';
 import { useEarlierSets } from '@/queries/history';
-import { useSet } from '@/queries/sets';
 
-const FLAG_ZONES: Partial<Record<Flag, ZoneName>> = {
-    forefootDominant: 'toe',
-    heelDominant: 'heel',
-    innerCollapse: 'inner',
-    outerRoll: 'outer',
+const findHeadlineZone = (set: SessionSet): ZoneName | undefined => {
+    const headline = getHeadline(set);
+    return headline.kind === 'zone' ? FLAG_ZONES[headline.flag] : undefined;
 };
-
-const findHeadlineZone = (set: SessionSet): ZoneName | undefined =>
-    FLAG_ZONES[set.flags[0] ?? findOneFootFlags(set)[0]?.flag];
 
 const getLargestZone = ({ meanShares }: SessionSet): ZoneName =>
     ZONE_NAMES.reduce((maxZone, zone) => (meanShares[zone] > meanShares[maxZone] ? zone : maxZone));
@@ -40,18 +34,19 @@ interface SetHighlights {
 export const useSetHighlights = (set: SessionSet, session: TrainingSession): SetHighlights => {
     const { t } = useTranslation(['live', 'common']);
     const { formatPercent, formatRecency, formatRepChange, formatShortBalance } = useFormat();
-    const analysis = useSet(set.id).data?.analysis;
-    const referenceSet = findReferenceSet(set, [
-        ...session.sets,
-        ...useEarlierSets(set.recordedAt),
-    ]);
-    const difference = referenceSet && findMainDifference(set, referenceSet);
-    const repChange = analysis && findRepChange(analysis);
+    const referenceSet = findReferenceSet(set, [...session.sets, ...useEarlierSets(set)]);
+    const mainDifference = referenceSet && findMainDifference(set, referenceSet);
+    // The metrics are those of both feet together.
+    const difference = mainDifference?.foot ? null : mainDifference;
+    const repChange = set.repChanges.at(0);
 
-    const formatReference = ({ id, index, recordedAt }: SessionSet, value: string): string =>
-        session.sets.some((sessionSet) => sessionSet.id === id)
+    const formatReference = (reference: SessionSet, value: string): string => {
+        const isInSession = session.sets.some(({ id }) => id === reference.id);
+        const index = isInSession && getWorkSetNumber(reference, session.sets);
+        return index
             ? t('card.referenceSet', { index, value })
-            : t('card.referenceDate', { date: formatRecency(recordedAt), value });
+            : t('card.referenceDate', { date: formatRecency(reference), value });
+    };
 
     const createMetric = (
         metric: ShareMetric,

@@ -3,7 +3,7 @@ import {
     compareSetOrder,
     type DayKey,
     type DaySpan,
-    groupSetsByDay,
+    groupItemsByDay,
     listSessionSets,
     type SessionSet,
 } from '@solemap/core';
@@ -36,10 +36,10 @@ export const MonthSetList: FC<MonthSetListProps> = ({ month, excludedSetId, onSe
     const { t } = useTranslation('compare');
     const theme = useAppTheme();
     const { bottom } = useSafeAreaInsets();
-    const { formatDay } = useFormat();
+    const { formatDay, timeZone } = useFormat();
     const history = useHistory(month);
     const sets = listSessionSets(history.data ?? [])
-        .filter((set) => set.id !== excludedSetId)
+        .filter((set) => set.id !== excludedSetId && !set.hasSensorFault)
         .sort((first, second) => compareSetOrder(second, first));
 
     if (sets.length === 0) {
@@ -58,7 +58,7 @@ export const MonthSetList: FC<MonthSetListProps> = ({ month, excludedSetId, onSe
         );
     }
 
-    const items: (DayKey | SessionSet)[] = [...groupSetsByDay(sets)].flat(2);
+    const items: (DayKey | SessionSet)[] = [...groupItemsByDay(sets, timeZone)].flat(2);
     return (
         <FlashList
             data={items}
@@ -72,7 +72,7 @@ export const MonthSetList: FC<MonthSetListProps> = ({ month, excludedSetId, onSe
                 typeof item === 'string' ? (
                     <Heading style={styles.day}>{formatDay(item, 'full')}</Heading>
                 ) : (
-                    <SetRow set={item} listKind="day" onPress={() => onSelect(item.id)} />
+                    <SetRow set={item} onPress={() => onSelect(item.id)} />
                 )
             }
         />

@@ -1,5 +1,5 @@
-import { FlashList, type ListRenderItem } from '@shopify/flash-list';
-import { type SessionSet, sumTotals, type TrainingSession } from '@solemap/core';
+import { FlashList } from '@shopify/flash-list';
+import { sumTotals, type TrainingSession } from '@solemap/core';
 import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -25,12 +25,6 @@ const styles = StyleSheet.create((theme) => ({
     footer: { gap: theme.space(2), padding: theme.size.screenPadding },
 }));
 
-const renderSet: ListRenderItem<SessionSet> = ({ item }) => (
-    <View style={styles.item}>
-        <SetRow set={item} listKind="session" />
-    </View>
-);
-
 export const SessionContent: FC<{ session: TrainingSession }> = ({ session }) => {
     const { t } = useTranslation('history');
     const { bottom } = useSafeAreaInsets();
@@ -39,7 +33,11 @@ export const SessionContent: FC<{ session: TrainingSession }> = ({ session }) =>
         <FlashList
             data={session.sets}
             keyExtractor={(set) => set.id}
-            renderItem={renderSet}
+            renderItem={({ item }) => (
+                <View style={styles.item}>
+                    <SetRow set={item} session={session} />
+                </View>
+            )}
             renderScrollComponent={ScrollContent}
             contentContainerStyle={{ paddingBottom: bottom }}
             // The note above the sets grows as it is typed, which must not scroll the page.

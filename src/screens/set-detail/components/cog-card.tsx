@@ -1,11 +1,12 @@
 import {
     type Analysis,
-    type CogDirection,
-    countCogDirections,
+    type CogMovements,
+    countCogMovements,
     type FrameChannels,
     type Phase,
     PHASE_ORDERS,
-    type SetSummary,
+    type RecordedExercise,
+    type RepSpan,
     smoothCog,
 } from '@solemap/core';
 import type { TFunction } from 'i18next';
@@ -19,56 +20,53 @@ import { Text } from '@/components/primitives/text';
 import { useAppTheme } from '@/hooks/use-app-theme';
 
 import { usePhaseLabels } from '../hooks/use-phase-labels';
+import { usePlayback } from '../playback/playback-context';
 import { CogPath } from './cog-path';
 import { SectionCard } from './section-card';
-
-const AXES: CogDirection[][] = [
-    ['toes', 'heels'],
-    ['left', 'right'],
-];
 
 const styles = StyleSheet.create((theme) => ({
     phaseHeader: { flexDirection: 'row', alignItems: 'center', gap: theme.space(2) },
     phaseLabel: (phase: Phase) => ({ flexShrink: 1, color: theme.colors.phaseText[phase] }),
 }));
 
-/** Names the more frequent direction on each axis, or both where they tie. */
-const describeDirections = (
+const describeMovements = (
     t: TFunction<'setDetail'>,
-    analysis: Analysis,
-    phase: Phase,
+    { repCount, counts }: CogMovements,
 ): string[] => {
-    const { repCount, ...counts } = countCogDirections(analysis, phase);
     if (repCount === 0) return [t('cog.noPhase')];
-
-    const directions = AXES.flatMap((axis) => {
-        const maxCount = Math.max(1, ...axis.map((direction) => counts[direction]));
-        return axis.filter((direction) => counts[direction] === maxCount);
-    });
-    if (directions.length === 0) return [t('cog.noShift')];
-
-    return directions.map((direction) =>
+    if (counts.length === 0) return [t('cog.noShift')];
+    return counts.map(({ movement, count }) =>
         repCount === 1
-            ? t(`cog.direction.${direction}`)
-            : t(`cog.countedDirection.${direction}`, { matchCount: counts[direction], repCount }),
+            ? t(`cog.direction.${movement}`)
+            : t(`cog.countedDirection.${movement}`, { matchCount: count, repCount }),
     );
 };
 
 interface CogCardProps {
-    set: SetSummary;
-    selectionAnalysis: Analysis;
+    exercise: RecordedExercise;
+    /** The counted reps. */
+    reps: RepSpan[];
+    /** `null` if the measurement supports no sentence. */
+    selectionAnalysis: Analysis | null;
     channels: FrameChannels;
 }
 
-export const CogCard: FC<CogCardProps> = ({ set, selectionAnalysis, channels }) => {
+export const CogCard: FC<CogCardProps> = ({ exercise, reps, selectionAnalysis, channels }) => {
     const { t } = useTranslation('setDetail');
     const theme = useAppTheme();
-    const phaseLabels = usePhaseLabels(set.exercise);
+    const phaseLabels = usePhaseLabels(exercise);
+    const selectedRep = usePlayback((state) => state.selectedRep);
+    const selectedReps = selectedRep ? [selectedRep] : reps;
     // This reads every frame, so selecting a rep must not repeat it.
     const smoothedChannels = useMemo(() => smoothCog(channels), [channels]);
-    const descriptions = PHASE_ORDERS[set.exercise].map((phase) => ({
+    const descriptions = PHASE_ORDERS[exercise].map((phase) => ({
         phase,
-        lines: describeDirections(t, selectionAnalysis, phase),
+        lines: selectionAnalysis
+            ? describeMovements(
+                  t,
+                  countCogMovements(channels, selectedReps, selectionAnalysis, phase),
+              )
+            : [],
     }));
     const directions = descriptions
         .map(({ phase, lines }) => `${phaseLabels[phase]}: ${lines.join(', ')}`)
@@ -77,7 +75,8 @@ export const CogCard: FC<CogCardProps> = ({ set, selectionAnalysis, channels }) 
     return (
         <SectionCard followsSelection title={t('cog.title')} testID="cog-card">
             <CogPath
-                set={set}
+                exercise={exercise}
+                repBoundaries={reps}
                 channels={smoothedChannels}
                 summary={t('cog.summary', { directions })}
             />

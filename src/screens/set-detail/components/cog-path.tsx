@@ -6,14 +6,15 @@ import {
     getCogZoomStep,
     PHASE_ORDERS,
     type Point,
-    type SetSummary,
+    type RecordedExercise,
+    type RepSpan,
 } from '@solemap/core';
 import { type FC, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
-import { CogPlot, type CogTrace, createCogProjection } from '@/components/charts/cog-plot';
+import { CogDot, CogPlot, type CogTrace, createCogProjection } from '@/components/charts/cog-plot';
 import { Text } from '@/components/primitives/text';
 import { useAppTheme } from '@/hooks/use-app-theme';
 import { useCardWidth } from '@/hooks/use-card-width';
@@ -24,7 +25,6 @@ import { usePlayback } from '../playback/playback-context';
 import { PlaybackMarker } from '../playback/playback-marker';
 
 const MAX_PLOT_SIZE = 360;
-const DOT_SIZE = 14;
 const STROKE_WIDTHS = { rep: 2.5, set: 1.5, longSet: 0.5 };
 /** In platform units per frame of the set: a longer set is thinned more, which bounds its path. */
 const MIN_POINT_DISTANCE_PER_FRAME = 2e-6;
@@ -33,30 +33,19 @@ const MIN_POINT_DISTANCE = 0.004;
 
 const styles = StyleSheet.create((theme) => ({
     container: { alignItems: 'center', gap: theme.space(1) },
-    dot: {
-        width: DOT_SIZE,
-        height: DOT_SIZE,
-        borderWidth: 2,
-        borderRadius: theme.radius.pill,
-        borderColor: theme.colors.card,
-        backgroundColor: theme.colors.text,
-    },
 }));
 
 const listPolylines = (segments: CogSegment[], phase: CogSegment['phase']): Point[][] =>
     segments.filter((segment) => segment.phase === phase).map((segment) => segment.points);
 
 interface CogPathProps {
-    set: SetSummary;
+    exercise: RecordedExercise;
+    repBoundaries: RepSpan[];
     channels: FrameChannels;
     summary: string;
 }
 
-export const CogPath: FC<CogPathProps> = ({
-    set: { exercise, repBoundaries },
-    channels,
-    summary,
-}) => {
+export const CogPath: FC<CogPathProps> = ({ exercise, repBoundaries, channels, summary }) => {
     const { t } = useTranslation('setDetail');
     const theme = useAppTheme();
     const { formatNumber } = useFormat();
@@ -109,16 +98,18 @@ export const CogPath: FC<CogPathProps> = ({
 
     const zoomStep = Math.max(getCogZoomStep(allSegments), getCogZoomStep(segments));
     const projectPoint = createCogProjection(size, zoomStep);
+    // A worklet copies whatever it captures to the UI thread, so the zones stay out.
+    const { left: _left, right: _right, ...cogChannels } = channels;
     const getDotPosition = (timeMs: number): Point => {
-        const { x, y } = projectPoint(getCogAt(channels, timeMs));
-        return { x: x - DOT_SIZE / 2, y: y - DOT_SIZE / 2 };
+        'worklet';
+        return projectPoint(getCogAt(cogChannels, timeMs));
     };
 
     return (
         <View style={styles.container}>
             <CogPlot size={size} zoomStep={zoomStep} traces={traces} summary={summary}>
                 <PlaybackMarker testID="cog-dot" getPosition={getDotPosition}>
-                    <View style={styles.dot} />
+                    <CogDot />
                 </PlaybackMarker>
             </CogPlot>
             <Text isCentered variant="caption" tone="muted">

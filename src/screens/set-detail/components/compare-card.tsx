@@ -40,10 +40,7 @@ export const CompareCard: FC<CompareCardProps> = ({ set, earlierSets }) => {
             <View style={styles.texts}>
                 <Text variant="strong">{t('compare.title')}</Text>
                 <Text variant="caption" tone="muted">
-                    {joinFacts(
-                        formatSetTitle(referenceSet),
-                        formatDayAndTime(referenceSet.recordedAt),
-                    )}
+                    {joinFacts(formatSetTitle(referenceSet), formatDayAndTime(referenceSet))}
                 </Text>
             </View>
             <Icon source={ChevronRight} />

@@ -1,10 +1,13 @@
 import {
     type Analysis,
-    type Exercise,
+    COG_DECIMAL_COUNT,
+    getCogMetric,
     getPhaseMeans,
     joinFacts,
     NO_VALUE,
     PHASE_ORDERS,
+    PHASE_TIME_DECIMAL_COUNT,
+    type RecordedExercise,
 } from '@solemap/core';
 import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -19,10 +22,10 @@ import { ExplainButton } from './explain-button';
 import { SectionCard } from './section-card';
 
 const COG_METRICS = [
-    { metric: 'cogRangeY', decimalCount: 2 },
-    { metric: 'cogRangeX', decimalCount: 2 },
+    { metric: 'cogRangeY', decimalCount: COG_DECIMAL_COUNT },
+    { metric: 'cogRangeX', decimalCount: COG_DECIMAL_COUNT },
     { metric: 'cogEllipseArea', decimalCount: 3 },
-    { metric: 'cogPathLength', decimalCount: 2 },
+    { metric: 'cogPathLength', decimalCount: COG_DECIMAL_COUNT },
 ] as const;
 
 const styles = StyleSheet.create((theme) => ({
@@ -77,7 +80,7 @@ const MeasurementGroup: FC<{ title: string; measurements: Measurement[] }> = ({
 };
 
 interface MeasurementsCardProps {
-    exercise: Exercise;
+    exercise: RecordedExercise;
     selectionAnalysis: Analysis;
 }
 
@@ -112,7 +115,7 @@ export const MeasurementsCard: FC<MeasurementsCardProps> = ({ exercise, selectio
                 title={t('measures.time')}
                 measurements={phases.map(({ phase, durationMs }) => ({
                     label: phaseLabels[phase],
-                    value: formatSeconds(durationMs, 2),
+                    value: formatSeconds(durationMs, PHASE_TIME_DECIMAL_COUNT),
                     explanation: t(`explanation.${phase}Time`),
                 }))}
             />
@@ -120,7 +123,7 @@ export const MeasurementsCard: FC<MeasurementsCardProps> = ({ exercise, selectio
                 title={t('cog.title')}
                 measurements={COG_METRICS.map(({ metric, decimalCount }) => ({
                     label: t(`measures.${metric}`),
-                    value: formatNumber(metrics[metric], decimalCount),
+                    value: formatNumber(getCogMetric(selectionAnalysis, metric), decimalCount),
                     explanation: t(`explanation.${metric}`),
                 }))}
             />

@@ -1,4 +1,4 @@
-import { type Analysis, findOneFootFlags } from '@solemap/core';
+import { findOneFootFlags, getHeavierFoot, type SessionSet } from '@solemap/core';
 import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -7,13 +7,18 @@ import { Text } from '@/components/primitives/text';
 
 import { SectionCard } from './section-card';
 
-export const ReferenceNotesCard: FC<{ analysis: Analysis }> = ({
-    analysis: { flags, metrics },
-}) => {
+export const ReferenceNotesCard: FC<{ set: SessionSet }> = ({ set }) => {
     const { t } = useTranslation(['setDetail', 'common']);
+    const { flags, leftShare } = set;
     const notes = [
-        ...flags.map((flag) => ({ title: t(`common:flag.${flag}`), text: t(`notes.${flag}`) })),
-        ...findOneFootFlags(metrics).map(({ foot, flag }) => ({
+        ...flags.map((flag) => ({
+            title:
+                flag === 'asymmetry'
+                    ? t(`common:heavierFoot.${getHeavierFoot(leftShare ?? 0)}`)
+                    : t(`common:flag.${flag}`),
+            text: t(`notes.${flag}`),
+        })),
+        ...findOneFootFlags(set).map(({ foot, flag }) => ({
             title: t(`common:footFlag.${flag}`, { foot: t(`common:foot.${foot}`) }),
             text: flags.includes(flag) ? t('notes.oneFoot') : t(`notes.${flag}`),
         })),

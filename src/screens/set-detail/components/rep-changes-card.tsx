@@ -1,8 +1,8 @@
 import {
     type Analysis,
-    findRepChange,
     getExtent,
     getRepSeries,
+    listRepChanges,
     REP_METRICS,
     type RepMetric,
 } from '@solemap/core';
@@ -48,7 +48,6 @@ const MetricChart: FC<{ analysis: Analysis; metric: RepMetric }> = ({ analysis, 
                     <RepChart
                         metric={metric}
                         series={series}
-                        repCount={analysis.perRep.length}
                         width={width}
                         formatValue={formatValue}
                     />
@@ -64,10 +63,13 @@ export const RepChangesCard: FC<{ analysis: Analysis }> = ({ analysis }) => {
     const { formatRepChange } = useFormat();
     if (analysis.perRep.length < 2) return null;
 
-    const change = findRepChange(analysis);
     return (
         <SectionCard title={t('repCharts.title')} testID="rep-changes-card">
-            {change ? <Text testID="rep-change">{formatRepChange(change)}</Text> : null}
+            {listRepChanges(analysis).map((change) => (
+                <Text key={change.metric} testID="rep-change">
+                    {formatRepChange(change)}
+                </Text>
+            ))}
             {REP_METRICS.map((metric) => (
                 <MetricChart key={metric} analysis={analysis} metric={metric} />
             ))}

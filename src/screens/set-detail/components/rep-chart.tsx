@@ -53,12 +53,11 @@ const getValueDomain = (metric: RepMetric, values: number[]): Interval => {
 interface RepChartProps {
     metric: RepMetric;
     series: RepValue[];
-    repCount: number;
     width: number;
     formatValue: (value: number) => string;
 }
 
-export const RepChart: FC<RepChartProps> = ({ metric, series, repCount, width, formatValue }) => {
+export const RepChart: FC<RepChartProps> = ({ metric, series, width, formatValue }) => {
     const theme = useAppTheme();
     const { formatNumber } = useFormat();
     const selectedRepIndex = usePlayback((state) => state.selectedRep?.repIndex);
@@ -68,7 +67,8 @@ export const RepChart: FC<RepChartProps> = ({ metric, series, repCount, width, f
         metric,
         series.map((rep) => rep.value),
     );
-    const scaleX = createLinearScale([1, repCount], [PLOT.left + PLOT.inset, width - PLOT.inset]);
+    const repDomain = getExtent(series.map((rep) => rep.repIndex));
+    const scaleX = createLinearScale(repDomain, [PLOT.left + PLOT.inset, width - PLOT.inset]);
     const scaleY = createLinearScale(domain, [PLOT.bottom, PLOT.top]);
     const projectPoint = ({ x, y }: Point): Point => ({ x: scaleX(x), y: scaleY(y) });
     const toDotPathData = (dots: Point[]): string =>
@@ -87,7 +87,7 @@ export const RepChart: FC<RepChartProps> = ({ metric, series, repCount, width, f
             />
             <XAxis
                 scale={scaleX}
-                ticks={listTicks([1, repCount], MAX_REP_STEP_COUNT).filter(Number.isInteger)}
+                ticks={listTicks(repDomain, MAX_REP_STEP_COUNT).filter(Number.isInteger)}
                 formatTick={formatNumber}
                 y={REP_CHART_HEIGHT - theme.space(1)}
             />
@@ -96,7 +96,7 @@ export const RepChart: FC<RepChartProps> = ({ metric, series, repCount, width, f
                 color={theme.colors.accentText}
             />
             <ChartLine
-                pathData={toDotPathData(repCount <= MAX_DOT_COUNT ? points : [])}
+                pathData={toDotPathData(points.length <= MAX_DOT_COUNT ? points : [])}
                 color={theme.colors.accentText}
                 strokeWidth={7}
             />

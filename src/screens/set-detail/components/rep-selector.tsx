@@ -1,4 +1,4 @@
-import type { RepSpan } from '@solemap/core';
+import { joinFacts, type RepSpan, type SetSummary } from '@solemap/core';
 import { type FC, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, useWindowDimensions, View } from 'react-native';
@@ -27,6 +27,7 @@ const styles = StyleSheet.create((theme) => ({
         height: theme.size.touchTarget,
         padding: theme.space(1),
     }),
+    excluded: { textDecorationLine: 'line-through' },
     thumb: (isSelected: boolean) => ({
         flex: 1,
         justifyContent: 'center',
@@ -53,10 +54,11 @@ interface RepSegmentProps {
     rep: RepSpan | null;
     width: number;
     isSelected: boolean;
+    isExcluded?: boolean;
     disabled?: boolean;
 }
 
-const RepSegment: FC<RepSegmentProps> = ({ rep, width, isSelected, disabled }) => {
+const RepSegment: FC<RepSegmentProps> = ({ rep, width, isSelected, isExcluded, disabled }) => {
     const { t } = useTranslation('setDetail');
     const { formatNumber } = useFormat();
     const { selectRep } = usePlaybackActions();
@@ -65,7 +67,14 @@ const RepSegment: FC<RepSegmentProps> = ({ rep, width, isSelected, disabled }) =
         <Pressable
             role="radio"
             aria-checked={isSelected}
-            aria-label={rep ? t('rep', { index: rep.repIndex }) : t('repSelector.allLabel')}
+            aria-label={
+                rep
+                    ? joinFacts(
+                          t('rep', { index: rep.repIndex }),
+                          isExcluded && t('exclusion.label'),
+                      )
+                    : t('repSelector.allLabel')
+            }
             disabled={disabled}
             style={styles.segment(width)}
             onPress={() => selectRep(rep)}
@@ -78,8 +87,10 @@ const RepSegment: FC<RepSegmentProps> = ({ rep, width, isSelected, disabled }) =
                     variant="label"
                     tone={isSelected ? 'inverse' : 'muted'}
                     maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
+                    style={isExcluded && styles.excluded}
                 >
-                    {rep ? formatNumber(rep.repIndex) : t('repSelector.all')}
+                    {/* The spaces lengthen the line through a single digit. */}
+                    {rep ? `\u00a0${formatNumber(rep.repIndex)}\u00a0` : t('repSelector.all')}
                 </Text>
             </View>
         </Pressable>
@@ -87,12 +98,15 @@ const RepSegment: FC<RepSegmentProps> = ({ rep, width, isSelected, disabled }) =
 };
 
 interface RepSelectorProps {
-    repBoundaries: RepSpan[];
+    set: SetSummary;
     disabled: boolean;
 }
 
 /** "All" stays in place while the reps scroll beside it. */
-export const RepSelector: FC<RepSelectorProps> = ({ repBoundaries, disabled }) => {
+export const RepSelector: FC<RepSelectorProps> = ({
+    set: { repBoundaries, excludedRepIndexes },
+    disabled,
+}) => {
     const { t } = useTranslation('setDetail');
     const { size } = useAppTheme();
     const isMotionReduced = useReducedMotion();
@@ -131,6 +145,7 @@ export const RepSelector: FC<RepSelectorProps> = ({ repBoundaries, disabled }) =
                         rep={rep}
                         width={segmentWidth}
                         isSelected={rep.repIndex === selectedRepIndex}
+                        isExcluded={excludedRepIndexes.includes(rep.repIndex)}
                         disabled={disabled}
                     />
                 )}

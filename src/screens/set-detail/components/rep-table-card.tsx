@@ -1,84 +1,16 @@
-import {
-    listRepShifts,
-    PHASE_ORDERS,
-    type Point,
-    type RepAnalysis,
-    type SetSummary,
-} from '@solemap/core';
+import { listRepShifts, PHASE_ORDERS, type SetSummary } from '@solemap/core';
 import { type FC, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
-import { PagerRow } from '@/components/buttons/pager-row';
 import { SegmentedControl } from '@/components/buttons/segmented-control';
 import { Text } from '@/components/primitives/text';
 
-import { useCurrentRepIndex } from '../hooks/use-current-rep-index';
 import { usePhaseLabels } from '../hooks/use-phase-labels';
-import { usePlaybackActions } from '../playback/playback-context';
+import { usePlayback, usePlaybackActions } from '../playback/playback-context';
+import { RepExclusionButton } from './rep-exclusion-button';
+import { RepPager } from './rep-pager';
 import { RepTableHeader, RepTableRow } from './rep-table-rows';
 import { SectionCard } from './section-card';
-
-const PAGE_SIZE = 12;
-
-interface PagerProps {
-    pageIndex: number;
-    repCount: number;
-    onChange: (pageIndex: number) => void;
-}
-
-const Pager: FC<PagerProps> = ({ pageIndex, repCount, onChange }) => {
-    const { t } = useTranslation('setDetail');
-    const last = Math.min(repCount, (pageIndex + 1) * PAGE_SIZE);
-    return (
-        <PagerRow
-            previousLabel={t('table.previous')}
-            nextLabel={t('table.next')}
-            isFirst={pageIndex === 0}
-            isLast={last === repCount}
-            onStep={(direction) => onChange(pageIndex + direction)}
-        >
-            <Text isCentered variant="label">
-                {t('table.page', { first: pageIndex * PAGE_SIZE + 1, last, total: repCount })}
-            </Text>
-        </PagerRow>
-    );
-};
-
-interface RepTableProps {
-    reps: RepAnalysis[];
-    shifts: (Point | null)[];
-    currentRepIndex: number | null;
-    onSelect?: (repIndex: number) => void;
-}
-
-/** Shows one page of reps, and turns to the page of the current rep whenever that changes. */
-const RepTable: FC<RepTableProps> = ({ reps, shifts, currentRepIndex, onSelect }) => {
-    const [pageIndex, setPageIndex] = useState(0);
-    const [previousRepIndex, setPreviousRepIndex] = useState<number | null>(null);
-    if (currentRepIndex !== previousRepIndex) {
-        setPreviousRepIndex(currentRepIndex);
-        if (currentRepIndex !== null) setPageIndex(Math.floor((currentRepIndex - 1) / PAGE_SIZE));
-    }
-
-    return (
-        <View>
-            {reps.length > PAGE_SIZE ? (
-                <Pager pageIndex={pageIndex} repCount={reps.length} onChange={setPageIndex} />
-            ) : null}
-            <RepTableHeader />
-            {reps.slice(pageIndex * PAGE_SIZE, (pageIndex + 1) * PAGE_SIZE).map((rep, rowIndex) => (
-                <RepTableRow
-                    key={rowIndex}
-                    rep={rep}
-                    shift={shifts[rep.repIndex - 1]}
-                    isCurrent={rep.repIndex === currentRepIndex}
-                    onSelect={onSelect}
-                />
-            ))}
-        </View>
-    );
-};
 
 interface RepTableCardProps {
     set: SetSummary;
@@ -89,19 +21,31 @@ interface RepTableCardProps {
 export const RepTableCard: FC<RepTableCardProps> = ({ set, isSelectable }) => {
     const { t } = useTranslation('setDetail');
     const { selectRep } = usePlaybackActions();
+    const hasSelection = usePlayback((state) => state.selectedRep !== null);
     const phaseLabels = usePhaseLabels(set.exercise);
     const phases = PHASE_ORDERS[set.exercise];
     const [phase, setPhase] = useState(phases[0]);
-    const currentRepIndex = useCurrentRepIndex(set.repBoundaries);
-    const selectRepIndex = (repIndex: number): void => selectRep(set.repBoundaries[repIndex - 1]);
+    const { perRep } = set.analysis;
+    const shifts = listRepShifts(set.analysis, phase);
 
     return (
         <SectionCard title={t('table.title')} testID="rep-table-card">
-            <RepTable
-                reps={set.analysis.perRep}
-                shifts={listRepShifts(set.analysis, phase)}
-                currentRepIndex={currentRepIndex}
-                onSelect={isSelectable ? selectRepIndex : undefined}
+            <RepPager
+                repBoundaries={set.repBoundaries}
+                header={<RepTableHeader />}
+                renderRow={(rep, isCurrent) => {
+                    const index = perRep.findIndex(({ repIndex }) => repIndex === rep.repIndex);
+                    return (
+                        <RepTableRow
+                            key={rep.repIndex}
+                            rep={rep}
+                            analysis={perRep[index]}
+                            shift={shifts[index]}
+                            isCurrent={isCurrent}
+                            onSelect={isSelectable ? selectRep : undefined}
+                        />
+                    );
+                }}
             />
             <SegmentedControl
                 isOnCard
@@ -112,7 +56,9 @@ export const RepTableCard: FC<RepTableCardProps> = ({ set, isSelectable }) => {
             />
             <Text isCentered variant="caption" tone="muted">
                 {t(`table.${phase}Shifts`)}
+                {isSelectable && !hasSelection ? `\n${t('exclusion.hint')}` : null}
             </Text>
+            <RepExclusionButton set={set} />
         </SectionCard>
     );
 };

@@ -1,7 +1,15 @@
-import { type CogDirection, NO_VALUE, type Point, type RepAnalysis } from '@solemap/core';
+import {
+    COG_DECIMAL_COUNT,
+    type CogDirection,
+    getShiftDirection,
+    NO_VALUE,
+    type Point,
+    type RepAnalysis,
+    type RepSpan,
+} from '@solemap/core';
 import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Text as NativeText, View } from 'react-native';
+import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { Pressable } from '@/components/primitives/pressable';
@@ -22,7 +30,6 @@ const COLUMN_FLEX: Record<Column | 'rep', number> = {
     duration: 4.7,
 };
 const ARROWS: Record<CogDirection, string> = { toes: '↑', heels: '↓', left: '←', right: '→' };
-const SHIFT_DECIMAL_COUNT = 2;
 
 const styles = StyleSheet.create((theme) => ({
     row: {
@@ -37,7 +44,7 @@ const styles = StyleSheet.create((theme) => ({
         flex: COLUMN_FLEX[column],
         textAlign: column === 'rep' ? 'left' : 'right',
     }),
-    // One style for all columns: in a browser, each new style rebuilds the whole sheet.
+    excluded: { flex: 1, textDecorationLine: 'line-through' },
     current: { color: theme.colors.accentText, fontWeight: '700' },
     headerButton: (column: Column) => ({
         flex: COLUMN_FLEX[column],
@@ -51,7 +58,7 @@ const styles = StyleSheet.create((theme) => ({
     },
 }));
 
-const CellText: FC<TextProps> = (props) => (
+export const CellText: FC<TextProps> = (props) => (
     <Text
         adjustsFontSizeToFit
         numberOfLines={1}
@@ -86,36 +93,42 @@ export const RepTableHeader: FC = () => {
 
 interface Cell {
     text: string;
-    direction?: CogDirection;
+    direction?: CogDirection | null;
 }
 
 interface RepTableRowProps {
-    rep: RepAnalysis;
-    shift: Point | null;
+    rep: RepSpan;
+    /** `undefined` for an excluded rep. */
+    analysis: RepAnalysis | undefined;
+    shift: Point | null | undefined;
     isCurrent: boolean;
     /** Without it, the row is not a button. */
-    onSelect?: (repIndex: number) => void;
+    onSelect?: (rep: RepSpan) => void;
 }
 
-export const RepTableRow: FC<RepTableRowProps> = ({ rep, shift, isCurrent, onSelect }) => {
+export const RepTableRow: FC<RepTableRowProps> = ({
+    rep,
+    analysis,
+    shift,
+    isCurrent,
+    onSelect,
+}) => {
     const { t } = useTranslation('setDetail');
     const { formatNumber, formatPercent, formatSeconds } = useFormat();
 
-    const createShiftCell = (
-        axis: keyof Point,
-        negative: CogDirection,
-        positive: CogDirection,
-    ): Cell => {
-        if (!shift) return { text: NO_VALUE };
-        const value = Number(shift[axis].toFixed(SHIFT_DECIMAL_COUNT));
-        const text = formatNumber(Math.abs(value), SHIFT_DECIMAL_COUNT);
-        return value === 0 ? { text } : { text, direction: value < 0 ? negative : positive };
-    };
-    const cells: Record<Column, Cell> = {
-        heel: { text: formatPercent(rep.heelShare) },
-        apShift: createShiftCell('y', 'heels', 'toes'),
-        mlShift: createShiftCell('x', 'left', 'right'),
-        duration: { text: formatSeconds(rep.durationMs) },
+    const createShiftCell = (axis: keyof Point): Cell =>
+        shift
+            ? {
+                  text: formatNumber(Math.abs(shift[axis]), COG_DECIMAL_COUNT),
+                  direction: getShiftDirection(shift, axis),
+              }
+            : { text: NO_VALUE };
+    const cells: Record<Column | 'rep', Cell> = {
+        rep: { text: formatNumber(rep.repIndex) },
+        heel: { text: formatPercent(analysis?.heelShare ?? null) },
+        apShift: createShiftCell('y'),
+        mlShift: createShiftCell('x'),
+        duration: { text: formatSeconds(analysis?.durationMs ?? null) },
     };
 
     const spokenCells = COLUMNS.map((column) => {
@@ -123,25 +136,36 @@ export const RepTableRow: FC<RepTableRowProps> = ({ rep, shift, isCurrent, onSel
         const name = direction ? t(`cog.direction.${direction}`) : t(`table.${column}`);
         return `${name} ${text === NO_VALUE ? t('notMeasured') : text}`;
     });
+    const description = analysis ? spokenCells.join(', ') : t('exclusion.label');
     const rowProps = {
-        'aria-label': `${t('rep', { index: rep.repIndex })}: ${spokenCells.join(', ')}`,
+        'aria-label': `${t('rep', { index: rep.repIndex })}: ${description}`,
         testID: isCurrent ? 'current-rep-row' : 'rep-row',
         style: styles.row,
     };
 
-    const content = (['rep', ...COLUMNS] as const).map((column) => {
-        const { text, direction }: Cell =
-            column === 'rep' ? { text: formatNumber(rep.repIndex) } : cells[column];
-        const label = direction ? `${ARROWS[direction]}\u2009${text}` : text;
-        return (
-            <CellText key={column} isTabular style={styles.cell(column)}>
-                {isCurrent ? <NativeText style={styles.current}>{label}</NativeText> : label}
+    const currentStyle = isCurrent && styles.current;
+    const content = analysis ? (
+        (['rep', ...COLUMNS] as const).map((column) => {
+            const { text, direction } = cells[column];
+            return (
+                <CellText key={column} isTabular style={[styles.cell(column), currentStyle]}>
+                    {direction ? `${ARROWS[direction]}\u2009${text}` : text}
+                </CellText>
+            );
+        })
+    ) : (
+        <>
+            <CellText isTabular tone="muted" style={[styles.excluded, currentStyle]}>
+                {cells.rep.text}
             </CellText>
-        );
-    });
+            <CellText tone="muted" style={currentStyle}>
+                {description}
+            </CellText>
+        </>
+    );
 
     return onSelect ? (
-        <Pressable {...rowProps} onPress={() => onSelect(rep.repIndex)}>
+        <Pressable {...rowProps} onPress={() => onSelect(rep)}>
             {content}
         </Pressable>
     ) : (

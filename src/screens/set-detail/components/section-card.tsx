@@ -10,8 +10,6 @@ import { Text } from '@/components/primitives/text';
 import { usePlayback } from '../playback/playback-context';
 
 const styles = StyleSheet.create((theme) => ({
-    // Unlike a phone, a browser would composite the cards out of view on each frame of playback.
-    card: { _web: { contentVisibility: 'auto', containIntrinsicHeight: 'auto 400px' } },
     header: {
         flexDirection: 'row',
         flexWrap: 'wrap',
@@ -20,10 +18,13 @@ const styles = StyleSheet.create((theme) => ({
         columnGap: theme.space(3),
     },
     title: { maxWidth: '100%' },
+    finding: { width: '100%', marginTop: theme.space(1) },
 }));
 
 interface SectionCardProps extends PropsWithChildren {
     title: string;
+    /** The sentence that the content supports. */
+    finding?: string | null;
     /** The content follows the rep selector, so the header names the selected rep. */
     followsSelection?: boolean;
     testID: string;
@@ -31,6 +32,7 @@ interface SectionCardProps extends PropsWithChildren {
 
 export const SectionCard: FC<SectionCardProps> = ({
     title,
+    finding,
     followsSelection = false,
     testID,
     children,
@@ -38,12 +40,17 @@ export const SectionCard: FC<SectionCardProps> = ({
     const { t } = useTranslation('setDetail');
     const rep = usePlayback((state) => (followsSelection ? state.selectedRep : null));
     return (
-        <Card testID={testID} style={styles.card}>
+        <Card testID={testID}>
             <View style={styles.header}>
                 <Heading style={styles.title}>{title}</Heading>
                 {rep ? (
                     <Text variant="label" tone="accent">
                         {t('rep', { index: rep.repIndex })}
+                    </Text>
+                ) : null}
+                {finding ? (
+                    <Text testID={`${testID}-finding`} style={styles.finding}>
+                        {finding}
                     </Text>
                 ) : null}
             </View>

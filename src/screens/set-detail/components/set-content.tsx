@@ -23,7 +23,7 @@ export const SetContent: FC<SetContentProps> = ({ set, framesQuery }) => {
 
     return (
         <PlaybackProvider>
-            <RepSelector repBoundaries={set.repBoundaries} disabled={!channels} />
+            <RepSelector set={set} disabled={!channels} />
             <ScrollContent hasBottomInset={!channels}>
                 <SetSections
                     set={set}

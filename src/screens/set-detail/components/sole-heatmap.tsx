@@ -1,121 +1,132 @@
 import {
-    FEET,
+    createSoleFrameReader,
+    type Foot,
     type FrameChannels,
-    getFrameDistribution,
-    getFrameIndexAt,
-    type LoadDistribution,
+    getHeatLabelColor,
+    type SoleFrame,
     splitBalance,
+    ZONE_NAMES,
+    type ZoneName,
 } from '@solemap/core';
-import type { FC, PropsWithChildren } from 'react';
-import { useTranslation } from 'react-i18next';
+import { type FC, useMemo } from 'react';
 import { useWindowDimensions, View } from 'react-native';
+import { useDerivedValue } from 'react-native-reanimated';
 import { StyleSheet } from 'react-native-unistyles';
 
-import { Text } from '@/components/primitives/text';
+import { AnimatedSolePair } from '@/components/charts/animated-sole-pair';
+import { BalanceLabels } from '@/components/charts/balance-bar';
+import { FootOffLabel, ZoneLabel } from '@/components/charts/zone-label';
 import { useFormat } from '@/hooks/use-format';
 
-import { MAX_COLUMN_FONT_SCALE } from '../layout';
-import { LayoutBoundary } from '../playback/layout-boundary';
-import { usePlayback, useValueAtRenderTime } from '../playback/playback-context';
-import { type FootProps, PlaybackSole } from '../playback/playback-sole';
+import { usePlayback, usePlaybackClock } from '../playback/playback-context';
 
-const SOLE_HEIGHT = { max: 340, windowWidthRatio: 0.8 };
-const SHARE_TEXT_PROPS = {
-    isCentered: true,
-    isTabular: true,
-    variant: 'strong',
-    maxFontSizeMultiplier: MAX_COLUMN_FONT_SCALE,
-} as const;
+const SOLE_HEIGHT = { max: 300, windowWidthRatio: 0.7 };
 
 const styles = StyleSheet.create((theme) => ({
-    feet: { flexDirection: 'row', alignSelf: 'center', width: '100%', maxWidth: theme.space(80) },
-    foot: { flex: 1, gap: theme.space(2) },
-    sole: { alignSelf: 'center' },
+    column: { gap: theme.space(2) },
+    overlay: { position: 'absolute', inset: 0 },
 }));
 
-/** Speaks the means while the time moves: a label that changes on every frame cannot be heard. */
-const SoleSummary: FC<PropsWithChildren<FootProps>> = ({ foot, getDistribution, children }) => {
-    const { formatSoleSummary } = useFormat();
-    const shares = usePlayback(
-        ({ isPlaying, isScrubbing, renderTimesMs }) =>
-            getDistribution(isPlaying || isScrubbing ? null : renderTimesMs.numbers)[
-                `${foot}MeanShares`
-            ],
+interface FrameProps {
+    /** Returns the means for `null`. */
+    getFrame: (timeMs: number | null) => SoleFrame;
+}
+
+interface FootProps extends FrameProps {
+    foot: Foot;
+    height: number;
+}
+
+const ZoneShareText: FC<FootProps & { zone: ZoneName }> = ({ getFrame, foot, zone }) => {
+    const { formatPercent } = useFormat();
+    return usePlayback(({ timeMs }) =>
+        formatPercent(getFrame(timeMs)[`${foot}MeanShares`]?.[zone] ?? null),
+    );
+};
+
+const ZoneShareLabel: FC<FootProps & { zone: ZoneName }> = (props) => {
+    const { getFrame, foot, zone, height } = props;
+    const color = usePlayback(({ timeMs }) =>
+        getHeatLabelColor(getFrame(timeMs)[`${foot}MeanShares`]?.[zone] ?? 0),
     );
     return (
-        <View accessible role="img" aria-label={formatSoleSummary(foot, shares)}>
-            {children}
+        <ZoneLabel foot={foot} zone={zone} soleHeight={height} color={color}>
+            <ZoneShareText {...props} />
+        </ZoneLabel>
+    );
+};
+
+const SoleLabels: FC<FootProps> = (props) => {
+    const { getFrame, foot, height } = props;
+    const { formatSoleSummary } = useFormat();
+    const isFootOff = usePlayback(({ timeMs }) => !getFrame(timeMs)[`${foot}MeanShares`]);
+    // A label that keeps changing cannot be heard, so it holds the means while the clock moves.
+    const spokenShares = usePlayback(
+        ({ isPlaying, isScrubbing, timeMs }) =>
+            getFrame(isPlaying || isScrubbing ? null : timeMs)[`${foot}MeanShares`],
+    );
+
+    return (
+        <View
+            accessible
+            role="img"
+            aria-label={formatSoleSummary(foot, spokenShares)}
+            style={styles.overlay}
+        >
+            {isFootOff ? (
+                <FootOffLabel foot={foot} soleHeight={height} />
+            ) : (
+                ZONE_NAMES.map((zone) => <ZoneShareLabel key={zone} {...props} zone={zone} />)
+            )}
         </View>
     );
 };
 
-const FootShareText: FC<FootProps> = ({ foot, getDistribution }) => {
-    const { t } = useTranslation('setDetail');
-    const { formatPercent } = useFormat();
-    const share = useValueAtRenderTime(
-        'numbers',
-        (timeMs) => splitBalance(getDistribution(timeMs).leftShare)[foot],
-    );
-    return t(`soles.${foot}`, { share: formatPercent(share) });
+const PlaybackBalanceLabels: FC<FrameProps> = ({ getFrame }) => {
+    const leftShare = usePlayback(({ timeMs }) => splitBalance(getFrame(timeMs).leftShare).left);
+    return <BalanceLabels leftShare={leftShare} variant="heading" />;
 };
 
-const FootShare: FC<FootProps> = ({ foot, getDistribution }) => {
-    const { t } = useTranslation('setDetail');
-    const { formatPercent } = useFormat();
-    const longestText = t(`soles.${foot}`, { share: formatPercent(1) });
-    return (
-        <LayoutBoundary placeholder={<Text {...SHARE_TEXT_PROPS}>{longestText}</Text>}>
-            <Text {...SHARE_TEXT_PROPS}>
-                <FootShareText foot={foot} getDistribution={getDistribution} />
-            </Text>
-        </LayoutBoundary>
-    );
+type FrameReader = ReturnType<typeof createSoleFrameReader>;
+
+/** Caches the latest frame, since every label reads the same one. */
+const createFrameGetter = (means: SoleFrame, readFrame?: FrameReader): FrameProps['getFrame'] => {
+    let cache: { timeMs: number; frame: SoleFrame } | undefined;
+    return (timeMs) => {
+        if (!readFrame || timeMs === null) return means;
+        if (cache?.timeMs !== timeMs) cache = { timeMs, frame: readFrame(timeMs) };
+        return cache.frame;
+    };
 };
 
 interface SoleHeatmapProps {
-    means: LoadDistribution;
+    means: SoleFrame;
     channels: FrameChannels | undefined;
 }
-
-/** Caches the latest frame, since every fill and label of a render group reads the same one. */
-const createDistributionGetter = ({
-    means,
-    channels,
-}: SoleHeatmapProps): FootProps['getDistribution'] => {
-    let cache: { timeMs: number; distribution: LoadDistribution } | undefined;
-    return (timeMs) => {
-        if (!channels || timeMs === null) return means;
-        if (cache?.timeMs !== timeMs) {
-            const frameIndex = getFrameIndexAt(channels, timeMs);
-            cache = { timeMs, distribution: getFrameDistribution(channels, frameIndex) };
-        }
-        return cache.distribution;
-    };
-};
 
 export const SoleHeatmap: FC<SoleHeatmapProps> = ({ means, channels }) => {
     const { width } = useWindowDimensions();
     const height = Math.round(Math.min(width * SOLE_HEIGHT.windowWidthRatio, SOLE_HEIGHT.max));
-    const getDistribution = createDistributionGetter({ means, channels });
+    const clock = usePlaybackClock();
+    // This copies every frame, so selecting a rep must not repeat it.
+    const readFrame = useMemo(() => channels && createSoleFrameReader(channels), [channels]);
+    const getFrame = createFrameGetter(means, readFrame);
+    const frame = useDerivedValue(() => {
+        const timeMs = clock.get();
+        return readFrame && timeMs !== null ? readFrame(timeMs) : means;
+    });
 
     return (
-        <View style={styles.feet}>
-            {FEET.map((foot) => (
-                <View key={foot} style={styles.foot}>
-                    <LayoutBoundary height={height}>
-                        <View style={styles.sole}>
-                            <SoleSummary foot={foot} getDistribution={getDistribution}>
-                                <PlaybackSole
-                                    foot={foot}
-                                    getDistribution={getDistribution}
-                                    height={height}
-                                />
-                            </SoleSummary>
-                        </View>
-                    </LayoutBoundary>
-                    <FootShare foot={foot} getDistribution={getDistribution} />
-                </View>
-            ))}
+        <View style={styles.column}>
+            <AnimatedSolePair
+                frame={frame}
+                height={height}
+                surface="card"
+                renderOverlay={(foot) => (
+                    <SoleLabels getFrame={getFrame} foot={foot} height={height} />
+                )}
+            />
+            <PlaybackBalanceLabels getFrame={getFrame} />
         </View>
     );
 };

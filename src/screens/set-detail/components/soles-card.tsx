@@ -1,13 +1,11 @@
 import {
     type Analysis,
-    findOneFootFlags,
-    findRepChange,
     type FrameChannels,
+    type SessionSet,
     type SetSummary,
-    toSetOverview,
+    toSessionSet,
 } from '@solemap/core';
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
-import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -16,86 +14,42 @@ import { StyleSheet } from 'react-native-unistyles';
 import { IconButton } from '@/components/buttons/icon-button';
 import { HeatLegend } from '@/components/charts/heat-legend';
 import { Card } from '@/components/primitives/card';
-import { Heading } from '@/components/primitives/heading';
-import { Icon } from '@/components/primitives/icon';
-import { Pressable } from '@/components/primitives/pressable';
 import { Text } from '@/components/primitives/text';
-import { useFormat } from '@/hooks/use-format';
 
-import { usePlayback, usePlaybackActions } from '../playback/playback-context';
+import { RepExclusionButton } from './rep-exclusion-button';
 import { SoleHeatmap } from './sole-heatmap';
+import { SolesHeading } from './soles-heading';
 
-const styles = StyleSheet.create((theme) => {
-    const touchPadding = (theme.size.touchTarget - theme.typography.caption.lineHeight) / 2;
-    return {
-        header: { flexDirection: 'row', gap: theme.space(2) },
-        titles: { flex: 1, gap: theme.space(0.5) },
-        // The button takes the room of the caption that it replaces, so the soles do not move.
-        averageButton: {
-            flexDirection: 'row',
-            alignItems: 'center',
-            gap: theme.space(1),
-            marginVertical: -touchPadding,
-            paddingVertical: touchPadding,
-        },
-        averageLabel: { flexShrink: 1 },
-    };
-});
-
-/** Where the load went, or else how it changed over the reps. */
-const Headline: FC<{ analysis: Analysis }> = ({ analysis }) => {
-    const { formatRepChange, formatSetHeadline } = useFormat();
-    const hasFlags = analysis.flags.length > 0 || findOneFootFlags(analysis.metrics).length > 0;
-    const change = hasFlags ? null : findRepChange(analysis);
-    return (
-        <Heading>
-            {change ? formatRepChange(change) : formatSetHeadline(toSetOverview(analysis))}
-        </Heading>
-    );
-};
-
-/** Says that the soles show means, or leads back to them from one frame. */
-const AverageCaption: FC = () => {
-    const { t } = useTranslation('setDetail');
-    const { showMeans } = usePlaybackActions();
-    const rep = usePlayback((state) => state.selectedRep);
-    const isShowingMeans = usePlayback((state) => state.timeMs === null);
-
-    return isShowingMeans ? (
-        <Text variant="caption" tone="muted">
-            {rep ? t('soles.repAverage', { index: rep.repIndex }) : t('soles.setAverage')}
-        </Text>
-    ) : (
-        <Pressable style={styles.averageButton} onPress={showMeans}>
-            <Icon source={RotateCcw} size={14} tone="accent" />
-            <Text variant="caption" tone="accent" style={styles.averageLabel}>
-                {t('soles.showAverage')}
-            </Text>
-        </Pressable>
-    );
-};
+const styles = StyleSheet.create((theme) => ({
+    header: { flexDirection: 'row', gap: theme.space(2) },
+}));
 
 interface SolesCardProps {
     set: SetSummary;
     selectionAnalysis: Analysis;
+    earlierSets: SessionSet[];
     channels: FrameChannels | undefined;
     onToggleGuide: () => void;
 }
 
 export const SolesCard: FC<SolesCardProps> = ({
     set,
-    selectionAnalysis,
+    selectionAnalysis: analysis,
+    earlierSets,
     channels,
     onToggleGuide,
 }) => {
     const { t } = useTranslation('setDetail');
+    const reps = analysis.perRep.length + set.missedRepCount;
+    const selection = toSessionSet({ ...set, analysis, reps });
     return (
         <Card testID="soles-card">
             <View style={styles.header}>
-                <View style={styles.titles}>
-                    <Headline analysis={set.analysis} />
-                    <AverageCaption />
-                </View>
+                <SolesHeading
+                    selection={selection}
+                    earlierSets={earlierSets}
+                    repBoundaries={set.repBoundaries}
+                />
                 <IconButton
                     variant="onCard"
                     icon={CircleQuestionMark}
@@ -103,8 +57,14 @@ export const SolesCard: FC<SolesCardProps> = ({
                     onPress={onToggleGuide}
                 />
             </View>
-            <SoleHeatmap means={toSetOverview(selectionAnalysis)} channels={channels} />
+            <SoleHeatmap means={selection} channels={channels} />
             <HeatLegend />
+            {set.zoneSource === 'estimated' ? (
+                <Text variant="caption" tone="muted">
+                    {t('soles.estimated')}
+                </Text>
+            ) : null}
+            <RepExclusionButton set={set} />
         </Card>
     );
 };

@@ -1,6 +1,6 @@
 import {
     createLinearScale,
-    getShareValue,
+    getReportedShare,
     getUsualRange,
     joinFacts,
     type SessionSet,
@@ -121,7 +121,7 @@ interface UsualRangeCardProps {
 export const UsualRangeCard: FC<UsualRangeCardProps> = ({ set, earlierSets }) => {
     const { t } = useTranslation('setDetail');
     const rows = SHARE_METRICS.flatMap((metric) => {
-        const value = getShareValue(set, metric);
+        const value = getReportedShare(set, metric);
         return value === null
             ? []
             : { metric, value, range: getUsualRange(set, earlierSets, metric) };

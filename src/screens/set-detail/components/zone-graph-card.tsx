@@ -17,7 +17,7 @@ import { Text } from '@/components/primitives/text';
 import { useFormat } from '@/hooks/use-format';
 
 import { usePlayback } from '../playback/playback-context';
-import { getZoneGraphData } from '../zone-graph-data';
+import { getAverageRepGraphData, getZoneGraphData } from '../zone-graph-data';
 import { SectionCard } from './section-card';
 import { ZONE_GRAPH_HEIGHT, ZoneGraph } from './zone-graph';
 
@@ -27,21 +27,27 @@ const styles = StyleSheet.create({
 
 interface ZoneGraphCardProps {
     channels: FrameChannels;
-    repBoundaries: RepSpan[];
+    /** The counted reps. */
+    reps: RepSpan[];
 }
 
-export const ZoneGraphCard: FC<ZoneGraphCardProps> = ({ channels, repBoundaries }) => {
+export const ZoneGraphCard: FC<ZoneGraphCardProps> = ({ channels, reps }) => {
     const { t } = useTranslation(['setDetail', 'common']);
     const { formatPercent, formatSeconds } = useFormat();
     const selectedRep = usePlayback((state) => state.selectedRep);
     const [feet, setFeet] = useState<FootSelection>('both');
+    const [view, setView] = useState<'set' | 'averageRep'>('set');
+    const hasAverageRep = !selectedRep && reps.length > 1;
 
     // This reads every frame, so selecting a rep must not repeat it.
     const series = useMemo(
         () => smoothShares(channels, getShareSeries(channels, feet)),
         [channels, feet],
     );
-    const data = getZoneGraphData(channels, series, repBoundaries, selectedRep);
+    const data =
+        hasAverageRep && view === 'averageRep'
+            ? getAverageRepGraphData(channels, series, reps)
+            : getZoneGraphData(channels, series, reps, selectedRep);
 
     const rangeTexts = ZONE_NAMES.flatMap((zone) => {
         const { shareRange } = data.lines[zone];
@@ -57,6 +63,18 @@ export const ZoneGraphCard: FC<ZoneGraphCardProps> = ({ channels, repBoundaries 
 
     return (
         <SectionCard followsSelection title={t('graph.title')} testID="zone-graph-card">
+            {hasAverageRep ? (
+                <SegmentedControl
+                    isOnCard
+                    label={t('graph.view')}
+                    options={[
+                        { value: 'set', label: t('wholeSet') },
+                        { value: 'averageRep', label: t('graph.averageRep') },
+                    ]}
+                    value={view}
+                    onChange={setView}
+                />
+            ) : null}
             {rangeTexts.length > 0 ? (
                 <ChartFrame summary={summary} height={ZONE_GRAPH_HEIGHT}>
                     {(width) => <ZoneGraph data={data} width={width} />}

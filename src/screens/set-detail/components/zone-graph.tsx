@@ -13,16 +13,14 @@ import {
 } from '@solemap/core';
 import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import { StyleSheet } from 'react-native-unistyles';
 
 import { ChartLabel, XAxis, YAxis } from '@/components/charts/axes';
 import { ChartLine } from '@/components/charts/chart-line';
 import { useAppTheme } from '@/hooks/use-app-theme';
 import { useFormat } from '@/hooks/use-format';
 
-import { PlaybackMarker } from '../playback/playback-marker';
+import { PlaybackCursor } from '../playback/playback-marker';
 import type { ZoneGraphData } from '../zone-graph-data';
 
 export const ZONE_GRAPH_HEIGHT = 196;
@@ -40,11 +38,6 @@ const SHARE_AXIS_STEP = 0.2;
 const MIN_TIME_TICK_SPACING = 40;
 /** A long zone name extends this far into the card's padding. */
 const LABEL_OVERFLOW = 16;
-const CURSOR_WIDTH = 2;
-
-const styles = StyleSheet.create((theme) => ({
-    cursor: { width: CURSOR_WIDTH, height: PHASE_STRIP.bottom, backgroundColor: theme.colors.text },
-}));
 
 interface LineLabelsProps {
     lines: ZoneGraphData['lines'];
@@ -146,12 +139,12 @@ export const ZoneGraph: FC<{ data: ZoneGraphData; width: number }> = ({ data, wi
                 ))}
                 <LineLabels lines={lines} x={xRange[1] + theme.space(1.5)} scaleY={scaleY} />
             </Svg>
-            <PlaybackMarker
+            <PlaybackCursor
                 testID="graph-cursor"
-                getPosition={(timeMs) => ({ x: scaleX(timeMs) - CURSOR_WIDTH / 2, y: 0 })}
-            >
-                <View style={styles.cursor} />
-            </PlaybackMarker>
+                scaleX={scaleX}
+                alignment={data.alignment}
+                height={PHASE_STRIP.bottom}
+            />
         </>
     );
 };

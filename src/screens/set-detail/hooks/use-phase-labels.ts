@@ -1,8 +1,8 @@
-import type { Exercise, Phase } from '@solemap/core';
+import type { Phase, RecordedExercise } from '@solemap/core';
 import { useTranslation } from 'react-i18next';
 
 /** Lifters call the ascent of a deadlift the pull. */
-export const usePhaseLabels = (exercise: Exercise): Record<Phase, string> => {
+export const usePhaseLabels = (exercise: RecordedExercise): Record<Phase, string> => {
     const { t } = useTranslation(['setDetail', 'common']);
     return {
         descent: t('common:phase.descent'),

@@ -10,10 +10,8 @@ import { StyleSheet } from 'react-native-unistyles';
 import { IconButton } from '@/components/buttons/icon-button';
 import { Pressable } from '@/components/primitives/pressable';
 import { Text } from '@/components/primitives/text';
-import { useAppTheme } from '@/hooks/use-app-theme';
 import { useFormat } from '@/hooks/use-format';
 
-import { LayoutBoundary } from './layout-boundary';
 import { usePlayback, usePlaybackActions } from './playback-context';
 import { PlaybackSlider } from './playback-slider';
 import { PlaybackStatus } from './playback-status';
@@ -73,7 +71,6 @@ export const PlaybackBar: FC<{ set: SetSummary; channels: FrameChannels }> = ({
     channels,
 }) => {
     const { t } = useTranslation('setDetail');
-    const { size } = useAppTheme();
     const { bottom } = useSafeAreaInsets();
     const span = usePlayback((state) => state.selectedRep ?? getSetSpan(channels));
     const isPlaying = usePlayback((state) => state.isPlaying);
@@ -90,9 +87,7 @@ export const PlaybackBar: FC<{ set: SetSummary; channels: FrameChannels }> = ({
             <View style={styles.timeline}>
                 <PlaybackStatus set={set} span={span} />
                 <View style={styles.slider}>
-                    <LayoutBoundary height={size.touchTarget}>
-                        <PlaybackSlider span={span} />
-                    </LayoutBoundary>
+                    <PlaybackSlider span={span} />
                 </View>
             </View>
             <SpeedButton />

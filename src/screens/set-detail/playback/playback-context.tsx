@@ -1,13 +1,6 @@
 import { useIsFocused } from 'expo-router';
-import {
-    createContext,
-    type FC,
-    type PropsWithChildren,
-    use,
-    useEffect,
-    useState,
-    useSyncExternalStore,
-} from 'react';
+import { createContext, type FC, type PropsWithChildren, use, useEffect, useState } from 'react';
+import { useSharedValue } from 'react-native-reanimated';
 import { type StoreApi, useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
@@ -16,15 +9,16 @@ import { useIsForeground } from '@/hooks/use-is-foreground';
 import {
     createPlaybackStore,
     type PlaybackActions,
+    type PlaybackClock,
     type PlaybackState,
-    type RenderGroup,
 } from './playback-store';
 
 const PlaybackContext = createContext<StoreApi<PlaybackState> | null>(null);
 
 /** Holds one set's playback, and pauses it whenever the screen is out of sight. */
 export const PlaybackProvider: FC<PropsWithChildren> = ({ children }) => {
-    const [store] = useState(createPlaybackStore);
+    const clock = useSharedValue<number | null>(null);
+    const [store] = useState(() => createPlaybackStore(clock));
     const isFocused = useIsFocused();
     const isForeground = useIsForeground();
 
@@ -35,7 +29,7 @@ export const PlaybackProvider: FC<PropsWithChildren> = ({ children }) => {
     return <PlaybackContext value={store}>{children}</PlaybackContext>;
 };
 
-export const usePlaybackStore = (): StoreApi<PlaybackState> => {
+const usePlaybackStore = (): StoreApi<PlaybackState> => {
     const store = use(PlaybackContext);
     if (!store) throw new Error('usePlaybackStore was called outside PlaybackProvider');
     return store;
@@ -43,24 +37,8 @@ export const usePlaybackStore = (): StoreApi<PlaybackState> => {
 
 export const usePlaybackActions = (): PlaybackActions => usePlaybackStore().getState().actions;
 
-/**
- * `selector` runs on every animation frame, and the component renders when its result changes
- * shallowly. Select what is displayed, from `renderTimesMs`.
- */
+export const usePlaybackClock = (): PlaybackClock => usePlaybackStore().getState().clock;
+
+/** The component renders when the result of `selector` changes shallowly. Select what is displayed. */
 export const usePlayback = <Value,>(selector: (state: PlaybackState) => Value): Value =>
     useStore(usePlaybackStore(), useShallow(selector));
-
-/** Like `usePlayback`, but runs `selector` only on the frames that update `renderGroup`. */
-export const useValueAtRenderTime = <Value extends string | number | boolean | null | undefined>(
-    renderGroup: RenderGroup,
-    selector: (timeMs: number | null) => Value,
-): Value => {
-    const store = usePlaybackStore();
-    const subscribeToGroup = (onChange: () => void): (() => void) =>
-        store.subscribe(({ renderTimesMs }, previousState) => {
-            if (renderTimesMs[renderGroup] !== previousState.renderTimesMs[renderGroup]) onChange();
-        });
-    return useSyncExternalStore(subscribeToGroup, () =>
-        selector(store.getState().renderTimesMs[renderGroup]),
-    );
-};

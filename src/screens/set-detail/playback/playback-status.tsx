@@ -8,9 +8,8 @@ import { MAX_PINNED_FONT_SCALE, Text } from '@/components/primitives/text';
 import { useFormat } from '@/hooks/use-format';
 
 import { usePhaseLabels } from '../hooks/use-phase-labels';
-import { LayoutBoundary } from './layout-boundary';
-import { usePlayback, useValueAtRenderTime } from './playback-context';
-import { getRepPosition, type PlaybackState } from './playback-store';
+import { usePlayback } from './playback-context';
+import { getRepPosition, isAtBottom } from './playback-store';
 
 const LABEL_PROPS = { variant: 'label', maxFontSizeMultiplier: MAX_PINNED_FONT_SCALE } as const;
 const CLOCK_RESOLUTION_MS = 100;
@@ -23,9 +22,6 @@ const styles = StyleSheet.create((theme) => ({
     phase: (phase: Phase) => ({ color: theme.colors.phaseText[phase] }),
 }));
 
-const isAtBottom = ({ isPlaying, timeMs, selectedRep }: PlaybackState): boolean =>
-    !isPlaying && timeMs === selectedRep?.bottomT;
-
 const RepText: FC<{ set: SetSummary }> = ({ set }) => {
     const { t } = useTranslation('setDetail');
     const { repIndex, hasPhase, hasBottomLabel, isStarted } = usePlayback((state) => {
@@ -34,7 +30,7 @@ const RepText: FC<{ set: SetSummary }> = ({ set }) => {
             repIndex: (position ?? state.selectedRep)?.repIndex,
             hasPhase: position !== null,
             hasBottomLabel: isAtBottom(state),
-            isStarted: state.renderTimesMs.status !== null,
+            isStarted: state.timeMs !== null,
         };
     });
 
@@ -73,9 +69,8 @@ const ClockText: FC<{ span: TimeSpan }> = ({ span: { startT, endT } }) => {
     const { t } = useTranslation('setDetail');
     const { formatNumber, formatSeconds } = useFormat();
     const { width, fontScale } = useWindowDimensions();
-    const elapsedMs = useValueAtRenderTime(
-        'status',
-        (timeMs) =>
+    const elapsedMs = usePlayback(
+        ({ timeMs }) =>
             Math.round(((timeMs ?? startT) - startT) / CLOCK_RESOLUTION_MS) * CLOCK_RESOLUTION_MS,
     );
 
@@ -87,18 +82,16 @@ const ClockText: FC<{ span: TimeSpan }> = ({ span: { startT, endT } }) => {
 };
 
 export const PlaybackStatus: FC<{ set: SetSummary; span: TimeSpan }> = ({ set, span }) => (
-    <LayoutBoundary placeholder={<Text {...LABEL_PROPS}>0</Text>}>
-        <View style={styles.row}>
-            <PositionLabel set={set} />
-            <Text
-                isTabular
-                variant="caption"
-                tone="muted"
-                maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
-                testID="playback-clock"
-            >
-                <ClockText span={span} />
-            </Text>
-        </View>
-    </LayoutBoundary>
+    <View style={styles.row}>
+        <PositionLabel set={set} />
+        <Text
+            isTabular
+            variant="caption"
+            tone="muted"
+            maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
+            testID="playback-clock"
+        >
+            <ClockText span={span} />
+        </Text>
+    </View>
 );
