@@ -174,15 +174,19 @@ test('a deletion request clears the phone, and signing in can cancel it', async 
     expect((await account.api.get('/me')).data.deletionRequestedAt).toBeNull();
 });
 
-test('at 320 × 568 a long dialog shows that it scrolls, and Sign in shows Create account', async ({
+test('at 320 × 568 a long dialog shows its error and that it scrolls, and Sign in its links', async ({
     account,
     app,
+    network,
     page,
 }) => {
     await page.setViewportSize({ width: 320, height: 568 });
     await app.launchSignedIn(account, '/settings');
 
     await getButton(page, 'Request data deletion').click();
+    network.blockApi();
+    await getButton(page, 'Delete account').click();
+    await expect(page.getByRole('alert')).toBeInViewport({ ratio: 1 });
     await expect(page.getByTestId('dialog-overflow')).toBeInViewport();
     await page.getByText('erased permanently').evaluate((element) => element.scrollIntoView());
     await expect(page.getByTestId('dialog-overflow')).toBeHidden();

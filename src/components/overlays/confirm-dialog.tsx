@@ -41,6 +41,7 @@ export const ConfirmDialog: FC<ConfirmDialogProps> = ({
             onClose={handleClose}
             actions={
                 <>
+                    <InlineError message={describeError(mutation?.error)} />
                     <Button
                         variant={isDestructive ? 'danger' : 'primary'}
                         label={confirmLabel}
@@ -58,7 +59,6 @@ export const ConfirmDialog: FC<ConfirmDialogProps> = ({
         >
             {message ? <Text tone="muted">{message}</Text> : null}
             {children}
-            <InlineError message={describeError(mutation?.error)} />
         </Dialog>
     );
 };

@@ -84,7 +84,7 @@ export interface DialogProps extends PropsWithChildren {
     /** A request is in flight that closing would not cancel, so the dialog cannot be dismissed. */
     isBusy?: boolean;
     title: string;
-    /** The buttons, which stay visible while the content scrolls. */
+    /** The buttons and their error, which stay visible while the content scrolls. */
     actions: ReactNode;
     onClose: () => void;
 }

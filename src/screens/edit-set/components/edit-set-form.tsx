@@ -129,7 +129,7 @@ export const EditSetForm: FC<{ summary: SetSummary }> = ({ summary }) => {
                 render={({ field }) => (
                     <ChoiceField
                         label={t('trends.label')}
-                        hint={t('trends.excludeHint')}
+                        hint={t('trends.hint')}
                         options={[
                             { value: 'included', label: t('trends.includeOption') },
                             { value: 'excluded', label: t('trends.excludeOption') },
