@@ -118,7 +118,8 @@ const CoachNoteEditor: FC<CoachNoteEditorProps> = ({ sessionId, savedText, draft
         inputRef.current?.blur();
         setTypedText(null);
         mutation.mutate(sessionId, {
-            onSuccess: (result) => result !== 'conflict' && showToast(t(result)),
+            onSuccess: (result) =>
+                result !== 'conflict' && showToast(t(result === 'saved' ? 'saved' : 'removed')),
         });
     };
 

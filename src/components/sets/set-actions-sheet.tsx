@@ -18,6 +18,8 @@ import { useFormat } from '@/hooks/use-format';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { useUpdateSet } from '@/queries/sets';
 
+import { useSetNumber } from './use-set-number';
+
 interface SetActionsSheetProps {
     set: SessionSet;
     sessionId: string;
@@ -35,6 +37,7 @@ export const SetActionsSheet: FC<SetActionsSheetProps> = ({
 }) => {
     const { t } = useTranslation(['setActions', 'common']);
     const { formatSetTitle } = useFormat();
+    const setNumber = useSetNumber(set);
     const theme = useAppTheme();
     const isOnline = useIsOnline();
     const update = useUpdateSet({ sessionId, set });
@@ -65,7 +68,7 @@ export const SetActionsSheet: FC<SetActionsSheetProps> = ({
         <Sheet
             isOpen={isOpen}
             isBusy={update.isPending}
-            title={joinFacts(t('common:set.number', { index: set.index }), formatSetTitle(set))}
+            title={joinFacts(setNumber, formatSetTitle(set))}
             onClose={onClose}
         >
             <View>
