@@ -10,6 +10,9 @@ const MAX_RESERVED_BYTES = 2 * MAX_UPLOAD_BYTES;
 /** The sum of the decompressed bytes that were received and are not yet answered. */
 const MAX_RECEIVED_BYTES = 4 * MAX_UPLOAD_BYTES;
 const RESERVATION_TIMEOUT_MS = 1000;
+/** A body is stalled once it has not grown by `PROGRESS_STEP_BYTES` for this long. */
+const STALL_TIMEOUT_MS = 1000;
+const PROGRESS_STEP_BYTES = 16 * 1024;
 const TYPICAL_GZIP_RATIO = 8;
 const CHUNKED_BODY_ESTIMATE_BYTES = MAX_UPLOAD_BYTES / 8;
 
@@ -17,6 +20,7 @@ interface Body {
     estimatedBytes: number;
     reservedBytes: number;
     receivedBytes: number;
+    lastProgress: { receivedBytes: number; timeMs: number };
     isComplete: boolean;
     startReading(): void;
     abortReading(): void;
@@ -27,6 +31,12 @@ const estimateBodyBytes = ({ headers }: FastifyRequest): number => {
     const declaredBytes = Number(headers['content-length']) * ratio;
     return Math.min(declaredBytes || CHUNKED_BODY_ESTIMATE_BYTES, MAX_UPLOAD_BYTES);
 };
+
+/** A stalled body is aborted first, then the one that is furthest from its estimated end. */
+const getAbortPriority = ({ estimatedBytes, receivedBytes, lastProgress }: Body): number =>
+    performance.now() - lastProgress.timeMs > STALL_TIMEOUT_MS
+        ? MAX_UPLOAD_BYTES + receivedBytes
+        : Math.abs(estimatedBytes - receivedBytes);
 
 /**
  * A body stays in its socket until its estimated size can be reserved, smallest first. A slow one
@@ -52,11 +62,17 @@ class BodyBudget {
         if (!this.admittedBodies.has(body)) return;
         body.receivedBytes += byteCount;
         this.receivedBytes += byteCount;
-        for (const oldestBody of this.admittedBodies.keys()) {
-            if (this.receivedBytes <= MAX_RECEIVED_BYTES) return;
-            if (oldestBody.isComplete) continue;
-            oldestBody.abortReading();
-            this.releaseBody(oldestBody);
+        if (body.receivedBytes - body.lastProgress.receivedBytes >= PROGRESS_STEP_BYTES) {
+            body.lastProgress = { receivedBytes: body.receivedBytes, timeMs: performance.now() };
+        }
+        while (this.receivedBytes > MAX_RECEIVED_BYTES) {
+            const abortedBody = [...this.admittedBodies.keys()]
+                .filter(({ isComplete, receivedBytes }) => !isComplete && receivedBytes > 0)
+                .reduce((first, second) =>
+                    getAbortPriority(second) > getAbortPriority(first) ? second : first,
+                );
+            abortedBody.abortReading();
+            this.releaseBody(abortedBody);
         }
     }
 
@@ -111,6 +127,7 @@ export const createBodyBudgetHook = (): preParsingHookHandler => {
             estimatedBytes: estimateBodyBytes(request),
             reservedBytes: 0,
             receivedBytes: 0,
+            lastProgress: { receivedBytes: -Infinity, timeMs: 0 },
             isComplete: false,
             startReading: () => payload.pipe(meter),
             abortReading: () =>
