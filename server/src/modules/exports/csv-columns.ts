@@ -1,6 +1,7 @@
 import {
     convertFromKg,
     type ExportOptions,
+    getLocalTimeMs,
     getSetVolumeKg,
     type Unit,
     ZONE_NAMES,
@@ -60,6 +61,19 @@ const EXTENDED_COLUMNS: Columns = {
     utcOffsetMinutes: (set) => set.utcOffsetMinutes,
 };
 
+const createLocalTimeColumns = (timeZone: string): Columns => {
+    // Core caches a formatter for each spelling of a zone.
+    const zoneKey = timeZone.toLowerCase();
+    const formatLocalTime = ({ recordedAt, utcOffsetMinutes }: ExportedSet): string => {
+        const time = { recordedAt: recordedAt.toISOString(), utcOffsetMinutes };
+        return new Date(getLocalTimeMs(time, zoneKey)).toISOString();
+    };
+    return {
+        localDate: (set) => formatLocalTime(set).slice(0, 10),
+        localTime: (set) => formatLocalTime(set).slice(11, 19),
+    };
+};
+
 const createMassColumns = (unit: Unit): Columns => {
     // Keeps a fractional plate, and drops the error of a conversion to kilograms and back.
     const convertMass = (kg: number): number => Number(convertFromKg(kg, unit).toFixed(3));
@@ -71,6 +85,7 @@ const createMassColumns = (unit: Unit): Columns => {
 };
 
 export const selectColumns = ({ decimalSeparator, unit, timeZone }: ExportOptions): Columns => ({
+    ...(timeZone && createLocalTimeColumns(timeZone)),
     ...(unit && createMassColumns(unit)),
     ...BASE_COLUMNS,
     ...((decimalSeparator || unit || timeZone) && EXTENDED_COLUMNS),

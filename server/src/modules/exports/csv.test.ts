@@ -4,6 +4,7 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
 import { getInstant, setUpServer, STORAGE_KINDS } from '../../../testing';
+import { HOUR_MS } from '../../time';
 
 const RELEASED_HEADER =
     'recordedAt,kioskName,mode,exercise,index,isWarmup,loadKg,reps,volumeKg,' +
@@ -44,6 +45,32 @@ describe.each(STORAGE_KINDS)('the CSV export on %s storage', (kind) => {
         ]);
     });
 
+    it('writes decimal commas between semicolons, with tags and the newer fields', async () => {
+        const { user, kiosk } = await startServer();
+        const { id } = await user.scanKiosk(kiosk, { mode: 'squat', loadKg: 60.125 });
+        const { setId } = await kiosk.storeSet(id, { systemMassKg: 140.5, bodyMassKg: 80 });
+        await user.patch(`/sets/${setId}`, {
+            tags: ['Heel 0.75', 'Belt'],
+            excludedRepIndexes: [2],
+        });
+
+        const csv = await downloadCsv(user, { decimalSeparator: ',', unit: 'kg' });
+
+        expect(csv).toContain(`\r\n60,125;240,5;kg;${getInstant()};`);
+        expect(parseRows(csv, ';')).toMatchObject([
+            {
+                loadKg: '60,125',
+                leftShare: '0,5',
+                tags: 'Heel 0.75, Belt',
+                reps: '4',
+                excludedRepIndexes: '2',
+                measuredLoadKg: '60,5',
+                zoneSource: 'measured',
+                hasSensorFault: 'false',
+            },
+        ]);
+    });
+
     it('adds the load as it was typed in pounds', async () => {
         const { user, kiosk } = await startServer();
         const loadKg = convertToKg(225, 'lb');
@@ -51,6 +78,24 @@ describe.each(STORAGE_KINDS)('the CSV export on %s storage', (kind) => {
 
         expect(parseRows(await downloadCsv(user, { unit: 'lb' }))).toMatchObject([
             { load: '225', volume: '1125', unit: 'lb', loadKg: String(loadKg) },
+        ]);
+    });
+
+    it("dates a set by its own offset, or else by the phone's zone", async () => {
+        const { user, kiosk, advanceTime } = await startServer();
+        await advanceTime(17 * HOUR_MS, user);
+        for (const utcOffsetMinutes of [undefined, 540, -210]) {
+            const { id } = await user.scanKiosk(kiosk, { mode: 'squat', utcOffsetMinutes });
+            await kiosk.storeSet(id);
+            await user.delete(`/pairings/${id}`);
+        }
+
+        expect(
+            parseRows(await downloadCsv(user, { timeZone: 'America/Los_Angeles' })),
+        ).toMatchObject([
+            { localDate: '2026-03-02', localTime: '19:00:00', utcOffsetMinutes: '' },
+            { localDate: '2026-03-03', localTime: '12:00:00', utcOffsetMinutes: '540' },
+            { localDate: '2026-03-02', localTime: '23:30:00', utcOffsetMinutes: '-210' },
         ]);
     });
 });

@@ -7,6 +7,7 @@ import { decompressFrames } from '../records/compressed-frames';
 import { toSetSummary, toTrainingSession } from '../records/mappers';
 import type { SessionRecord } from '../records/session-repository';
 import { iterateSetJson } from '../records/set-json';
+import { listUnconfirmedSets } from '../unconfirmed-sets/service';
 import { type ExportedSet, openSessions, openSets } from './history';
 
 interface ExportContent {
@@ -37,7 +38,8 @@ async function* iterateChunks(
         yield* iterateSetJson(toSetSummary(record), decompressFrames(compressedFrames));
         separator = ',';
     }
-    yield ']}';
+    const unconfirmedSets = await listUnconfirmedSets(repositories, user.id);
+    yield `],"unconfirmedSets":${JSON.stringify(unconfirmedSets)}}`;
 }
 
 /** A byte stream applies backpressure by size, so it holds the frames of one set at a time. */

@@ -43,6 +43,7 @@ describe.each(STORAGE_KINDS)('exports on %s storage', (kind) => {
             user: (await user.get('/me')).body,
             sessions: sessions.toReversed(),
             sets,
+            unconfirmedSets: [],
         });
     });
 
