@@ -8,6 +8,7 @@ import { MIGRATIONS_DIRECTORY } from '../migrations-directory';
 import { SECOND_MS } from '../time';
 import { createDatabase, getConnectionConfig } from './database';
 import { isLockTimeout } from './errors';
+import { upgradeOverviews } from './upgrade-overviews';
 
 const MIGRATION_CONFIG = { migrationsFolder: MIGRATIONS_DIRECTORY };
 /** Every query on a table queues behind a migration that waits for the table's lock. */
@@ -85,6 +86,16 @@ const waitForLockHolders = async (client: pg.Client, onWait: WaitListener): Prom
     }
 };
 
+/** Runs at every start, since an instance of an earlier release may have stored rows meanwhile. */
+const upgradeRows = async (client: pg.Client): Promise<void> => {
+    const { rows } = await client.query('show transaction_read_only');
+    if (rows[0].transaction_read_only === 'on') return;
+    await client.query('set lock_timeout to 0');
+    // Two instances that update the same batch could deadlock.
+    await client.query("select pg_advisory_lock(hashtext('solemap_row_upgrades'))");
+    await upgradeOverviews(createDatabase(client));
+};
+
 /** Applies pending migrations in one transaction. `onWait` is told what delays them. */
 export const migrateDatabase = async (databaseUrl: string, onWait: WaitListener): Promise<void> => {
     let client: pg.Client | undefined;
@@ -97,6 +108,7 @@ export const migrateDatabase = async (databaseUrl: string, onWait: WaitListener)
         while ((await hasPendingMigrations(client)) && !(await attemptMigration(client))) {
             await waitForLockHolders(client, onWait);
         }
+        await upgradeRows(client);
     } catch (cause) {
         throw new Error('Cannot open the database at DATABASE_URL', { cause });
     } finally {

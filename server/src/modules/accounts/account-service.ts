@@ -14,6 +14,7 @@ import { ApiError, requireFound } from '../../api-error';
 import type { UserRow } from '../../db/schema';
 import type { Dependencies } from '../../dependencies';
 import { addMs } from '../../time';
+import { recordBodyWeight } from '../pairings/setup';
 import { ERASURE_DELAY_MS, isErasureDue, markForDeletion, releaseEmail } from './deletion';
 import type { DeletionLogger } from './deletion-log';
 import { requireCurrentPassword, verifyLoginAttempt } from './login-attempts';
@@ -104,13 +105,17 @@ export const createAccountService = ({
 
     getUser: async (userId) => toUser(requireFound(await repositories.users.findUser(userId))),
 
-    updateUser: async (userId, changes) => {
-        const user =
-            Object.keys(changes).length === 0
-                ? await repositories.users.findUser(userId)
-                : await repositories.users.updateUser(userId, changes);
-        return toUser(requireFound(user));
-    },
+    updateUser: (userId, changes) =>
+        runInTransaction(async (transaction) => {
+            const user =
+                Object.keys(changes).length === 0
+                    ? await transaction.users.findUser(userId)
+                    : await transaction.users.updateUser(userId, changes);
+            if (changes.bodyWeightKg !== undefined) {
+                await recordBodyWeight(transaction, userId, changes.bodyWeightKg, clock.now());
+            }
+            return toUser(requireFound(user));
+        }),
 
     changeEmail: async (principal, { email, currentPassword }, clientAddress) => {
         const user = requireFound(await repositories.users.findUser(principal.userId));
