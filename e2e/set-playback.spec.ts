@@ -71,7 +71,9 @@ test('a selected rep rests where its descent color meets its ascent color', asyn
     const bottom = await getPathPoint(page.getByTestId('cog-descent'), 1);
     const expectedPoint = { x: expect.closeTo(bottom.x, 0), y: expect.closeTo(bottom.y, 0) };
     expect(await getPathPoint(page.getByTestId('cog-ascent'), 0)).toEqual(expectedPoint);
-    await expect.poll(() => getCenter(page.getByTestId('cog-dot'))).toEqual(expectedPoint);
+    await expect
+        .poll(() => getCenter(page.getByTestId('cog-dot').locator('div')))
+        .toEqual(expectedPoint);
 
     await getExactButton(page, 'Play').click();
     await expect(page.getByText('Average of rep 3')).toBeVisible();

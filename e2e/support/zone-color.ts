@@ -6,7 +6,10 @@ const SAMPLE_HEIGHTS: Record<ZoneName, number> = { toe: 0.9, heel: 0.85, inner: 
 
 /** The red, green and blue that Set detail displays in a zone. No attribute holds that color. */
 export const readZoneColor = async (page: Page, foot: Foot, zone: ZoneName): Promise<number[]> => {
-    const png = await page.getByTestId(`sole-${foot}-${zone}`).screenshot();
+    const png = await page
+        .getByTestId('soles-card')
+        .getByTestId(`sole-${foot}-${zone}`)
+        .screenshot();
     return page.evaluate(
         async ({ bytes, heightFraction }) => {
             const image = await createImageBitmap(new Blob([new Uint8Array(bytes)]));

@@ -57,7 +57,12 @@ export const SoleShape: FC<SoleShapeProps> = ({ foot, height, getZoneColor, chil
                 </Defs>
                 <G clipPath={`url(#${clipId})`}>
                     {ZONE_NAMES.map((zone) => (
-                        <Path key={zone} d={ZONE_REGIONS[zone]} fill={getZoneColor(zone)} />
+                        <Path
+                            key={zone}
+                            testID={`sole-${foot}-${zone}`}
+                            d={ZONE_REGIONS[zone]}
+                            fill={getZoneColor(zone)}
+                        />
                     ))}
                 </G>
             </SoleCanvas>

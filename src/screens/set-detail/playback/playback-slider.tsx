@@ -65,11 +65,15 @@ export const PlaybackSlider: FC<{ span: TimeSpan }> = ({ span: { startT, endT } 
     const pan = Gesture.Pan()
         .minDistance(0)
         .onBegin((event) => {
+            'worklet';
             seekToTouch(event);
             scheduleOnRN(startScrubbing);
         })
         .onUpdate(seekToTouch)
-        .onFinalize(() => scheduleOnRN(pausePlayback));
+        .onFinalize(() => {
+            'worklet';
+            scheduleOnRN(pausePlayback);
+        });
 
     const handleAccessibilityAction = ({ nativeEvent }: AccessibilityActionEvent): void => {
         const direction = nativeEvent.actionName === 'increment' ? 1 : -1;
