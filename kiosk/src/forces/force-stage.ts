@@ -1,17 +1,22 @@
 import { hasZoneSensors, type Platform } from '../platform/platform';
 import { createFaultMonitor, type SensorFault } from './fault-monitor';
 import { createGlitchFilter } from './glitch-filter';
+import { convertToNewtons, isErrorValue } from './raw-values';
 import { createResampler } from './resampler';
 import { createResponseMonitor } from './response-monitor';
 import { estimateByRatio, findNeighbors } from './sensor-estimates';
 import { createTare, MIN_OCCUPIED_N } from './tare';
 
 const MAX_FLIGHT_MS = 900;
+/** The newest sample may be a glitch if a sensor is this share of the total away from its mean. */
+const MAX_LATEST_CHANGE_SHARE = 0.5;
 
 export interface ForceFrame {
     timeMs: number;
     /** Tared, in the order of `platform.sensors`. The array is reused. */
     forcesN: Float64Array;
+    /** The same from the newest sample, which is about 25 ms fresher but less filtered. For display. */
+    latestForcesN: Float64Array;
     isOccupied: boolean;
     hasFault: boolean;
 }
@@ -46,7 +51,21 @@ export const createForceStage = ({
     const tare = createTare(sensorCount);
     const taredN = new Float64Array(sensorCount);
     const forcesN = new Float64Array(sensorCount);
+    const latestForcesN = new Float64Array(sensorCount);
+    let latestValues: readonly number[] = [];
     let loadedAtMs = -Infinity;
+
+    const updateLatestForces = (totalN: number): void => {
+        for (let index = 0; index < sensorCount; index++) {
+            const value = latestValues[index];
+            const forceN = convertToNewtons(value, platform.sensors[index]) - tare.offsetsN[index];
+            const isPlausible =
+                !faultMonitor.hasFault() &&
+                !isErrorValue(value) &&
+                Math.abs(forceN - forcesN[index]) <= totalN * MAX_LATEST_CHANGE_SHARE;
+            latestForcesN[index] = isPlausible ? forceN : forcesN[index];
+        }
+    };
 
     const resampler = createResampler(sensorCount, (timeMs, untaredN) => {
         for (let index = 0; index < sensorCount; index++) {
@@ -68,7 +87,9 @@ export const createForceStage = ({
         }
         tare.pushFrame(untaredN, totalN);
         if (totalN >= MIN_OCCUPIED_N) loadedAtMs = timeMs;
-        onFrame({ timeMs, forcesN, isOccupied: timeMs - loadedAtMs <= MAX_FLIGHT_MS, hasFault });
+        updateLatestForces(totalN);
+        const isOccupied = timeMs - loadedAtMs <= MAX_FLIGHT_MS;
+        onFrame({ timeMs, forcesN, latestForcesN, isOccupied, hasFault });
     });
 
     const glitchFilter = createGlitchFilter(platform.sensors, (timeMs, values) =>
@@ -76,7 +97,10 @@ export const createForceStage = ({
     );
 
     return {
-        pushSample: glitchFilter.pushSample,
+        pushSample: (timeMs, values) => {
+            latestValues = values;
+            glitchFilter.pushSample(timeMs, values);
+        },
         flush: () => {
             glitchFilter.flush();
             resampler.reset();

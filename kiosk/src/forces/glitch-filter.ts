@@ -1,5 +1,5 @@
 import type { PlatformSensor } from '../platform/platform';
-import { isBusErrorValue, isConverterLimit } from './raw-values';
+import { isErrorValue } from './raw-values';
 
 const MIN_SPIKE_N = 15;
 /** After a real impact the force does not return to its previous value within one sample. */
@@ -10,8 +10,6 @@ interface GlitchFilter {
     /** Emits the delayed sample and forgets the history. */
     flush: () => void;
 }
-
-const isErrorValue = (value: number): boolean => isConverterLimit(value) || isBusErrorValue(value);
 
 /** `previous` and `next` are undefined at the ends of the input. */
 const repairValue = (

@@ -7,5 +7,8 @@ export const isConverterLimit = (value: number): boolean =>
 /** What a board reads when the converter's data line stays low or high. */
 export const isBusErrorValue = (value: number): boolean => value === 0 || value === -1;
 
+export const isErrorValue = (value: number): boolean =>
+    isConverterLimit(value) || isBusErrorValue(value);
+
 export const convertToNewtons = (value: number, sensor: PlatformSensor): number =>
     (value - sensor.zeroValue) * sensor.newtonsPerUnit;

@@ -21,7 +21,7 @@ export const createLivePressure = (platform: Platform): ((frame: ForceFrame) => 
     const frameCounts = { left: 0, right: 0 };
     let peakN = MIN_OCCUPIED_N;
 
-    return ({ forcesN, isOccupied }) => {
+    return ({ latestForcesN: forcesN, isOccupied }) => {
         if (!isOccupied) {
             frameCounts.left = frameCounts.right = 0;
             peakN = MIN_OCCUPIED_N;

@@ -25,12 +25,17 @@ export const splitFields = (line: string, delimiter: Delimiter): string[] => {
     }
 };
 
-/** Accepts quotes and a decimal comma. Returns NaN unless `field` is a finite number. */
+/** Accepts quotes, a decimal comma and a minus sign. Returns NaN unless `field` is a finite number. */
 export const parseNumber = (field: string | undefined): number => {
     if (field === undefined) return NaN;
     const value = Number(field);
     if (Number.isNaN(value)) {
-        return Number(field.replace(/"(\s*[^"\s]+\s*)"/, '$1').replace(/,(?=\d)/, '.'));
+        return Number(
+            field
+                .replace(/"(\s*[^"\s]+\s*)"/, '$1')
+                .replace(/,(?=\d)/, '.')
+                .replace('−', '-'),
+        );
     }
     return Number.isFinite(value) && (value !== 0 || field.trim() !== '') ? value : NaN;
 };

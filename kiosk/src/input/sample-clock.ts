@@ -5,13 +5,18 @@ export const MAX_GAP_MS = 500;
 const MAX_FIRST_INTERVAL_MS = 2000 / SAMPLE_RATE_RANGE_HZ.min;
 /** A longer jump is a clock that was set, not time that passed. */
 const MAX_PAUSE_MS = 24 * 3600 * 1000;
+const MAX_JITTER_SHARE = 0.25;
 const COUNTER_MODULUS = 2 ** 32;
 
-/**
- * Returns a sample's time in ms since the first sample, which never decreases. `nextCounter` is the
- * following sample's time value, or NaN if there is none.
- */
-type SampleClock = (counter: number, nextCounter: number) => number;
+interface SampleClock {
+    /** Whether `counter` is one usual interval after the last, and so needs no `nextCounter`. */
+    isExpected: (counter: number) => boolean;
+    /**
+     * Returns a sample's time in ms since the first sample, which never decreases. `nextCounter` is
+     * the following sample's time value, or NaN.
+     */
+    advanceTime: (counter: number, nextCounter: number) => number;
+}
 
 const createCounterClock = (msPerUnit: number): SampleClock => {
     let lastCounter: number | null = null;
@@ -26,7 +31,7 @@ const createCounterClock = (msPerUnit: number): SampleClock => {
     const isWithin = (step: number, maxMs: number): boolean =>
         step >= 0 && step * msPerUnit <= maxMs;
 
-    return (counter, nextCounter) => {
+    const advanceTime = (counter: number, nextCounter: number): number => {
         const nextStep = getStep(counter, nextCounter);
         if (lastCounter === null) {
             // A port opens in the middle of a line, so the first value may lack leading digits.
@@ -51,10 +56,20 @@ const createCounterClock = (msPerUnit: number): SampleClock => {
         elapsedUnits += step;
         return elapsedUnits * msPerUnit;
     };
+
+    return {
+        isExpected: (counter) =>
+            lastCounter !== null &&
+            Math.abs(getStep(lastCounter, counter) - lastStep) < lastStep * MAX_JITTER_SHARE,
+        advanceTime,
+    };
 };
 
 export const createSampleClock = (time: PlatformTime): SampleClock => {
     if ('column' in time) return createCounterClock(MS_PER_TIME_UNIT[time.unit]);
     let sampleIndex = 0;
-    return () => (sampleIndex++ * 1000) / time.sampleRateHz;
+    return {
+        isExpected: () => true,
+        advanceTime: () => (sampleIndex++ * 1000) / time.sampleRateHz,
+    };
 };

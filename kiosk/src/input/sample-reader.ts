@@ -42,10 +42,10 @@ export const createSampleReader = ({
     const hasTimeColumn = 'column' in time;
     const columns = [...sensors, ...(hasTimeColumn ? [time] : [])].map(({ column }) => column);
     const parseLine = createLineParser(columns);
-    const getSampleTime = createSampleClock(time);
+    const clock = createSampleClock(time);
     const counts: LineCounts = { sampleCount: 0, skippedLineCount: 0 };
     let problem: InputProblem | null = null;
-    // The clock needs one sample of lookahead.
+    // A sample with an unexpected time waits for the next, which shows whether it is corrupt.
     let pendingValues: number[] | null = null;
     let pendingCounter = 0;
     let lastTimeMs: number | null = null;
@@ -63,7 +63,7 @@ export const createSampleReader = ({
 
     const emitPendingSample = (nextCounter: number): void => {
         if (!pendingValues) return;
-        const timeMs = getSampleTime(pendingCounter, nextCounter);
+        const timeMs = clock.advanceTime(pendingCounter, nextCounter);
         if (lastTimeMs !== null) {
             if (timeMs - lastTimeMs > MAX_GAP_MS) onDiscontinuity();
             rateMonitor.pushInterval(timeMs - lastTimeMs);
@@ -100,6 +100,7 @@ export const createSampleReader = ({
         if (problem?.kind === 'noSamples') setProblem(null);
         pendingValues = values;
         pendingCounter = counter;
+        if (clock.isExpected(counter)) emitPendingSample(NaN);
     };
     const splitter = createLineSplitter(readLine);
 
