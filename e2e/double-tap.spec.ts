@@ -65,7 +65,7 @@ test('a closing sheet guards the point of the tap for more than 450 ms, and no o
     const { x, y, width, height } = (await getButton(page, 'End session').boundingBox())!;
     const tapFooter = () => page.mouse.click(x + width / 2, y + height / 2);
     await getButton(page, 'Change mode').click();
-    await getButton(page, 'Confirm').click({ trial: true });
+    await expect(getButton(page, 'Confirm')).toBeInViewport({ ratio: 1 });
 
     // The page's clock moves only by `runFor` from here on.
     await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 5000);
@@ -73,7 +73,7 @@ test('a closing sheet guards the point of the tap for more than 450 ms, and no o
     await expect(async () => {
         await page.clock.runFor(1);
         expect(await getButton(page, 'End session').isVisible()).toBe(true);
-    }).toPass();
+    }).toPass({ intervals: [50], timeout: 30_000 });
     await page.clock.runFor(450);
     await tapFooter();
     await getButton(page, 'Increase load').click();

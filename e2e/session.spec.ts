@@ -122,7 +122,7 @@ test('a session and each of its sets show the same note', async ({ account, app,
     const [{ id }] = await account.seedSessions([PT_SESSION]);
     await app.launchSignedIn(account, `/sessions/${id}`);
 
-    await getButton(page, 'Set 1 · 60 kg').click();
+    await getButton(page, 'Set 1 · Squat · 60 kg').click();
     await expect(page.getByRole('heading', { name: '60 kg × 5' })).toBeVisible();
     await getCoachNoteField(page).fill('Heels down');
     await getExactButton(page, 'Back').click();
@@ -130,7 +130,7 @@ test('a session and each of its sets show the same note', async ({ account, app,
     await expect(getCoachNoteField(page)).toHaveValue('Heels down');
     await expect(page.getByText('Unsaved draft')).toBeHidden();
 
-    await getButton(page, 'Set 2 · 40 kg').click();
+    await getButton(page, 'Set 2 · Squat · 40 kg').click();
     await expect(page.getByRole('heading', { name: '40 kg × 5' })).toBeVisible();
     await expect(getCoachNoteField(page)).toHaveValue('Heels down');
     await expect(getExactButton(page, 'Save')).toBeDisabled();
@@ -160,7 +160,7 @@ test('deleting its last set closes a session and drops its draft', async ({
     await getButton(page, 'PT · 1 set').click();
     await getCoachNoteField(page).fill('Heels down');
 
-    await getButton(page, 'Set 1 · 60 kg').click();
+    await getButton(page, 'Set 1 · Squat · 60 kg').click();
     await getButton(page, 'Delete set').click();
     await confirmDeletion(page);
 

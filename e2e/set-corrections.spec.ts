@@ -77,6 +77,7 @@ test('opens a set from Live offline after a relaunch, with corrections disabled'
     await expect(disabledActions).toHaveText([
         /Edit set.*back online/,
         /Mark as warm-up.*back online/,
+        /Leave out of trends.*back online/,
         /Delete set.*back online/,
     ]);
 

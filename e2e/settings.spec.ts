@@ -27,7 +27,7 @@ test('a unit chosen offline applies at once, and reaches the server after a rela
     await openTab(page, 'Settings');
     await expectNoAxeViolations(page);
     await network.goOffline();
-    await expect(page.getByRole('button', { disabled: true })).toHaveCount(4);
+    await expect(page.getByRole('button', { disabled: true })).toHaveCount(5);
     await expect(page.getByText('You can export when you are back online.')).toBeVisible();
 
     await page.getByRole('radio', { name: 'lb' }).click();

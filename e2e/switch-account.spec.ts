@@ -119,7 +119,7 @@ test('an offline sign-out is immediate, and drops a unit change that was not sen
 
     await getButton(page, 'Sign out').click();
     await expect(getField(page, 'E-mail')).toHaveValue('');
-    await expect.poll(() => listUserStorageKeys(page)).toEqual([]);
+    await expect.poll(() => listUserStorageKeys(page)).toEqual(['solemap.pendingRevocations']);
 
     await network.goOnline();
     await submitSignIn(page, nextAccount);
