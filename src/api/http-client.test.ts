@@ -5,10 +5,10 @@ import { onlineManager } from '@tanstack/react-query';
 import { waitFor } from '@testing-library/react-native';
 
 import { changePassword, createAccount, updateUser } from './accounts';
-import { signOut } from './auth-session';
+import { sendRequest, signOut } from './auth-session';
 import { probeServer } from './connectivity';
 import { INACTIVITY_TIMEOUT_MS } from './http-client';
-import { deleteSet, fetchPackedFrames, fetchSet, updateSession } from './records';
+import { fetchPackedFrames, fetchSet, updateSession } from './records';
 import { startHeadlessApp, UNKNOWN_ID } from './testing/headless-app';
 
 const REAL_TIMERS = { setTimeout, clearTimeout };
@@ -97,9 +97,11 @@ describe('responses', () => {
             const { gateway } = await startHeadlessApp();
             gateway.injectFault(FAULTS[faultName]);
 
-            for (const sendRequest of [fetchSet, fetchPackedFrames, deleteSet]) {
-                await expect(sendRequest(UNKNOWN_ID)).rejects.toThrow('status=200');
-            }
+            await expect(fetchSet(UNKNOWN_ID)).rejects.toThrow('status=200');
+            await expect(fetchPackedFrames(UNKNOWN_ID)).rejects.toThrow('status=200');
+            await expect(
+                sendRequest({ method: 'DELETE', url: `/sets/${UNKNOWN_ID}` }),
+            ).rejects.toThrow('status=200');
         },
     );
 

@@ -22,14 +22,14 @@ const flags = createKnownItemsSchema(flagSchema);
 const repChanges = createKnownItemsSchema(sessionSetSchema.shape.repChanges.unwrap().element);
 
 const setFields = {
-    exercise: sessionSetSchema.shape.exercise.catch('other' as never),
+    exercise: sessionSetSchema.shape.exercise.catch('other'),
     zoneSource: sessionSetSchema.shape.zoneSource.catch('estimated'),
 };
 
 const set = setSummarySchema.extend({ ...setFields, analysis: analysisSchema.extend({ flags }) });
 
 const session = trainingSessionSchema.extend({
-    mode: trainingSessionSchema.shape.mode.catch('other' as never),
+    mode: trainingSessionSchema.shape.mode.catch('other'),
     sets: z.array(sessionSetSchema.extend({ ...setFields, flags, repChanges })),
 });
 

@@ -90,8 +90,8 @@ export const useHistory = ({ firstDay, lastDay }: DaySpan): HistoryResult => {
 const EARLIER_MONTH_COUNT = 3;
 
 /** The 3 months up to `set`, where its reference and usual range come from. */
-export const useEarlierHistory = (set: RecordedTime | string): HistoryResult =>
+export const useEarlierHistory = (set: RecordedTime): HistoryResult =>
     useHistory(getTrailingMonths(getDayKey(set, useTimeZone()), EARLIER_MONTH_COUNT));
 
-export const useEarlierSets = (set: RecordedTime | string): SessionSet[] =>
+export const useEarlierSets = (set: RecordedTime): SessionSet[] =>
     listSessionSets(useEarlierHistory(set).partialData);

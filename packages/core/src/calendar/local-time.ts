@@ -12,7 +12,7 @@ const MAX_ZONE_DIFFERENCE_MS = 26 * 60 * MINUTE_MS;
 export interface RecordedTime {
     recordedAt: string;
     /** East is positive. With `null`, the reader's time zone applies. */
-    utcOffsetMinutes?: number | null;
+    utcOffsetMinutes: number | null;
 }
 
 /** ISO 8601 instants; `from` is included and `to` is not. */
@@ -71,10 +71,8 @@ export const getLocalTimeMs = (time: RecordedTime | string | number, timeZone: s
     return timeMs + (offsetMinutes ?? getUtcOffsetMinutes(timeMs, timeZone)) * MINUTE_MS;
 };
 
-export const getDayKey = (
-    time: RecordedTime | string | number,
-    timeZone: string = getSystemTimeZone(),
-): DayKey => toDayKey(getLocalTimeMs(time, timeZone));
+export const getDayKey = (time: RecordedTime | string | number, timeZone: string): DayKey =>
+    toDayKey(getLocalTimeMs(time, timeZone));
 
 export const groupItemsByDay = <Item extends RecordedTime>(
     items: readonly Item[],

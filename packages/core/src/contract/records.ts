@@ -9,7 +9,8 @@ import {
     idSchema,
     instantSchema,
     loadKgSchema,
-    modeSchema,
+    recordedExerciseSchema,
+    recordedModeSchema,
 } from './primitives';
 import { tagNamesSchema } from './tags';
 
@@ -20,7 +21,7 @@ const setBaseSchema = z.object({
     loadKg: z.number(),
     reps: z.int().describe('Detected reps, minus the excluded, plus the missed'),
     recordedAt: instantSchema,
-    exercise: exerciseSchema,
+    exercise: recordedExerciseSchema,
     isWarmup: z.boolean(),
     utcOffsetMinutes: z.int().nullable().default(null),
     zoneSource: zoneSourceSchema.default('measured'),
@@ -69,7 +70,7 @@ export const trainingSessionSchema = z
         userId: idSchema,
         kioskId: idSchema,
         kioskName: z.string(),
-        mode: modeSchema,
+        mode: recordedModeSchema,
         startedAt: instantSchema,
         endedAt: instantSchema.nullable(),
         coachNote: z.string().nullable(),

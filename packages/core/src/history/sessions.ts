@@ -10,7 +10,7 @@ export const getSessionStart = ({
     sets,
 }: Pick<TrainingSession, 'startedAt' | 'sets'>): RecordedTime => ({
     recordedAt: startedAt,
-    utcOffsetMinutes: (sets.at(0) as RecordedTime | undefined)?.utcOffsetMinutes ?? null,
+    utcOffsetMinutes: sets.at(0)?.utcOffsetMinutes ?? null,
 });
 
 /**

@@ -1,4 +1,3 @@
-import { type DayKey, getDayKey } from '../calendar';
 import {
     type Analysis,
     type SessionSet,
@@ -7,11 +6,9 @@ import {
     type SetSummary,
     toSetBase,
 } from '../contract';
-import { groupItems } from '../group-items';
 import { listRepChanges } from '../insights/rep-change';
 import { getPhaseMeans } from '../playback/phase-summary';
 
-type RecordedItem = Pick<SessionSet, 'recordedAt'>;
 type OrderedSet = Pick<SessionSet, 'recordedAt' | 'index'>;
 
 export const toSetOverview = (analysis: Analysis): SetOverview => {
@@ -41,7 +38,3 @@ export const isSetComparable = (
 /** Sorts oldest first. `index` orders the sets that a session holds at one instant. */
 export const compareSetOrder = (first: OrderedSet, second: OrderedSet): number =>
     Date.parse(first.recordedAt) - Date.parse(second.recordedAt) || first.index - second.index;
-
-export const groupSetsByDay = <Item extends RecordedItem>(
-    sets: readonly Item[],
-): Map<DayKey, Item[]> => groupItems(sets, (set) => getDayKey(set.recordedAt));

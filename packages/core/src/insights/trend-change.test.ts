@@ -4,9 +4,8 @@ import { createRandom } from '../../../../dev/sets/random';
 import { findTrendChange } from './trend-change';
 
 const createPoint = (dayIndex: number, loadKg: number, value: number) => {
-    const date = new Date(2026, 9, 1 + dayIndex, 12);
-    const recordedAt = date.toISOString();
-    return { setId: `${dayIndex}-${loadKg}`, recordedAt, timeMs: date.getTime(), loadKg, value };
+    const timeMs = Date.UTC(2026, 9, 1 + dayIndex, 12);
+    return { setId: `${dayIndex}-${loadKg}`, timeMs, loadKg, value };
 };
 
 /** Twelve training days with sets at 60, 70 and 80 kg. */

@@ -33,11 +33,11 @@ export interface DateFormatters {
     /** "4 – 10 January", or "January 4 – 10" where the month comes first. */
     formatDaySpan: (span: DaySpan) => string;
     /** "Today", "Yesterday" or a short date. */
-    formatRelativeDay: (time: RecordedTime | string) => string;
+    formatRelativeDay: (time: RecordedTime) => string;
     /** "Today, 18:42". */
-    formatDayAndTime: (time: RecordedTime | string) => string;
+    formatDayAndTime: (time: RecordedTime) => string;
     /** The time of an instant of today, and the day of any other. */
-    formatRecency: (time: RecordedTime | string) => string;
+    formatRecency: (time: RecordedTime) => string;
 }
 
 const formatDayNumber = (dayKey: DayKey): string => String(Number(dayKey.slice(-2)));
@@ -99,7 +99,7 @@ export const createDateFormatters = (
     };
 
     const yesterday = shiftDay(today, -1);
-    const formatRelativeDay = (time: RecordedTime | string): string => {
+    const formatRelativeDay = (time: RecordedTime): string => {
         const dayKey = getDayKey(time, timeZone);
         if (dayKey === today) return t('day.today');
         if (dayKey === yesterday) return t('day.yesterday');

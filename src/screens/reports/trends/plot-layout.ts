@@ -24,7 +24,9 @@ const MARGIN = { top: 10, right: 12, bottom: 24, left: 36 };
 /** Keeps the outermost points off the ends of the grid lines. */
 const POINT_INSET = 8;
 const MAX_STEP_COUNT = 5;
-const MIN_DATE_LABEL_WIDTH = 48;
+/** A width holds the longest label, which is Korean's, and a gap. */
+const WEEKLY_TICKS = { dayCount: 7, labelWidth: 56 };
+const MONTHLY_TICKS = { dayCount: 28, labelWidth: 36 };
 
 /** An axis never zooms in further, so that ordinary scatter does not look like a change. */
 const MIN_AXIS_LENGTH = { zoneShare: 0.2, leftShare: 0.1, mass: 10 };
@@ -79,7 +81,9 @@ const createTimeAxis = (span: DaySpan, width: number): Axis => {
               .map((monthKey) => `${monthKey}-01`)
               .filter((dayKey) => dayKey >= span.firstDay)
         : listPeriodDays(span).filter((dayKey) => getWeekdayIndex(dayKey) === 0);
-    const stride = Math.ceil((dayKeys.length * MIN_DATE_LABEL_WIDTH) / width);
+    const { dayCount, labelWidth } = hasMonthlyTicks(span) ? MONTHLY_TICKS : WEEKLY_TICKS;
+    const tickDistance = (width * dayCount) / listPeriodDays(span).length;
+    const stride = Math.ceil(labelWidth / tickDistance);
     return {
         domain: getTimeDomain(span),
         ticks: dayKeys
@@ -108,7 +112,7 @@ export const createPlotLayout = (
     const yRange = [PLOT_HEIGHT - MARGIN.bottom, MARGIN.top] as const;
     const xAxis =
         axis === 'timeMs'
-            ? createTimeAxis(span, right - left)
+            ? createTimeAxis(span, right - left - 2 * POINT_INSET)
             : createMassAxis(
                   series.points.map((point) => point.loadKg),
                   unit,
