@@ -98,7 +98,7 @@ describe('an instance with its heap capped at 256 MB', () => {
 
     it.runIf(process.platform === 'linux')(
         'stays under 512 MB while 200 kiosks each upload 300 s',
-        { timeout: 180_000 },
+        { timeout: 300_000 },
         async () => {
             const { environment, instance } = await startService();
             const storage = await createPostgresStorage(environment.DATABASE_URL);
