@@ -25,13 +25,20 @@ interface PipelineOptions {
     platform: Platform;
     getExercise: () => Exercise;
     onEvent: (event: PipelineEvent) => void;
+    /** Defaults to true. Only a screen needs `frame` events. */
+    shouldEmitFrames?: boolean;
 }
 
 /** `interrupt` and `end` close an open set with its finished reps. */
 export type Pipeline = SampleReader;
 
 /** Turns a sensor's bytes into frames and sets. It is synchronous, and reads no clock. */
-export const createPipeline = ({ platform, getExercise, onEvent }: PipelineOptions): Pipeline => {
+export const createPipeline = ({
+    platform,
+    getExercise,
+    onEvent,
+    shouldEmitFrames = true,
+}: PipelineOptions): Pipeline => {
     const recorder = createSetRecorder(platform);
     const getLivePressure = createLivePressure(platform);
 
@@ -50,7 +57,9 @@ export const createPipeline = ({ platform, getExercise, onEvent }: PipelineOptio
         onFrame: (frame) => {
             const { timeMs, forcesN, isOccupied } = frame;
             recorder.pushFrame(frame);
-            onEvent({ type: 'frame', timeMs, isOccupied, pressure: getLivePressure(frame) });
+            if (shouldEmitFrames) {
+                onEvent({ type: 'frame', timeMs, isOccupied, pressure: getLivePressure(frame) });
+            }
 
             const total = sumLoad(platform.sensors, forcesN);
             const leftN = sumLoad(platform.sensors, forcesN, 'left').forceN;

@@ -49,6 +49,7 @@ const detectSets = async (recordingPath: string, options: DetectOptions): Promis
     const pipeline = createPipeline({
         platform: await loadPlatform(options.platform),
         getExercise: () => options.exercise,
+        shouldEmitFrames: false,
         onEvent: (event) => {
             if (event.type === 'setEnded') {
                 addSet(event.startMs, event.measurement);

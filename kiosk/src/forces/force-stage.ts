@@ -16,7 +16,7 @@ export interface ForceFrame {
     /** Tared, in the order of `platform.sensors`. The array is reused. */
     forcesN: Float64Array;
     /** The same from the newest sample, which is about 25 ms fresher but less filtered. For display. */
-    latestForcesN: Float64Array;
+    getLatestForces: () => Float64Array;
     isOccupied: boolean;
     hasFault: boolean;
 }
@@ -55,7 +55,8 @@ export const createForceStage = ({
     let latestValues: readonly number[] = [];
     let loadedAtMs = -Infinity;
 
-    const updateLatestForces = (totalN: number): void => {
+    const getLatestForces = (): Float64Array => {
+        const totalN = forcesN.reduce((sumN, forceN) => sumN + forceN);
         for (let index = 0; index < sensorCount; index++) {
             const value = latestValues[index];
             const forceN = convertToNewtons(value, platform.sensors[index]) - tare.offsetsN[index];
@@ -65,6 +66,7 @@ export const createForceStage = ({
                 Math.abs(forceN - forcesN[index]) <= totalN * MAX_LATEST_CHANGE_SHARE;
             latestForcesN[index] = isPlausible ? forceN : forcesN[index];
         }
+        return latestForcesN;
     };
 
     const resampler = createResampler(sensorCount, (timeMs, untaredN) => {
@@ -87,9 +89,8 @@ export const createForceStage = ({
         }
         tare.pushFrame(untaredN, totalN);
         if (totalN >= MIN_OCCUPIED_N) loadedAtMs = timeMs;
-        updateLatestForces(totalN);
         const isOccupied = timeMs - loadedAtMs <= MAX_FLIGHT_MS;
-        onFrame({ timeMs, forcesN, latestForcesN, isOccupied, hasFault });
+        onFrame({ timeMs, forcesN, getLatestForces, isOccupied, hasFault });
     });
 
     const glitchFilter = createGlitchFilter(platform.sensors, (timeMs, values) =>

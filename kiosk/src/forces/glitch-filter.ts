@@ -11,16 +11,12 @@ interface GlitchFilter {
     flush: () => void;
 }
 
-/** `previous` and `next` are undefined at the ends of the input. */
-const repairValue = (
-    previous: number | undefined,
-    value: number,
-    next: number | undefined,
-    minSpike: number,
-): number => {
+/** `previous` and `next` are NaN at the ends of the input. */
+const repairValue = (previous: number, value: number, next: number, minSpike: number): number => {
     if (value === previous || value === next) return value;
-    if (previous === undefined || next === undefined) {
-        return isErrorValue(value) ? (previous ?? next ?? value) : value;
+    if (Number.isNaN(previous + next)) {
+        if (!isErrorValue(value)) return value;
+        return Number.isNaN(previous) ? next : previous;
     }
     if (isErrorValue(value) && (isErrorValue(previous) || isErrorValue(next))) return previous;
     const mean = (previous + next) / 2;
@@ -45,9 +41,9 @@ export const createGlitchFilter = (
         if (current) {
             for (let index = 0; index < current.length; index++) {
                 current[index] = repairValue(
-                    previous?.[index],
+                    previous ? previous[index] : NaN,
                     current[index],
-                    next?.[index],
+                    next ? next[index] : NaN,
                     minSpikes[index],
                 );
             }

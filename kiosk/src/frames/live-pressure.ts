@@ -21,12 +21,13 @@ export const createLivePressure = (platform: Platform): ((frame: ForceFrame) => 
     const frameCounts = { left: 0, right: 0 };
     let peakN = MIN_OCCUPIED_N;
 
-    return ({ latestForcesN: forcesN, isOccupied }) => {
+    return ({ getLatestForces, isOccupied }) => {
         if (!isOccupied) {
             frameCounts.left = frameCounts.right = 0;
             peakN = MIN_OCCUPIED_N;
             return emptyPressure;
         }
+        const forcesN = getLatestForces();
         for (const foot of FEET) {
             const { forceN, xMm } = sumLoad(sensors, forcesN, foot);
             if (forceN < MIN_CONTACT_N) continue;

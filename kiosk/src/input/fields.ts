@@ -4,6 +4,8 @@ import { parse } from 'csv-parse/sync';
 export const DELIMITERS = [';', '\t', ',', ' '] as const;
 export type Delimiter = (typeof DELIMITERS)[number];
 
+const [ZERO_CODE, POINT_CODE, MINUS_CODE] = Buffer.from('0.-');
+const MAX_EXACT_DIGIT_COUNT = 15;
 const QUOTED_NUMBER = /"(-?\d+)(?:[.,](\d+))?"/g;
 
 const hasUnpairedQuote = (field: string): boolean => field.split('"').length % 2 === 0;
@@ -38,6 +40,39 @@ export const parseNumber = (field: string | undefined): number => {
         );
     }
     return Number.isFinite(value) && (value !== 0 || field.trim() !== '') ? value : NaN;
+};
+
+/**
+ * Parses a line of nothing but plain decimal numbers, and returns null for any other. It gives the
+ * values of `splitFields` and `parseNumber` without a string per field, which dominates their time.
+ */
+export const scanPlainNumbers = (line: string, delimiter: Delimiter): number[] | null => {
+    const delimiterCode = delimiter.charCodeAt(0);
+    const values: number[] = [];
+    for (let index = 0; index < line.length; index++) {
+        const isNegative = line.charCodeAt(index) === MINUS_CODE;
+        if (isNegative) index++;
+        let mantissa = 0;
+        let digitCount = 0;
+        let divisor = 0;
+        for (; index < line.length; index++) {
+            const code = line.charCodeAt(index);
+            if (code >= ZERO_CODE && code <= ZERO_CODE + 9) {
+                mantissa = mantissa * 10 + (code - ZERO_CODE);
+                divisor *= 10;
+                digitCount++;
+            } else if (code === delimiterCode) {
+                break;
+            } else if (code === POINT_CODE && divisor === 0) {
+                divisor = 1;
+            } else {
+                return null;
+            }
+        }
+        if (digitCount === 0 || digitCount > MAX_EXACT_DIGIT_COUNT) return null;
+        values.push((isNegative ? -mantissa : mantissa) / (divisor || 1));
+    }
+    return values;
 };
 
 export const countNumbers = (values: number[]): number => values.filter(Number.isFinite).length;

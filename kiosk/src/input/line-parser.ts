@@ -4,6 +4,7 @@ import {
     DELIMITERS,
     parseAllColumns,
     parseNumber,
+    scanPlainNumbers,
     splitFields,
 } from './fields';
 
@@ -14,10 +15,11 @@ export const createLineParser = (columns: number[]): ((line: string) => number[]
     let lastDelimiter: Delimiter = DELIMITERS[0];
 
     const readColumns = (line: string, delimiter: Delimiter): number[] | null => {
-        const fields = splitFields(line, delimiter);
+        const numbers = scanPlainNumbers(line, delimiter);
+        const fields = numbers ? [] : splitFields(line, delimiter);
         const values: number[] = [];
         for (const column of columns) {
-            const value = parseNumber(fields[column]);
+            const value = numbers ? numbers[column] : parseNumber(fields[column]);
             if (!Number.isFinite(value)) return null;
             values.push(value);
         }
