@@ -1,12 +1,21 @@
 import type { SessionRow, SetRow } from '@solemap/server/db/schema/index';
 import type { Repositories } from '@solemap/server/dependencies';
-import type { SessionRecord } from '@solemap/server/modules/records/session-repository';
+import {
+    EMBEDDED_SET_COLUMNS,
+    type EmbeddedSet,
+    type SessionRecord,
+} from '@solemap/server/modules/records/session-repository';
 import type { SetRecord, TaggedSetRow } from '@solemap/server/modules/records/set-repository';
 
 import { cascadeDeletes, getTagNames, type Tables } from './tables';
 
 const compareSets = (first: SetRow, second: SetRow): number =>
     first.recordedAt.getTime() - second.recordedAt.getTime() || first.sequence - second.sequence;
+
+const toEmbeddedSet = (set: TaggedSetRow): EmbeddedSet =>
+    Object.fromEntries(
+        [...EMBEDDED_SET_COLUMNS, 'tags' as const].map((field) => [field, set[field]]),
+    ) as EmbeddedSet;
 
 export const createRecordRepositories = (
     tables: Tables,
@@ -32,7 +41,7 @@ export const createRecordRepositories = (
                 latestPairing: tables.pairings
                     .filterRows(({ workoutId }) => workoutId === session.workoutId)
                     .reverse()[0],
-                sets: listSessionSets(userId, session.id),
+                sets: listSessionSets(userId, session.id).map(toEmbeddedSet),
             }));
 
     const toSetRecord = (set: TaggedSetRow): SetRecord & { workoutId: string } => ({

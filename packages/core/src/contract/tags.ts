@@ -6,7 +6,7 @@ import { createStoredTextSchema, idSchema } from './primitives';
 /** Soft hyphen, zero-width space, direction marks and word joiner, which pasted text may hold. */
 const INVISIBLE_CHARACTER_PATTERN = /[\u00ad\u200b\u200e\u200f\u2060]/g;
 
-export const normalizeTagName = (name: string): string =>
+const normalizeTagName = (name: string): string =>
     name.replace(INVISIBLE_CHARACTER_PATTERN, '').normalize('NFC').replace(/\s+/g, ' ').trim();
 
 /** Names with the same key are one tag. The case round trip folds ß to ss, and İ and ı to i. */

@@ -11,9 +11,12 @@ import type { SessionRecord } from './session-repository';
 import type { SetRecord } from './set-repository';
 
 export const toTrainingSession = (record: SessionRecord, now: Date): TrainingSession => {
-    const sets = record.sets.map((set, offset) => ({
-        ...toSetBase({ ...set, index: offset + 1, recordedAt: set.recordedAt.toISOString() }),
-        ...set.overview,
+    // An embedded set holds only served fields, so it needs no `toSetBase`, which is far slower.
+    const sets = record.sets.map(({ overview, ...fields }, offset) => ({
+        index: offset + 1,
+        ...fields,
+        recordedAt: fields.recordedAt.toISOString(),
+        ...overview,
     }));
     return {
         id: record.id,

@@ -27,7 +27,7 @@ import {
 
 type DerivedField = 'index' | 'tags';
 type StoredField = Exclude<keyof SetBase, DerivedField>;
-type EmbeddedSet = Pick<SetRow, StoredField | 'overview'> & Pick<SetBase, 'tags'>;
+export type EmbeddedSet = Pick<SetRow, StoredField | 'overview'> & Pick<SetBase, 'tags'>;
 
 export interface SessionRecord extends SessionRow {
     kioskName: string;
@@ -55,7 +55,8 @@ interface SessionStatement {
 const storedFields = SET_BASE_FIELDS.filter(
     (field): field is StoredField => field !== 'index' && field !== 'tags',
 );
-const embeddedColumns = [...storedFields, 'overview' as const].map(
+export const EMBEDDED_SET_COLUMNS = [...storedFields, 'overview'] as const;
+const embeddedColumns = EMBEDDED_SET_COLUMNS.map(
     (field) => sql`${sets[field]} as ${sql.identifier(field)}`,
 );
 
