@@ -1,3 +1,5 @@
+import type { Route } from '@playwright/test';
+
 import { listRecordingNames } from '../dev/sets/recordings';
 import { DEFAULT_SET, expect, expectNoAxeViolations, getButton, test } from './support';
 import { createWeighedSet } from './support/measured-set';
@@ -31,48 +33,66 @@ test('opencap-squat-09 leads with its drift, and names the peak of its balance',
     await expect(soles).toHaveText(/^More load on the left footAverage of rep 5.*Left\s57/);
 });
 
-test('a weighed set shows its speeds, and one tap takes the measured load', async ({
-    account,
-    app,
-    kiosk,
-    page,
-}) => {
-    await kiosk.pairAccount(account);
-    const { setId } = await kiosk.postSet({ ...createWeighedSet() });
-    await app.launchSignedIn(account, `/sets/${setId}`);
+test.describe('a weighed set', () => {
+    test.beforeEach(async ({ account, app, kiosk }) => {
+        await kiosk.pairAccount(account);
+        const { setId } = await kiosk.postSet({ ...createWeighedSet() });
+        await app.launchSignedIn(account, `/sets/${setId}`);
+    });
 
-    await expect(page.getByText('Speed fell 25% from rep 2 to the last')).toBeVisible();
-    await expect(page.getByRole('group', { name: /^Rep 5: 0\.45\sm\/s, \d+\scm$/ })).toBeVisible();
-    await expect(page.getByText('Zones are estimated')).toBeVisible();
-    await expect(page.getByText('The platform measured about 80 kg')).toBeVisible();
-    await expectNoAxeViolations(page);
+    test('shows its speeds, and one tap takes the measured load', async ({ page }) => {
+        await expect(page.getByText('Speed fell 25% from rep 2 to the last')).toBeVisible();
+        await expect(
+            page.getByRole('group', { name: /^Rep 5: 0\.45\sm\/s, \d+\scm$/ }),
+        ).toBeVisible();
+        await expect(page.getByText('Zones are estimated')).toBeVisible();
+        await expect(page.getByText('The platform measured about 80 kg')).toBeVisible();
+        await expectNoAxeViolations(page);
 
-    await getButton(page, 'Use 80 kg').click();
-    await expect(page.getByRole('heading', { name: '80 kg × 5' })).toBeVisible();
-    await expect(page.getByTestId('measured-load')).toBeHidden();
-});
+        await getButton(page, 'Use 80 kg').click();
+        await expect(page.getByRole('heading', { name: '80 kg × 5' })).toBeVisible();
+        await expect(page.getByTestId('measured-load')).toBeHidden();
+    });
 
-test('"Not a rep" takes a rep out of the count and the analysis, reversibly', async ({
-    account,
-    app,
-    kiosk,
-    page,
-}) => {
-    await kiosk.pairAccount(account);
-    const { setId } = await kiosk.postSet({ ...createWeighedSet() });
-    await app.launchSignedIn(account, `/sets/${setId}`);
-    const table = page.getByTestId('rep-table-card');
+    test('"Not a rep" takes a rep out of the count and the analysis, reversibly', async ({
+        page,
+    }) => {
+        const table = page.getByTestId('rep-table-card');
 
-    await getButton(page, /^Rep 2:/).click();
-    await table.getByRole('button', { name: 'Not a rep' }).dblclick({ delay: 100 });
-    await expect(page.getByRole('heading', { name: '60 kg × 4' })).toBeVisible();
-    await expect(getButton(page, 'Rep 2: Not a rep')).toBeVisible();
-    await expect(page.getByRole('radio', { name: 'Rep 2 · Not a rep' })).toBeChecked();
-    await expect(page.getByText('Speed fell 22% from rep 1')).toBeVisible();
-    await expect(page.getByTestId('balance-reps')).toHaveAttribute('d', /^(M[^M]+){4}$/);
+        await getButton(page, /^Rep 2:/).click();
+        await table.getByRole('button', { name: 'Not a rep' }).dblclick({ delay: 100 });
+        await expect(page.getByRole('heading', { name: '60 kg × 4' })).toBeVisible();
+        await expect(getButton(page, 'Rep 2: Not a rep')).toBeVisible();
+        await expect(page.getByRole('radio', { name: 'Rep 2 · Not a rep' })).toBeChecked();
+        await expect(page.getByText('Speed fell 22% from rep 1')).toBeVisible();
+        await expect(page.getByTestId('balance-reps')).toHaveAttribute('d', /^(M[^M]+){4}$/);
 
-    await table.getByRole('button', { name: 'Count this rep' }).click();
-    await expect(page.getByRole('heading', { name: '60 kg × 5' })).toBeVisible();
+        await table.getByRole('button', { name: 'Count this rep' }).click();
+        await expect(page.getByRole('heading', { name: '60 kg × 5' })).toBeVisible();
+    });
+
+    test('a pending exclusion blocks a second one, and its failure is shown', async ({
+        monitor,
+        page,
+    }) => {
+        const routes: Route[] = [];
+        await page.route('**/sets/*', (route) =>
+            route.request().method() === 'PATCH' ? routes.push(route) : route.fallback(),
+        );
+        for (const name of ['Rep 2', 'Rep 3']) {
+            await page.getByRole('radio', { name }).click();
+            await getButton(page, 'Not a rep').first().click();
+            await page.getByRole('radio', { name: 'All reps' }).click();
+        }
+        expect(routes.map((route) => route.request().postDataJSON())).toEqual([
+            { excludedRepIndexes: [2] },
+        ]);
+
+        monitor.allowFailures(400);
+        await routes[0].continue({ postData: { excludedRepIndexes: [0] } });
+        await expect(page.getByText('Solemap could not accept that')).toBeVisible();
+        await expect(page.getByRole('heading', { name: '60 kg × 5' })).toBeVisible();
+    });
 });
 
 test('a set whose only rep is excluded says so', async ({ openSet, page }) => {

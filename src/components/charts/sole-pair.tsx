@@ -14,7 +14,7 @@ const styles = StyleSheet.create({
 });
 
 interface SolePairProps {
-    shares: Pick<SessionSet, 'leftMeanShares' | 'rightMeanShares'> & { leftShare?: number | null };
+    shares: Pick<SessionSet, 'leftMeanShares' | 'rightMeanShares' | 'leftShare'>;
     /** Of the soles, without the bar. */
     height: number;
 }
@@ -28,7 +28,7 @@ export const SolePair: FC<SolePairProps> = ({ shares, height }) => {
                 <Sole foot="left" shares={shares.leftMeanShares} height={height} />
                 <Sole foot="right" shares={shares.rightMeanShares} height={height} />
             </View>
-            <BalanceBar leftShare={shares.leftShare ?? null} height={barHeight} />
+            <BalanceBar leftShare={shares.leftShare} height={barHeight} />
         </View>
     );
 };

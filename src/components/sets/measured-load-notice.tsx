@@ -25,7 +25,6 @@ export const MeasuredLoadNotice: FC<{ set: SessionSet; sessionId: string }> = ({
                 {t('measuredLoad.title', values)}
             </Text>
             <SetUpdateButton
-                key={set.id}
                 set={set}
                 sessionId={sessionId}
                 changes={{ loadKg }}

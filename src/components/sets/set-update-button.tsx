@@ -1,12 +1,11 @@
 import type { SessionSet, UpdateSetRequest } from '@solemap/core';
+import { useIsMutating } from '@tanstack/react-query';
 import type { FC } from 'react';
 
 import { Button, type ButtonProps } from '@/components/buttons/button';
-import { InlineError } from '@/components/feedback/inline-error';
 import { OfflineHint } from '@/components/feedback/offline-hint';
-import { showToast } from '@/components/feedback/show-toast';
+import { showErrorToast, showToast } from '@/components/feedback/show-toast';
 import { useIsOnline } from '@/hooks/use-is-online';
-import { describeError } from '@/locale/describe-error';
 import { guardLastTouch } from '@/navigation/double-tap-guard';
 import { useUpdateSet } from '@/queries/sets';
 
@@ -17,7 +16,7 @@ interface SetUpdateButtonProps extends Pick<ButtonProps, 'label' | 'variant' | '
     successMessage: string;
 }
 
-/** Saves `changes` with one tap, and shows the request's progress and failure in place. */
+/** Saves `changes` with one tap, and reports the outcome in a toast. */
 export const SetUpdateButton: FC<SetUpdateButtonProps> = ({
     set,
     sessionId,
@@ -27,28 +26,28 @@ export const SetUpdateButton: FC<SetUpdateButtonProps> = ({
 }) => {
     const isOnline = useIsOnline();
     const update = useUpdateSet({ sessionId, set });
+    // `changes` derive from the saved set, so they would undo a pending change of the same field.
+    const pendingCount = useIsMutating({
+        predicate: ({ state }) =>
+            Object.keys(state.variables ?? {}).some((field) => field in changes),
+    });
 
     // The change can unmount this button, after which the callbacks of `mutate` would not run.
     const saveChanges = (): void =>
-        void update.mutateAsync(changes).then(
-            () => {
-                guardLastTouch();
-                showToast(successMessage);
-            },
-            // `update.error` holds the failure.
-            () => undefined,
-        );
+        void update.mutateAsync(changes).then(() => {
+            guardLastTouch();
+            showToast(successMessage);
+        }, showErrorToast);
 
     return (
         <>
             <Button
                 {...buttonProps}
-                isLoading={update.isPending}
+                isLoading={pendingCount > 0}
                 disabled={!isOnline}
                 onPress={saveChanges}
             />
-            <InlineError message={describeError(update.error)} />
-            {update.error ? null : <OfflineHint />}
+            <OfflineHint />
         </>
     );
 };

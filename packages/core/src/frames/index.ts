@@ -1,3 +1,3 @@
 export { type FrameChannels, mapZones, toFrameChannels, toFrames } from './channels';
 export { decodeFrames, encodeFrames } from './codec';
-export { getFrameIndexAt, getSetSpan, type TimeSpan } from './frame-ranges';
+export { getSetSpan, type TimeSpan } from './frame-ranges';

@@ -1,4 +1,4 @@
-import { getRepSpeedMps } from '../analysis/speed';
+import { getRepSpeedMps } from '../analysis';
 import type { RepSpan, SetSummary } from '../contract';
 import { roundForDisplay } from '../units/shares';
 

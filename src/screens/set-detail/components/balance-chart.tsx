@@ -31,14 +31,16 @@ export const BALANCE_CHART_HEIGHT = 160;
 
 const PLOT = { left: 62, rightMargin: 6, top: 8, bottom: 124 };
 const PHASE_STRIP = { y: 136, width: 5, inset: 4, labelY: 155 };
-/** The axis ends on multiples of this share, and reaches at least this far on each side of even. */
+/** The axis ends on multiples of this share. */
 const AXIS_STEP = 0.05;
+/** The axis reaches at least this far on each side of even, so that sensor noise looks small. */
+const MIN_AXIS_RADIUS = 0.1;
 
 const getShareDomain = (profiles: RepProfile[]): Interval => {
     const [min, max] = getExtent(profiles.flat().filter(Number.isFinite));
     return [
-        Math.min(0.5 - AXIS_STEP, Math.floor(min / AXIS_STEP) * AXIS_STEP),
-        Math.max(0.5 + AXIS_STEP, Math.ceil(max / AXIS_STEP) * AXIS_STEP),
+        Math.min(0.5 - MIN_AXIS_RADIUS, Math.floor(min / AXIS_STEP) * AXIS_STEP),
+        Math.max(0.5 + MIN_AXIS_RADIUS, Math.ceil(max / AXIS_STEP) * AXIS_STEP),
     ];
 };
 

@@ -15,14 +15,16 @@ export const RepExclusionButton: FC<{ set: SetSummary }> = ({ set }) => {
     if (index === undefined) return null;
 
     const isExcluded = set.excludedRepIndexes.includes(index);
-    const otherIndexes = set.excludedRepIndexes.filter((repIndex) => repIndex !== index);
+    const excludedRepIndexes = set.repBoundaries
+        .map(({ repIndex }) => repIndex)
+        .filter((repIndex) =>
+            repIndex === index ? !isExcluded : set.excludedRepIndexes.includes(repIndex),
+        );
     return (
         <SetUpdateButton
-            // A new key drops the error of a request whose reply was lost, once its change shows.
-            key={`${index}-${isExcluded}`}
             set={toSessionSet(set)}
             sessionId={set.sessionId}
-            changes={{ excludedRepIndexes: isExcluded ? otherIndexes : [...otherIndexes, index] }}
+            changes={{ excludedRepIndexes }}
             variant="secondary"
             icon={isExcluded ? Undo : Ban}
             label={t(isExcluded ? 'exclusion.undo' : 'exclusion.label')}
