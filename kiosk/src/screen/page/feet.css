@@ -13,15 +13,19 @@
     min-height: 0;
 }
 
+.sole {
+    clip-path: url('#sole');
+}
+
 .feet text {
-    font-size: 22px;
+    font-size: 21px;
     font-weight: 700;
     letter-spacing: -0.03em;
     text-anchor: middle;
 }
 
 .feet :is(.inner, .outer) {
-    font-size: 15px;
+    font-size: 14px;
 }
 
 .feet circle {
@@ -63,6 +67,7 @@
     display: flex;
     justify-content: space-between;
     font-size: 5.4rem;
+    font-variant-numeric: tabular-nums;
     font-weight: 700;
     letter-spacing: -0.03em;
     white-space: nowrap;

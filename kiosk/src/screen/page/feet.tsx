@@ -2,17 +2,16 @@ import {
     FEET,
     type Foot,
     getBalanceBarFill,
-    getFrameDistribution,
     getHeatColor,
     getHeatLabelColor,
     getLabelAnchor,
     type HeadlineSource,
-    type LoadDistribution,
     SOLE_HEIGHT,
     SOLE_OUTLINE,
     SOLE_WIDTH,
+    type SoleFrame,
     splitBalance,
-    toFrameChannels,
+    toSoleFrame,
     ZONE_NAMES,
     ZONE_REGIONS,
     type Zones,
@@ -23,9 +22,11 @@ import { useEffect, useRef, useState } from 'preact/hooks';
 import { useFormat } from './format';
 import { useKioskEvent } from './kiosk-events';
 
-const SOLE_GAP = 56;
+const SOLE_GAP = 28;
 const PAIR_WIDTH = 2 * SOLE_WIDTH + SOLE_GAP;
 const DOT_RADIUS = 6;
+/** Zones are fractions of the highest load on one foot since stepping on. */
+const MIN_ON_FOOT_SUM = 0.02;
 /** Digits that change on every frame cannot be read. */
 const TEXT_INTERVAL_MS = 200;
 
@@ -40,7 +41,7 @@ const Sole: FunctionComponent<SoleProps> = ({ foot, shares, hasLabels }) => {
     return (
         <g transform={foot === 'right' ? `translate(${SOLE_WIDTH + SOLE_GAP})` : undefined}>
             <g
-                clipPath="url(#sole)"
+                className="sole"
                 transform={foot === 'left' ? `matrix(-1 0 0 1 ${SOLE_WIDTH} 0)` : undefined}
             >
                 {ZONE_NAMES.map((zone) => (
@@ -70,7 +71,7 @@ const Sole: FunctionComponent<SoleProps> = ({ foot, shares, hasLabels }) => {
 };
 
 /** `children` are drawn over the soles. With `label`, each zone also shows its share. */
-const SolePair: FunctionComponent<{ distribution: LoadDistribution; label?: string }> = ({
+const SolePair: FunctionComponent<{ distribution: SoleFrame; label?: string }> = ({
     distribution,
     label,
     children,
@@ -137,7 +138,7 @@ const useSampledValue = <Value,>(value: Value): Value => {
 
 export const LiveFeet: FunctionComponent = () => {
     const frame = useKioskEvent('frame');
-    const distribution = frame && getFrameDistribution(toFrameChannels([{ ...frame, t: 0 }]), 0);
+    const distribution = frame && toSoleFrame(frame, MIN_ON_FOOT_SUM);
     const labeledShare = useSampledValue(distribution?.leftShare);
     return (
         <div className="feet">
@@ -146,7 +147,7 @@ export const LiveFeet: FunctionComponent = () => {
                     <SolePair distribution={distribution}>
                         <circle
                             data-testid="cog-dot"
-                            cx={PAIR_WIDTH / 2 + frame.cogX * (PAIR_WIDTH / 2 - DOT_RADIUS)}
+                            cx={PAIR_WIDTH / 2 + (frame.cogX * (SOLE_WIDTH + SOLE_GAP)) / 2}
                             cy={SOLE_HEIGHT / 2 - frame.cogY * (SOLE_HEIGHT / 2 - DOT_RADIUS)}
                             r={DOT_RADIUS}
                         />

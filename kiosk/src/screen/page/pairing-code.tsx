@@ -25,7 +25,7 @@ const QrCode: FunctionComponent<{ payload: string }> = ({ payload }) => {
             aria-label={t('code.label')}
             viewBox={`0 0 ${size} ${size}`}
         >
-            <path d={pathData} shapeRendering="crispEdges" />
+            <path d={pathData} />
         </svg>
     );
 };

@@ -4,7 +4,6 @@
 /* The screen is at least 160 × 90 rem, or 90 × 160 rem upright, whatever its resolution. */
 :root {
     font-size: min(100vw / 160, 100vh / 90);
-    font-variant-numeric: tabular-nums;
     line-height: 1.2;
     overflow-wrap: anywhere;
     word-break: keep-all;
@@ -66,6 +65,7 @@ h1 {
 .caption strong {
     color: var(--text);
     font-size: 7rem;
+    font-variant-numeric: tabular-nums;
 }
 
 .summary {
@@ -87,18 +87,18 @@ h1 {
 }
 
 .figure:has(+ h2) {
-    font-size: min(42cqh, 30cqw);
+    font-size: min(46cqh, 29cqw);
 }
 
 h2 {
-    font-size: min(6rem, 14cqh);
+    font-size: min(6rem, 17cqh);
     letter-spacing: -0.02em;
     line-height: 1.12;
     text-wrap: balance;
 }
 
 h2.message {
-    font-size: min(12cqw, 18cqh);
+    font-size: min(11.5cqw, 18cqh);
 }
 
 footer {
@@ -129,7 +129,8 @@ button:active {
     display: grid;
     grid-area: code;
     align-content: center;
-    justify-content: end;
+    grid-template-columns: minmax(0, 1fr);
+    justify-items: center;
     gap: 1rem;
     container-type: size;
     text-align: center;
@@ -144,6 +145,7 @@ button:active {
     height: var(--size);
     border-radius: 9%;
     background: #fff;
+    shape-rendering: crispedges;
 }
 
 p.tile {
@@ -209,13 +211,9 @@ p.tile {
     .stage:has(.feet) {
         grid-template:
             'header code' minmax(27rem, auto)
-            'summary summary' minmax(0, 3fr)
-            'feet feet' minmax(0, 5fr)
+            'summary summary' minmax(0, 1fr)
+            'feet feet' minmax(0, 2fr)
             'footer footer' auto / minmax(0, 1fr) 22rem;
-    }
-
-    .code {
-        justify-content: center;
     }
 
     .summary {
