@@ -56,7 +56,11 @@ const findForbiddenWords = (text: string, language: Language) => {
 };
 
 test.each(LANGUAGES)('only the disclaimer has a diagnostic or judging word in %s', (language) => {
-    const { subject, text } = createResetMail('lifter@solemap.test', 'ABCD2345', language);
+    const { subject, text } = createResetMail(
+        'lifter@solemap.test',
+        { resetCode: 'ABCD2345', isDeletionPending: true },
+        language,
+    );
     const { ios: permissionTexts } = getConfig().locales![language] as { ios: object };
     const texts = {
         ...getMessages(language),
