@@ -25,10 +25,12 @@ test('the dev page plays a lift on the real screen, in the unit of its lifter', 
     await expect(screen.getByText('Not linked: scan to record')).toBeVisible();
 
     await kiosk.pairAccount(account, { loadKg: 100 });
-    await expect(screen.getByRole('heading')).toHaveText('<b>Lifter</b>');
+    await expect(screen.getByRole('heading', { level: 1 })).toHaveText('<b>Lifter</b>');
     await expect(screen.getByTestId('figure')).toHaveText('220.5 lb');
     await page.getByLabel('Someone is standing').check();
     await expect(screen.getByTestId('cog-dot')).toBeVisible();
+    await page.getByLabel('Someone is standing').uncheck();
+    await expect(screen.getByTestId('cog-dot')).toBeHidden();
 
     await page.route('**/dev/kiosk/lifts', (route) =>
         route.continue({ postData: { ...route.request().postDataJSON(), speed: 10 } }),
@@ -40,7 +42,6 @@ test('the dev page plays a lift on the real screen, in the unit of its lifter', 
     await expect(page.getByRole('list', { name: 'Uploads' })).toHaveText(
         'Squat · 100 kg × 5Stored',
     );
-    await page.screenshot({ path: '/tmp/kiosk-dev.png' });
 
     await getButton(screen, 'Not you? Unlink').dblclick();
     await expect
@@ -74,8 +75,7 @@ const deploymentTest = test.extend({
         const server = runNode('dist/main.js');
         const url = await server.waitForUrl();
         const admin = runNode('dist/cli.js kiosk create --name Rack --location Hall --json');
-        await admin.exitCode;
-        await use({ url, kioskKey: JSON.parse(admin.outputLines[0]).key });
+        await use({ url, kioskKey: JSON.parse(await admin.stdout).key });
         await server.stop('SIGKILL');
         await database.drop();
     },
@@ -90,7 +90,7 @@ const deploymentTest = test.extend({
         await use(port);
         await port.close();
     },
-    screen: async ({ browser, directory, serialPort, server, stream }, use) => {
+    kioskPage: async ({ browser, directory, serialPort, server, stream }, use) => {
         await writeFile(join(directory, 'kiosk/platform.json'), JSON.stringify(stream.platform));
         const kiosk = spawnProgram(
             join(directory, 'kiosk'),
@@ -103,10 +103,10 @@ const deploymentTest = test.extend({
             },
         );
         const url = await kiosk.waitForUrl();
-        const screen = await browser.newPage({ viewport: { width: 1024, height: 600 } });
-        await screen.goto(url);
-        await use(screen);
-        await screen.close();
+        const kioskPage = await browser.newPage({ viewport: { width: 1024, height: 600 } });
+        await kioskPage.goto(url);
+        await use(kioskPage);
+        await kioskPage.close();
         await kiosk.stop('SIGKILL');
     },
     startTime: ({}, use) => use(new Date().toISOString()),
@@ -117,12 +117,12 @@ deploymentTest.describe('the built kiosk, the built server and the app', () => {
 
     deploymentTest(
         'take five squats from the serial port to the phone',
-        async ({ account, app, camera, page, screen, serialPort, stream }) => {
+        async ({ account, app, camera, page, kioskPage, serialPort, stream }) => {
             const [left, right] = process.env.STREAMS_DIR ? [55, 45] : [59, 41];
-            await expect(screen.getByRole('alert')).toContainText('No signal from the platform');
+            await expect(kioskPage.getByRole('alert')).toContainText('No signal from the platform');
             await app.launchSignedIn(account);
             await page.waitForFunction(() => 'BarcodeDetector' in window);
-            const qrImage = await screen.getByRole('img', { name: 'QR code' }).screenshot();
+            const qrImage = await kioskPage.getByRole('img', { name: 'QR code' }).screenshot();
             const qrPayload = await page.evaluate(
                 async (bytes) => {
                     const image = await createImageBitmap(new Blob([new Uint8Array(bytes)]));
@@ -132,11 +132,12 @@ deploymentTest.describe('the built kiosk, the built server and the app', () => {
             );
             camera.showQrCode(qrPayload);
             await getButton(page, 'Scan kiosk').click();
+            await page.getByRole('radio', { name: 'Squat' }).click();
             await getField(page, 'Load').fill('0');
             await getButton(page, 'Confirm').click();
-            await expect(screen.getByText('Body weight')).toBeVisible();
+            await expect(kioskPage.getByText('Body weight')).toBeVisible();
 
-            const figures = await screen.evaluateHandle(() => {
+            const figures = await kioskPage.evaluateHandle(() => {
                 const texts = new Set();
                 new MutationObserver(() =>
                     texts.add(document.querySelector('.figure')?.textContent),
@@ -145,10 +146,10 @@ deploymentTest.describe('the built kiosk, the built server and the app', () => {
             });
             for await (const lines of paceLines(stream, 3)) serialPort.write(lines.join(''));
 
-            await expect(screen.getByRole('status')).toHaveText(
+            await expect(kioskPage.getByRole('status')).toHaveText(
                 'Body weight × 5 · Sent to your phone',
             );
-            await expect(screen.getByTestId('figure')).toHaveText(`${left} / ${right}`);
+            await expect(kioskPage.getByTestId('figure')).toHaveText(`${left} / ${right}`);
             expect(
                 await figures.evaluate((texts) => [...texts].filter((text) => Number(text) > 0)),
             ).toEqual(['1', '2', '3', '4', '5']);

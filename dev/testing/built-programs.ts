@@ -43,21 +43,23 @@ export const spawnProgram = (
         cwd: directory,
         env: { NODE_ENV: 'production', ...environment },
     });
-    const outputLines: string[] = [];
-    const output = createInterface(child.stdout).on('line', (line) => outputLines.push(line));
+    let outputText = '';
+    const output = createInterface(child.stdout).on('line', (line) => (outputText += `${line}\n`));
     const stderr = text(child.stderr);
     const exitCode = once(child, 'close').then(([code]) => code as number | null);
     return {
+        pid: child.pid,
         stdin: child.stdin,
-        outputLines,
+        output,
+        stdout: exitCode.then(() => outputText),
         stderr,
         exitCode,
-        /** Resolves with the first address that the program prints from now on. */
+        /** Resolves with the address that the program listens at. Call it before any `await`. */
         waitForUrl: () =>
             new Promise<string>((resolve, reject) => {
                 output.on('line', (line) => {
-                    const match = /http:\/\/[\d.:]+/.exec(line);
-                    if (match) resolve(match[0]);
+                    const match = /(?:Server listening|The screen is) at ([^"]+)/.exec(line);
+                    if (match) resolve(match[1]);
                 });
                 void stderr.then((message) => reject(new Error(`The program exited: ${message}`)));
             }),
