@@ -69,6 +69,27 @@ describe('POST /dev/kiosk/sets', () => {
     );
 });
 
+describe('POST /dev/kiosk/lifts', () => {
+    it("answers at once, and plays one lift after the other at the pairing's load", async () => {
+        const { api } = await createPairedAccount();
+        for (const reps of [2, 3]) {
+            expect((await postJson('/dev/kiosk/lifts', { reps, speed: 100 })).status).toBe(202);
+        }
+        const listSets = async () =>
+            (await api.get('/sets')).data.sets
+                .map(({ reps, measuredLoadKg }) => `${reps} × ${Math.round(measuredLoadKg)}`)
+                .sort();
+        await expect.poll(listSets, { timeout: 30_000 }).toEqual(['2 × 40', '3 × 40']);
+    });
+
+    it.each([{ stream: 'missing' }, { reps: 0 }])('names the bad field of %o', async (body) => {
+        expect(await postJson('/dev/kiosk/lifts', body)).toMatchObject({
+            status: 400,
+            body: { fields: [{ path: Object.keys(body)[0] }] },
+        });
+    });
+});
+
 it('seeds sets at past instants', async () => {
     const { api, email } = await createAccount(server, 'lifter@solemap.test');
     const sets = [
