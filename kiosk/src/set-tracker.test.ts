@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
+import { createStandingStream } from '../../dev/kiosk/sensor-streams';
 import { LIFT, listSets, MINUTE_MS, setUpKiosk } from '../testing/set-up-kiosk';
 
 it('shows the count, then the result until the next user links, and never a weighed mass', async () => {
@@ -19,6 +20,14 @@ it('shows the count, then the result until the next user links, and never a weig
 
     await scanCode({}, await createUser('next'));
     expect(kiosk.getScreenState().result).toBeNull();
+});
+
+it('replaces the result with the feet of whoever steps on next', async () => {
+    const { kiosk } = await setUpKiosk();
+    await kiosk.playStream(LIFT);
+    expect(kiosk.getScreenState()).toMatchObject({ activity: 'empty', result: { reps: 3 } });
+    await kiosk.playStream(createStandingStream());
+    expect(kiosk.getScreenState()).toMatchObject({ activity: 'standing', result: null });
 });
 
 it('stores nothing with nobody linked', async () => {

@@ -29,6 +29,7 @@ export interface FinishedSet {
     overview: HeadlineSource;
     /** When the last rep ended. */
     endUptimeMs: number;
+    hasLifterLeft: boolean;
     /** `null` while the set is queued. */
     outcome: UploadOutcome | null;
 }
@@ -74,6 +75,7 @@ export class SetTracker {
         switch (event.type) {
             case 'frame':
                 this.isOccupied = event.isOccupied;
+                if (this.lastSet && !event.isOccupied) this.lastSet.hasLifterLeft = true;
                 this.sampleTimeOffsetMs = this.options.clock.getUptimeMs() - event.timeMs;
                 break;
             case 'setStarted':
@@ -130,6 +132,7 @@ export class SetTracker {
                 hasSensorFault: Boolean(hasSensorFault),
             },
             endUptimeMs: startUptimeMs + repBoundaries[repBoundaries.length - 1].endT,
+            hasLifterLeft: false,
             outcome: isUnowned ? 'unowned' : null,
         };
     }

@@ -32,7 +32,10 @@ export interface ScreenState {
 }
 
 const getResult = ({ sets, pairings, queue, clock }: Kiosk): SetResult | null => {
-    if (!sets.lastSet) return null;
+    // Whoever steps on next sees their own feet.
+    if (!sets.lastSet || (sets.lastSet.hasLifterLeft && sets.getActivity() === 'standing')) {
+        return null;
+    }
     const { pairing, reps, overview, outcome, endUptimeMs } = sets.lastSet;
     const restMs = clock.getUptimeMs() - endUptimeMs;
     const lifetimeMs = RESULT_LIFETIME_MS[pairing ? 'linked' : 'unlinked'];
