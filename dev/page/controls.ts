@@ -29,6 +29,9 @@ const sendCommand = async (method: string, path: string, body: object = {}): Pro
 const postSet = (request: SetRequest): Promise<void> => sendCommand('POST', '/sets', request);
 const playLift = (request: LiftRequest): Promise<void> => sendCommand('POST', '/lifts', request);
 
+const getPattern = (): SetPattern =>
+    new FormData(getElement<HTMLFormElement>('platform')).get('pattern') as SetPattern;
+
 /** Accepts an upload body, or a recording that holds one under `set`. */
 const readMeasurement = async (file: File): Promise<SetMeasurement> => {
     const content = await new Response(file).json().catch(() => null);
@@ -72,16 +75,14 @@ export const bindControls = (refreshState: () => Promise<void>): void => {
     );
     bindCommand('platform', 'submit', () =>
         playLift({
-            pattern: new FormData(getElement<HTMLFormElement>('platform')).get(
-                'pattern',
-            ) as SetPattern,
+            pattern: getPattern(),
             reps: getElement<HTMLInputElement>('reps').valueAsNumber,
         }),
     );
     bindCommand('play-stream', 'click', () =>
         playLift({ stream: getElement<HTMLSelectElement>('streams').value }),
     );
-    bindCommand('standard-set', 'click', () => postSet({ loadKg: 60 }));
+    bindCommand('standard-set', 'click', () => postSet({ loadKg: 60, pattern: getPattern() }));
     bindCommand('replay', 'click', () =>
         postSet({ recording: getElement<HTMLSelectElement>('recordings').value }),
     );
