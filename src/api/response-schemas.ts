@@ -5,7 +5,9 @@ import {
     pairingSchema,
     sessionSetSchema,
     setSummarySchema,
+    tagSchema,
     trainingSessionSchema,
+    unconfirmedSetListSchema,
     userSchema,
     workoutSnapshotSchema,
 } from '@solemap/core';
@@ -27,6 +29,10 @@ const setFields = {
 };
 
 const set = setSummarySchema.extend({ ...setFields, analysis: analysisSchema.extend({ flags }) });
+
+const unconfirmedSet = unconfirmedSetListSchema.shape.sets.element.extend({
+    exercise: setFields.exercise,
+});
 
 const session = trainingSessionSchema.extend({
     mode: trainingSessionSchema.shape.mode.catch('other'),
@@ -52,6 +58,8 @@ const user = userSchema.extend({
 export const responseSchemas = {
     set,
     sets: z.array(set),
+    unconfirmedSets: z.array(unconfirmedSet),
+    tags: z.array(tagSchema),
     session,
     sessions: z.array(session),
     pairing,

@@ -7,6 +7,8 @@ export const queryKeys = {
     kioskConnections: ['kioskConnection'],
     kioskConnection: (pairingId: string): readonly string[] => ['kioskConnection', pairingId],
     recentSets: ['recentSets'],
+    unconfirmedSets: ['unconfirmedSets'],
+    tags: ['tags'],
     latestSets: ['latestSet'],
     latestSet: (exercise: Exercise): readonly string[] => ['latestSet', exercise],
     months: ['month'],

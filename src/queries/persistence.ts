@@ -13,6 +13,8 @@ const PERSISTED_SCHEMAS = {
     month: responseSchemas.sessions,
     session: responseSchemas.session,
     set: responseSchemas.set,
+    unconfirmedSets: responseSchemas.unconfirmedSets,
+    tags: responseSchemas.tags,
 };
 
 export type PersistedKey = readonly [keyof typeof PERSISTED_SCHEMAS, ...string[]];
