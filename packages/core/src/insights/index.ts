@@ -3,6 +3,7 @@ export * from './cog-directions';
 export * from './earlier-sets';
 export * from './headline';
 export * from './measured-load';
+export * from './measures';
 export * from './one-foot-flags';
 export * from './rep-change';
 export * from './rep-speeds';
