@@ -3,6 +3,7 @@ import { errorResponseSchema } from '@solemap/core';
 import fastifyPlugin from 'fastify-plugin';
 import { jsonSchemaTransform, jsonSchemaTransformObject } from 'fastify-type-provider-zod';
 
+import { version } from '../../package.json';
 import { describeDownload } from '../routing';
 
 const commonErrorSchema = errorResponseSchema.describe(
@@ -22,7 +23,7 @@ export const openApiPlugin = fastifyPlugin(async (app) => {
     await app.register(swagger, {
         openapi: {
             openapi: '3.1.0',
-            info: { title: 'Solemap API', version: '1.0.0' },
+            info: { title: 'Solemap API', version },
             components: {
                 securitySchemes: {
                     accessToken: { type: 'http', scheme: 'bearer' },
