@@ -10,6 +10,7 @@ const TRANSFORMED_PACKAGES = [
 ];
 
 const createProject = (platform) => ({
+    displayName: platform,
     preset: `jest-expo/${platform}`,
     roots: ['<rootDir>/src'],
     testEnvironment: '<rootDir>/dev/app/testing/environment.js',
