@@ -13,6 +13,7 @@ import {
 } from './reps';
 import { createTrajectory, getHeight, getVelocity, type Trajectory } from './trajectory';
 
+/** From the most explosive pull to the longest grind. */
 const MIN_PULL_SAMPLES = countSamples(0.4);
 const MAX_PULL_SAMPLES = countSamples(6);
 /** Nobody rushes the lockout of a slower pull. */
@@ -28,7 +29,7 @@ const MAX_LOWERING_ONSET_SAMPLES = countSamples(1.4);
 /** An explosive pull peaks at 1.3 times the weight. A tug has a sharper peak above its mean. */
 const MAX_PEAK_FORCE_RATIO = 1.4;
 /** The floor returns less than this fraction of the pull's peak speed. */
-const MAX_REBOUND_RATIO = 0.8;
+const MAX_REBOUND_RATIO = 0.7;
 /** Estimates of one weight agree within this. A larger difference is another load. */
 export const SAME_LOAD_TOLERANCE = 0.025;
 

@@ -1,4 +1,4 @@
-import { countSamples } from './force-history';
+import { countSamples, type ForceHistory } from './force-history';
 import { findMinIndex } from './index-search';
 import { findPhase, type Phase } from './phases';
 import {
@@ -18,14 +18,23 @@ export const MAX_GAP_RATIO = 0.25;
 const MIN_MEAN_SPEED_MPS = 0.06;
 /** Drift can hide the rest of a slow descent's speed. */
 const MIN_DESCENT_SPEED_RATIO = 0.4;
-/** Shorter than the time that any rep spends in its lower half. */
-const PROBE_STEP = countSamples(0.3);
+/** The fastest rep stays within 2 cm of its lowest point for about this long. */
+const PROBE_STEP = countSamples(0.16);
 
-const hasDip = (top: Trajectory, startIndex: number): boolean => {
+interface Hypothesis {
+    rest: Trajectory;
+    top: Trajectory;
+    depthM: number;
+    cost: number;
+}
+
+/** From the higher end of the motion since `startIndex` down to its lowest point. */
+const getDepth = (top: Trajectory, startIndex: number): number => {
+    let lowestM = 0;
     for (let index = top.index - PROBE_STEP; index > startIndex; index -= PROBE_STEP) {
-        if (getHeight(top, index) < -MIN_DISPLACEMENT_M * (1 - MAX_GAP_RATIO)) return true;
+        lowestM = Math.min(lowestM, getHeight(top, index));
     }
-    return false;
+    return Math.max(0, getHeight(top, startIndex)) - lowestM;
 };
 
 /** A wrong weight bends standing into a dip, so the phases must also show under that of `rest`. */
@@ -39,34 +48,34 @@ export const hasVisiblePhases = (rest: Trajectory, descent: Phase, ascent: Phase
 };
 
 /**
- * Tests whether one squat lies between a rest point and the last `2 × topRadius` samples.
- * If the lifter is at rest at both ends, the mean force between them is the weight, whatever the
- * gains, and the height returns to where it began.
+ * If the lifter is at rest at both ends of a rep, the mean force between them is the weight,
+ * whatever the gains, and the height returns to where it began.
  */
-export const findSquat = (
+const createHypothesis = (
     { trajectory: rest, weightTolerance }: RestPoint,
-    topRadius: number,
-): ProvisionalRep | null => {
-    const { history, index: restIndex } = rest;
-    const topIndex = history.lastIndex - topRadius;
-    if (topIndex <= restIndex) return null;
-    const impulse = history.getMeanImpulse(topIndex - topRadius, history.lastIndex);
-    const weightN = (impulse - rest.impulse) / (topIndex - restIndex);
+    topIndex: number,
+    impulse: number,
+): Hypothesis | null => {
+    if (topIndex <= rest.index) return null;
+    const weightN = (impulse - rest.impulse) / (topIndex - rest.index);
     const weightError = getRelativeError(weightN, rest.weightN);
     if (weightError > weightTolerance) return null;
 
-    const top = createTrajectory(history, topIndex, weightN, impulse);
-    const gapM = Math.abs(getHeight(top, restIndex));
-    if (gapM > MAX_GAP_RATIO * MAX_DEPTH_M || !hasDip(top, restIndex)) return null;
-
-    const bottomIndex = findMinIndex(restIndex, topIndex, (index) => getHeight(top, index));
-    const displacementM = getRise(top, bottomIndex, topIndex);
-    const depthM = Math.max(displacementM, getRise(top, bottomIndex, restIndex));
+    const top = createTrajectory(rest.history, topIndex, weightN, impulse);
+    const gapM = Math.abs(getHeight(top, rest.index));
+    if (gapM > MAX_GAP_RATIO * MAX_DEPTH_M) return null;
+    const depthM = getDepth(top, rest.index);
     const gapRatio = gapM / depthM;
     if (depthM - gapM < MIN_DISPLACEMENT_M || depthM > MAX_DEPTH_M || gapRatio > MAX_GAP_RATIO) {
         return null;
     }
+    return { rest, top, depthM, cost: gapRatio / MAX_GAP_RATIO + weightError / weightTolerance };
+};
 
+const testHypothesis = ({ rest, top, depthM, cost }: Hypothesis): ProvisionalRep | null => {
+    const [restIndex, topIndex] = [rest.index, top.index];
+    const bottomIndex = findMinIndex(restIndex, topIndex, (index) => getHeight(top, index));
+    const displacementM = getRise(top, bottomIndex, topIndex);
     const highestIndex = findMinIndex(bottomIndex, topIndex, (index) => -getHeight(top, index));
     if (getHeight(top, highestIndex) > MAX_GAP_RATIO * depthM) return null;
 
@@ -80,7 +89,6 @@ export const findSquat = (
     }
     if (!hasVisiblePhases(rest, descent, ascent)) return null;
 
-    const cost = gapRatio / MAX_GAP_RATIO + weightError / weightTolerance;
     return {
         startIndex: descent.startIndex,
         bottomIndex,
@@ -89,4 +97,24 @@ export const findSquat = (
         displacementM,
         cost,
     };
+};
+
+/** Finds the most plausible squat from one of `origins` to the last `2 × topRadius` samples. */
+export const findSquat = (
+    history: ForceHistory,
+    origins: RestPoint[],
+    topRadius: number,
+): ProvisionalRep | null => {
+    const topIndex = history.lastIndex - topRadius;
+    const impulse = history.getMeanImpulse(topIndex - topRadius, history.lastIndex);
+    const hypotheses: Hypothesis[] = [];
+    for (const origin of origins) {
+        const hypothesis = createHypothesis(origin, topIndex, impulse);
+        if (hypothesis) hypotheses.push(hypothesis);
+    }
+    for (const hypothesis of hypotheses.sort((first, second) => first.cost - second.cost)) {
+        const squat = testHypothesis(hypothesis);
+        if (squat) return squat;
+    }
+    return null;
 };

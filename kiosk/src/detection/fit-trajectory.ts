@@ -1,7 +1,6 @@
-import { sumValues } from '@solemap/core';
-
 import { countSamples, type ForceHistory, SAMPLE_INTERVAL_S } from './force-history';
 import { GRAVITY_MPS2 } from './gravity';
+import { findMinIndex } from './index-search';
 import { getCenterIndex, type Span } from './phases';
 import { createTrajectory, getRise, getVelocity, type Trajectory } from './trajectory';
 
@@ -16,29 +15,34 @@ const WHIP_LEAKAGE_S = 0.04;
 /** A shorter span is the turn between two phases, whose velocity is not known to be 0. */
 const MIN_STILL_SAMPLES = countSamples(0.14);
 
+/** Samples a period of whip six times. */
+const PAIR_STEP = countSamples(0.08);
+
 /** A known change in height. `toleranceM` is its standard deviation. */
 export interface Constraint extends Span {
     riseM: number;
     toleranceM: number;
 }
 
-/** Pairs each sample in the first half of `span` with one in the second, so that whip cancels. */
+/** Pairs samples in the first half of `span` with ones in the second, so that whip cancels. */
 export const listStillConstraints = (
     trajectory: Trajectory,
     { startIndex, endIndex }: Span,
 ): Constraint[] => {
     if (endIndex - startIndex < MIN_STILL_SAMPLES) return [];
-    const velocitiesMps = Array.from({ length: endIndex - startIndex + 1 }, (_, offset) =>
-        getVelocity(trajectory, startIndex + offset),
-    );
-    const swayM = WHIP_LEAKAGE_S * (Math.max(...velocitiesMps) - Math.min(...velocitiesMps));
-    const pairCount = (endIndex - startIndex + 1) >> 1;
-    return Array.from({ length: pairCount }, (_, offset) => ({
-        startIndex: startIndex + offset,
-        endIndex: startIndex + offset + pairCount,
-        riseM: 0,
-        toleranceM: (STILL_TOLERANCE_M + swayM) * Math.sqrt(pairCount),
-    }));
+    const getExtremeVelocity = (sign: number): number =>
+        getVelocity(
+            trajectory,
+            findMinIndex(startIndex, endIndex, (index) => -sign * getVelocity(trajectory, index)),
+        );
+    const swayM = WHIP_LEAKAGE_S * (getExtremeVelocity(1) - getExtremeVelocity(-1));
+    const halfLength = (endIndex - startIndex + 1) >> 1;
+    const toleranceM = (STILL_TOLERANCE_M + swayM) * Math.sqrt(Math.ceil(halfLength / PAIR_STEP));
+    const constraints: Constraint[] = [];
+    for (let index = startIndex; index < startIndex + halfLength; index += PAIR_STEP) {
+        constraints.push({ startIndex: index, endIndex: index + halfLength, riseM: 0, toleranceM });
+    }
+    return constraints;
 };
 
 const getDeterminant = ([[a, b, c], [d, e, f], [g, h, i]]: number[][]): number =>
@@ -48,7 +52,7 @@ const getDeterminant = ([[a, b, c], [d, e, f], [g, h, i]]: number[][]): number =
 const solveLeastSquares = (rows: number[][]): number[] => {
     const unknowns = [0, 1, 2];
     const columns = [...unknowns, 3].map((column) =>
-        unknowns.map((unknown) => sumValues(rows.map((row) => row[unknown] * row[column]))),
+        unknowns.map((unknown) => rows.reduce((sum, row) => sum + row[unknown] * row[column], 0)),
     );
     const matrix = columns.slice(0, 3);
     return unknowns.map(

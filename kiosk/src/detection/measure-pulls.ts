@@ -14,14 +14,21 @@ import { createTrajectory, getHeight, getRise, getVelocity, type Trajectory } fr
 
 /** Boundaries and drift depend on each other, and converge within this many passes. */
 const PASS_COUNT = 3;
+/** A larger gain over the counted displacement mistakes a steady lowering for the hold. */
+const MAX_REFINEMENT_M = 0.1;
+/** The sway of a whipping bar at lockout. */
+const MAX_HOLD_SAG_M = 0.035;
+/** The speed of tremor. */
 const REST_TOLERANCE_MPS = 0.005;
 /** How much the posture differs between liftoff and touchdown. */
 const FLOOR_TOLERANCE_M = 0.02;
-/** How much the displacement differs between full pulls, and the difference of a partial one. */
-const FULL_PULL_TOLERANCE_M = 0.01;
+/** Full pulls differ by about 1 cm and their estimates by 3 cm, so an estimate has this weight. */
+const ESTIMATE_WEIGHT = 0.1;
+/** A pull that differs from the last one by more than this is a partial one. */
 const PARTIAL_PULL_DIFFERENCE_M = 0.1;
 /** Far enough to pass the peak speed of a lowering, and short of the floor. */
 const LOWERING_SEARCH_RATIO = 0.8;
+/** How far a corrected weight can move liftoff back along a slow ramp of force. */
 const LIFTOFF_SEARCH_SAMPLES = countSamples(0.5);
 
 export interface MeasuredPull extends MeasuredRep {
@@ -87,8 +94,7 @@ const isDropped = (
     );
     const peakIndex = findMinIndex(liftoffIndex, releaseIndex, (index) => -getHeight(held, index));
     return (
-        getHeight(held, peakIndex) < FLOOR_TOLERANCE_M &&
-        -getHeight(held, liftoffIndex) < MAX_PULL_M
+        getHeight(held, peakIndex) < MAX_HOLD_SAG_M && -getHeight(held, liftoffIndex) < MAX_PULL_M
     );
 };
 
@@ -131,9 +137,7 @@ const refineTouchAndGo = (
         ? refined
         : {
               ...refined,
-              displacementM:
-                  previous.displacementM +
-                  (differenceM * FULL_PULL_TOLERANCE_M) / PARTIAL_PULL_DIFFERENCE_M,
+              displacementM: previous.displacementM + ESTIMATE_WEIGHT * differenceM,
           };
 };
 
@@ -159,13 +163,15 @@ export const measurePull = (
     const { endIndex } = bounds;
     let pull = describePull(top, top.index, { startIndex: bottomIndex, endIndex });
     for (let pass = 0; pass < PASS_COUNT; pass++) {
-        pull =
+        const refined =
             previous && !isDeadStop(previous.lockout, top)
                 ? refineTouchAndGo(pull, previous, endIndex)
                 : refineFromRest(pull, {
                       startIndex: previous?.endIndex ?? bounds.startIndex,
                       endIndex,
                   });
+        if (refined.displacementM > -getHeight(top, bottomIndex) + MAX_REFINEMENT_M) break;
+        pull = refined;
     }
     const loweringIndex = previous && findLoweringStart(previous, pull.bottomIndex);
     return { ...pull, startIndex: loweringIndex ?? pull.startIndex };

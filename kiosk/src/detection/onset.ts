@@ -59,19 +59,19 @@ export const findDescentOrigin = (
     return null;
 };
 
+/** The force that the last samples have kept up for longer than a tug or the push of a jump. */
+export const getSustainedForce = (history: ForceHistory): number => {
+    const getForce = (windowCount: number): number => {
+        const toIndex = history.lastIndex - windowCount * LOAD_WINDOW_SAMPLES;
+        return history.getMeanForce(toIndex - LOAD_WINDOW_SAMPLES, toIndex);
+    };
+    return Math.min(getForce(0), getForce(1), getForce(2));
+};
+
 /** Whether the force has just risen to a sustained level above both its earlier one and `minForceN`. */
 export const isTakingLoad = (history: ForceHistory, minForceN: number): boolean => {
-    const getForce = (age: number): number =>
-        history.getMeanForce(
-            history.lastIndex - age - LOAD_WINDOW_SAMPLES,
-            history.lastIndex - age,
-        );
-
-    if (history.lastIndex < LOAD_RAMP_SAMPLES + ENTRY_SAMPLES) return false;
-    const sustainedN = Math.min(
-        getForce(0),
-        getForce(LOAD_WINDOW_SAMPLES),
-        getForce(2 * LOAD_WINDOW_SAMPLES),
-    );
-    return sustainedN > minForceN && getForce(LOAD_RAMP_SAMPLES) < MAX_SETUP_RATIO * sustainedN;
+    const setupIndex = history.lastIndex - LOAD_RAMP_SAMPLES;
+    if (setupIndex < ENTRY_SAMPLES) return false;
+    const setupN = history.getMeanForce(setupIndex - LOAD_WINDOW_SAMPLES, setupIndex);
+    return getSustainedForce(history) > Math.max(minForceN, setupN / MAX_SETUP_RATIO);
 };

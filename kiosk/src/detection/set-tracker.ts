@@ -142,9 +142,11 @@ export const createSetTracker = (
 
     const hasTimedOut = (): boolean => {
         const { lastIndex } = history;
-        const top = counter.getReps().at(-1)?.top;
-        if (!top) return reportedCount !== null && lastIndex > onsetIndex + ONSET_TIMEOUT_SAMPLES;
-        const timeoutIndex = top.index + SET_TIMEOUT_SAMPLES;
+        const lastRep = counter.getReps().at(-1);
+        if (!lastRep) {
+            return reportedCount !== null && lastIndex > onsetIndex + ONSET_TIMEOUT_SAMPLES;
+        }
+        const timeoutIndex = lastRep.endIndex + SET_TIMEOUT_SAMPLES;
         // A rep that is under way at the timeout may finish.
         return (
             lastIndex >=

@@ -4,13 +4,7 @@ import { findSquat } from './find-squat';
 import { countSamples, type ForceHistory } from './force-history';
 import { type MeasuredSquat, measureSquats } from './measure-squats';
 import { findStillSpan, type Span } from './phases';
-import {
-    isRisingPastTop,
-    isWeightReleased,
-    isWeightSupported,
-    type ProvisionalRep,
-    TREMOR_SAMPLES,
-} from './reps';
+import { isRisingPastTop, isWeightReleased, isWeightSupported, TREMOR_SAMPLES } from './reps';
 import { createTopRestPoint, type RestPoint } from './rest-points';
 import { traceSquats } from './trace-squats';
 import { alignHeights, type Trajectory } from './trajectory';
@@ -44,15 +38,6 @@ const getLastTop = (reps: Squat[]): Trajectory | undefined => {
     const last = reps.at(-1);
     const weightN = getMean(reps.map(({ top }) => top.weightN));
     return last && alignHeights({ ...last.top, weightN }, last.startIndex);
-};
-
-const findBestSquat = (origins: RestPoint[], topRadius: number): ProvisionalRep | null => {
-    let best: ProvisionalRep | null = null;
-    for (const origin of origins) {
-        const squat = findSquat(origin, topRadius);
-        if (squat && (!best || squat.cost < best.cost)) best = squat;
-    }
-    return best;
 };
 
 const isFollowedByStanding = (
@@ -97,7 +82,7 @@ export const createSquatCounter = (history: ForceHistory): SquatCounter => {
                       ...restPoints.filter(({ trajectory }) => trajectory.index > top.index),
                   ]
                 : restPoints;
-        const best = findBestSquat(origins, topRadius);
+        const best = findSquat(history, origins, topRadius);
         return best && verifySquat(best, origins, top?.weightN);
     };
 

@@ -30,8 +30,7 @@ export interface DetectedSet {
 
 /**
  * `setStarted` is followed by any number of `repCounted`, then by `setCanceled` or `setEnded`.
- * The `startMs` of `setStarted` is at most `MAX_START_DELAY_MS` before the current sample, and
- * that of `setEnded` is never earlier than it. `repCount` is provisional.
+ * `repCount` is provisional: it falls again if a rep turns out to have failed.
  */
 export type DetectorEvent =
     | { type: 'setStarted'; startMs: number }
