@@ -6,6 +6,7 @@ import {
     type Pairing,
     type SessionSet,
     type TrainingSession,
+    type UnconfirmedSet,
     type WorkoutSnapshot,
 } from '@solemap/core';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
@@ -40,15 +41,16 @@ const EMPTY_WORKOUT: WorkoutSnapshot = {
 /** TanStack Query reads an interval of 0 as "never". */
 const IMMEDIATE_INTERVAL_MS = 1;
 
-/** A kiosk that was offline uploads its sets late, so a closed pairing is polled for a while. */
+/** A kiosk that was offline uploads its sets late, so a closed pairing is polled too. */
 const LATE_UPLOAD_WINDOW_MS = 30 * 60_000;
 const LATE_UPLOAD_INTERVAL_MS = 15_000;
+const IDLE_INTERVAL_MS = 60_000;
 
 const getPollIntervalMs = (pairing: Pairing | null | undefined): number | false => {
     if (isPairingOpen(pairing)) return IMMEDIATE_INTERVAL_MS;
     if (!pairing?.endedAt) return false;
     const elapsedMs = Date.now() - Date.parse(pairing.endedAt);
-    return elapsedMs < LATE_UPLOAD_WINDOW_MS && LATE_UPLOAD_INTERVAL_MS;
+    return elapsedMs < LATE_UPLOAD_WINDOW_MS ? LATE_UPLOAD_INTERVAL_MS : IDLE_INTERVAL_MS;
 };
 
 export const getCachedWorkout = (): WorkoutSnapshot =>
@@ -79,6 +81,22 @@ const workoutQuery = {
 export const useWorkoutSnapshot = (): UseQueryResult<WorkoutSnapshot> =>
     useQuery({ ...workoutQuery, refetchInterval: false });
 
+/** A snapshot only counts the unconfirmed sets, so each new `cursor` refetches their list. */
+const useUnconfirmedSetSync = ({ cursor, unconfirmedSetCount }: WorkoutSnapshot): void => {
+    const previousCountRef = useRef(unconfirmedSetCount);
+    useEffect(() => {
+        updateCachedData<UnconfirmedSet[]>(queryKeys.unconfirmedSets, (sets) =>
+            unconfirmedSetCount > 0 ? sets : [],
+        );
+
+        // Another phone may have confirmed a set of an earlier workout.
+        if (unconfirmedSetCount < previousCountRef.current) {
+            [queryKeys.months, queryKeys.recentSets].forEach(invalidateCachedData);
+        }
+        previousCountRef.current = unconfirmedSetCount;
+    }, [cursor, unconfirmedSetCount]);
+};
+
 /** Runs the one long poll, and carries each change over to the other caches. */
 export const useWorkoutSync = (): void => {
     const isForeground = useIsForeground();
@@ -96,6 +114,7 @@ export const useWorkoutSync = (): void => {
 
     const sessions = workout?.sessions;
     useUtcOffsetSync(workout?.pairing);
+    useUnconfirmedSetSync(workout ?? EMPTY_WORKOUT);
 
     // The system drops a suspended app's connection, which would read as an outage on return.
     useEffect(() => {

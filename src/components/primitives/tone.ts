@@ -6,6 +6,7 @@ export const TONE_COLORS = {
     danger: 'danger',
     inverse: 'background',
     onAccent: 'onAccent',
+    onAccentInverse: 'accent',
 } as const;
 
 export type Tone = keyof typeof TONE_COLORS;
