@@ -23,6 +23,7 @@ import {
     invalidateCachedData,
     resetCachedData,
     setCachedData,
+    updateCachedData,
 } from './cache';
 import { queryClient, RETRY_DELAY_MS } from './client';
 import { queryKeys } from './keys';
