@@ -8,6 +8,7 @@ export * from './one-foot-flags';
 export * from './rep-change';
 export * from './rep-speeds';
 export * from './reported-shares';
+export { getLastVisitRange } from './session-finding';
 export * from './set-comparison';
 export { getMinShareDifference } from './thresholds';
 export * from './trend-change';

@@ -19,7 +19,7 @@ interface FormatSettings {
 
 export type Formatters = NumberFormatters &
     DateFormatters &
-    SetFormatters & { unit: Unit; timeZone: string };
+    SetFormatters & { locale: string; unit: Unit; timeZone: string };
 
 export const createFormatters = ({
     t,
@@ -31,6 +31,7 @@ export const createFormatters = ({
 }: FormatSettings): Formatters => {
     const numberFormatters = createNumberFormatters(t, locale, unit);
     return {
+        locale,
         unit,
         timeZone,
         ...numberFormatters,

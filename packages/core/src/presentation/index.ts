@@ -8,6 +8,8 @@ export * from './number-formatters';
 export * from './path-data';
 export * from './rest-duration';
 export * from './scale';
+export * from './session-summary';
+export type { SetChart } from './set-chart';
 export * from './set-formatters';
 export * from './sole-geometry';
 export * from './spread-labels';
