@@ -7,3 +7,5 @@ export const PAIRING_TIMEOUT_MINUTES = 10;
 
 /** From a deletion request to the erasure of the account. */
 export const ERASURE_DELAY_DAYS = 7;
+
+export const SHARE_LINK_LIFETIME_DAYS = 30;

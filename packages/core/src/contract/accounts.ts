@@ -141,6 +141,11 @@ const isTimeZone = (timeZone: string): boolean => {
     }
 };
 
+export const timeZoneSchema = z
+    .string()
+    .trim()
+    .refine(isTimeZone, 'Must be an IANA time zone such as Europe/Berlin');
+
 /** These affect only the CSV format. */
 export const exportOptionsSchema = z.object({
     decimalSeparator: z
@@ -148,10 +153,7 @@ export const exportOptionsSchema = z.object({
         .nullish()
         .describe('With a decimal comma, the delimiter is a semicolon'),
     unit: unitSchema.nullish().describe('Adds the columns load, volume and unit'),
-    timeZone: z
-        .string()
-        .trim()
-        .refine(isTimeZone, 'Must be an IANA time zone such as Europe/Berlin')
+    timeZone: timeZoneSchema
         .nullish()
         .describe('Adds localDate and localTime. It applies to sets without utcOffsetMinutes'),
 });

@@ -11,4 +11,5 @@ export * from './pairings';
 export * from './primitives';
 export * from './queries';
 export * from './records';
+export * from './share-links';
 export * from './tags';
