@@ -2,7 +2,8 @@ import type { BrowserContext, ConsoleMessage } from '@playwright/test';
 
 type RequestFailure = number | 'network';
 
-const RESOURCE_ERROR_PATTERN = /^Failed to load resource: (?:net::ERR_|.* status of (\d+))/;
+const RESOURCE_ERROR_PATTERN =
+    /^Failed to load resource: (?:net::ERR_|.* status of (\d+))|^WebSocket connection to .* failed/;
 
 /** Collects console errors, uncaught errors and requests to other hosts. */
 export class BrowserMonitor {

@@ -27,15 +27,16 @@ export class FakeNetwork {
     constructor(
         private readonly page: Page,
         private readonly monitor: BrowserMonitor,
-        serverUrl: string,
+        /** The instance that new connections reach, as a load balancer would choose it. */
+        public serverUrl: string,
     ) {
-        const { hostname, port } = new URL(serverUrl);
         this.proxy = createServer({ noDelay: true }, (socket) => {
             if (this.isApiBlocked) {
                 socket.destroy();
                 return;
             }
             this.sockets.add(socket);
+            const { hostname, port } = new URL(this.serverUrl);
             const upstream = connect({ host: hostname, port: Number(port), noDelay: true });
             pipeline(socket, upstream, socket, () => this.sockets.delete(socket));
         });

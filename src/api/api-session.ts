@@ -8,12 +8,15 @@ import { type ApiRequest, sendHttpRequest } from './http-client';
 /** Owns the state of the calls of one sign-in, or of the time between two. */
 export class ApiSession {
     private readonly failureReporter = new FailureReporter();
+    private readonly controller = new AbortController();
     private responseCount = 0;
-    private isClosed = false;
+
+    /** Aborts when the session closes. */
+    readonly signal = this.controller.signal;
 
     /** A late outcome must reach neither the caches nor the crash reports of the next account. */
     close(): void {
-        this.isClosed = true;
+        this.controller.abort();
     }
 
     /** Also reports a failure and updates the online status. */
@@ -37,7 +40,7 @@ export class ApiSession {
     }
 
     protected throwIfClosed(): void {
-        if (this.isClosed) throw new CanceledError('The API session is closed');
+        if (this.signal.aborted) throw new CanceledError('The API session is closed');
     }
 
     private recordResponse(): void {

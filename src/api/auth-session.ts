@@ -1,4 +1,4 @@
-import type { AuthResponse } from '@solemap/core';
+import type { AuthResponse, LiveFrame } from '@solemap/core';
 import { CanceledError } from 'axios';
 
 import { getServices } from '@/services';
@@ -13,6 +13,7 @@ import {
 
 import { ApiSession } from './api-session';
 import type { ApiRequest } from './http-client';
+import { LiveSocket } from './live-socket';
 import { TokenRevoker } from './token-revoker';
 import { TokenSession } from './token-session';
 
@@ -36,6 +37,13 @@ export const sendRequest = async <Data = void>(request: ApiRequest<Data>): Promi
 /** For the routes that take no access token. */
 export const sendPublicRequest = <Data = void>(request: ApiRequest<Data>): Promise<Data> =>
     session.sendRequest(request);
+
+/** Receives the frames of `pairingId` until the returned cleanup runs or the user signs out. */
+export const subscribeToLiveFrames = (
+    pairingId: string,
+    onFrame: (frame: LiveFrame) => void,
+): (() => void) =>
+    session instanceof TokenSession ? new LiveSocket(session, pairingId, onFrame).close : () => {};
 
 /** Returns the cleanup. */
 export const restoreAuthSession = (): (() => void) => {

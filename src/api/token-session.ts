@@ -20,14 +20,19 @@ export class TokenSession extends ApiSession {
 
     /** Sends the access token and, if that is refused, refreshes once and replays. */
     async sendAuthorizedRequest<Data>(request: ApiRequest<Data>): Promise<Data> {
-        const { accessToken } = await this.getTokens();
+        const accessToken = await this.getAccessToken();
         try {
             return await this.sendRequest(request, accessToken);
         } catch (error) {
             if (!hasErrorCode(error, 'unauthorized')) throw error;
-            await this.refreshTokens(accessToken);
-            return this.sendRequest(request, (await this.getTokens()).accessToken);
+            return this.sendRequest(request, await this.getAccessToken(accessToken));
         }
+    }
+
+    /** Refreshes the tokens first if the current access token is `rejectedAccessToken`. */
+    async getAccessToken(rejectedAccessToken?: string): Promise<string> {
+        if (rejectedAccessToken !== undefined) await this.refreshTokens(rejectedAccessToken);
+        return (await this.getTokens()).accessToken;
     }
 
     /** A read error rejects without revoking the session, and the next call reads again. */

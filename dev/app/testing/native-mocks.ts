@@ -1,6 +1,7 @@
 import 'react-native-gesture-handler/jestSetup';
 import 'react-native-unistyles/mocks';
 import '../../../unistyles';
+import './native-web-socket';
 
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 // expo-router's testing library substitutes this module for Reanimated.
@@ -22,6 +23,7 @@ jest.mock('expo-localization', () => {
     const getLocales = jest.fn(() => [{ languageCode: 'en', languageTag: 'en-GB' }]);
     return { getLocales, useLocales: getLocales, useCalendars: () => [{ uses24hourClock: true }] };
 });
+jest.mock('expo-speech', () => ({ speak: jest.fn(), stop: jest.fn(async () => {}) }));
 jest.mock('expo-splash-screen', () => ({ setOptions: jest.fn() }));
 // A toast stays until the next one replaces it, so that no assertion races its timeout.
 jest.mock('sonner-native', () => {
