@@ -5,14 +5,23 @@ import { deviceStorage } from '@/storage';
 
 export const THEME_PREFERENCES = ['system', 'light', 'dark'] as const;
 
+export const REST_DURATIONS_MS = [0, 30, 60, 90, 120, 150, 180, 240, 300].map(
+    (seconds) => seconds * 1000,
+);
+
 interface Preferences {
     language: Language | 'system';
     theme: (typeof THEME_PREFERENCES)[number];
+    isResultSpoken: boolean;
+    /** The rest whose end is signaled, or 0 for no signal. */
+    restDurationMs: number;
 }
 
 export const usePreferenceStore = create<Preferences>(() => ({
     language: 'system',
     theme: 'system',
+    isResultSpoken: false,
+    restDurationMs: 0,
 }));
 
 const readPreference = <Value>(
@@ -24,6 +33,8 @@ export const restorePreferences = (): void =>
     usePreferenceStore.setState({
         language: readPreference('language', LANGUAGES),
         theme: readPreference('theme', THEME_PREFERENCES),
+        isResultSpoken: deviceStorage.getBoolean('isResultSpoken') ?? false,
+        restDurationMs: deviceStorage.getNumber('restDurationMs') ?? 0,
     });
 
 export const setPreference = <Key extends keyof Preferences>(

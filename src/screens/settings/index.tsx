@@ -6,6 +6,7 @@ import { TabScreen } from '@/components/layout/tab-screen';
 import { AboutSection } from './components/about-section';
 import { AccountSection } from './components/account-section';
 import { ExportSection } from './components/export-section';
+import { FeedbackSection } from './components/feedback-section';
 import { PreferencesSection } from './components/preferences-section';
 import { ProfileCard } from './components/profile-card';
 
@@ -15,6 +16,7 @@ export const SettingsScreen: FC = () => {
         <TabScreen title={t('tab.settings')}>
             <ProfileCard />
             <PreferencesSection />
+            <FeedbackSection />
             <ExportSection />
             <AccountSection />
             <AboutSection />

@@ -34,6 +34,20 @@ test('shows the disclaimer and the installed version, and signs out', async () =
     await expectOnScreen(() => screen.getByRole('button', { name: 'Sign in' }));
 });
 
+test('keeps spoken results and the rest time across a relaunch', async () => {
+    const { launch } = await openSettings();
+    const getSwitch = () => screen.getByRole('switch', { name: /^Speak each result/ });
+    expect(getSwitch()).not.toBeChecked();
+
+    await userEvent.press(getSwitch());
+    await pressButton(/^Rest time.*Off$/);
+    await selectOption('2:30');
+    await launch('/settings');
+
+    await expectOnScreen(() => screen.getByRole('button', { name: /^Rest time.*2:30$/ }));
+    expect(getSwitch()).toBeChecked();
+});
+
 test('saves the name, the body weight and the unit', async () => {
     const { fetchUser } = await openSettings();
 
