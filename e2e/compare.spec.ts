@@ -49,6 +49,29 @@ test('starts from the latest set at the same load, and offers any other', async 
     await expectScreen(page, 'Home');
 });
 
+test('skips warm-ups for a work set, and numbers the choices across a month', async ({
+    account,
+    app,
+    page,
+}) => {
+    const [{ sets }] = await account.seedSessions([
+        {
+            sets: [
+                { recordedAt: '2026-12-31T23:55:00Z', loadKg: 90 },
+                { recordedAt: '2027-01-01T00:01:00Z', loadKg: 95 },
+                { recordedAt: '2027-01-01T00:05:00Z', loadKg: 100, isWarmup: true },
+                { recordedAt: '2027-01-01T00:09:00Z', loadKg: 100 },
+            ],
+        },
+    ]);
+    await app.launchSignedIn(account, `/sets/${sets[3].id}/compare`);
+    await expect(page.getByRole('img', { name: /^Earlier · 95\skg.* Set 2 / })).toBeVisible();
+
+    await getButton(page, 'Choose another set').click();
+    await expect(getButton(page, 'Warm-up · Squat · 100 kg × 5')).toHaveText(/^WSquat/);
+    await expect(getButton(page, 'Set 2 · Squat · 95 kg × 5')).toHaveText(/^2Squat/);
+});
+
 test('clips no mass on a narrow phone at 200% text', async ({ account, app, page }) => {
     await account.api.patch('/me', { unit: 'lb' });
     const [{ sets }] = await account.seedSessions([

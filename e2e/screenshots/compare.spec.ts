@@ -23,7 +23,7 @@ test('set picker', async ({ account, app, clock, network, page }) => {
     const sessions = await account.seedSessions(planDemoSessions(clock.now()).slice(-3));
     await app.launchSignedIn(account, `/sets/${sessions[2].sets[4].id}/compare`);
     await getButton(page, 'Choose another set').click();
-    const deadlift = getButton(page, /^Deadlift/).first();
+    const deadlift = getButton(page, /· Deadlift/).first();
     await expect(deadlift).toBeVisible();
     await captureScreen(page, 'compare-picker');
 

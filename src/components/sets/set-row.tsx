@@ -19,8 +19,8 @@ const styles = StyleSheet.create((theme) => ({
 
 interface SetRowProps {
     set: SessionSet;
-    /** In a list of this session's sets, the row has a number and names only another exercise. */
-    session?: Pick<TrainingSession, 'mode' | 'sets'>;
+    /** Its `sets` give the row a number. An exercise that its `mode` names is not repeated. */
+    session?: Pick<TrainingSession, 'sets'> & Partial<Pick<TrainingSession, 'mode'>>;
     /** A `mixed` list spans several days, so the row names its day. */
     listKind?: 'day' | 'mixed';
     /** Replaces opening the set. */

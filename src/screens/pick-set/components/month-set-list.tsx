@@ -4,8 +4,8 @@ import {
     type DayKey,
     type DaySpan,
     groupItemsByDay,
-    listSessionSets,
     type SessionSet,
+    type TrainingSession,
 } from '@solemap/core';
 import CalendarSearch from 'lucide-react-native/icons/calendar-search';
 import type { FC } from 'react';
@@ -21,10 +21,21 @@ import { SetRow } from '@/components/sets/set-row';
 import { useAppTheme } from '@/hooks/use-app-theme';
 import { useFormat } from '@/hooks/use-format';
 import { useHistory } from '@/queries/history';
+import { findCachedSession } from '@/queries/record-cache';
 
 const styles = StyleSheet.create((theme) => ({
     day: { paddingTop: theme.space(4), paddingBottom: theme.space(1) },
 }));
+
+interface SetChoice extends SessionSet {
+    /** Every set of its session, including those in another month. */
+    sessionSets: SessionSet[];
+}
+
+const listChoices = ({ id, sets }: TrainingSession): SetChoice[] => {
+    const sessionSets = findCachedSession(id)?.sets ?? sets;
+    return sets.map((set) => ({ ...set, sessionSets }));
+};
 
 interface MonthSetListProps {
     month: DaySpan;
@@ -38,7 +49,8 @@ export const MonthSetList: FC<MonthSetListProps> = ({ month, excludedSetId, onSe
     const { bottom } = useSafeAreaInsets();
     const { formatDay, timeZone } = useFormat();
     const history = useHistory(month);
-    const sets = listSessionSets(history.data ?? [])
+    const sets = (history.data ?? [])
+        .flatMap(listChoices)
         .filter((set) => set.id !== excludedSetId && !set.hasSensorFault)
         .sort((first, second) => compareSetOrder(second, first));
 
@@ -58,7 +70,7 @@ export const MonthSetList: FC<MonthSetListProps> = ({ month, excludedSetId, onSe
         );
     }
 
-    const items: (DayKey | SessionSet)[] = [...groupItemsByDay(sets, timeZone)].flat(2);
+    const items: (DayKey | SetChoice)[] = [...groupItemsByDay(sets, timeZone)].flat(2);
     return (
         <FlashList
             data={items}
@@ -72,7 +84,11 @@ export const MonthSetList: FC<MonthSetListProps> = ({ month, excludedSetId, onSe
                 typeof item === 'string' ? (
                     <Heading style={styles.day}>{formatDay(item, 'full')}</Heading>
                 ) : (
-                    <SetRow set={item} onPress={() => onSelect(item.id)} />
+                    <SetRow
+                        set={item}
+                        session={{ sets: item.sessionSets }}
+                        onPress={() => onSelect(item.id)}
+                    />
                 )
             }
         />
