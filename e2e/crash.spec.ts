@@ -1,4 +1,4 @@
-import { expect, expectNoAxeViolations, expectScreen, getButton, test } from './support';
+import { DEFAULT_SET, expect, expectNoAxeViolations, expectScreen, getButton, test } from './support';
 
 test('a screen that crashes leads back to Home', async ({
     account,
@@ -7,10 +7,13 @@ test('a screen that crashes leads back to Home', async ({
     network,
     page,
 }) => {
+    const [{ sets }] = await account.seedSessions([{ sets: [DEFAULT_SET] }]);
+    const { data: set } = await account.api.get(`/sets/${sets[0].id}?frames=false`);
+    // The set still matches its schema, but Set detail reads the metrics of each rep.
+    set.analysis.metrics.perRep = [];
     network.blockApi();
-    // Settings cannot draw a saved user who has no e-mail address.
-    await app.writeStorage({ 'account\\query:user': '{}' });
-    await app.launchSignedIn(account, '/settings');
+    await app.writeStorage({ [`account\\query:set:${set.id}`]: JSON.stringify(set) });
+    await app.launchSignedIn(account, `/sets/${set.id}`);
     await expect(page.getByText('Something went wrong')).toBeVisible();
     await expectNoAxeViolations(page);
 

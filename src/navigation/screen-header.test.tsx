@@ -12,9 +12,12 @@ test.each([
     '$path keeps its header mounted when its data arrives',
     async ({ path, backLabel, actionLabel }) => {
         const { account, kiosk, services, launchSignedIn } = await createTestApp();
-        await kiosk.pairAccount(account);
+        const pairing = await kiosk.pairAccount(account);
         const { sessionId, setId } = await kiosk.postSet();
-        if (path === '/choose-mode') await kiosk.pairAccount(account, { mode: undefined });
+        if (path === '/choose-mode') {
+            await account.api.delete(`/pairings/${pairing.id}`);
+            await kiosk.pairAccount(account, { mode: undefined });
+        }
         const gateway = await startFakeGateway(services);
         const heldRequests: (() => void)[] = [];
         gateway.injectFault((_, forwardRequest) => heldRequests.push(forwardRequest));
