@@ -1,4 +1,4 @@
-import { joinFacts, type SessionSet, toSessionSet } from '@solemap/core';
+import { getDayKey, joinFacts, type SessionSet, toSessionSet } from '@solemap/core';
 import { Stack, useLocalSearchParams } from 'expo-router';
 import Trash from 'lucide-react-native/icons/trash';
 import type { FC } from 'react';
@@ -14,6 +14,7 @@ import { StackFrame } from '@/components/layout/stack-screen';
 import { SetActionsButton } from '@/components/sets/set-actions-button';
 import { useSetNumber } from '@/components/sets/use-set-number';
 import { useFormat } from '@/hooks/use-format';
+import { useToday } from '@/hooks/use-today';
 import { navigateBack } from '@/navigation/navigate-back';
 import { useFrames, useListedSet, useSet } from '@/queries/sets';
 
@@ -38,7 +39,8 @@ const DeletedMessage: FC = () => {
 
 export const SetDetailScreen: FC = () => {
     const { t } = useTranslation(['setDetail', 'common']);
-    const { formatDayAndTime, formatSetMarks, formatSetTitle } = useFormat();
+    const { formatDayAndTime, formatSetMarks, formatSetTitle, formatTime, timeZone } = useFormat();
+    const today = useToday();
     const { id } = useLocalSearchParams<{ id: string }>();
     const setQuery = useSet(id);
     const framesQuery = useFrames(id);
@@ -51,7 +53,7 @@ export const SetDetailScreen: FC = () => {
             t(`common:mode.${headerSet.exercise}`),
             setNumber,
             formatSetMarks(headerSet, MAX_HEADER_TAG_COUNT),
-            formatDayAndTime(headerSet),
+            (getDayKey(headerSet, timeZone) === today ? formatTime : formatDayAndTime)(headerSet),
         ),
     });
 

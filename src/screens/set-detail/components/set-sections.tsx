@@ -88,14 +88,6 @@ export const SetSections: FC<SetSectionsProps> = ({ set, channels, framesFallbac
 
     return (
         <>
-            {set.tags.length > MAX_HEADER_TAG_COUNT ? (
-                <View style={styles.tags}>
-                    {set.tags.map((tag) => (
-                        <Chip key={tag} label={tag} />
-                    ))}
-                </View>
-            ) : null}
-            {isGuideOpen ? <GuideCard onClose={() => setIsGuideOpen(false)} /> : null}
             <MeasuredLoadNotice set={sessionSet} sessionId={set.sessionId} />
             <SolesCard
                 set={set}
@@ -104,6 +96,14 @@ export const SetSections: FC<SetSectionsProps> = ({ set, channels, framesFallbac
                 channels={channels}
                 onToggleGuide={() => setIsGuideOpen(!isGuideOpen)}
             />
+            {isGuideOpen ? <GuideCard onClose={() => setIsGuideOpen(false)} /> : null}
+            {set.tags.length > MAX_HEADER_TAG_COUNT ? (
+                <View style={styles.tags}>
+                    {set.tags.map((tag) => (
+                        <Chip key={tag} label={tag} />
+                    ))}
+                </View>
+            ) : null}
             <AfterFirstFrame>
                 {channels && !set.hasSensorFault ? (
                     <BalanceCard exercise={set.exercise} channels={channels} reps={countedReps} />

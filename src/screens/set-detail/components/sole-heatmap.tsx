@@ -3,13 +3,14 @@ import {
     type Foot,
     type FrameChannels,
     getHeatLabelColor,
+    SOLE_HEIGHT,
     type SoleFrame,
     splitBalance,
     ZONE_NAMES,
     type ZoneName,
 } from '@solemap/core';
 import { type FC, useMemo } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { type ScaledSize, useWindowDimensions, View } from 'react-native';
 import { useDerivedValue } from 'react-native-reanimated';
 import { StyleSheet } from 'react-native-unistyles';
 
@@ -20,7 +21,9 @@ import { useFormat } from '@/hooks/use-format';
 
 import { usePlayback, usePlaybackClock } from '../playback/playback-context';
 
-const SOLE_HEIGHT = { max: 300, windowWidthRatio: 0.7 };
+/** Even at 320 × 568, this leaves the finding and the balance bar in view with the soles. */
+const getSoleHeight = ({ width, height }: ScaledSize): number =>
+    Math.round(Math.min(0.7 * width, 0.38 * height, SOLE_HEIGHT));
 
 const styles = StyleSheet.create((theme) => ({
     column: { gap: theme.space(2) },
@@ -105,8 +108,7 @@ interface SoleHeatmapProps {
 }
 
 export const SoleHeatmap: FC<SoleHeatmapProps> = ({ means, channels }) => {
-    const { width } = useWindowDimensions();
-    const height = Math.round(Math.min(width * SOLE_HEIGHT.windowWidthRatio, SOLE_HEIGHT.max));
+    const height = getSoleHeight(useWindowDimensions());
     const clock = usePlaybackClock();
     // This copies every frame, so selecting a rep must not repeat it.
     const readFrame = useMemo(() => channels && createSoleFrameReader(channels), [channels]);

@@ -21,7 +21,15 @@ import { SoleHeatmap } from './sole-heatmap';
 import { SolesHeading } from './soles-heading';
 
 const styles = StyleSheet.create((theme) => ({
-    header: { flexDirection: 'row', gap: theme.space(2) },
+    // The button's touch target reaches into the gaps around the legend.
+    legendRow: {
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: theme.space(1),
+        marginVertical: -theme.space(2),
+        marginRight: -theme.space(2),
+    },
+    legend: { flex: 1 },
 }));
 
 interface SolesCardProps {
@@ -44,21 +52,22 @@ export const SolesCard: FC<SolesCardProps> = ({
     const selection = toSessionSet({ ...set, analysis, reps });
     return (
         <Card testID="soles-card">
-            <View style={styles.header}>
-                <SolesHeading
-                    selection={selection}
-                    earlierSets={earlierSets}
-                    repBoundaries={set.repBoundaries}
-                />
+            <SolesHeading
+                selection={selection}
+                earlierSets={earlierSets}
+                repBoundaries={set.repBoundaries}
+            />
+            <SoleHeatmap means={selection} channels={channels} />
+            <View style={styles.legendRow}>
+                <View style={styles.legend}>
+                    <HeatLegend />
+                </View>
                 <IconButton
-                    variant="onCard"
                     icon={CircleQuestionMark}
                     label={t('guide.title')}
                     onPress={onToggleGuide}
                 />
             </View>
-            <SoleHeatmap means={selection} channels={channels} />
-            <HeatLegend />
             {set.zoneSource === 'estimated' ? (
                 <Text variant="caption" tone="muted">
                     {t('soles.estimated')}

@@ -24,7 +24,7 @@ import { getRepPosition, isAtBottom } from '../playback/playback-store';
 const styles = StyleSheet.create((theme) => {
     const touchPadding = (theme.size.touchTarget - theme.typography.caption.lineHeight) / 2;
     return {
-        titles: (minHeight: number) => ({ flex: 1, minHeight, gap: theme.space(0.5) }),
+        titles: (minHeight: number) => ({ minHeight, gap: theme.space(0.5) }),
         averageButton: {
             flexDirection: 'row',
             alignItems: 'center',
