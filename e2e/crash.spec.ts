@@ -1,4 +1,5 @@
-import { DEFAULT_SET, expect, expectNoAxeViolations, expectScreen, getButton, test } from './support';
+import { expect, expectNoAxeViolations, expectScreen, getButton, test } from './support';
+import { openCrashingSet } from './support/crash';
 
 test('a screen that crashes leads back to Home', async ({
     account,
@@ -7,13 +8,8 @@ test('a screen that crashes leads back to Home', async ({
     network,
     page,
 }) => {
-    const [{ sets }] = await account.seedSessions([{ sets: [DEFAULT_SET] }]);
-    const { data: set } = await account.api.get(`/sets/${sets[0].id}?frames=false`);
-    // The set still matches its schema, but Set detail reads the metrics of each rep.
-    set.analysis.metrics.perRep = [];
     network.blockApi();
-    await app.writeStorage({ [`account\\query:set:${set.id}`]: JSON.stringify(set) });
-    await app.launchSignedIn(account, `/sets/${set.id}`);
+    await openCrashingSet(app, account);
     await expect(page.getByText('Something went wrong')).toBeVisible();
     await expectNoAxeViolations(page);
 
