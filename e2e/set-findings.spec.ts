@@ -95,6 +95,18 @@ test.describe('a weighed set', () => {
     });
 });
 
+test('the finding, the soles and the balance fit the first screen of a small phone', async ({
+    openSet,
+    page,
+}) => {
+    await page.setViewportSize({ width: 320, height: 568 });
+    await openSet({ pattern: 'forefoot' });
+    await expect(page.getByRole('slider')).toBeVisible();
+    for (const text of [/^More load on the forefoot$/, /^Left\s\d+$/]) {
+        await expect(page.getByTestId('soles-card').getByText(text)).toBeInViewport({ ratio: 1 });
+    }
+});
+
 test('a set whose only rep is excluded says so', async ({ openSet, page }) => {
     await openSet({ reps: 1 });
     await page.getByRole('radio', { name: 'Rep 1' }).click();
@@ -136,7 +148,7 @@ test('rows and the header count work sets, and show the exercise, tags and marks
             ],
         },
     ]);
-    const changes = { tags: ['Belt', 'Heeled'], isExcludedFromTrends: true };
+    const changes = { tags: ['Belt', 'Heeled'], isExcludedFromTrends: true, missedRepCount: 2 };
     await account.api.patch(`/sets/${sets[1].id}`, changes);
     await app.launchSignedIn(account, `/sessions/${id}`);
 
@@ -144,4 +156,5 @@ test('rows and the header count work sets, and show the exercise, tags and marks
     await getButton(page, /^Set 1 · Deadlift .* Belt, Heeled · Left out of trends$/).click();
     await expect(page.getByText('Deadlift · Set 1 · Belt +1 · Left out of trends')).toBeVisible();
     await expect(page.getByText('Heeled', { exact: true })).toBeVisible();
+    await expect(page.getByText('Reps that the kiosk missed: 2')).toBeVisible();
 });

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { SegmentedControl } from '@/components/buttons/segmented-control';
 import { Text } from '@/components/primitives/text';
+import { useFormat } from '@/hooks/use-format';
 
 import { usePhaseLabels } from '../hooks/use-phase-labels';
 import { usePlayback, usePlaybackActions } from '../playback/playback-context';
@@ -19,7 +20,8 @@ interface RepTableCardProps {
 }
 
 export const RepTableCard: FC<RepTableCardProps> = ({ set, isSelectable }) => {
-    const { t } = useTranslation('setDetail');
+    const { t } = useTranslation(['setDetail', 'setActions']);
+    const { formatNumber } = useFormat();
     const { selectRep } = usePlaybackActions();
     const hasSelection = usePlayback((state) => state.selectedRep !== null);
     const phaseLabels = usePhaseLabels(set.exercise);
@@ -47,6 +49,11 @@ export const RepTableCard: FC<RepTableCardProps> = ({ set, isSelectable }) => {
                     );
                 }}
             />
+            {set.missedRepCount > 0 ? (
+                <Text variant="caption">
+                    {`${t('setActions:missedReps.label')}: ${formatNumber(set.missedRepCount)}`}
+                </Text>
+            ) : null}
             <SegmentedControl
                 isOnCard
                 label={t('table.phase')}
