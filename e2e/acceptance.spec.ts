@@ -123,8 +123,9 @@ test('Heatmap: a toe share of 0.6 is the hottest zone, with its note and the dis
     const soles = page.getByTestId('soles-card');
     for (const foot of FEET) {
         const luminances = [];
-        for (const zone of ZONE_NAMES)
+        for (const zone of ZONE_NAMES) {
             luminances.push(getLuminance(await readZoneColor(page, foot, zone)));
+        }
         const [toe, ...otherZones] = luminances;
         expect(toe).toBeGreaterThan(Math.max(...otherZones));
     }

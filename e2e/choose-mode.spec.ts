@@ -120,14 +120,15 @@ for (const [endReason, expectedText] of [
         else await kiosk.pairAccount(await createAccount(server, 'friend@solemap.test'));
         await expect(page.getByRole('status')).toContainText(expectedText);
         await expect(page.getByTestId('newest-set')).toContainText('80 kg × 5');
-        await expect(page.getByText(/rest \d+:\d\d/)).toBeVisible();
+        await expect(page.getByRole('timer')).toContainText(/\d:\d\d/);
         await expectNoAxeViolations(page);
 
         camera.showQrCode((await kiosk.createNonce()).qrPayload);
         await getButton(page, 'Scan again').click();
         await expect(getField(page, 'Load')).toHaveValue('100');
         await getButton(page, 'Confirm').click();
-        await expect(page.getByText(/^PT · Deadlift · rest/)).toBeVisible();
+        await expect(getButton(page, 'End session')).toBeVisible();
+        await expect(page.getByText('PT · Deadlift', { exact: true })).toBeVisible();
 
         await kiosk.postSet();
         await expect(getMetric(page, 'Session volume: 900 kg')).toBeVisible();

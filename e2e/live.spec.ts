@@ -101,9 +101,33 @@ test('changes the load and the mode without a new scan', async ({ account, app, 
     await expect(page.getByRole('heading', { name: 'Squat · 3 sets · 900 kg' })).toBeVisible();
 
     await kiosk.postSet({ pattern: 'drift', seed: 1 });
-    await expect(page.getByTestId('newest-set')).toContainText(/Left share rose .* over 5 reps/);
-    await expect(getCoachNoteField(page)).toBeVisible();
+    await expect(page.getByTestId('newest-set')).toContainText(/\d+% →\s\d+%Left share, first rep to last/);
+    await expect(getCoachNoteField(page)).toBeHidden();
+    await getButton(page, 'Coach note').click();
+    await getCoachNoteField(page).fill('Knees out');
     await expectNoAxeViolations(page);
+    await getButton(page, 'Coach note').click();
+    await expect(getButton(page, 'Coach note')).toHaveAccessibleName('Coach note · Knees out');
+});
+
+test('shows the result and the rest time at 64 points on the smallest phone', async ({
+    account,
+    app,
+    kiosk,
+    page,
+}) => {
+    await kiosk.pairAccount(account);
+    await kiosk.postSet({ pattern: 'asymmetry' });
+    await page.setViewportSize({ width: 320, height: 568 });
+    await app.launchSignedIn(account, '/live');
+
+    const restTime = page.getByRole('timer').getByText(/\d:\d\d/);
+    for (const text of [page.getByTestId('set-result'), restTime]) {
+        await expect(text).toHaveCSS('font-size', '64px');
+        await expect(text).toBeInViewport({ ratio: 1 });
+    }
+    const headline = page.getByTestId('newest-set').getByText('More load on the left foot');
+    await expect(headline).toBeInViewport({ ratio: 1 });
 });
 
 /** Lists the visible masses whose text extends past its parent or the screen. */

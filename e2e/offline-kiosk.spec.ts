@@ -10,7 +10,7 @@ import {
 } from './support';
 
 const POLL_INTERVAL_MS = 15_000;
-const WAIT_TEXT = 'Wait until it is back before you lift';
+const NOTICE_TEXT = 'Your sets arrive later, with the load that you set here.';
 
 test('Choose mode, Live and Home warn that the kiosk is offline until it is back', async ({
     account,
@@ -26,7 +26,7 @@ test('Choose mode, Live and Home warn that the kiosk is offline until it is back
 
     await page.setViewportSize({ width: 320, height: 568 });
     await app.launchSignedIn(account, '/choose-mode');
-    await expect(notice).toContainText(WAIT_TEXT);
+    await expect(notice).toContainText(NOTICE_TEXT);
     await expectNoAxeViolations(page);
 
     await getField(page, 'Load').fill('60');
@@ -34,7 +34,7 @@ test('Choose mode, Live and Home warn that the kiosk is offline until it is back
     await expect(notice).toBeInViewport({ ratio: 1 });
     await getButton(page, 'Confirm').click();
     await expect(getButton(page, 'End session')).toBeVisible();
-    await expect(notice).toContainText(WAIT_TEXT);
+    await expect(notice).toContainText(NOTICE_TEXT);
     await expectNoAxeViolations(page);
 
     await getButton(page, 'Leave Live').click();
@@ -46,7 +46,7 @@ test('Choose mode, Live and Home warn that the kiosk is offline until it is back
     expect(await readStorage(page)).not.toContain('kioskConnection');
 });
 
-test('Live warns when a new load has not reached the kiosk after 5 s', async ({
+test('a load that an offline kiosk never read reaches the next set, as Live says', async ({
     account,
     app,
     clock,
@@ -66,7 +66,48 @@ test('Live warns when a new load has not reached the kiosk after 5 s', async ({
         .toBe(62.5);
     clock.serverClock.advanceTime(5000);
 
-    await expect(notice).toContainText('It keeps the last load and mode that it received');
+    await expect(notice).toContainText(NOTICE_TEXT);
+
+    await kiosk.postSet();
+    await kiosk.setSwitches({ isNetworkEnabled: true });
+    await expect(page.getByTestId('newest-set')).toContainText('Set 2 · 62.5 kg × 5');
+    await expect(notice).toBeHidden();
+});
+
+test('Home asks about the sets of an expired link hours later, and one tap keeps them', async ({
+    account,
+    app,
+    clock,
+    kiosk,
+    monitor,
+    page,
+}) => {
+    monitor.allowFailures(401);
+    const question = page.getByTestId('unconfirmed-sets');
+    await kiosk.pairAccount(account);
+    await kiosk.postSet();
+    await kiosk.setSwitches({ isNetworkEnabled: false });
+    await clock.advanceTime(11 * 60_000);
+    await kiosk.postSet({ reps: 3 });
+    await kiosk.postSet({ reps: 4 });
+    await clock.advanceTime(2 * 60 * 60_000);
+    await app.launchSignedIn(account);
+    await expect(getMetric(page, 'Sets: 1')).toBeVisible();
+
+    await kiosk.setSwitches({ isNetworkEnabled: true });
+    await clock.advanceUntil(60_000, () => question.isVisible());
+    await expect(question).toContainText(/^Were these yours\?.*Squat · 3 reps.*Squat · 4 reps/);
+    await expect(question).not.toContainText('kg');
+    await expect(getMetric(page, 'Sets: 1')).toBeVisible();
+    await expectNoAxeViolations(page);
+
+    await getButton(question, 'Keep all').dblclick();
+    await expect(question).toBeHidden();
+    await expect(getMetric(page, 'Volume: 720 kg')).toBeVisible();
+    await openTab(page, 'History');
+    await expect(getButton(page, /^Squat · 3 sets/)).toBeVisible();
+    await openTab(page, 'Reports');
+    await expect(page.getByRole('img', { name: /over time: 3 sets/ }).first()).toBeVisible();
 });
 
 test('a set that the kiosk delivers after End session appears on Home', async ({

@@ -28,6 +28,9 @@ export const verifyChange = async <Data>(
 };
 
 /** Each field of `changes` must be a field of the record, with the same representation. */
+export const includesChanges = (record: object, changes: object): boolean =>
+    JSON.stringify(record) === JSON.stringify({ ...record, ...changes });
+
 export const verifyUpdate = <Data extends object>(
     request: Promise<Data>,
     changes: Partial<Record<keyof Data, unknown>>,
@@ -35,8 +38,7 @@ export const verifyUpdate = <Data extends object>(
 ): Promise<Data> =>
     verifyChange(request, async () => {
         const record = await fetchRecord();
-        const isApplied = JSON.stringify(record) === JSON.stringify({ ...record, ...changes });
-        return record !== null && isApplied && record;
+        return record !== null && includesChanges(record, changes) && record;
     });
 
 /** A record that was already gone counts as deleted. */

@@ -11,6 +11,7 @@ export const queryKeys = {
     tags: ['tags'],
     latestSets: ['latestSet'],
     latestSet: (exercise: Exercise): readonly string[] => ['latestSet', exercise],
+    lastSession: (exercise: Exercise): readonly string[] => ['latestSet', exercise, 'session'],
     months: ['month'],
     month: (monthKey: MonthKey): ['month', string] => ['month', monthKey],
     session: (sessionId: string): ['session', string] => ['session', sessionId],

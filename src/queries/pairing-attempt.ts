@@ -31,11 +31,13 @@ const applyNewPairing = (pairing: Pairing, previousPairing: Pairing | null): voi
         scanRequest: null,
         setupDraft: wasInterrupted ? { pairingId: pairing.id, mode, exercise, loadKg } : null,
     });
-    updateCachedWorkout({ pairing, sessions: [] });
+    // Only a rescan is active at once, and it continues the workout.
+    const isRescan = pairing.state === 'active' && pairing.kioskId === previousPairing?.kioskId;
+    updateCachedWorkout(isRescan ? { pairing } : { pairing, sessions: [] });
 };
 
-/** Turns a nonce into a pending pairing. Unmounting the caller stops the retries. */
-export const usePairingAttempt = (onPaired: () => void): PairingAttempt => {
+/** Turns a nonce into a pairing. Unmounting the caller stops the retries. */
+export const usePairingAttempt = (onPaired: (pairing: Pairing) => void): PairingAttempt => {
     const [isNonceMalformed, setIsNonceMalformed] = useState(false);
 
     const signalRef = useRef<AbortSignal>(undefined);

@@ -23,6 +23,7 @@ export const savePairing = async (
     } finally {
         // `changes` reset `hasReadPairing` on the server, even if the response is lost.
         invalidateCachedData(queryKeys.kioskConnection(pairingId));
+        if (changes.tags) invalidateCachedData(queryKeys.tags);
     }
 };
 

@@ -41,6 +41,13 @@ export const readPersistedData = <Data>(queryKey: PersistedKey): Data | undefine
     }
 };
 
+/** The keys of the saved queries that start with `name`. */
+export const listPersistedKeys = (name: PersistedKey[0]): PersistedKey[] =>
+    accountStorage
+        .getAllKeys()
+        .filter((key) => `${key}:`.startsWith(`${getStorageKey([name])}:`))
+        .map((key) => [name, ...key.slice(KEY_PREFIX.length).split(':').slice(1)]);
+
 export const removePersistedData = (queryKey: QueryKey): void => {
     accountStorage.remove(getStorageKey(queryKey));
 };

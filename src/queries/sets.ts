@@ -24,7 +24,7 @@ import { deleteSet, fetchPackedFrames, fetchRecentSets, fetchSet, updateSet } fr
 import { useTimeZone, useToday } from '@/hooks/use-today';
 import { hasCachedFrames, readCachedFrames, writeCachedFrames } from '@/storage/frame-cache';
 
-import { createPersistedQuery, type PersistedQuery } from './cache';
+import { createPersistedQuery, invalidateCachedData, type PersistedQuery } from './cache';
 import { queryClient } from './client';
 import { queryKeys } from './keys';
 import { hasPersistedData, removePersistedData } from './persistence';
@@ -143,6 +143,9 @@ export const useUpdateSet = ({
         onError: (error) => {
             if (hasErrorCode(error, 'not_found')) applySetsDeletion(sessionId, [set]);
             invalidateSets(sessionId, [set]);
+        },
+        onSettled: (_data, _error, { tags }) => {
+            if (tags) invalidateCachedData(queryKeys.tags);
         },
     });
 

@@ -1,4 +1,4 @@
-import type { Exercise, Mode } from '@solemap/core';
+import type { Exercise, Mode, Pairing } from '@solemap/core';
 import { v4 as createUuid } from 'uuid';
 import { create } from 'zustand';
 
@@ -9,13 +9,18 @@ export interface ModeChoice {
     exercise: Exercise;
 }
 
-export interface LoadRequest {
+/** What the phone sets for the next set, besides its mode. */
+export type SetSetup = Pick<Pairing, 'loadKg' | 'isWarmup' | 'tags'>;
+
+export interface SetupRequest {
     pairingId: string;
-    loadKg: number;
+    changes: Partial<SetSetup>;
 }
 
-interface ExerciseLoad extends LoadRequest {
+interface ExerciseLoad {
+    pairingId: string;
     exercise: Exercise;
+    loadKg: number;
 }
 
 interface ScanRequest {
@@ -29,11 +34,11 @@ interface PairingFlowState {
     /** The latest scan, until it is known to have created a pairing. */
     scanRequest: ScanRequest | null;
     /** The initial values of Choose mode for a pairing that follows an interrupted one. */
-    setupDraft: (ModeChoice & LoadRequest) | null;
-    /** The load that the user asked for last, until the server has answered. */
-    pendingLoad: LoadRequest | null;
-    /** The last load that the server did not store, until the next load, exercise or set. */
-    failedLoad: LoadRequest | null;
+    setupDraft: (ModeChoice & ExerciseLoad) | null;
+    /** The changes that the user asked for, until the server has answered. */
+    pendingSetup: SetupRequest | null;
+    /** The changes that the server did not store, until a newer value, exercise or set. */
+    failedSetup: SetupRequest | null;
     /** The exercise that the user changed away from, with its load, which no set may have yet. */
     previousExerciseLoad: ExerciseLoad | null;
     /** When this phone first saw the newest set of the workout. */
@@ -44,8 +49,8 @@ export const usePairingStore = create<PairingFlowState>(() => ({
     deferredNonce: null,
     scanRequest: null,
     setupDraft: null,
-    pendingLoad: null,
-    failedLoad: null,
+    pendingSetup: null,
+    failedSetup: null,
     previousExerciseLoad: null,
     setArrival: null,
 }));
@@ -77,7 +82,7 @@ export const takeDeferredNonce = (): string | null => {
 };
 
 export const recordExerciseChange = (previousExerciseLoad: ExerciseLoad): void =>
-    usePairingStore.setState({ previousExerciseLoad, failedLoad: null });
+    usePairingStore.setState({ previousExerciseLoad, failedSetup: null });
 
 export const recordSetArrival = (setId: string): void =>
-    usePairingStore.setState({ setArrival: { setId, timeMs: Date.now() }, failedLoad: null });
+    usePairingStore.setState({ setArrival: { setId, timeMs: Date.now() }, failedSetup: null });

@@ -21,16 +21,11 @@ const styles = StyleSheet.create((theme) => ({
     texts: { flex: 1 },
 }));
 
-interface KioskOfflineNoticeProps {
-    /** The kiosk has uploaded a set for this pairing, so it can go on recording for it. */
-    hasReceivedPairing?: boolean;
-}
-
-/** Belongs under the header, outside the scroll view: a lifter who misses it can lose a set. */
-export const KioskOfflineNotice: FC<KioskOfflineNoticeProps> = ({ hasReceivedPairing }) => {
+/** The server cannot tell a kiosk without a network, which records, from one without power. */
+export const KioskOfflineNotice: FC = () => {
     const { t } = useTranslation('live');
     const title = t('kioskOffline.title');
-    const description = t(hasReceivedPairing ? 'kioskOffline.recording' : 'kioskOffline.wait');
+    const description = t('kioskOffline.description');
 
     useAnnouncement(`${title}. ${description}`);
     useEffect(() => void notificationAsync(NotificationFeedbackType.Warning), []);

@@ -17,6 +17,7 @@ test('keeps stored kilograms exact through ten unchanged confirmations in pounds
     await launchSignedIn('/live');
 
     for (let index = 0; index < 10; index++) {
+        await kiosk.endPairing();
         await kiosk.pairAccount(account, { mode: undefined });
         await pressButton('Choose mode');
         await screen.findByDisplayValue('176.4');

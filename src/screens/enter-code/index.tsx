@@ -11,13 +11,13 @@ import { TextField } from '@/components/forms/text-field';
 import { StackFrame } from '@/components/layout/stack-screen';
 import { AttemptStatus } from '@/components/pairing/attempt-status';
 import { useIsOnline } from '@/hooks/use-is-online';
-import { openChooseMode } from '@/navigation/open-choose-mode';
+import { openPairing } from '@/navigation/open-pairing';
 import { usePairingAttempt } from '@/queries/pairing-attempt';
 
 export const EnterCodeScreen: FC = () => {
     const { t } = useTranslation(['scan', 'common']);
     const isOnline = useIsOnline();
-    const attempt = usePairingAttempt(openChooseMode);
+    const attempt = usePairingAttempt(openPairing);
     const { status, retryCount, error, submitNonce, resetAttempt } = attempt;
     const isSubmitting = status === 'submitting';
     // A failed request also turns the app offline, and Retry must stay available then.

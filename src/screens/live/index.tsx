@@ -4,7 +4,7 @@ import type { FC } from 'react';
 import { OfflineBanner } from '@/components/feedback/offline-banner';
 import { Screen } from '@/components/layout/screen';
 import { NoPairingContent } from '@/components/pairing/no-pairing-content';
-import { findNewestSet, useWorkoutSnapshot } from '@/queries/workout';
+import { useWorkoutSnapshot } from '@/queries/workout';
 
 import { KeepAwake } from './components/keep-awake';
 import { LiveFooter } from './components/live-footer';
@@ -20,7 +20,7 @@ export const LiveScreen: FC = () => {
 
     return (
         <Screen isFullBleed>
-            <LiveHeader pairing={pairing} newestSet={findNewestSet(sessions)} />
+            <LiveHeader pairing={pairing} sessions={sessions} isCompact={false} />
             <OfflineBanner />
             {pairing ? (
                 <>

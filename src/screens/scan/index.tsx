@@ -8,7 +8,7 @@ import { StateMessage } from '@/components/feedback/state-message';
 import { StackScreen } from '@/components/layout/stack-screen';
 import { AttemptStatus } from '@/components/pairing/attempt-status';
 import { useIsOnline } from '@/hooks/use-is-online';
-import { openChooseMode } from '@/navigation/open-choose-mode';
+import { openPairing } from '@/navigation/open-pairing';
 import { usePairingAttempt } from '@/queries/pairing-attempt';
 
 import { ScanActions } from './components/scan-actions';
@@ -17,7 +17,7 @@ import { Scanner } from './components/scanner';
 export const ScanScreen: FC = () => {
     const { t } = useTranslation(['scan', 'common']);
     const isOnline = useIsOnline();
-    const attempt = usePairingAttempt(openChooseMode);
+    const attempt = usePairingAttempt(openPairing);
 
     const handleScan = (payload: string): void => {
         void selectionAsync();

@@ -18,6 +18,13 @@ import { joinFacts } from './join-facts';
 import type { Translate } from './messages';
 import { NO_VALUE, type NumberFormatters } from './number-formatters';
 
+interface RepChangeParts {
+    metric: string;
+    first: string;
+    last: string;
+    isIncrease: boolean;
+}
+
 export interface SetFormatters {
     /** "60 kg × 5", or "Body weight × 5" for a set with no load. */
     formatSetTitle: (set: Pick<SessionSet, 'loadKg' | 'reps'>) => string;
@@ -46,6 +53,8 @@ export interface SetFormatters {
     formatShortBalance: (leftShare: number | null) => string;
     /** "Left share rose from 52% to 57% over 5 reps". It names the last rep's heavier foot. */
     formatRepChange: (change: RepChange) => string;
+    /** The words and numbers of `formatRepChange`. */
+    formatRepChangeParts: (change: RepChange) => RepChangeParts;
     /** The spoken form of a sole heatmap. */
     formatSoleSummary: (foot: Foot, shares: Zones | null) => string;
 }
@@ -63,6 +72,24 @@ const describeRepChange = (t: Translate, { metric, direction, last }: RepChange)
     const foot = getHeavierFoot(last.value);
     const isGaining = (direction === 'increase') === (foot === 'left');
     return isGaining ? t(`headline.more.${foot}`) : t(`headline.less.${foot}`);
+};
+
+const getRepChangeParts = (
+    t: Translate,
+    { formatPercent, formatSeconds }: Pick<NumberFormatters, 'formatPercent' | 'formatSeconds'>,
+    { metric, direction, first, last }: RepChange,
+): RepChangeParts => {
+    const isRightShare = metric === 'leftShare' && getHeavierFoot(last.value) === 'right';
+    const formatValue = (value: number): string =>
+        metric === 'durationMs'
+            ? formatSeconds(value)
+            : formatPercent(isRightShare ? splitBalance(value).right : value);
+    return {
+        metric: isRightShare ? t('repMetric.rightShare') : t(`repMetric.${metric}`),
+        first: formatValue(first.value),
+        last: formatValue(last.value),
+        isIncrease: (direction === 'increase') !== isRightShare,
+    };
 };
 
 const describeHeadline = (t: Translate, headline: Headline): string => {
@@ -126,20 +153,20 @@ export const createSetFormatters = (
         return `${formatNumber(leftPercentage)}\u00a0/\u00a0${formatNumber(100 - leftPercentage)}`;
     },
 
-    formatRepChange: ({ metric, direction, first, last, repCount }) => {
-        const isRightShare = metric === 'leftShare' && getHeavierFoot(last.value) === 'right';
-        const formatValue = (value: number): string =>
-            metric === 'durationMs'
-                ? formatSeconds(value)
-                : formatPercent(isRightShare ? splitBalance(value).right : value);
-        const isIncrease = (direction === 'increase') !== isRightShare;
+    formatRepChange: (change) => {
+        const { isIncrease, ...parts } = getRepChangeParts(
+            t,
+            { formatPercent, formatSeconds },
+            change,
+        );
         return t(isIncrease ? 'repChange.increase' : 'repChange.decrease', {
-            metric: isRightShare ? t('repMetric.rightShare') : t(`repMetric.${metric}`),
-            first: formatValue(first.value),
-            last: formatValue(last.value),
-            repCount,
+            ...parts,
+            repCount: change.repCount,
         });
     },
+
+    formatRepChangeParts: (change) =>
+        getRepChangeParts(t, { formatPercent, formatSeconds }, change),
 
     formatSoleSummary: (foot, shares) => {
         const zones =

@@ -13,6 +13,7 @@ import { useTranslation } from 'react-i18next';
 import { showToast } from '@/components/feedback/show-toast';
 import { ChoiceField } from '@/components/forms/choice-field';
 import { ExerciseField } from '@/components/forms/exercise-field';
+import { FieldFrame } from '@/components/forms/field-frame';
 import { MassField } from '@/components/forms/mass-field';
 import { pickChanges } from '@/components/forms/pick-changes';
 import { SaveForm } from '@/components/forms/save-form';
@@ -20,13 +21,14 @@ import { useMassSchemas } from '@/components/forms/use-mass-schemas';
 import { useMutationForm } from '@/components/forms/use-mutation-form';
 import { Card } from '@/components/primitives/card';
 import { SetPreview } from '@/components/sets/set-preview';
+import { TagPicker } from '@/components/tags/tag-picker';
 import { useFormat } from '@/hooks/use-format';
 import { useUpdateSet } from '@/queries/sets';
 
 import { CountedRepsField, MissedRepsField } from './rep-fields';
 
 export const EditSetForm: FC<{ summary: SetSummary }> = ({ summary }) => {
-    const { t } = useTranslation(['setActions', 'common']);
+    const { t } = useTranslation(['setActions', 'tags', 'common']);
     const { formatMass } = useFormat();
     const set = toSessionSet(summary);
     const repIndexes = summary.repBoundaries.map(({ repIndex }) => repIndex);
@@ -36,9 +38,9 @@ export const EditSetForm: FC<{ summary: SetSummary }> = ({ summary }) => {
 
     const form = useMutationForm({
         schema: updateSetRequestSchema
-            .omit({ tags: true })
             .required()
-            .extend({ loadKg: loadSchema, exercise: updateSetRequestSchema.shape.exercise })
+            .partial({ exercise: true, tags: true })
+            .extend({ loadKg: loadSchema })
             .transform((values) => pickChanges(values, initialSet)),
         defaultValues: {
             loadKg: { kg: initialSet.loadKg },
@@ -77,6 +79,20 @@ export const EditSetForm: FC<{ summary: SetSummary }> = ({ summary }) => {
                         ? undefined
                         : t('edit.volume', { volume: formatMass(volumeKg) })
                 }
+            />
+            <Controller
+                control={control}
+                name="tags"
+                render={({ field }) => (
+                    <FieldFrame label={t('tags:title')}>
+                        <TagPicker
+                            label={t('tags:title')}
+                            // Until it is edited, the field follows a tag that is renamed or deleted.
+                            names={field.value ?? set.tags}
+                            onChange={field.onChange}
+                        />
+                    </FieldFrame>
+                )}
             />
             <Controller
                 control={control}

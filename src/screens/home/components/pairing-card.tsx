@@ -11,8 +11,9 @@ import { PressableCard } from '@/components/primitives/card';
 import { Icon } from '@/components/primitives/icon';
 import { Text } from '@/components/primitives/text';
 import { useFormat } from '@/hooks/use-format';
+import { getPairingPath } from '@/navigation/open-pairing';
 import { useIsKioskOffline } from '@/queries/kiosk-connection';
-import { useNextLoadKg } from '@/queries/pairing-load';
+import { useNextSetup } from '@/queries/pairing-setup';
 
 const styles = StyleSheet.create((theme) => ({
     card: (fill: 'accent' | 'warning') => ({
@@ -32,7 +33,7 @@ const styles = StyleSheet.create((theme) => ({
 export const PairingCard: FC<{ pairing: Pairing }> = ({ pairing }) => {
     const { t } = useTranslation(['home', 'chooseMode', 'live']);
     const { formatMass } = useFormat();
-    const setup = joinFacts(useModeLabel(pairing), formatMass(useNextLoadKg()));
+    const setup = joinFacts(useModeLabel(pairing), formatMass(useNextSetup().loadKg));
     const isKioskOffline = useIsKioskOffline(pairing);
 
     const { state, kioskName } = pairing;
@@ -45,7 +46,7 @@ export const PairingCard: FC<{ pairing: Pairing }> = ({ pairing }) => {
         <PressableCard
             aria-label={joinFacts(title, description)}
             style={styles.card(isKioskOffline ? 'warning' : 'accent')}
-            onPress={() => router.navigate(isActive ? '/live' : '/choose-mode')}
+            onPress={() => router.navigate(getPairingPath(pairing))}
         >
             <View style={styles.texts}>
                 <Text variant="metric" tone="onAccent">

@@ -15,7 +15,7 @@ import { useFormat } from '@/hooks/use-format';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { describeError } from '@/locale/describe-error';
 import { useUpdatePairing } from '@/queries/pairing';
-import { useNextLoadKg } from '@/queries/pairing-load';
+import { useNextSetup } from '@/queries/pairing-setup';
 import { type ModeChoice, recordExerciseChange, usePairingStore } from '@/stores/pairing';
 
 interface ChangeModeButtonProps {
@@ -35,7 +35,7 @@ const ChangeModeForm: FC<ChangeModeFormProps> = ({ pairingId, choice, mutation, 
     const [draftChoice, setDraftChoice] = useState(choice);
     const { exercise } = draftChoice;
 
-    const currentLoadKg = useNextLoadKg();
+    const { loadKg: currentLoadKg, isWarmup } = useNextSetup();
     const lastLoadKg = useLastLoadKg(exercise);
     const previousLoadKg = usePairingStore(({ previousExerciseLoad: load }) =>
         load?.pairingId === pairingId && load.exercise === exercise ? load.loadKg : null,
@@ -43,14 +43,17 @@ const ChangeModeForm: FC<ChangeModeFormProps> = ({ pairingId, choice, mutation, 
     const isSameExercise = exercise === choice.exercise;
     const loadKg = isSameExercise ? currentLoadKg : (previousLoadKg ?? lastLoadKg);
     // A load that is still being sent could be applied after the change, to the wrong exercise.
-    const isLoadPending = usePairingStore((state) => state.pendingLoad !== null);
+    const isLoadPending = usePairingStore((state) => state.pendingSetup !== null);
 
     const handleConfirm = (): void => {
         if (loadKg === null) return;
         if (!isSameExercise) {
             recordExerciseChange({ pairingId, exercise: choice.exercise, loadKg: currentLoadKg });
         }
-        mutation.mutate({ ...draftChoice, loadKg }, { onSuccess: onChanged });
+        mutation.mutate(
+            { ...draftChoice, loadKg, isWarmup: isWarmup && isSameExercise },
+            { onSuccess: onChanged },
+        );
     };
 
     return (
@@ -65,7 +68,7 @@ const ChangeModeForm: FC<ChangeModeFormProps> = ({ pairingId, choice, mutation, 
                     {t('load.edit', { load: loadKg === null ? '…' : formatMass(loadKg) })}
                 </Text>
                 <Text variant="caption" tone="muted">
-                    {t(isLoadPending ? 'load.sending' : 'changeModeHint')}
+                    {t(isLoadPending ? 'saving' : 'changeModeHint')}
                 </Text>
             </View>
             <InlineError message={describeError(mutation.error)} />

@@ -1,4 +1,4 @@
-import { joinFacts, type Pairing, type SessionSet } from '@solemap/core';
+import { joinFacts, type Pairing, type TrainingSession } from '@solemap/core';
 import { useIsFocused } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
@@ -11,11 +11,13 @@ import { StyleSheet } from 'react-native-unistyles';
 import { IconButton } from '@/components/buttons/icon-button';
 import { ScreenHeader } from '@/components/layout/screen-header';
 import { useModeLabel } from '@/components/pairing/use-mode-label';
+import { useFormat } from '@/hooks/use-format';
 import { navigateBack } from '@/navigation/navigate-back';
 import { useIsKioskOffline } from '@/queries/kiosk-connection';
+import { useNextSetup } from '@/queries/pairing-setup';
 
-import { useRestTime } from '../hooks/use-rest-time';
 import { ChangeModeButton } from './change-mode-button';
+import { LoadChips } from './load-chips';
 import { LoadStepper } from './load-stepper';
 
 const styles = StyleSheet.create((theme) => ({
@@ -34,18 +36,21 @@ const HeaderFill: FC<{ pairing: Pairing }> = ({ pairing }) => {
 
 interface LiveHeaderProps {
     pairing: Pairing | null;
-    newestSet: SessionSet | undefined;
+    sessions: TrainingSession[];
+    /** During a set, the load is a line of text in place of its controls. */
+    isCompact: boolean;
 }
 
 /** Has a fill only while `pairing` is active, so that its end is visible at a distance. */
-export const LiveHeader: FC<LiveHeaderProps> = ({ pairing, newestSet }) => {
+export const LiveHeader: FC<LiveHeaderProps> = ({ pairing, sessions, isCompact }) => {
     const { t } = useTranslation('live');
     const isFocused = useIsFocused();
     const { top } = useSafeAreaInsets();
-    const restTime = useRestTime(newestSet);
+    const load = useFormat().formatMass(useNextSetup().loadKg);
     const modeLabel = useModeLabel(pairing);
     const { kioskName = t('title'), mode, exercise } = pairing ?? {};
     const isActive = pairing?.state === 'active';
+    const hasControls = isActive && !isCompact && mode && exercise;
 
     return (
         <View style={styles.header(top)}>
@@ -53,7 +58,7 @@ export const LiveHeader: FC<LiveHeaderProps> = ({ pairing, newestSet }) => {
             {isActive && isFocused ? <StatusBar style="dark" /> : null}
             <ScreenHeader
                 title={kioskName}
-                subtitle={joinFacts(modeLabel, restTime && t('rest', { time: restTime }))}
+                subtitle={joinFacts(modeLabel, isCompact && load)}
                 isOnAccent={isActive}
                 leading={
                     <IconButton
@@ -64,12 +69,17 @@ export const LiveHeader: FC<LiveHeaderProps> = ({ pairing, newestSet }) => {
                     />
                 }
                 trailing={
-                    isActive && mode && exercise ? (
+                    hasControls ? (
                         <ChangeModeButton pairingId={pairing.id} choice={{ mode, exercise }} />
                     ) : null
                 }
             />
-            {isActive ? <LoadStepper pairingId={pairing.id} /> : null}
+            {hasControls ? (
+                <>
+                    <LoadStepper pairingId={pairing.id} />
+                    <LoadChips pairing={pairing} exercise={exercise} sessions={sessions} />
+                </>
+            ) : null}
         </View>
     );
 };

@@ -13,29 +13,60 @@ import { Text } from '@/components/primitives/text';
 import { SetActionsButton } from '@/components/sets/set-actions-button';
 import { useFormat } from '@/hooks/use-format';
 
-import { useSetHighlights } from '../hooks/use-set-highlights';
+import { type Highlight, useSetHighlights } from '../hooks/use-set-highlights';
 
 /** Relative to the window's width. It leaves room for the numbers beside the soles at 320 points. */
-const SOLE_HEIGHT_RATIO = 0.43;
+const SOLE_HEIGHT_RATIO = 0.36;
 
 const styles = StyleSheet.create((theme) => ({
-    titles: { paddingRight: theme.size.touchTarget },
-    actions: { position: 'absolute', top: theme.space(4), right: theme.space(4) },
+    title: { paddingRight: theme.space(10) },
+    actions: { position: 'absolute', top: theme.space(2.5), right: theme.space(2.5) },
+    result: {
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        alignItems: 'baseline',
+        columnGap: theme.space(2),
+    },
     body: {
         flexDirection: 'row',
         flexWrap: 'wrap',
         alignItems: 'center',
-        justifyContent: 'center',
         gap: theme.space(4),
     },
-    facts: { flexGrow: 1, flexBasis: theme.space(30), gap: theme.space(2) },
-    repChange: {
-        paddingHorizontal: theme.space(3),
-        paddingVertical: theme.space(2),
-        borderRadius: theme.radius.field,
-        backgroundColor: theme.colors.raised,
-    },
+    details: { flexGrow: 1, flexBasis: theme.space(34), gap: theme.space(3) },
 }));
+
+const Result: FC<Highlight> = ({ value, label }) => {
+    // A unit such as "m/s" is smaller, so that the number fits a narrow phone.
+    const [number, unit] = value.split(/\s(?=[a-z])/);
+    return (
+        <View style={styles.result}>
+            <Text testID="set-result" variant="display">
+                {number}
+            </Text>
+            {unit ? <Text variant="metric">{unit}</Text> : null}
+            <Text variant="caption" tone="muted">
+                {label}
+            </Text>
+        </View>
+    );
+};
+
+const Details: FC<{ set: SessionSet; details: Highlight[] }> = ({ set, details }) => {
+    const { width } = useWindowDimensions();
+    return (
+        <View style={styles.body}>
+            <Animated.View key={set.id} entering={FadeIn}>
+                <SolePair shares={set} height={width * SOLE_HEIGHT_RATIO} />
+            </Animated.View>
+            <View style={styles.details}>
+                {details.map((detail) => (
+                    <Metric key={detail.label} {...detail} />
+                ))}
+            </View>
+        </View>
+    );
+};
 
 interface NewestSetCardProps {
     set: SessionSet;
@@ -43,62 +74,49 @@ interface NewestSetCardProps {
 }
 
 export const NewestSetCard: FC<NewestSetCardProps> = ({ set, session }) => {
-    const { t } = useTranslation();
-    const { formatSetTitle, formatSetHeadline, formatSetMarks, formatSetNumber, formatTime } =
-        useFormat();
-    const { width } = useWindowDimensions();
-    const { metrics, repChangeText } = useSetHighlights(set, session);
+    const { t } = useTranslation(['live', 'common']);
+    const format = useFormat();
+    const { result, details } = useSetHighlights(set, session);
 
-    const setNumber = formatSetNumber(getWorkSetNumber(set, session.sets));
-    const title = formatSetTitle(set);
-    const headline = formatSetHeadline(set);
-    const details = joinFacts(
-        formatTime(set),
-        set.exercise !== session.mode && t(`mode.${set.exercise}`),
-        formatSetMarks(set),
+    const title = joinFacts(
+        format.formatSetNumber(getWorkSetNumber(set, session.sets)),
+        format.formatSetTitle(set),
+        format.formatTime(set),
+        set.exercise !== session.mode && t(`common:mode.${set.exercise}`),
+        format.formatSetMarks(set),
     );
-    const spokenMetrics = metrics.map(({ value, label }) => `${value} ${label}`);
+    const headline = format.formatSetHeadline(set);
+    const notice = set.hasSensorFault
+        ? t('card.sensorFault')
+        : set.zoneSource === 'estimated' && t('card.estimated');
+    const spokenHighlights = (result ? [result, ...details] : []).map(
+        ({ value, label }) => `${value} ${label}`,
+    );
 
     // The actions are a sibling of the card: a screen reader cannot reach a button inside another.
     return (
         <View>
             <PressableCard
                 testID="newest-set"
-                aria-label={joinFacts(
-                    setNumber,
-                    title,
-                    details,
-                    headline,
-                    ...spokenMetrics,
-                    repChangeText,
-                )}
+                aria-label={joinFacts(title, headline, ...spokenHighlights, notice)}
                 onPress={() => router.push(`/sets/${set.id}`)}
             >
-                <View style={styles.titles}>
-                    <Text variant="caption" tone="muted">
-                        {joinFacts(setNumber, details)}
+                <View>
+                    <Text variant="label" tone="muted" style={styles.title}>
+                        {title}
                     </Text>
-                    <Text variant="metric">{title}</Text>
+                    {result ? <Result {...result} /> : null}
+                    <Text variant={result ? 'heading' : 'title'}>{headline}</Text>
                 </View>
-                <View style={styles.body}>
-                    <Animated.View key={set.id} entering={FadeIn}>
-                        <SolePair shares={set} height={width * SOLE_HEIGHT_RATIO} />
-                    </Animated.View>
-                    <View style={styles.facts}>
-                        <Text variant="strong">{headline}</Text>
-                        {metrics.map((metric) => (
-                            <Metric key={metric.label} {...metric} />
-                        ))}
-                    </View>
-                </View>
-                {repChangeText ? (
-                    <View style={styles.repChange}>
-                        <Text variant="label">{repChangeText}</Text>
-                    </View>
+                {result ? <Details set={set} details={details} /> : null}
+                {notice ? (
+                    <Text variant={result ? 'caption' : 'body'} tone="muted">
+                        {notice}
+                    </Text>
                 ) : null}
             </PressableCard>
             <View style={styles.actions}>
-                <SetActionsButton set={set} sessionId={session.id} variant="onCard" />
+                <SetActionsButton set={set} sessionId={session.id} />
             </View>
         </View>
     );

@@ -1,4 +1,4 @@
-import { listSessionSets, type Pairing, sumTotals, type TrainingSession } from '@solemap/core';
+import { joinFacts, type Pairing, sumTotals, type TrainingSession } from '@solemap/core';
 import Footprints from 'lucide-react-native/icons/footprints';
 import { type FC, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,18 +12,73 @@ import { StyleSheet } from 'react-native-unistyles';
 import { StateMessage } from '@/components/feedback/state-message';
 import { ScrollContent } from '@/components/layout/scroll-content';
 import { KioskOfflineNotice } from '@/components/pairing/kiosk-offline-notice';
-import { CoachNote } from '@/components/sessions/coach-note';
-import { TotalsRow } from '@/components/sets/totals-row';
+import { UnconfirmedSetsCard } from '@/components/pairing/unconfirmed-sets-card';
+import { Text } from '@/components/primitives/text';
+import { MeasuredLoadNotice } from '@/components/sets/measured-load-notice';
+import { TagPicker } from '@/components/tags/tag-picker';
+import { useFormat } from '@/hooks/use-format';
+import { useIsOnline } from '@/hooks/use-is-online';
 import { useIsKioskOffline } from '@/queries/kiosk-connection';
+import { useNextSetup } from '@/queries/pairing-setup';
+import { useUnconfirmedSets } from '@/queries/unconfirmed-sets';
+import { findNewestSet } from '@/queries/workout';
 import { usePairingStore } from '@/stores/pairing';
 
+import { useChangeSetup } from '../hooks/use-change-setup';
+import { LastCoachNote, SessionCoachNote } from './coach-notes';
 import { EarlierSets } from './earlier-sets';
-import { LoadError } from './load-error';
 import { NewestSetCard } from './newest-set-card';
+import { RestTimer } from './rest-timer';
+import { SetupError } from './setup-error';
 
 const styles = StyleSheet.create((theme) => ({
-    totals: { paddingHorizontal: theme.space(5), paddingTop: theme.space(1) },
+    restRow: {
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        alignItems: 'center',
+        justifyContent: 'space-between',
+        gap: theme.space(2),
+    },
+    totals: {
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        justifyContent: 'center',
+        columnGap: theme.space(4),
+    },
 }));
+
+const NextSetTags: FC<{ pairingId: string }> = ({ pairingId }) => {
+    const { t } = useTranslation('live');
+    const changeSetup = useChangeSetup(pairingId);
+    return (
+        <TagPicker
+            label={t('tags.label')}
+            names={useNextSetup().tags}
+            disabled={!useIsOnline()}
+            onChange={(tags) => changeSetup({ tags })}
+        />
+    );
+};
+
+const SessionTotals: FC<{ session: TrainingSession }> = ({ session }) => {
+    const { t } = useTranslation(['live', 'common']);
+    const { setCount, repCount, volumeKg } = sumTotals(session.sets);
+    const volumeText = `${t('sessionVolume')}: ${useFormat().formatMass(volumeKg)}`;
+
+    return (
+        <View style={styles.totals}>
+            <Text variant="caption" tone="muted">
+                {joinFacts(
+                    t('common:count.sets', { count: setCount }),
+                    t('common:count.reps', { count: repCount }),
+                )}
+            </Text>
+            <Text isCentered role="group" aria-label={volumeText} variant="caption" tone="muted">
+                {volumeText}
+            </Text>
+        </View>
+    );
+};
 
 interface WorkoutSetsProps {
     pairing: Pairing;
@@ -35,35 +90,51 @@ export const WorkoutSets: FC<WorkoutSetsProps> = ({ pairing, sessions }) => {
     const { t } = useTranslation('live');
     const session = sessions.find(({ mode }) => mode === (pairing.mode ?? mode));
     const newestSet = session?.sets.at(-1);
+    const restSet = findNewestSet(sessions);
+    const isActive = pairing.state === 'active';
     const isKioskOffline = useIsKioskOffline(pairing);
-    const isKioskReady = pairing.state === 'active' && !isKioskOffline;
-    const hasSetOfPairing = listSessionSets(sessions).some(
-        ({ recordedAt }) => Date.parse(recordedAt) >= Date.parse(pairing.startedAt),
-    );
+    const isKioskReady = isActive && !isKioskOffline;
 
     const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
     const newestSetId = newestSet?.id;
-    const failedLoad = usePairingStore((state) => state.failedLoad);
+    const failedSetup = usePairingStore((state) => state.failedSetup);
+    const hasQuestion = useUnconfirmedSets().length > 0;
     useEffect(() => {
-        // A new set and a load error appear at the top, but a focused coach note stays in view.
+        // Each of these appears at the top, but a focused coach note stays in view.
         if (!KeyboardController.isVisible()) scrollRef.current?.scrollTo({ y: 0, animated: false });
-    }, [newestSetId, failedLoad]);
+    }, [newestSetId, failedSetup, hasQuestion]);
 
     return (
         <>
-            {isKioskOffline ? <KioskOfflineNotice hasReceivedPairing={hasSetOfPairing} /> : null}
+            {isKioskOffline ? <KioskOfflineNotice /> : null}
             <ScrollContent ref={scrollRef}>
-                <LoadError pairing={pairing} />
-                <View style={styles.totals}>
-                    <TotalsRow
-                        totals={sumTotals(session?.sets ?? [])}
-                        volumeLabel={t('sessionVolume')}
-                    />
+                <SetupError pairing={pairing} />
+                <View style={styles.restRow}>
+                    {restSet ? <RestTimer key={restSet.id} set={restSet} /> : null}
+                    {isActive ? <NextSetTags pairingId={pairing.id} /> : null}
                 </View>
+                <UnconfirmedSetsCard />
                 {session && newestSet ? (
                     <>
                         <NewestSetCard set={newestSet} session={session} />
-                        <CoachNote key={session.id} sessionId={session.id} />
+                        <MeasuredLoadNotice set={newestSet} sessionId={session.id} />
+                    </>
+                ) : null}
+                {session?.mode === 'pt' ? (
+                    <SessionCoachNote key={session.id} session={session} />
+                ) : null}
+                {pairing.exercise && !session?.coachNote ? (
+                    <LastCoachNote
+                        pairing={pairing}
+                        exercise={pairing.exercise}
+                        sessions={sessions}
+                        isExpandedByDefault={!session}
+                    />
+                ) : null}
+                {session ? (
+                    <>
+                        <EarlierSets isCurrent session={session} />
+                        <SessionTotals session={session} />
                     </>
                 ) : (
                     <StateMessage
@@ -72,7 +143,6 @@ export const WorkoutSets: FC<WorkoutSetsProps> = ({ pairing, sessions }) => {
                         description={isKioskReady ? t('waiting.description') : undefined}
                     />
                 )}
-                {session ? <EarlierSets isCurrent session={session} /> : null}
                 {sessions
                     .filter((otherSession) => otherSession !== session)
                     .map((otherSession) => (

@@ -2,75 +2,94 @@ import {
     findMainDifference,
     findReferenceSet,
     FLAG_ZONES,
+    type FocusMeasure,
     getHeadline,
-    getShareValue,
+    getMeasureValue,
     getWorkSetNumber,
     joinFacts,
     type SessionSet,
-    type ShareMetric,
     type TrainingSession,
-    ZONE_NAMES,
-    type ZoneName,
 } from '@solemap/core';
 import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '@/hooks/use-format';
+import { useMeasureFormat } from '@/hooks/use-measure-format';
+import { useFocus } from '@/queries/focus';
 import { useEarlierSets } from '@/queries/history';
 
-const findHeadlineZone = (set: SessionSet): ZoneName | undefined => {
-    const headline = getHeadline(set);
-    return headline.kind === 'zone' ? FLAG_ZONES[headline.flag] : undefined;
-};
+const DETAIL_COUNT = 2;
 
-const getLargestZone = ({ meanShares }: SessionSet): ZoneName =>
-    ZONE_NAMES.reduce((maxZone, zone) => (meanShares[zone] > meanShares[maxZone] ? zone : maxZone));
+export interface Highlight {
+    value: string;
+    label: string;
+}
 
 interface SetHighlights {
-    /** A zone's share and the balance. The kind that changed more also quotes the reference set. */
-    metrics: { value: string; label: string }[];
-    repChangeText: string | undefined;
+    /** The user's focus measure if the set has it, or else the balance. A faulty set has none. */
+    result: Highlight | undefined;
+    /** The numbers behind the headline, then what changed since the reference set. */
+    details: Highlight[];
 }
 
 export const useSetHighlights = (set: SessionSet, session: TrainingSession): SetHighlights => {
-    const { t } = useTranslation(['live', 'common']);
-    const { formatPercent, formatRecency, formatRepChange, formatShortBalance } = useFormat();
+    const { t } = useTranslation('live');
+    const { formatRecency, formatRepChangeParts } = useFormat();
+    const { formatMeasureName, formatMeasureValue } = useMeasureFormat();
+    const focus = useFocus();
+    const focusMeasure = focus?.exercise === set.exercise ? focus.measure : null;
     const referenceSet = findReferenceSet(set, [...session.sets, ...useEarlierSets(set)]);
-    const mainDifference = referenceSet && findMainDifference(set, referenceSet);
-    // The metrics are those of both feet together.
-    const difference = mainDifference?.foot ? null : mainDifference;
-    const repChange = set.repChanges.at(0);
+    const difference = referenceSet && findMainDifference(set, referenceSet);
+    // The measures are those of both feet together.
+    const changedMeasure = difference && !difference.foot ? difference.metric : null;
+    const headline = getHeadline(set);
+    const headlineZone = headline.kind === 'zone' ? FLAG_ZONES[headline.flag] : null;
 
-    const formatReference = (reference: SessionSet, value: string): string => {
-        const isInSession = session.sets.some(({ id }) => id === reference.id);
-        const index = isInSession && getWorkSetNumber(reference, session.sets);
+    const formatMeasure = (source: SessionSet | null, measure: FocusMeasure): string | null => {
+        const value = source && getMeasureValue(source, measure);
+        return value === null ? null : formatMeasureValue(measure, value);
+    };
+
+    const describeReference = (measure: FocusMeasure): string | null => {
+        const value = formatMeasure(referenceSet, measure);
+        const comparedMeasures = [focusMeasure, changedMeasure, changedMeasure && headlineZone];
+        if (!referenceSet || !value || !comparedMeasures.includes(measure)) return null;
+
+        const isInSession = session.sets.some(({ id }) => id === referenceSet.id);
+        const index = isInSession && getWorkSetNumber(referenceSet, session.sets);
         return index
             ? t('card.referenceSet', { index, value })
-            : t('card.referenceDate', { date: formatRecency(reference), value });
+            : t('card.referenceDate', { date: formatRecency(referenceSet), value });
     };
 
-    const createMetric = (
-        metric: ShareMetric,
-        hasChanged: boolean,
-    ): SetHighlights['metrics'][number] => {
-        const formatValue = metric === 'leftShare' ? formatShortBalance : formatPercent;
-        return {
-            value: formatValue(getShareValue(set, metric)),
-            label: joinFacts(
-                metric === 'leftShare' ? t('card.balance') : t(`common:share.${metric}`),
-                referenceSet &&
-                    hasChanged &&
-                    formatReference(referenceSet, formatValue(getShareValue(referenceSet, metric))),
-            ),
-        };
+    const describeMeasure = (measure: FocusMeasure): string => {
+        const name = formatMeasureName(measure);
+        if (measure === focusMeasure) return t('card.focus', { measure: name });
+        return measure === 'leftShare' ? t('card.balance') : name;
     };
 
-    const changedZone = ZONE_NAMES.find((zoneName) => zoneName === difference?.metric);
-    const zone = findHeadlineZone(set) ?? changedZone ?? getLargestZone(set);
+    const listRepChangeHighlights = (): Highlight[] =>
+        (headline.kind === 'repChange' ? [headline.change] : set.repChanges.slice(0, 1))
+            .map(formatRepChangeParts)
+            .map(({ metric, first, last }) => ({
+                value: `${first} →\u00a0${last}`,
+                label: t('card.repChange', { metric }),
+            }));
+
+    const measures = [
+        focusMeasure,
+        'leftShare',
+        headlineZone,
+        changedMeasure,
+        'toe',
+        'heel',
+    ] as const;
+    const highlights = [...new Set(measures)].flatMap((measure) => {
+        const value = measure && formatMeasure(set, measure);
+        if (!measure || !value) return [];
+        return { value, label: joinFacts(describeMeasure(measure), describeReference(measure)) };
+    });
     return {
-        metrics: [
-            createMetric(zone, changedZone !== undefined),
-            createMetric('leftShare', difference?.metric === 'leftShare'),
-        ],
-        repChangeText: repChange ? formatRepChange(repChange) : undefined,
+        result: highlights.at(0),
+        details: [...listRepChangeHighlights(), ...highlights.slice(1)].slice(0, DETAIL_COUNT),
     };
 };

@@ -11,6 +11,7 @@ import { ScreenFooter } from '@/components/layout/screen';
 import { StackScreen } from '@/components/layout/stack-screen';
 import { AttemptStatus } from '@/components/pairing/attempt-status';
 import { useIsOnline } from '@/hooks/use-is-online';
+import { getPairingPath } from '@/navigation/open-pairing';
 import { usePairingAttempt } from '@/queries/pairing-attempt';
 
 /** Returns to the signed-in stack, or creates it over Home when the link launched the app. */
@@ -20,7 +21,7 @@ const continueInApp = (href: Href): void => router.dismissTo(href, { withAnchor:
 export const PairingPrompt: FC<{ code: string }> = ({ code }) => {
     const { t } = useTranslation(['scan', 'common']);
     const isOnline = useIsOnline();
-    const attempt = usePairingAttempt(() => continueInApp('/choose-mode'));
+    const attempt = usePairingAttempt((pairing) => continueInApp(getPairingPath(pairing)));
     const nonce = normalizeNonce(code);
     const status = nonce ? attempt.status : 'expired';
 

@@ -4,13 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
+import { includesChanges } from '@/api/lost-response';
 import { Button } from '@/components/buttons/button';
 import { InlineError } from '@/components/feedback/inline-error';
-import { useFormat } from '@/hooks/use-format';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { usePairingStore } from '@/stores/pairing';
 
-import { useChangeLoad } from '../hooks/use-change-load';
+import { useChangeSetup, useDescribeFailure } from '../hooks/use-change-setup';
 
 const styles = StyleSheet.create((theme) => ({
     row: {
@@ -23,28 +23,28 @@ const styles = StyleSheet.create((theme) => ({
     message: { flex: 1 },
 }));
 
-/** Reports a failed load change. The stepper has by then reverted to `pairing.loadKg`. */
-export const LoadError: FC<{ pairing: Pairing }> = ({ pairing }) => {
-    const { t } = useTranslation(['live', 'common']);
-    const { formatMass } = useFormat();
+/** Reports a failed change. The controls have by then reverted to the values of `pairing`. */
+export const SetupError: FC<{ pairing: Pairing }> = ({ pairing }) => {
+    const { t } = useTranslation();
+    const describeFailure = useDescribeFailure();
     const isOnline = useIsOnline();
-    const failedLoad = usePairingStore((state) => state.failedLoad);
-    const changeLoad = useChangeLoad(pairing.id);
+    const failedSetup = usePairingStore((state) => state.failedSetup);
+    const changeSetup = useChangeSetup(pairing.id);
 
-    if (pairing.state !== 'active' || failedLoad?.pairingId !== pairing.id) return null;
-    // The server stored the load, and only its response was lost.
-    if (failedLoad.loadKg === pairing.loadKg) return null;
+    if (pairing.state !== 'active' || failedSetup?.pairingId !== pairing.id) return null;
+    // The server stored the changes, and only its response was lost.
+    if (includesChanges(pairing, failedSetup.changes)) return null;
 
     return (
         <View style={styles.row}>
             <View style={styles.message}>
-                <InlineError message={t('load.failed', { load: formatMass(failedLoad.loadKg) })} />
+                <InlineError message={describeFailure(failedSetup.changes)} />
             </View>
             <Button
                 variant="plain"
-                label={t('common:action.retry')}
+                label={t('action.retry')}
                 disabled={!isOnline}
-                onPress={() => changeLoad(failedLoad.loadKg)}
+                onPress={() => changeSetup(failedSetup.changes)}
             />
         </View>
     );

@@ -5,7 +5,7 @@ import { setSignedIn } from '@/stores/auth';
 import { usePairingStore } from '@/stores/pairing';
 
 import { queryClient } from './client';
-import { getNextLoadKg, requestLoad } from './pairing-load';
+import { getNextSetup, requestSetup } from './pairing-setup';
 import { getCachedWorkout, updateCachedWorkout } from './workout';
 
 jest.mock('@/api/pairings');
@@ -14,8 +14,11 @@ const pairing = { id: 'pairing-1', state: 'active', loadKg: 60 } as Pairing;
 const onFailure = jest.fn();
 let requests: { loadKg?: number; resolve: () => void; reject: () => void }[];
 
+const requestChanges = (changes: object) =>
+    requestSetup({ pairingId: pairing.id, changes }, onFailure);
+
 const requestLoads = (...loadsKg: number[]) =>
-    loadsKg.forEach((loadKg) => requestLoad({ pairingId: pairing.id, loadKg }, onFailure));
+    loadsKg.forEach((loadKg) => requestChanges({ loadKg }));
 
 const settleLastRequest = async (outcome: 'resolve' | 'reject') => {
     requests.at(-1)![outcome]();
@@ -48,7 +51,7 @@ test('shows the latest of quick changes throughout, and sends only the first and
     expect(listSentLoads()).toEqual([62.5]);
 
     await settleLastRequest('resolve');
-    expect(getNextLoadKg()).toBe(67.5);
+    expect(getNextSetup().loadKg).toBe(67.5);
 
     await settleLastRequest('resolve');
     expect(listSentLoads()).toEqual([62.5, 67.5]);
@@ -60,8 +63,34 @@ test('returns to the stored load and reports only the last failure', async () =>
     await settleLastRequest('reject');
     await settleLastRequest('reject');
 
-    expect(getNextLoadKg()).toBe(60);
-    expect(onFailure.mock.calls).toEqual([[65]]);
+    expect(getNextSetup().loadKg).toBe(60);
+    expect(onFailure.mock.calls).toEqual([[{ loadKg: 65 }]]);
+});
+
+test('resends a failed load together with the tags that were queued behind it', async () => {
+    requestChanges({ loadKg: 20, isWarmup: true });
+    requestChanges({ tags: ['Belt'] });
+    await settleLastRequest('reject');
+    await settleLastRequest('resolve');
+
+    expect(getCachedWorkout().pairing).toMatchObject({
+        loadKg: 20,
+        isWarmup: true,
+        tags: ['Belt'],
+    });
+    expect(onFailure).not.toHaveBeenCalled();
+});
+
+test('keeps the failure of a load until the load is requested again', async () => {
+    requestLoads(62.5);
+    await settleLastRequest('reject');
+    requestChanges({ tags: ['Belt'] });
+    await settleLastRequest('resolve');
+    expect(usePairingStore.getState().failedSetup?.changes).toEqual({ loadKg: 62.5 });
+
+    requestLoads(65);
+    await settleLastRequest('resolve');
+    expect(usePairingStore.getState().failedSetup).toBeNull();
 });
 
 test('does not reopen a pairing that ended before the response came', async () => {
@@ -78,6 +107,6 @@ test('drops a queued load and its failure when another account signs in', async 
     await settleLastRequest('reject');
 
     expect(listSentLoads()).toEqual([62.5]);
-    expect(usePairingStore.getState().failedLoad).toBeNull();
+    expect(usePairingStore.getState().failedSetup).toBeNull();
     expect(onFailure).not.toHaveBeenCalled();
 });

@@ -1,0 +1,91 @@
+import {
+    type Exercise,
+    joinFacts,
+    listSessionSets,
+    type Pairing,
+    type TrainingSession,
+} from '@solemap/core';
+import type { FC } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+
+import { ChoiceChip } from '@/components/buttons/choice-chip';
+import { useFormat } from '@/hooks/use-format';
+import { useIsOnline } from '@/hooks/use-is-online';
+import { useEarlierSessions } from '@/queries/earlier-sessions';
+import { useNextSetup } from '@/queries/pairing-setup';
+
+import { useChangeSetup } from '../hooks/use-change-setup';
+import { getPresetKey, listLoadPresets, type LoadPreset } from '../load-presets';
+
+const styles = StyleSheet.create((theme) => ({
+    content: { flexGrow: 1, justifyContent: 'center' },
+    chips: {
+        flexDirection: 'row',
+        gap: theme.space(1.5),
+        paddingHorizontal: theme.size.screenPadding,
+        paddingTop: theme.space(1.5),
+        paddingBottom: theme.space(3),
+    },
+}));
+
+interface LoadChipsProps {
+    pairing: Pairing;
+    exercise: Exercise;
+    sessions: TrainingSession[];
+}
+
+/** The loads of the last session and of this workout, then a warm-up mark for any other load. */
+export const LoadChips: FC<LoadChipsProps> = ({ pairing, exercise, sessions }) => {
+    const { t } = useTranslation(['live', 'common']);
+    const { formatMass, formatMassValue } = useFormat();
+    const isOnline = useIsOnline();
+    const { loadKg, isWarmup } = useNextSetup();
+    const changeSetup = useChangeSetup(pairing.id);
+    const earlierSessions = useEarlierSessions({
+        exercise,
+        startedAt: pairing.startedAt,
+        sessions,
+    });
+    const lastSessionParts = earlierSessions.filter(({ id }) => id === earlierSessions.at(0)?.id);
+    const presets = listLoadPresets(listSessionSets([...lastSessionParts, ...sessions]), exercise);
+
+    const formatPreset = (preset: LoadPreset): string =>
+        (preset.isWarmup ? `${t('common:set.shortWarmup')} ` : '') + formatMassValue(preset.loadKg);
+
+    return (
+        <ScrollView
+            horizontal
+            tabIndex={0}
+            showsHorizontalScrollIndicator={false}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}
+        >
+            <View role="group" aria-label={t('load.presets')} style={styles.chips}>
+                {presets.map((preset) => (
+                    <ChoiceChip
+                        key={getPresetKey(preset)}
+                        role="radio"
+                        variant="onAccent"
+                        label={formatPreset(preset)}
+                        aria-label={joinFacts(
+                            preset.isWarmup && t('common:set.warmup'),
+                            formatMass(preset.loadKg),
+                        )}
+                        isSelected={getPresetKey(preset) === getPresetKey({ loadKg, isWarmup })}
+                        disabled={!isOnline}
+                        onPress={() => changeSetup(preset)}
+                    />
+                ))}
+                <ChoiceChip
+                    variant="onAccent"
+                    label={t('common:set.warmup')}
+                    isSelected={isWarmup}
+                    disabled={!isOnline}
+                    onPress={() => changeSetup({ isWarmup: !isWarmup })}
+                />
+            </View>
+        </ScrollView>
+    );
+};
