@@ -1,6 +1,7 @@
 export * from './balance-peak';
 export * from './cog-directions';
 export * from './earlier-sets';
+export * from './focus';
 export * from './headline';
 export * from './measured-load';
 export * from './measures';
@@ -10,6 +11,7 @@ export * from './rep-speeds';
 export * from './reported-shares';
 export { getLastVisitRange } from './session-finding';
 export * from './set-comparison';
+export * from './tag-comparison';
 export { getMinShareDifference } from './thresholds';
 export * from './trend-change';
 export * from './trends';

@@ -25,7 +25,8 @@ export const isTrendSet = (
     set: Pick<SessionSet, 'isWarmup' | 'hasSensorFault' | 'isExcludedFromTrends'>,
 ): boolean => !set.isWarmup && isSetComparable(set);
 
-const listTrendSets = (sets: readonly SessionSet[], exercise: Exercise): SessionSet[] =>
+/** Oldest first. */
+export const listTrendSets = (sets: readonly SessionSet[], exercise: Exercise): SessionSet[] =>
     sets.filter((set) => set.exercise === exercise && isTrendSet(set)).sort(compareSetOrder);
 
 const toTrendPoint = (set: SessionSet, value: number, timeZone: string): TrendPoint => ({

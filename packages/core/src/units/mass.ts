@@ -18,6 +18,10 @@ export const roundMassForDisplay = (kg: number, unit: Unit): number => {
     return Math.round((convertFromKg(kg, unit) + CONVERSION_TOLERANCE) * factor) / factor;
 };
 
+/** Returns, in kilograms, the multiple of `unit`'s load step that is nearest to `kg`. */
+export const roundToLoadStep = (kg: number, unit: Unit): number =>
+    convertToKg(Math.round(convertFromKg(kg, unit) / LOAD_STEPS[unit]) * LOAD_STEPS[unit], unit);
+
 /**
  * Adds or removes one pair of small plates and returns kilograms. A load that was entered in the
  * other unit moves to the next multiple of the step instead: 60 kg (132.28 lb) goes up to 135 lb.
