@@ -4,7 +4,7 @@ import { createServices } from '@solemap/server/services';
 import { FakeClock } from '../fake-clock';
 import { LOOPBACK_HOST } from '../server/addresses';
 import { seedSessions } from './seed-sessions';
-import { planDemoSessions } from './training-plan';
+import { getDemoFocus, planDemoSessions } from './training-plan';
 
 export const DEMO_LOGIN = { email: 'demo@solemap.test', password: 'solemap-demo' };
 
@@ -19,7 +19,7 @@ export const seedDemoAccount = async (storage: Storage, now: Date): Promise<bool
         { ...DEMO_LOGIN, displayName: 'Demo lifter' },
         LOOPBACK_HOST,
     );
-    await accounts.updateUser(user.id, { bodyWeightKg: 78 });
+    await accounts.updateUser(user.id, { bodyWeightKg: 78, focus: getDemoFocus(now) });
     await seedSessions(storage, DEMO_LOGIN.email, sessions);
     return true;
 };

@@ -15,6 +15,9 @@ export interface SeedSet extends Partial<GenerateSetOptions> {
     recordedAt: Date | string;
     loadKg: number;
     isWarmup?: boolean;
+    tags?: string[];
+    /** Of every rep. Without it, the set has no speed. */
+    displacementM?: number;
 }
 
 export interface SeedSession {
@@ -40,7 +43,7 @@ const seedSession = async (
     const { userId } = principal;
     let pairingId = '';
     let sessionId = '';
-    for (const { recordedAt, loadKg, isWarmup, ...options } of sets) {
+    for (const { recordedAt, loadKg, isWarmup, tags, displacementM, ...options } of sets) {
         clock.setTime(recordedAt);
         // A scan before each set continues the workout after a rest that outlasts a pairing.
         const { nonce } = await kiosks.createNonce(kioskId);
@@ -49,10 +52,17 @@ const seedSession = async (
         const exercise = resolveExercise(mode, options.exercise);
         const seed = Math.floor(clock.now().getTime() / MINUTE_MS);
         const measurement = generateSet({ seed, sensorFault: 'none', ...options, exercise });
-        const upload = parseUpload({ ...measurement, uploadId: randomUUID(), pairingId, exercise });
+        const repBoundaries = measurement.repBoundaries.map((rep) => ({ ...rep, displacementM }));
+        const upload = parseUpload({
+            ...measurement,
+            repBoundaries,
+            uploadId: randomUUID(),
+            pairingId,
+            exercise,
+        });
         const { receipt } = await uploads.storeUpload(kioskId, upload);
         sessionId = receipt.sessionId;
-        if (isWarmup) await records.updateSet(userId, receipt.setId, { isWarmup });
+        if (isWarmup || tags) await records.updateSet(userId, receipt.setId, { isWarmup, tags });
     }
     await pairings.closePairing({ userId }, pairingId);
     return coachNote

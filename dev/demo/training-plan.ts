@@ -1,13 +1,15 @@
 import {
     type DayKey,
     type Exercise,
+    type Focus,
     getDayKey,
     getSystemTimeZone,
     getTrailingMonths,
     getWeekdayIndex,
     listPeriodDays,
-    LOAD_STEPS,
     type Mode,
+    roundToLoadStep,
+    shiftDay,
 } from '@solemap/core';
 import { MINUTE_MS } from '@solemap/server/time';
 
@@ -16,6 +18,7 @@ import { createRandom, type Random } from '../sets/random';
 import type { SeedSession } from './seed-sessions';
 
 const MONTH_COUNT = 3;
+const FOCUS_DAY_COUNT = 77;
 const BODY_WEIGHT_WEEK_INDEX = 7;
 /** By weekday, from Monday. */
 const WEEKLY_MODES: (Mode | null)[] = ['squat', null, 'deadlift', null, 'pt', null, null];
@@ -26,11 +29,16 @@ const TOP_LOADS_KG: Record<Exercise, { first: number; last: number }> = {
     deadlift: { first: 100, last: 122.5 },
 };
 
+const SQUAT_DISPLACEMENT_M = 0.52;
+/** The share that heeled shoes move from the toes to the heels. */
+const HEELED_SHARE_SHIFT = 0.1;
+
 const SET_SCHEME = [
     { loadRatio: 0.25, reps: 8, isWarmup: true },
     { loadRatio: 0.5, reps: 5, isWarmup: true },
-    { loadRatio: 0.7, reps: 5, isWarmup: false },
-    { loadRatio: 0.85, reps: 5, isWarmup: false },
+    { loadRatio: 0.65, reps: 3, isWarmup: true },
+    { loadRatio: 0.8, reps: 5, isWarmup: false },
+    { loadRatio: 0.9, reps: 5, isWarmup: false },
     { loadRatio: 1, reps: 5, isWarmup: false },
 ];
 
@@ -50,34 +58,39 @@ interface TrainingDay {
     /** From 0 on the first day to 1 today. */
     progress: number;
     isBodyWeightOnly: boolean;
+    tags: string[];
 }
 
-/** Past a load that rises over the weeks, a squat moves to the toes and a deadlift to the heels. */
+/**
+ * Past a load that rises over the weeks, a squat moves to the toes and a deadlift to the heels.
+ * The balance starts on the left and approaches even.
+ */
 const drawLoadProfile = (
     random: Random,
     exercise: Exercise,
     loadKg: number,
-    progress: number,
+    { progress, tags }: TrainingDay,
 ): LoadProfile => {
     const onsetRatio = 0.78 + 0.12 * progress;
     const overload =
         Math.max(0, loadKg / TOP_LOADS_KG[exercise].first - onsetRatio) * (1 - 0.45 * progress);
+    const shoeShift = tags.includes('Heeled') ? HEELED_SHARE_SHIFT : 0;
     const meanToe =
         exercise === 'squat'
-            ? 0.4 - 0.1 * progress + 0.9 * overload
+            ? 0.43 - 0.1 * progress + 0.9 * overload - shoeShift
             : 0.17 + 0.09 * progress - 0.45 * overload;
     const toe = Math.max(0.04, meanToe + random.drawGaussian(0.015));
     const inner = 0.105 + random.drawGaussian(0.01);
     const outer = 0.15 + random.drawGaussian(0.01);
     return {
         shares: { toe, heel: 1 - toe - inner - outer, inner, outer },
-        leftShare: 0.52 - 0.02 * progress + 0.08 * overload + random.drawGaussian(0.005),
+        leftShare: 0.57 - 0.065 * progress + 0.08 * overload + random.drawGaussian(0.009),
         leftShareDrift: overload * random.drawUniform(0.1, 0.4),
     };
 };
 
 const planSession = (random: Random, day: TrainingDay): SeedSession => {
-    const { mode, startMs, progress, isBodyWeightOnly } = day;
+    const { mode, startMs, progress, isBodyWeightOnly, tags } = day;
     const exercise = mode === 'deadlift' ? mode : 'squat';
     const { first, last } = TOP_LOADS_KG[exercise];
     const topLoadKg = isBodyWeightOnly ? 0 : first + (last - first) * progress;
@@ -85,12 +98,16 @@ const planSession = (random: Random, day: TrainingDay): SeedSession => {
         ? [15, 15, 12].map((reps) => ({ loadRatio: 0, reps, isWarmup: false }))
         : SET_SCHEME;
     const sets = scheme.map(({ loadRatio, ...set }, index) => {
-        const loadKg = Math.round((topLoadKg * loadRatio) / LOAD_STEPS.kg) * LOAD_STEPS.kg;
+        const loadKg = roundToLoadStep(topLoadKg * loadRatio, 'kg');
         return {
             ...set,
             loadKg,
             recordedAt: new Date(startMs + (index * 3.5 + random.drawUniform(0, 1)) * MINUTE_MS),
-            profile: drawLoadProfile(random, exercise, loadKg, progress),
+            profile: drawLoadProfile(random, exercise, loadKg, day),
+            tags,
+            // A heavier rep takes longer over the same distance.
+            durationMs: 800 + set.reps * (2000 + 1300 * loadRatio),
+            displacementM: exercise === 'squat' ? SQUAT_DISPLACEMENT_M : undefined,
         };
     });
     return { mode, sets };
@@ -106,6 +123,7 @@ export const planDemoSessions = (now: Date): SeedSession[] => {
     const today = getDayKey(now.getTime(), timeZone);
     const dayKeys = listPeriodDays(getTrailingMonths(today, MONTH_COUNT));
     const coachNotes = [...COACH_NOTES];
+    let squatDayCount = 0;
 
     return dayKeys.flatMap((dayKey, dayIndex) => {
         const weekIndex = Math.floor(
@@ -121,7 +139,17 @@ export const planDemoSessions = (now: Date): SeedSession[] => {
         const isSquatSubstituted = isBodyWeightOnly || (weeklyMode === 'pt' && weekIndex % 2 === 1);
         const mode = isSquatSubstituted ? 'squat' : (weeklyMode ?? 'squat');
         const progress = dayIndex / (dayKeys.length - 1);
-        const session = planSession(random, { mode, startMs, progress, isBodyWeightOnly });
+        // The shoes alternate and have an effect. The belt has none.
+        const beltTags = weekIndex % 2 === 0 ? ['Belt'] : [];
+        const tags =
+            mode === 'deadlift' ? beltTags : [squatDayCount++ % 2 === 0 ? 'Flat' : 'Heeled'];
+        const session = planSession(random, { mode, startMs, progress, isBodyWeightOnly, tags });
         return mode === 'pt' ? { ...session, coachNote: coachNotes.shift() } : session;
     });
 };
+
+export const getDemoFocus = (now: Date): Focus => ({
+    exercise: 'squat',
+    measure: 'leftShare',
+    startDay: shiftDay(getDayKey(now.getTime(), getSystemTimeZone()), -FOCUS_DAY_COUNT),
+});
