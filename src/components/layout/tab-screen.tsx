@@ -19,15 +19,26 @@ const styles = StyleSheet.create((theme) => ({
         minHeight: theme.size.touchTarget,
         marginTop: theme.space(3),
     },
+    footer: {
+        gap: theme.space(2),
+        paddingVertical: theme.space(2),
+        paddingHorizontal: theme.size.screenPadding,
+    },
 }));
+
+const TabFooter: FC<PropsWithChildren> = ({ children }) => (
+    <View style={styles.footer}>{children}</View>
+);
 
 interface TabScreenProps extends PropsWithChildren {
     title: string;
     /** A control beside the title. */
     trailing?: ReactNode;
+    /** Stays between the scrolling content and the tab bar. */
+    footer?: ReactNode;
 }
 
-export const TabScreen: FC<TabScreenProps> = ({ title, trailing, children }) => {
+export const TabScreen: FC<TabScreenProps> = ({ title, trailing, footer, children }) => {
     const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
     useScrollToTop(scrollRef);
 
@@ -43,6 +54,7 @@ export const TabScreen: FC<TabScreenProps> = ({ title, trailing, children }) => 
                 </View>
                 {children}
             </ScrollContent>
+            {footer ? <TabFooter>{footer}</TabFooter> : null}
         </Screen>
     );
 };

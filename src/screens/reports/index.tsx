@@ -1,7 +1,9 @@
+import Tags from 'lucide-react-native/icons/tags';
 import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SegmentedControl } from '@/components/buttons/segmented-control';
+import { NavigationCard } from '@/components/layout/navigation-card';
 import { TabScreen } from '@/components/layout/tab-screen';
 
 import { PeriodCard } from './components/period-card';
@@ -10,7 +12,7 @@ import { useReportPeriod } from './hooks/use-report-period';
 import { Trends } from './trends';
 
 export const ReportsScreen: FC = () => {
-    const { t } = useTranslation(['reports', 'common']);
+    const { t } = useTranslation(['reports', 'common', 'tagComparison']);
     const { period, selectKind, selectPeriod } = useReportPeriod();
 
     return (
@@ -25,6 +27,12 @@ export const ReportsScreen: FC = () => {
                 onChange={selectKind}
             />
             <PeriodCard period={period} onPeriodChange={selectPeriod} />
+            <NavigationCard
+                icon={Tags}
+                title={t('tagComparison:title')}
+                description={t('tagComparison:description')}
+                href="/tag-comparison"
+            />
             <RecentAnalyses />
             <Trends />
         </TabScreen>

@@ -1,4 +1,4 @@
-import { toSessionSet } from '@solemap/core';
+import { getReportedShare, joinFacts, toSessionSet } from '@solemap/core';
 import { router } from 'expo-router';
 import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,24 +13,17 @@ import { Text } from '@/components/primitives/text';
 import { useFormat } from '@/hooks/use-format';
 import { useRecentSets } from '@/queries/sets';
 
-const SOLE_HEIGHT = 116;
+const SOLE_HEIGHT = 88;
 const NO_SHARES = { leftMeanShares: null, rightMeanShares: null, leftShare: null };
 
 const styles = StyleSheet.create((theme) => ({
-    header: {
-        flexDirection: 'row',
-        flexWrap: 'wrap',
-        alignItems: 'baseline',
-        justifyContent: 'space-between',
-        columnGap: theme.space(3),
-    },
     body: { flexDirection: 'row', alignItems: 'center', gap: theme.space(4) },
-    texts: { flex: 1, gap: theme.space(1) },
+    texts: { flex: 1 },
 }));
 
 export const LatestAnalysis: FC = () => {
     const { t } = useTranslation(['home', 'common']);
-    const { formatSetTitle, formatSetHeadline, formatBalance, formatRecency } = useFormat();
+    const { formatSetTitle, formatSetHeadline, formatShortBalance, formatRecency } = useFormat();
     const recentSets = useRecentSets();
     const latestSet = recentSets.data?.at(0);
 
@@ -53,28 +46,26 @@ export const LatestAnalysis: FC = () => {
     }
 
     const set = toSessionSet(latestSet);
+    const leftShare = getReportedShare(set, 'leftShare');
     return (
-        <PressableCard onPress={() => router.push(`/sets/${set.id}`)}>
-            <View style={styles.header}>
-                <Text variant="heading">{t('latestAnalysis')}</Text>
+        <PressableCard style={styles.body} onPress={() => router.push(`/sets/${set.id}`)}>
+            <SolePair shares={set} height={SOLE_HEIGHT} />
+            <View style={styles.texts}>
                 <Text variant="caption" tone="muted">
-                    {formatRecency(set)}
+                    {t('latestAnalysis')}
                 </Text>
-            </View>
-            <View style={styles.body}>
-                <SolePair shares={set} height={SOLE_HEIGHT} />
-                <View style={styles.texts}>
-                    <Text variant="caption" tone="muted">
-                        {t(`common:mode.${set.exercise}`)}
-                    </Text>
-                    <Text variant="metric" maxFontSizeMultiplier={1.15}>
-                        {formatSetTitle(set)}
-                    </Text>
-                    <Text>{formatSetHeadline(set)}</Text>
-                    <Text variant="caption" tone="muted">
-                        {formatBalance(set.leftShare)}
-                    </Text>
-                </View>
+                <Text variant="metric" maxFontSizeMultiplier={1.15}>
+                    {formatSetTitle(set)}
+                </Text>
+                <Text>{formatSetHeadline(set)}</Text>
+                <Text variant="caption" tone="muted">
+                    {joinFacts(
+                        leftShare !== null && formatShortBalance(leftShare),
+                        t(`common:mode.${set.exercise}`),
+                        set.isWarmup && t('common:set.warmup'),
+                        formatRecency(set),
+                    )}
+                </Text>
             </View>
         </PressableCard>
     );

@@ -8,7 +8,6 @@ import { StyleSheet } from 'react-native-unistyles';
 
 import { hasErrorCode } from '@/api/errors';
 import { IconButton } from '@/components/buttons/icon-button';
-import { ScanButton } from '@/components/pairing/scan-button';
 import { useEndReasonText } from '@/components/pairing/use-end-reason-text';
 import { Card } from '@/components/primitives/card';
 import { Heading } from '@/components/primitives/heading';
@@ -18,11 +17,11 @@ import { useRecentSets } from '@/queries/sets';
 import { useWorkoutSnapshot } from '@/queries/workout';
 
 const styles = StyleSheet.create((theme) => ({
-    status: { flexDirection: 'row', alignItems: 'center', gap: theme.space(3) },
+    card: { flexDirection: 'row', alignItems: 'center', paddingVertical: theme.space(4) },
     texts: { flex: 1, gap: theme.space(0.5) },
 }));
 
-/** The pairing status and the scan button, while no pairing is known to be open. */
+/** The pairing status, while no pairing is known to be open. */
 export const NoPairingCard: FC = () => {
     const { t } = useTranslation(['home', 'live']);
     const today = useToday();
@@ -37,27 +36,24 @@ export const NoPairingCard: FC = () => {
     // Offline, the banner explains the saved status, and Scan is disabled.
     const isStatusKnown = workout && (!error || hasErrorCode(error, 'network'));
     const unknownStatus = t(errorUpdateCount > 0 ? 'link.unknown' : 'link.checking');
-    const hint = t(hasNoSets ? 'empty' : 'live:link.hint');
+    const hint = wasInterruptedToday ? endReasonText : hasNoSets && t('empty');
 
     return (
-        <Card>
-            <View style={styles.status}>
-                <View style={styles.texts}>
-                    <Heading variant="metric">
-                        {isStatusKnown ? t('live:link.none') : unknownStatus}
-                    </Heading>
-                    <Text tone="muted">{wasInterruptedToday ? endReasonText : hint}</Text>
-                </View>
-                {wasInterruptedToday ? (
-                    <IconButton
-                        icon={ChevronRight}
-                        variant="onCard"
-                        label={t('link.openLive')}
-                        onPress={() => router.navigate('/live')}
-                    />
-                ) : null}
+        <Card style={styles.card}>
+            <View style={styles.texts}>
+                <Heading variant="strong">
+                    {isStatusKnown ? t('live:link.none') : unknownStatus}
+                </Heading>
+                {hint ? <Text tone="muted">{hint}</Text> : null}
             </View>
-            <ScanButton />
+            {wasInterruptedToday ? (
+                <IconButton
+                    icon={ChevronRight}
+                    variant="onCard"
+                    label={t('link.openLive')}
+                    onPress={() => router.navigate('/live')}
+                />
+            ) : null}
         </Card>
     );
 };

@@ -1,9 +1,10 @@
 import {
+    createTagFilter,
     type Exercise,
     EXERCISES,
     exerciseSchema,
-    getTrailingMonths,
-    listSessionSets,
+    isTrendSet,
+    listSetTags,
 } from '@solemap/core';
 import ChartScatter from 'lucide-react-native/icons/chart-scatter';
 import { type FC, useState } from 'react';
@@ -11,23 +12,22 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
-import { SegmentedControl } from '@/components/buttons/segmented-control';
+import { RadioChips } from '@/components/buttons/radio-chips';
 import { QueryFallback } from '@/components/feedback/query-fallback';
 import { StateMessage } from '@/components/feedback/state-message';
 import { Card } from '@/components/primitives/card';
 import { Heading } from '@/components/primitives/heading';
 import { Text } from '@/components/primitives/text';
+import { ExerciseControl, RangeControl, useTrendRange } from '@/components/trends/trend-filters';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { useTimeZone } from '@/hooks/use-today';
-import { useHistory } from '@/queries/history';
-import { useLatestDay, useRecentSets } from '@/queries/sets';
+import { useRecentSets } from '@/queries/sets';
 
 import { ChartPicker } from './components/chart-picker';
 import { TrendExplorer } from './components/trend-explorer';
 import { createTrendSeries, TREND_CHARTS, type TrendChart } from './trend-series';
 
 const MONTH_COUNTS = [1, 3, 12];
-const DEFAULT_MONTH_COUNT = 3;
 
 const styles = StyleSheet.create((theme) => ({
     section: { gap: theme.space(3), marginTop: theme.space(2) },
@@ -44,18 +44,21 @@ const styles = StyleSheet.create((theme) => ({
 }));
 
 export const Trends: FC = () => {
-    const { t } = useTranslation(['trends', 'common']);
+    const { t } = useTranslation('trends');
     const isOnline = useIsOnline();
-    const [monthCount, setMonthCount] = useState(DEFAULT_MONTH_COUNT);
+    const range = useTrendRange();
+    const { span, history } = range;
+    const [chosenTag, setChosenTag] = useState<string | null>(null);
     const [chart, setChart] = useState<TrendChart>(TREND_CHARTS[0]);
     const [chosenExercise, setChosenExercise] = useState<Exercise>();
     const latestExercise = exerciseSchema.safeParse(useRecentSets().data?.[0]?.exercise).data;
     const exercise = chosenExercise ?? latestExercise ?? EXERCISES[0];
 
-    const span = getTrailingMonths(useLatestDay(), monthCount);
-    const history = useHistory(span);
-    // Offline, the saved months are all there is. Online, a finding waits for the whole range.
-    const sets = listSessionSets(history.data ?? (isOnline ? [] : history.partialData));
+    const tags = listSetTags(
+        range.sets.filter((set) => set.exercise === exercise && isTrendSet(set)),
+    );
+    const tag = tags.find((name) => name === chosenTag) ?? null;
+    const sets = tag === null ? range.sets : range.sets.filter(createTagFilter(tag));
     const series = createTrendSeries(chart, sets, exercise, useTimeZone());
     const hasPoints = series.points.length > 0;
 
@@ -64,23 +67,22 @@ export const Trends: FC = () => {
             <View style={styles.header}>
                 <Heading>{t('title')}</Heading>
                 <View>
-                    <SegmentedControl
-                        label={t('range.label')}
-                        options={MONTH_COUNTS.map((count) => ({
-                            value: count,
-                            label: t('range.months', { count }),
-                        }))}
-                        value={monthCount}
-                        onChange={setMonthCount}
-                    />
+                    <RangeControl range={range} monthCounts={MONTH_COUNTS} />
                 </View>
             </View>
-            <SegmentedControl
-                label={t('common:exercise')}
-                options={EXERCISES.map((value) => ({ value, label: t(`common:mode.${value}`) }))}
-                value={exercise}
-                onChange={setChosenExercise}
-            />
+            <ExerciseControl value={exercise} onChange={setChosenExercise} />
+            {tags.length > 0 ? (
+                <RadioChips
+                    isScrollable
+                    label={t('tag.label')}
+                    options={[
+                        { value: null, label: t('tag.all') },
+                        ...tags.map((name) => ({ value: name, label: name })),
+                    ]}
+                    value={tag}
+                    onChange={setChosenTag}
+                />
+            ) : null}
             <Card style={styles.card(isOnline && !history.data && !history.error)}>
                 <ChartPicker sets={sets} exercise={exercise} value={chart} onChange={setChart} />
                 {hasPoints ? (

@@ -1,4 +1,12 @@
-import { getMean, toDayKey } from '@solemap/core';
+import {
+    EVEN_LEFT_SHARE,
+    getHeavierFoot,
+    getMean,
+    getMinShareDifference,
+    roundToLoadStep,
+    toDayKey,
+    type TrendPoint,
+} from '@solemap/core';
 import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '@/hooks/use-format';
@@ -17,10 +25,30 @@ interface TrendText {
     describeSeries: (series: TrendSeries) => TrendFinding;
 }
 
+const joinSentences = (...sentences: (string | false)[]): string =>
+    sentences.filter(Boolean).join(' ');
+
 export const useTrendText = (): TrendText => {
     const { t } = useTranslation(['trends', 'common']);
-    const { formatDay, formatMass, formatNumber, formatPercent } = useFormat();
+    const { unit, formatDay, formatMass, formatNumber, formatPercent } = useFormat();
     const formatDate = (timeMs: number): string => formatDay(toDayKey(timeMs), 'short');
+
+    const describeSide = ({ metric }: TrendChart, share: number): string | false =>
+        metric === 'leftShare' &&
+        Math.abs(share - EVEN_LEFT_SHARE) >= getMinShareDifference(metric) &&
+        t(`finding.heavierFoot.${getHeavierFoot(share)}`);
+
+    /** A trend over time is not adjusted for load, so a load that moved with it is named. */
+    const describeLoadChange = (points: TrendPoint[], splitMs: number): string | false => {
+        const [beforeKg, afterKg] = [true, false].map((isBefore) => {
+            const part = points.filter(({ timeMs }) => timeMs < splitMs === isBefore);
+            return roundToLoadStep(getMean(part.map(({ loadKg }) => loadKg)), unit);
+        });
+        return (
+            beforeKg !== afterKg &&
+            t('finding.loadChange', { before: formatMass(beforeKg), after: formatMass(afterKg) })
+        );
+    };
 
     const describeSeries = ({ chart, points, change }: TrendSeries): TrendFinding => {
         if (chart.metric === 'topLoad') {
@@ -39,15 +67,23 @@ export const useTrendText = (): TrendText => {
             const split = (chart.axis === 'timeMs' ? formatDate : formatMass)(change.splitAt);
             return {
                 valueText: `${before} → ${after}`,
-                sentence: t(`finding.${chart.axis}`, { metric, before, after, split }),
+                sentence: joinSentences(
+                    t(`finding.${chart.axis}`, { metric, before, after, split }),
+                    describeSide(chart, change.meanAfter),
+                    chart.axis === 'timeMs' && describeLoadChange(points, change.splitAt),
+                ),
             };
         }
 
-        const mean = formatPercent(getMean(points.map((point) => point.value)));
+        const meanShare = getMean(points.map((point) => point.value));
+        const mean = formatPercent(meanShare);
         const count = points.length;
         return {
             valueText: mean,
-            sentence: t('finding.mean', { metric, mean, count, setCount: formatNumber(count) }),
+            sentence: joinSentences(
+                t('finding.mean', { metric, mean, count, setCount: formatNumber(count) }),
+                describeSide(chart, meanShare),
+            ),
         };
     };
 

@@ -1,0 +1,1 @@
+export { TagComparisonScreen as default } from '@/screens/tag-comparison';
