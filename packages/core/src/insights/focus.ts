@@ -101,8 +101,9 @@ const compareWindows = (
         );
         const confirmsEffect = (difference: number): boolean =>
             difference * size > 0 && reachesThreshold(difference, minDifference);
-        if (pValue >= maxPValue * (confirmsEffect(rawDifference) ? 1 : MASKED_P_VALUE_RATIO))
+        if (pValue >= maxPValue * (confirmsEffect(rawDifference) ? 1 : MASKED_P_VALUE_RATIO)) {
             continue;
+        }
 
         const difference =
             getMeans(filterBySpan(adjustedDays, last)).value -
@@ -129,8 +130,9 @@ export const getFocusProgress = (
     const spans = getFocusSpans(startDay, today);
     const workSets = listTrendSets(sets, exercise);
     const candidates = listObservations(workSets, measure, timeZone);
-    if (workSets.length > 0 && candidates.length === 0)
+    if (workSets.length > 0 && candidates.length === 0) {
         return { days: [], finding: { kind: 'unmeasured' } };
+    }
 
     const [early, recent] = spans.map((span) => filterBySpan(candidates, span));
     const observations = [...early, ...recent];
