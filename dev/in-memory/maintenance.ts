@@ -9,7 +9,12 @@ const hasRequestedDeletion = ({ deletionRequestedAt }: UserRow, requestedBy: Dat
 export const createMaintenanceRepository = (tables: Tables): MaintenanceRepository => ({
     checkWriteAccess: async () => {},
     deleteExpiredRows: async (now) => {
-        for (const table of [tables.nonces, tables.resetCodes, tables.exportLinks]) {
+        for (const table of [
+            tables.nonces,
+            tables.resetCodes,
+            tables.exportLinks,
+            tables.shareLinks,
+        ]) {
             table.deleteRows(({ expiresAt }) => expiresAt <= now);
         }
         tables.tokenPairs.deleteRows(({ refreshExpiresAt }) => refreshExpiresAt <= now);

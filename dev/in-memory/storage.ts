@@ -7,6 +7,7 @@ import { createAccountRepositories } from './accounts';
 import { createMaintenanceRepository } from './maintenance';
 import { createPairingRepositories } from './pairings';
 import { createRecordRepositories } from './records';
+import { createShareLinkRepository } from './share-links';
 import { createTables, type Tables } from './tables';
 import { createTagRepository } from './tags';
 import { createUnconfirmedSetRepository } from './unconfirmed-sets';
@@ -31,6 +32,7 @@ const createRepositories = (tables: Tables): Repositories => ({
     uploads: createUploadRepository(tables),
     unconfirmedSets: createUnconfirmedSetRepository(tables),
     tags: createTagRepository(tables),
+    shareLinks: createShareLinkRepository(tables),
     maintenance: createMaintenanceRepository(tables),
 });
 

@@ -16,6 +16,7 @@ export interface Tables {
     pairingChanges: Table<schema.PairingChangeRow>;
     unconfirmedSets: Table<schema.UnconfirmedSetRow>;
     sessions: Table<schema.SessionRow>;
+    shareLinks: Table<schema.ShareLinkRow>;
     sets: Table<schema.SetRow>;
     setFrames: Table<schema.SetFramesRow>;
     tags: Table<schema.TagRow>;
@@ -37,6 +38,7 @@ export const createTables = (source?: Tables): Tables => ({
     pairingChanges: new Table(source?.pairingChanges),
     unconfirmedSets: new Table(source?.unconfirmedSets),
     sessions: new Table(source?.sessions),
+    shareLinks: new Table(source?.shareLinks),
     sets: new Table(source?.sets),
     setFrames: new Table(source?.setFrames),
     tags: new Table(source?.tags),
@@ -63,7 +65,9 @@ export const cascadeDeletes = (tables: Tables): void => {
     for (const table of [tables.pairingChanges, tables.unconfirmedSets]) {
         table.deleteRows(({ pairingId }) => !tables.pairings.has(pairingId));
     }
-    tables.sets.deleteRows(({ sessionId }) => !tables.sessions.has(sessionId));
+    for (const table of [tables.sets, tables.shareLinks]) {
+        table.deleteRows(({ sessionId }) => !tables.sessions.has(sessionId));
+    }
     tables.setFrames.deleteRows(({ setId }) => !tables.sets.has(setId));
 };
 

@@ -15,6 +15,7 @@ const PUBLIC_ROUTE_NAMES = [
     'POST /auth/password-resets',
     'POST /auth/password-resets/confirm',
     'GET /exports/:token',
+    'GET /shared/:token',
 ];
 
 const createProtectedRequests = async (server) =>

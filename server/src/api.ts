@@ -14,6 +14,7 @@ import { holdIdlePolls } from './modules/pairings/idle-polls';
 import { pairingRoutes } from './modules/pairings/routes';
 import { sessionRoutes } from './modules/records/session-routes';
 import { setRoutes } from './modules/records/set-routes';
+import { sharedSummaryRoutes, shareLinkRoutes } from './modules/share-links/routes';
 import { tagRoutes } from './modules/tags/routes';
 import { unconfirmedSetRoutes } from './modules/unconfirmed-sets/routes';
 import { uploadRoutes } from './modules/uploads/routes';
@@ -22,12 +23,19 @@ import { openApiPlugin } from './plugins/openapi';
 import { addSecurityHeaders } from './plugins/security-headers';
 import type { RoutePlugin } from './routing';
 
-const PUBLIC_ROUTES = [healthRoutes, authRoutes, exportDownloadRoutes, phoneLiveRoutes];
+const PUBLIC_ROUTES = [
+    healthRoutes,
+    authRoutes,
+    exportDownloadRoutes,
+    sharedSummaryRoutes,
+    phoneLiveRoutes,
+];
 const USER_ROUTES = [
     profileRoutes,
     exportLinkRoutes,
     pairingRoutes,
     sessionRoutes,
+    shareLinkRoutes,
     setRoutes,
     unconfirmedSetRoutes,
     tagRoutes,

@@ -9,6 +9,7 @@ import type { MaintenanceRepository } from './modules/maintenance/repository';
 import type { PairingRepository } from './modules/pairings/repository';
 import type { SessionRepository } from './modules/records/session-repository';
 import type { SetRepository } from './modules/records/set-repository';
+import type { ShareLinkRepository } from './modules/share-links/repository';
 import type { TagRepository } from './modules/tags/repository';
 import type { UnconfirmedSetRepository } from './modules/unconfirmed-sets/repository';
 import type { UploadRepository } from './modules/uploads/repository';
@@ -28,6 +29,7 @@ export interface Repositories {
     unconfirmedSets: UnconfirmedSetRepository;
     tags: TagRepository;
     exports: ExportRepository;
+    shareLinks: ShareLinkRepository;
     maintenance: MaintenanceRepository;
 }
 

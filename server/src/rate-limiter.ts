@@ -14,6 +14,7 @@ export const RATE_LIMITS = {
     resetRequestsPerAddress: { points: 600, duration: 3600 },
     resetAttemptsPerAddress: { points: 1500, duration: 3600 },
     refusedNoncesPerUser: { points: 10, duration: 300 },
+    shareLinksPerUser: { points: 200, duration: 86_400 },
 } as const;
 
 type RateLimitName = keyof typeof RATE_LIMITS;

@@ -10,6 +10,7 @@ import { createIdlePolls } from './modules/pairings/idle-polls';
 import { createPollService } from './modules/pairings/poll-service';
 import { createPairingService } from './modules/pairings/service';
 import { createRecordService } from './modules/records/service';
+import { createShareLinkService } from './modules/share-links/service';
 import { createTagService } from './modules/tags/service';
 import { createUnconfirmedSetService } from './modules/unconfirmed-sets/service';
 import { createUploadService } from './modules/uploads/service';
@@ -28,6 +29,7 @@ export interface Services extends Pick<Dependencies, 'mailer'> {
     unconfirmedSets: ReturnType<typeof createUnconfirmedSetService>;
     tags: ReturnType<typeof createTagService>;
     exports: ReturnType<typeof createExportService>;
+    shareLinks: ReturnType<typeof createShareLinkService>;
     maintenance: ReturnType<typeof createMaintenanceService>;
 }
 
@@ -46,5 +48,6 @@ export const createServices = (dependencies: Dependencies): Services => ({
     unconfirmedSets: createUnconfirmedSetService(dependencies),
     tags: createTagService(dependencies),
     exports: createExportService(dependencies),
+    shareLinks: createShareLinkService(dependencies),
     maintenance: createMaintenanceService(dependencies),
 });

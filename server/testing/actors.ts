@@ -17,6 +17,9 @@ const getSuccessBody = async <Body>(request: Promise<TestResponse>): Promise<Bod
     return body;
 };
 
+const getLinkPath = async (request: Promise<TestResponse>) =>
+    new URL((await getSuccessBody<{ url: string }>(request)).url).pathname;
+
 /** Returns a minimal valid set: 3 frames a rep, and an equal load on both feet. */
 export const createMeasurement = (reps = 5): SetMeasurement => ({
     reps,
@@ -87,12 +90,9 @@ const authenticateUser = async (
                 client.post('/pairings', { nonce: await kiosk.createNonce(), ...fields }),
             ),
         pollWorkout: () => getSuccessBody<WorkoutSnapshot>(client.get('/pairings/active/sets')),
-        createExportPath: async (format: string) => {
-            const { url } = await getSuccessBody<{ url: string }>(
-                client.post('/me/exports', { format }),
-            );
-            return new URL(url).pathname;
-        },
+        createExportPath: (format: string) => getLinkPath(client.post('/me/exports', { format })),
+        createSharePath: (sessionId: string, body?: object) =>
+            getLinkPath(client.post(`/sessions/${sessionId}/share-links`, body)),
     };
 };
 export type UserActor = Awaited<ReturnType<typeof authenticateUser>>;

@@ -31,6 +31,7 @@ export const createRouteRequests = async (server: TestServer) => {
         'unconfirmed-sets': unconfirmedSet.setId,
         tags: tag.id,
         exports: exportToken,
+        shared: (await user.createSharePath(sessionId!)).split('/').at(-1),
     };
     const queries: Record<string, string> = {
         'GET /sessions': `?from=${getInstant()}&to=${getInstant(DAY_MS)}`,
@@ -64,6 +65,11 @@ export const createRouteRequests = async (server: TestServer) => {
             utcOffsetMinutes: 60,
         },
         'PATCH /sessions/:id': { coachNote: 'Knees out' },
+        'POST /sessions/:id/share-links': {
+            language: 'de',
+            timeZone: 'Europe/Berlin',
+            uses24hourClock: true,
+        },
         'PATCH /sets/:id': {
             loadKg: 70,
             exercise: 'deadlift',

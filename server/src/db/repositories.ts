@@ -8,6 +8,7 @@ import { createMaintenanceRepository } from '../modules/maintenance/repository';
 import { createPairingRepository } from '../modules/pairings/repository';
 import { createSessionRepository } from '../modules/records/session-repository';
 import { createSetRepository } from '../modules/records/set-repository';
+import { createShareLinkRepository } from '../modules/share-links/repository';
 import { createTagRepository } from '../modules/tags/repository';
 import { createUnconfirmedSetRepository } from '../modules/unconfirmed-sets/repository';
 import { createUploadRepository } from '../modules/uploads/repository';
@@ -25,5 +26,6 @@ export const createRepositories = (db: Database): Repositories => ({
     unconfirmedSets: createUnconfirmedSetRepository(db),
     tags: createTagRepository(db),
     exports: createExportRepository(db),
+    shareLinks: createShareLinkRepository(db),
     maintenance: createMaintenanceRepository(db),
 });

@@ -3,13 +3,13 @@ export const PAGE_STYLES = `
 :root {
     color-scheme: light;
     --background: #ffffff; --card: #f5f5f5; --text: #0b0b0b; --muted-text: #5f5f5f;
-    --accent-text: #0f766e;
+    --accent-text: #0f766e; --line: #d9d9d9;
 }
 @media screen and (prefers-color-scheme: dark) {
     :root {
         color-scheme: dark;
         --background: #0a0a0a; --card: #171717; --text: #fafafa; --muted-text: #a3a3a3;
-        --accent-text: #5eead4;
+        --accent-text: #5eead4; --line: #333333;
     }
 }
 * { box-sizing: border-box; margin: 0; }

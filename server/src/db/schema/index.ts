@@ -8,6 +8,7 @@ export * from './reset-codes';
 export * from './sessions';
 export * from './set-frames';
 export * from './sets';
+export * from './share-links';
 export * from './tags';
 export * from './token-families';
 export * from './token-pairs';

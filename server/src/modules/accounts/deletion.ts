@@ -34,7 +34,7 @@ export const releaseEmail = async (
     if (user && isErasureDue(user, now)) await users.updateUser(user.id, { email: user.id });
 };
 
-/** Marks the account, revokes its tokens and ends its pairing. */
+/** Marks the account, revokes its tokens and share links, and ends its pairing. */
 export const markForDeletion = async (
     transaction: Repositories,
     userId: string,
@@ -42,6 +42,7 @@ export const markForDeletion = async (
 ): Promise<void> => {
     await transaction.users.updateUser(userId, { deletionRequestedAt: requestedAt });
     await transaction.tokens.deleteUserFamilies(userId);
+    await transaction.shareLinks.deleteUserLinks(userId);
     const [pairing] = await transaction.pairings.lockUnendedPairings({ userId });
     if (pairing) await endPairing(transaction, pairing, 'user', requestedAt);
 };

@@ -60,8 +60,9 @@ const postponeDeletions = async (
 };
 
 /** A token of the backup may have been revoked since. Returns the count of token families. */
-const revokeAllTokens = async ({ maintenance }: Repositories): Promise<number> => {
+const revokeAllTokens = async ({ maintenance, shareLinks }: Repositories): Promise<number> => {
     await maintenance.deleteResetCodes();
+    await shareLinks.deleteAllLinks();
     let familyCount = 0;
     let rowCount: number;
     do {

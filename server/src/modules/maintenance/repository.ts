@@ -6,6 +6,7 @@ import {
     nonces,
     rateLimits,
     resetCodes,
+    shareLinks,
     tokenFamilies,
     tokenPairs,
     users,
@@ -15,7 +16,7 @@ import {
 export interface MaintenanceRepository {
     /** Rejects if the database is unreachable or read-only. It changes no row. */
     checkWriteAccess(): Promise<void>;
-    /** Deletes expired nonces, reset codes, export links and tokens. */
+    /** Deletes expired nonces, reset codes, export links, share links and tokens. */
     deleteExpiredRows(now: Date): Promise<void>;
     deleteExpiredRateLimits(now: Date): Promise<void>;
     deleteEmptyTokenFamilies(): Promise<void>;
@@ -34,9 +35,8 @@ export const createMaintenanceRepository = (db: Database): MaintenanceRepository
         await db.delete(nonces).where(sql`false`);
     },
     deleteExpiredRows: async (now) => {
-        const deletions = [nonces.expiresAt, resetCodes.expiresAt, exportLinks.expiresAt].map(
-            (column, index) =>
-                db.$with(`deletion_${index}`).as(db.delete(column.table).where(lte(column, now))),
+        const deletions = [nonces, resetCodes, exportLinks, shareLinks].map((table, index) =>
+            db.$with(`deletion_${index}`).as(db.delete(table).where(lte(table.expiresAt, now))),
         );
         await db
             .with(...deletions)
