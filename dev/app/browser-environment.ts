@@ -14,7 +14,7 @@ const FONT_URLS = {
     800: inter800Url,
 };
 
-/** Provides what a phone build embeds natively: the Inter family and a QR decoder. */
+/** Provides what a phone has natively: the Inter family, a share sheet and a QR decoder. */
 export const prepareBrowser = (): void => {
     // As on a phone, a tab that is not selected leaves the layout and the focus order.
     enableScreens();
@@ -22,6 +22,13 @@ export const prepareBrowser = (): void => {
     for (const [weight, url] of Object.entries(FONT_URLS)) {
         document.fonts.add(new FontFace('Inter', `url("${url}")`, { weight }));
     }
+
+    // Many desktop browsers have no share sheet. One that has rejects on a dismissal; a phone does not.
+    const openShareSheet = navigator.share?.bind(navigator);
+    navigator.share = async (data): Promise<void> => {
+        if (openShareSheet) await openShareSheet(data).catch(() => {});
+        else window.prompt('Copy this link:', data?.url);
+    };
 
     // expo-camera downloads a decoder from a CDN unless the BarcodeDetector global exists.
     void import('barcode-detector/ponyfill').then(({ BarcodeDetector, prepareZXingModule }) => {

@@ -1,24 +1,28 @@
-import type {
-    Exercise,
-    SetSummary,
-    TrainingSession,
-    UpdateSessionRequest,
-    UpdateSetRequest,
+import {
+    type Exercise,
+    type SetSummary,
+    type ShareLinkRequest,
+    shareLinkResponseSchema,
+    type TrainingSession,
+    type UpdateSessionRequest,
+    type UpdateSetRequest,
 } from '@solemap/core';
 import * as z from 'zod';
 
 import { sendRequest } from './auth-session';
-import { verifyDeletion, verifyUpdate } from './lost-response';
+import { verifyChange, verifyDeletion, verifyUpdate } from './lost-response';
 import { responseSchemas } from './response-schemas';
 
 const sessionListSchema = z
     .object({ sessions: responseSchemas.sessions })
     .transform((body) => body.sessions);
 const setListSchema = z.object({ sets: responseSchemas.sets }).transform((body) => body.sets);
+const shareUrlSchema = shareLinkResponseSchema.transform((body) => body.url);
 const bytesSchema = z.custom<ArrayBuffer>().transform((buffer) => new Uint8Array(buffer));
 
 // An id can come from a deep link, so it is encoded as one path segment.
 const getSessionPath = (sessionId: string): string => `/sessions/${encodeURIComponent(sessionId)}`;
+const getShareLinksPath = (sessionId: string): string => `${getSessionPath(sessionId)}/share-links`;
 const getSetPath = (setId: string): string => `/sets/${encodeURIComponent(setId)}`;
 
 export const fetchSessions = (
@@ -54,6 +58,21 @@ export const deleteSession = (sessionId: string): Promise<void> =>
     verifyDeletion(sendRequest({ method: 'DELETE', url: getSessionPath(sessionId) }), () =>
         fetchSession(sessionId),
     );
+
+export const createShareLink = (sessionId: string, data: ShareLinkRequest): Promise<string> =>
+    sendRequest({
+        method: 'POST',
+        url: getShareLinksPath(sessionId),
+        data,
+        schema: shareUrlSchema,
+    });
+
+/** The request is idempotent, so repeating it verifies one whose response was lost. */
+export const deleteShareLinks = async (sessionId: string): Promise<void> => {
+    const sendDeletion = (): Promise<unknown> =>
+        sendRequest({ method: 'DELETE', url: getShareLinksPath(sessionId) });
+    await verifyChange(sendDeletion(), sendDeletion);
+};
 
 export const fetchRecentSets = (
     params: { limit: number; exercise?: Exercise },

@@ -8,7 +8,9 @@ import { StackFrame } from '@/components/layout/stack-screen';
 import { useFormat } from '@/hooks/use-format';
 import { useSession } from '@/queries/sessions';
 
+import { SessionActionsButton } from './components/session-actions-button';
 import { SessionContent } from './components/session-content';
+import { ShareFooter } from './components/share-footer';
 import { useCloseWhenDeleted } from './hooks/use-close-when-deleted';
 
 export const SessionScreen: FC = () => {
@@ -25,9 +27,15 @@ export const SessionScreen: FC = () => {
             subtitle={
                 session && joinFacts(formatDayAndTime(getSessionStart(session)), session.kioskName)
             }
+            trailing={session?.sets.length ? <SessionActionsButton session={session} /> : null}
         >
             {session ? null : <ScreenFallback query={query} />}
-            {session?.sets.length ? <SessionContent session={session} /> : null}
+            {session?.sets.length ? (
+                <>
+                    <SessionContent session={session} />
+                    <ShareFooter key={id} sessionId={id} />
+                </>
+            ) : null}
         </StackFrame>
     );
 };

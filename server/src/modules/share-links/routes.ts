@@ -26,7 +26,7 @@ const DEAD_LINK_NOTICE: Notice = {
     },
     de: {
         title: 'Dieser Link gilt nicht mehr',
-        reason: `Eine Zusammenfassung bleibt ${DAYS} Tage geteilt, oder bis das Teilen beendet wird.`,
+        reason: `Eine Übersicht bleibt ${DAYS} Tage geteilt, oder bis das Teilen beendet wird.`,
         nextStep: 'Bitte die Person, die ihn geschickt hat, um einen neuen Link.',
     },
     es: {

@@ -1,33 +1,57 @@
 import { FlashList } from '@shopify/flash-list';
 import { sumTotals, type TrainingSession } from '@solemap/core';
+import { router } from 'expo-router';
 import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { StyleSheet } from 'react-native-unistyles';
 
+import { DeleteButton } from '@/components/buttons/delete-button';
+import { SegmentedControl } from '@/components/buttons/segmented-control';
 import { ScrollContent } from '@/components/layout/scroll-content';
-import { Card } from '@/components/primitives/card';
+import { Heading } from '@/components/primitives/heading';
 import { CoachNote } from '@/components/sessions/coach-note';
+import { DeleteSessionDialog } from '@/components/sessions/delete-session-dialog';
 import { SetRow } from '@/components/sets/set-row';
 import { TotalsRow } from '@/components/sets/totals-row';
+import { useFormat } from '@/hooks/use-format';
+import { useWorkoutSnapshot } from '@/queries/workout';
 
-import { DeleteSessionButton } from './delete-session-button';
+import { SessionFindings } from './session-findings';
 
 const styles = StyleSheet.create((theme) => ({
     header: {
         gap: theme.space(3),
         paddingHorizontal: theme.size.screenPadding,
-        paddingTop: theme.space(2),
-        paddingBottom: theme.space(3),
+        paddingVertical: theme.space(2),
     },
+    totals: { paddingHorizontal: theme.space(5), paddingVertical: theme.space(2) },
+    listTitle: { paddingHorizontal: theme.space(1) },
     item: { paddingHorizontal: theme.size.screenPadding + theme.space(1) },
     footer: { gap: theme.space(2), padding: theme.size.screenPadding },
 }));
 
-export const SessionContent: FC<{ session: TrainingSession }> = ({ session }) => {
+/** A change of mode starts another session. This switches among those of the latest workout. */
+const WorkoutSessionSwitch: FC<{ sessionId: string }> = ({ sessionId }) => {
     const { t } = useTranslation('history');
-    const { bottom } = useSafeAreaInsets();
+    const { formatSessionTitle } = useFormat();
+    const sessions = useWorkoutSnapshot().data?.sessions ?? [];
+    if (sessions.length < 2 || !sessions.some(({ id }) => id === sessionId)) return null;
+
+    return (
+        <SegmentedControl
+            label={t('session.switch')}
+            options={sessions
+                .map((session) => ({ value: session.id, label: formatSessionTitle(session) }))
+                .reverse()}
+            value={sessionId}
+            onChange={(id) => router.setParams({ id })}
+        />
+    );
+};
+
+export const SessionContent: FC<{ session: TrainingSession }> = ({ session }) => {
+    const { t } = useTranslation(['common', 'history']);
 
     return (
         <FlashList
@@ -39,23 +63,32 @@ export const SessionContent: FC<{ session: TrainingSession }> = ({ session }) =>
                 </View>
             )}
             renderScrollComponent={ScrollContent}
-            contentContainerStyle={{ paddingBottom: bottom }}
+            // Replaces the padding and gap of `ScrollContent`, which FlashList cannot measure.
+            contentContainerStyle={{}}
             // The note above the sets grows as it is typed, which must not scroll the page.
             maintainVisibleContentPosition={{ disabled: true }}
             ListHeaderComponent={
                 <View style={styles.header}>
-                    <Card>
+                    <WorkoutSessionSwitch sessionId={session.id} />
+                    <SessionFindings session={session} />
+                    <CoachNote sessionId={session.id} />
+                    <View style={styles.totals}>
                         <TotalsRow
                             totals={sumTotals(session.sets)}
-                            volumeLabel={t('session.volume')}
+                            volumeLabel={t('summary.volume')}
                         />
-                    </Card>
-                    <CoachNote sessionId={session.id} />
+                    </View>
+                    <Heading style={styles.listTitle}>{t('summary.setBySet')}</Heading>
                 </View>
             }
             ListFooterComponent={
                 <View style={styles.footer}>
-                    <DeleteSessionButton session={session} />
+                    <DeleteButton
+                        label={t('history:deletion.action')}
+                        renderDialog={(dialogProps) => (
+                            <DeleteSessionDialog session={session} {...dialogProps} />
+                        )}
+                    />
                 </View>
             }
         />
