@@ -134,7 +134,7 @@ for (const { setCount, exerciseCount } of PRINT_CASES) {
             { mode: 'pt', sets: scheduleSets('2027-01-07T10:00:00Z', driftingSets) },
         ]);
         const { api } = account;
-        await api.patch('/me', { unit: 'lb', displayName: 'W'.repeat(50) });
+        await api.patch('/me', { unit: 'lb', displayName: 'W'.repeat(100) });
         await api.patch(`/sets/${session.sets[0].id}`, {
             tags: [...'ABCDE'].map((letter) => letter.repeat(24)),
         });
