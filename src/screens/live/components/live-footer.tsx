@@ -43,6 +43,7 @@ export const LiveFooter: FC<{ pairing: Pairing }> = ({ pairing }) => {
                 variant="danger"
                 label={t('endSession')}
                 successMessage={t('sessionEnded')}
+                opensSummary
             />
             <OfflineHint />
         </ScreenFooter>
