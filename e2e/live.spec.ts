@@ -8,6 +8,7 @@ import {
     expectScreen,
     getButton,
     getCoachNoteField,
+    getExactButton,
     getField,
     getMetric,
     getOfflineBanner,
@@ -43,6 +44,8 @@ test('keeps the link and every set through leaving Live and a relaunch', async (
     await expectNoAxeViolations(page);
 
     await getButton(page, 'End session').click();
+    await expectScreen(page, 'Squat');
+    await getExactButton(page, 'Back').click();
     await expectScreen(page, 'Home');
     await expect(page.getByText('Not linked')).toBeVisible();
     expect((await account.api.get('/pairings/active')).data.pairing).toBeNull();
@@ -101,7 +104,9 @@ test('changes the load and the mode without a new scan', async ({ account, app, 
     await expect(page.getByRole('heading', { name: 'Squat · 3 sets · 900 kg' })).toBeVisible();
 
     await kiosk.postSet({ pattern: 'drift', seed: 1 });
-    await expect(page.getByTestId('newest-set')).toContainText(/\d+% →\s\d+%Left share, first rep to last/);
+    await expect(page.getByTestId('newest-set')).toContainText(
+        /\d+% →\s\d+%Left share, first rep to last/,
+    );
     await expect(getCoachNoteField(page)).toBeHidden();
     await getButton(page, 'Coach note').click();
     await getCoachNoteField(page).fill('Knees out');

@@ -1,7 +1,9 @@
 import {
     expect,
     expectNoAxeViolations,
+    expectScreen,
     getButton,
+    getExactButton,
     getField,
     getMetric,
     openTab,
@@ -123,6 +125,8 @@ test('a set that the kiosk delivers after End session appears on Home', async ({
     await kiosk.postSet();
     await app.launchSignedIn(account, '/live');
     await getButton(page, 'End session').click();
+    await expectScreen(page, 'Squat');
+    await getExactButton(page, 'Back').click();
     await expect(getMetric(page, 'Sets: 1')).toBeVisible();
 
     await kiosk.setSwitches({ isNetworkEnabled: true });

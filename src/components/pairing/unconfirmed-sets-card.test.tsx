@@ -34,7 +34,8 @@ const launchWithQuestion = async () => {
 
 const expectText = (text: string | RegExp) => expectOnScreen(() => screen.getByText(text));
 
-const expectNoQuestion = () => waitFor(() => expect(screen.queryAllByText(QUESTION).length).toBe(0));
+const expectNoQuestion = () =>
+    waitFor(() => expect(screen.queryAllByText(QUESTION).length).toBe(0));
 
 test('says that another user kept a selected set first', async () => {
     const { friend, setPaths } = await launchWithQuestion();

@@ -175,7 +175,9 @@ test('offers the loads of a session from years ago, and any other change clears 
     await launchSignedIn('/live');
     const expectPairing = (expected: object) =>
         waitFor(async () =>
-            expect((await account.api.get('/pairings/active')).data.pairing).toMatchObject(expected),
+            expect((await account.api.get('/pairings/active')).data.pairing).toMatchObject(
+                expected,
+            ),
         );
     const selectWarmup = async () => {
         await selectOption(/^Warm-up · 40\skg$/);
