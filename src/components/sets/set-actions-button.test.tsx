@@ -2,6 +2,7 @@ import {
     createTestApp,
     expectOnScreen,
     FAULTS,
+    fillFields,
     pressButton,
     startFakeGateway,
 } from '@solemap/dev/app/testing';
@@ -85,6 +86,24 @@ test('says why a change failed, then leaves the set out of trends', async () => 
     expect((await app.account.api.get('/sets')).data.sets).toMatchObject([
         { isWarmup: false, isExcludedFromTrends: true },
     ]);
+});
+
+test('tags a set from its menu, keeps the tag after a failure, and shows it in the header', async () => {
+    const { app, gateway, setId } = await launchLive();
+    await app.launch(`/sets/${setId}`);
+    gateway.injectFault(FAULTS.unavailable, `PATCH /sets/${setId}`);
+
+    await pressButton('Set actions');
+    await pressButton(/^Tags/);
+    await fillFields({ 'New tag': 'Heeled' });
+    await pressButton('Add this tag');
+    await pressButton('Save');
+    await expectOnScreen(() => screen.getByText(/^Solemap is unavailable/));
+    gateway.clearFault();
+    await pressButton('Save');
+
+    await expectOnScreen(() => screen.getByText(/^Squat · Set 1 · Heeled/));
+    expect((await app.account.api.get('/sets')).data.sets).toMatchObject([{ tags: ['Heeled'] }]);
 });
 
 test('cannot cancel a deletion that is in flight', async () => {

@@ -3,6 +3,7 @@ import { type ComponentProps, type FC, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '@/components/buttons/icon-button';
+import { SetTagsDialog } from '@/components/tags/set-tags-dialog';
 
 import { DeleteSetDialog, type SetActionProps } from './delete-set-dialog';
 import { SetActionsSheet } from './set-actions-sheet';
@@ -16,7 +17,7 @@ export const SetActionsButton: FC<SetActionsButtonProps> = ({
     onDeleted,
 }) => {
     const { t } = useTranslation('setActions');
-    const [overlay, setOverlay] = useState<'sheet' | 'deletion' | null>(null);
+    const [overlay, setOverlay] = useState<'sheet' | 'tags' | 'deletion' | null>(null);
     // On Live, `set` changes when a new set arrives. An open overlay keeps its original target.
     const [target, setTarget] = useState<Omit<SetActionProps, 'onDeleted'> | null>(null);
     const closeOverlay = (): void => setOverlay(null);
@@ -37,9 +38,13 @@ export const SetActionsButton: FC<SetActionsButtonProps> = ({
                     <SetActionsSheet
                         {...target}
                         isOpen={overlay === 'sheet'}
+                        onEditTags={() => setOverlay('tags')}
                         onDelete={() => setOverlay('deletion')}
                         onClose={closeOverlay}
                     />
+                    {overlay === 'tags' ? (
+                        <SetTagsDialog {...target} onClose={closeOverlay} />
+                    ) : null}
                     <DeleteSetDialog
                         {...target}
                         isOpen={overlay === 'deletion'}

@@ -4,6 +4,7 @@ import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import ChartLine from 'lucide-react-native/icons/chart-line';
 import Flame from 'lucide-react-native/icons/flame';
 import Pencil from 'lucide-react-native/icons/pencil';
+import Tag from 'lucide-react-native/icons/tag';
 import Trash from 'lucide-react-native/icons/trash';
 import type { FC, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -24,6 +25,7 @@ interface SetActionsSheetProps {
     set: SessionSet;
     sessionId: string;
     isOpen: boolean;
+    onEditTags: () => void;
     onDelete: () => void;
     onClose: () => void;
 }
@@ -32,10 +34,11 @@ export const SetActionsSheet: FC<SetActionsSheetProps> = ({
     set,
     sessionId,
     isOpen,
+    onEditTags,
     onDelete,
     onClose,
 }) => {
-    const { t } = useTranslation(['setActions', 'common']);
+    const { t } = useTranslation(['setActions', 'common', 'tags']);
     const { formatSetTitle } = useFormat();
     const setNumber = useSetNumber(set);
     const theme = useAppTheme();
@@ -85,6 +88,13 @@ export const SetActionsSheet: FC<SetActionsSheetProps> = ({
                     leading={<Icon source={Pencil} />}
                     disabled={!isEditable}
                     onPress={() => openScreen(`/sets/${set.id}/edit`)}
+                />
+                <ListRow
+                    title={t('tags:title')}
+                    description={offlineHint ?? (joinFacts(...set.tags) || t('tags:picker.hint'))}
+                    leading={<Icon source={Tag} />}
+                    disabled={!isEditable}
+                    onPress={onEditTags}
                 />
                 <ListRow
                     title={t(set.isWarmup ? 'warmup.unmark' : 'warmup.mark')}
