@@ -1,4 +1,4 @@
-import type { FC, ReactNode, Ref } from 'react';
+import { type FC, type ReactNode, type Ref, useState } from 'react';
 import { type TextInput as NativeTextInput, View } from 'react-native';
 import {
     TextInput as PaperTextInput,
@@ -8,6 +8,7 @@ import { StyleSheet } from 'react-native-unistyles';
 
 import { MAX_FONT_SCALES } from '@/components/primitives/text';
 import { useAppTheme } from '@/hooks/use-app-theme';
+import { useEditingRegistration } from '@/stores/editing';
 
 import { FieldFrame, type FieldTexts } from './field-frame';
 
@@ -36,9 +37,14 @@ export const TextInput: FC<TextInputProps> = ({
     hint,
     errorMessage,
     accessory,
+    onFocus,
+    onBlur,
     ...props
 }) => {
     const theme = useAppTheme();
+    const [isFocused, setIsFocused] = useState(false);
+    useEditingRegistration(isFocused);
+
     return (
         <FieldFrame label={label} hint={hint} errorMessage={errorMessage}>
             <View>
@@ -54,6 +60,14 @@ export const TextInput: FC<TextInputProps> = ({
                     style={{ backgroundColor: theme.colors.card }}
                     contentStyle={accessory ? { paddingRight: theme.space(14) } : undefined}
                     {...props}
+                    onFocus={(event) => {
+                        setIsFocused(true);
+                        onFocus?.(event);
+                    }}
+                    onBlur={(event) => {
+                        setIsFocused(false);
+                        onBlur?.(event);
+                    }}
                 />
                 {accessory ? <View style={styles.accessory}>{accessory}</View> : null}
             </View>
