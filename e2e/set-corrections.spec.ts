@@ -76,6 +76,7 @@ test('opens a set from Live offline after a relaunch, with corrections disabled'
     const disabledActions = page.getByRole('dialog').getByRole('button', { disabled: true });
     await expect(disabledActions).toHaveText([
         /Edit set.*back online/,
+        /Tags.*back online/,
         /Mark as warm-up.*back online/,
         /Leave out of trends.*back online/,
         /Delete set.*back online/,
