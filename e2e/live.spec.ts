@@ -115,13 +115,15 @@ test('changes the load and the mode without a new scan', async ({ account, app, 
     await expect(getButton(page, 'Coach note')).toHaveAccessibleName('Coach note · Knees out');
 });
 
-test('shows the result and the rest time at 64 points on the smallest phone', async ({
+test('shows the result and the rest time at 64 points on a small phone with 5 tags', async ({
     account,
     app,
     kiosk,
     page,
 }) => {
-    await kiosk.pairAccount(account);
+    const { id } = await kiosk.pairAccount(account);
+    const tags = ['Heeled', 'Belt', 'Wide stance', 'Push the floor away hard', 'Paused'];
+    await account.api.patch(`/pairings/${id}`, { tags });
     await kiosk.postSet({ pattern: 'asymmetry' });
     await page.setViewportSize({ width: 320, height: 568 });
     await app.launchSignedIn(account, '/live');

@@ -74,5 +74,5 @@ test('a renamed and a deleted tag change on Live and on its sets', async ({
 
     const chips = page.getByRole('group', { name: 'Tags for the next sets' }).getByRole('checkbox');
     await expect(chips).toHaveText(['Heeled']);
-    await expect(page.getByTestId('newest-set').getByText(/ · Heeled$/)).toBeVisible();
+    await expect(page.getByTestId('newest-set').getByText(/^Heeled$/)).toBeVisible();
 });

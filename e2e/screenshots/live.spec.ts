@@ -29,7 +29,10 @@ test('live, squat', async ({ account, app, clock, kiosk, page, server }) => {
     await clock.advanceTime(REST_MS);
     await kiosk.postSet({ pattern: 'drift', seed: 1 });
     await expect(page.getByTestId('newest-set')).toContainText('Set 2');
-    await clock.advanceTime(84_000);
+    await clock.advanceTime(78_000);
+    // The jump of the clock times out the pending poll.
+    await page.waitForResponse(/\/pairings\/active\/sets/);
+    await expect(page.getByText('showing saved data')).toBeHidden();
     await captureScreen(page, 'live');
 
     await kiosk.pairAccount(await createAccount(server, 'friend@solemap.test'));

@@ -23,11 +23,14 @@ const styles = StyleSheet.create((theme) => ({
     title: (fontScale: number) => ({ flexGrow: 1, flexBasis: theme.space(26) * fontScale }),
 }));
 
+interface MeasuredLoadNoticeProps {
+    set: SessionSet;
+    sessionId: string;
+    onApplied?: (loadKg: number) => void;
+}
+
 /** Offers the load that the platform weighed. Renders nothing if it is close to the entered one. */
-export const MeasuredLoadNotice: FC<{ set: SessionSet; sessionId: string }> = ({
-    set,
-    sessionId,
-}) => {
+export const MeasuredLoadNotice: FC<MeasuredLoadNoticeProps> = ({ set, sessionId, onApplied }) => {
     const { t } = useTranslation('setDetail');
     const { formatMass, unit } = useFormat();
     const { fontScale } = useWindowDimensions();
@@ -47,6 +50,7 @@ export const MeasuredLoadNotice: FC<{ set: SessionSet; sessionId: string }> = ({
                 variant="accent"
                 label={t('measuredLoad.apply', values)}
                 successMessage={t('measuredLoad.applied', values)}
+                onSaved={() => onApplied?.(loadKg)}
             />
         </Card>
     );

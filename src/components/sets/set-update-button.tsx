@@ -14,6 +14,7 @@ interface SetUpdateButtonProps extends Pick<ButtonProps, 'label' | 'variant' | '
     sessionId: string;
     changes: UpdateSetRequest;
     successMessage: string;
+    onSaved?: () => void;
 }
 
 /** Saves `changes` with one tap, and reports the outcome in a toast. */
@@ -22,6 +23,7 @@ export const SetUpdateButton: FC<SetUpdateButtonProps> = ({
     sessionId,
     changes,
     successMessage,
+    onSaved,
     ...buttonProps
 }) => {
     const isOnline = useIsOnline();
@@ -37,6 +39,7 @@ export const SetUpdateButton: FC<SetUpdateButtonProps> = ({
         void update.mutateAsync(changes).then(() => {
             guardLastTouch();
             showToast(successMessage);
+            onSaved?.();
         }, showErrorToast);
 
     return (

@@ -245,3 +245,27 @@ test('says that zones are estimated, and gives a faulty set no number or compari
     await expectOnScreen(() => screen.getByText('A sensor was not working'));
     expect(screen.getByTestId('newest-set')).not.toHaveTextContent(/%|\//);
 });
+
+test.each([
+    { nextLoadKg: 60, expectedLoadKg: 80 },
+    { nextLoadKg: 100, expectedLoadKg: 100 },
+])(
+    'taking 80 kg for a set entered as 60 leaves a next load of $nextLoadKg at $expectedLoadKg',
+    async ({ nextLoadKg, expectedLoadKg }) => {
+        const { account, kiosk, launchSignedIn } = await createTestApp();
+        const { id } = await kiosk.pairAccount(account, { loadKg: 60 });
+        await kiosk.postSet({ systemMassKg: 160, bodyMassKg: 80 });
+        await account.api.patch(`/pairings/${id}`, { loadKg: nextLoadKg });
+        await launchSignedIn('/live');
+
+        await pressButton(/^Use 80\skg/);
+
+        await expectOnScreen(() => screen.getByLabelText(/^Set 1 · 80\skg/));
+        await expectOnScreen(() =>
+            screen.getByRole('button', { name: `Load for the next set: ${expectedLoadKg} kg` }),
+        );
+        await waitFor(() => expect(screen.queryAllByLabelText('Saving…').length).toBe(0));
+        const { pairing } = (await account.api.get('/pairings/active')).data;
+        expect(pairing.loadKg).toBe(expectedLoadKg);
+    },
+);

@@ -18,6 +18,9 @@ import { type Highlight, useSetHighlights } from '../hooks/use-set-highlights';
 /** Relative to the window's width. It leaves room for the numbers beside the soles at 320 points. */
 const SOLE_HEIGHT_RATIO = 0.36;
 
+/** In a shorter window, a larger headline would end below the visible area. */
+const MIN_LARGE_HEADLINE_HEIGHT = 700;
+
 const styles = StyleSheet.create((theme) => ({
     title: { paddingRight: theme.space(10) },
     actions: { position: 'absolute', top: theme.space(2.5), right: theme.space(2.5) },
@@ -33,7 +36,12 @@ const styles = StyleSheet.create((theme) => ({
         alignItems: 'center',
         gap: theme.space(4),
     },
-    details: { flexGrow: 1, flexBasis: theme.space(34), gap: theme.space(3) },
+    details: (fontScale: number) => ({
+        flexGrow: 1,
+        flexBasis: theme.space(34) * fontScale,
+        flexShrink: 1,
+        gap: theme.space(3),
+    }),
 }));
 
 const Result: FC<Highlight> = ({ value, label }) => {
@@ -53,13 +61,13 @@ const Result: FC<Highlight> = ({ value, label }) => {
 };
 
 const Details: FC<{ set: SessionSet; details: Highlight[] }> = ({ set, details }) => {
-    const { width } = useWindowDimensions();
+    const { width, fontScale } = useWindowDimensions();
     return (
         <View style={styles.body}>
             <Animated.View key={set.id} entering={FadeIn}>
                 <SolePair shares={set} height={width * SOLE_HEIGHT_RATIO} />
             </Animated.View>
-            <View style={styles.details}>
+            <View style={styles.details(fontScale)}>
                 {details.map((detail) => (
                     <Metric key={detail.label} {...detail} />
                 ))}
@@ -76,6 +84,7 @@ interface NewestSetCardProps {
 export const NewestSetCard: FC<NewestSetCardProps> = ({ set, session }) => {
     const { t } = useTranslation(['live', 'common']);
     const format = useFormat();
+    const { height } = useWindowDimensions();
     const { result, details } = useSetHighlights(set, session);
 
     const title = joinFacts(
@@ -83,9 +92,10 @@ export const NewestSetCard: FC<NewestSetCardProps> = ({ set, session }) => {
         format.formatSetTitle(set),
         format.formatTime(set),
         set.exercise !== session.mode && t(`common:mode.${set.exercise}`),
-        format.formatSetMarks(set),
     );
+    const marks = format.formatSetMarks(set);
     const headline = format.formatSetHeadline(set);
+    const headlineVariant = height < MIN_LARGE_HEADLINE_HEIGHT ? 'heading' : 'metric';
     const notice = set.hasSensorFault
         ? t('card.sensorFault')
         : set.zoneSource === 'estimated' && t('card.estimated');
@@ -98,7 +108,7 @@ export const NewestSetCard: FC<NewestSetCardProps> = ({ set, session }) => {
         <View>
             <PressableCard
                 testID="newest-set"
-                aria-label={joinFacts(title, headline, ...spokenHighlights, notice)}
+                aria-label={joinFacts(title, headline, ...spokenHighlights, notice, marks)}
                 onPress={() => router.push(`/sets/${set.id}`)}
             >
                 <View>
@@ -106,12 +116,17 @@ export const NewestSetCard: FC<NewestSetCardProps> = ({ set, session }) => {
                         {title}
                     </Text>
                     {result ? <Result {...result} /> : null}
-                    <Text variant={result ? 'heading' : 'title'}>{headline}</Text>
+                    <Text variant={result ? headlineVariant : 'title'}>{headline}</Text>
                 </View>
                 {result ? <Details set={set} details={details} /> : null}
                 {notice ? (
                     <Text variant={result ? 'caption' : 'body'} tone="muted">
                         {notice}
+                    </Text>
+                ) : null}
+                {marks ? (
+                    <Text variant="label" tone="muted">
+                        {marks}
                     </Text>
                 ) : null}
             </PressableCard>

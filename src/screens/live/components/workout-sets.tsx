@@ -19,7 +19,7 @@ import { TagPicker } from '@/components/tags/tag-picker';
 import { useFormat } from '@/hooks/use-format';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { useIsKioskOffline } from '@/queries/kiosk-connection';
-import { useNextSetup } from '@/queries/pairing-setup';
+import { getNextSetup, useNextSetup } from '@/queries/pairing-setup';
 import { useUnconfirmedSets } from '@/queries/unconfirmed-sets';
 import { findNewestSet } from '@/queries/workout';
 import { usePairingStore } from '@/stores/pairing';
@@ -34,7 +34,6 @@ import { SetupError } from './setup-error';
 const styles = StyleSheet.create((theme) => ({
     restRow: {
         flexDirection: 'row',
-        flexWrap: 'wrap',
         alignItems: 'center',
         justifyContent: 'space-between',
         gap: theme.space(2),
@@ -52,6 +51,7 @@ const NextSetTags: FC<{ pairingId: string }> = ({ pairingId }) => {
     const changeSetup = useChangeSetup(pairingId);
     return (
         <TagPicker
+            isSingleRow
             label={t('tags.label')}
             names={useNextSetup().tags}
             disabled={!useIsOnline()}
@@ -95,6 +95,14 @@ export const WorkoutSets: FC<WorkoutSetsProps> = ({ pairing, sessions }) => {
     const isKioskOffline = useIsKioskOffline(pairing);
     const isKioskReady = isActive && !isKioskOffline;
 
+    // Unless the user has since chosen another load, the next set would repeat the wrong one.
+    const changeSetup = useChangeSetup(pairing.id);
+    const applyMeasuredLoad = (loadKg: number): void => {
+        const isSameLift =
+            newestSet?.exercise === pairing.exercise && newestSet.loadKg === getNextSetup().loadKg;
+        if (isActive && isSameLift) changeSetup({ loadKg });
+    };
+
     const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
     const newestSetId = newestSet?.id;
     const failedSetup = usePairingStore((state) => state.failedSetup);
@@ -117,7 +125,11 @@ export const WorkoutSets: FC<WorkoutSetsProps> = ({ pairing, sessions }) => {
                 {session && newestSet ? (
                     <>
                         <NewestSetCard set={newestSet} session={session} />
-                        <MeasuredLoadNotice set={newestSet} sessionId={session.id} />
+                        <MeasuredLoadNotice
+                            set={newestSet}
+                            sessionId={session.id}
+                            onApplied={applyMeasuredLoad}
+                        />
                     </>
                 ) : null}
                 {session?.mode === 'pt' ? (
