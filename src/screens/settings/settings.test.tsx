@@ -37,15 +37,25 @@ test('shows the disclaimer and the installed version, and signs out', async () =
 test('keeps spoken results and the rest time across a relaunch', async () => {
     const { launch } = await openSettings();
     const getSwitch = () => screen.getByRole('switch', { name: /^Speak each result/ });
+    const getRestRow = () => screen.getByRole('button', { name: /^Rest time/ });
     expect(getSwitch()).not.toBeChecked();
+    expect(getRestRow()).toHaveTextContent(/Off$/);
 
     await userEvent.press(getSwitch());
-    await pressButton(/^Rest time.*Off$/);
+    await userEvent.press(getRestRow());
     await selectOption('2:30');
     await launch('/settings');
 
-    await expectOnScreen(() => screen.getByRole('button', { name: /^Rest time.*2:30$/ }));
+    await waitFor(() => expect(getRestRow()).toHaveTextContent(/2:30$/));
     expect(getSwitch()).toBeChecked();
+});
+
+test('opens the tags', async () => {
+    await openSettings();
+
+    await pressButton(/^Tags/);
+
+    await expectOnScreen(() => screen.getByText('No tags yet'));
 });
 
 test('saves the name, the body weight and the unit', async () => {

@@ -1,5 +1,7 @@
+import { router } from 'expo-router';
 import Dumbbell from 'lucide-react-native/icons/dumbbell';
 import SunMoon from 'lucide-react-native/icons/sun-moon';
+import Tag from 'lucide-react-native/icons/tag';
 import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -7,12 +9,13 @@ import { SegmentedControl } from '@/components/buttons/segmented-control';
 import { UnitSwitch } from '@/components/buttons/unit-switch';
 import { setPreference, THEME_PREFERENCES, usePreferenceStore } from '@/stores/preferences';
 
+import { ActionRow } from './action-row';
 import { ControlRow } from './control-row';
 import { LanguageRow } from './language-row';
 import { Section } from './section';
 
 export const PreferencesSection: FC = () => {
-    const { t } = useTranslation(['settings', 'common']);
+    const { t } = useTranslation(['settings', 'common', 'tags']);
     const theme = usePreferenceStore((preferences) => preferences.theme);
 
     return (
@@ -33,6 +36,12 @@ export const PreferencesSection: FC = () => {
                 />
             </ControlRow>
             <LanguageRow />
+            <ActionRow
+                icon={Tag}
+                title={t('tags:title')}
+                description={t('tags:manage.hint')}
+                onPress={() => router.navigate('/tags')}
+            />
         </Section>
     );
 };
