@@ -146,6 +146,12 @@ export default defineConfig([
                             allowTypeImports: true,
                             message: 'Import each icon by its path: the barrel bundles all icons.',
                         },
+                        {
+                            name: 'react-native-paper',
+                            importNames: ['MD3DarkTheme', 'MD3LightTheme'],
+                            message:
+                                "Paper's Babel plugin has no path for it, and bundles the barrel.",
+                        },
                     ],
                     patterns: [nodeImportPattern],
                 },
