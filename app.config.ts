@@ -83,7 +83,7 @@ const config: ExpoConfig = {
     orientation: 'portrait',
     userInterfaceStyle: 'automatic',
     icon: './assets/icon.png',
-    experiments: { typedRoutes: true, reactCompiler: true },
+    experiments: { typedRoutes: true },
     locales: Object.fromEntries(
         Object.entries(CAMERA_PERMISSION_TEXTS).map(([language, text]) => [
             language,

@@ -1,7 +1,9 @@
-module.exports = (api) => {
-    api.cache(true);
-    return {
-        presets: ['babel-preset-expo'],
-        plugins: [['react-native-unistyles/plugin', { root: 'src' }], 'react-native-paper/babel'],
-    };
-};
+module.exports = (api) => ({
+    presets: ['babel-preset-expo'],
+    plugins: [
+        ['react-native-unistyles/plugin', { root: 'src' }],
+        // Not `experiments.reactCompiler`, which overrides the import option of metro.config.js.
+        ...(api.env('test') ? [] : ['babel-plugin-react-compiler']),
+        'react-native-paper/babel',
+    ],
+});

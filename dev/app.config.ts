@@ -9,7 +9,6 @@ const config: ExpoConfig = {
     platforms: ['ios', 'android', 'web'],
     web: { output: 'single' },
     plugins: [['expo-router', { sitemap: false }]],
-    experiments: { reactCompiler: true },
 };
 
 export default config;

@@ -4,6 +4,7 @@ module.exports = (api) => {
         presets: ['babel-preset-expo'],
         plugins: [
             ['react-native-unistyles/plugin', { root: '../src' }],
+            'babel-plugin-react-compiler',
             'react-native-paper/babel',
         ],
     };

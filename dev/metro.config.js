@@ -14,4 +14,9 @@ config.resolver.blockList = [
 // The browser's QR decoder is served as a local asset.
 config.resolver.assetExts.push('wasm');
 
+// As in the root project, so that the browser tests run the module format of a release.
+config.transformer.getTransformOptions = async () => ({
+    transform: { experimentalImportSupport: false, inlineRequires: false },
+});
+
 module.exports = config;
