@@ -62,6 +62,24 @@ describe('compareTags', () => {
         });
     });
 
+    it('weights the means to the same mix of loads', () => {
+        // The heel share is 10 points lower at 100 kg, where most flat sets and few heeled sets are.
+        const applyHeavyLoad = (sets: SessionSet[], heavySetCount: number) =>
+            sets.map((set, index) => {
+                const meanShares = { ...set.meanShares!, heel: set.meanShares!.heel - 0.1 };
+                return index < heavySetCount ? { ...set, loadKg: 100, meanShares } : set;
+            });
+
+        expect(
+            compareShoes([
+                ...applyHeavyLoad(HEELED_SETS, 2),
+                ...applyHeavyLoad(FLAT_SETS.slice(2), 7),
+            ]),
+        ).toMatchObject({
+            headline: { measure: 'heel', means: [expect.closeTo(0.44), expect.closeTo(0.33)] },
+        });
+    });
+
     it('does not compare dissimilar loads', () => {
         const heavySets = HEELED_SETS.map((set) => ({ ...set, loadKg: 100 }));
 

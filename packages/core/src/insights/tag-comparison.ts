@@ -7,7 +7,7 @@ import {
     type SessionSet,
 } from '../contract';
 import { groupItems } from '../group-items';
-import { getMean } from '../statistics';
+import { sumValues } from '../statistics';
 import { createDayModel, estimateEffect, listObservations, type Observation } from './effect';
 import { getMinMeanDifference } from './measures';
 import { reachesThreshold } from './thresholds';
@@ -31,6 +31,14 @@ const MAX_P_VALUES: Record<FocusMeasure, number> = {
 
 /** The tag's side, then the other side. */
 type Pair<Item> = [Item, Item];
+
+/** Keyed by `loadKg`. */
+type LoadWeights = ReadonlyMap<number, number>;
+
+interface Side {
+    sets: SessionSet[];
+    loadWeights: LoadWeights;
+}
 
 export interface TagSelection {
     exercise: Exercise;
@@ -90,31 +98,60 @@ const areLoadsSimilar = (firstKg: number, secondKg: number): boolean =>
     Math.abs(firstKg - secondKg) <=
     Math.max(LOAD_TOLERANCE.minKg, LOAD_TOLERANCE.ratio * Math.max(firstKg, secondKg));
 
-const filterBySimilarLoad = (sets: SessionSet[], otherSets: SessionSet[]): SessionSet[] => {
-    const otherLoadsKg = [...new Set(otherSets.map(({ loadKg }) => loadKg))];
-    return sets.filter((set) => otherLoadsKg.some((loadKg) => areLoadsSimilar(set.loadKg, loadKg)));
+/**
+ * Returns the overlap weight of each load in `sets`: the fraction of the sets at a similar load that
+ * are in `otherSets`. It is 0 for a load without a match, and gives both sides the same mix of loads.
+ */
+const getLoadWeights = (sets: SessionSet[], otherSets: SessionSet[]): LoadWeights => {
+    const loadGroups = mapPair([sets, otherSets], (side) => [
+        ...groupItems(side, ({ loadKg }) => loadKg),
+    ]);
+    return new Map(
+        loadGroups[0].map(([loadKg]) => {
+            const [setCount, otherSetCount] = mapPair(loadGroups, (groups) =>
+                sumValues(
+                    groups.map(([groupKg, { length }]) =>
+                        areLoadsSimilar(loadKg, groupKg) ? length : 0,
+                    ),
+                ),
+            );
+            return [loadKg, otherSetCount / (setCount + otherSetCount)];
+        }),
+    );
+};
+
+const getWeightedMean = (observations: Observation[], loadWeights: LoadWeights): number => {
+    const weights = observations.map(({ loadKg }) => loadWeights.get(loadKg) ?? 0);
+    return (
+        sumValues(observations.map(({ value }, index) => weights[index] * value)) /
+        sumValues(weights)
+    );
 };
 
 const countDays = (observations: Observation[]): number =>
     new Set(observations.map(({ day }) => day)).size;
 
-/** The means are those of `similarSets`. The test also uses the other loads, to fit their effect. */
+/** The means leave out the loads without a match. The test uses them, to fit the effect of load. */
 const compareMeasure = (
     measure: FocusMeasure,
-    allSets: Pair<SessionSet[]>,
-    similarSets: Pair<SessionSet[]>,
+    sides: Pair<Side>,
     timeZone: string,
 ): MeasureComparison | null => {
-    const sides = mapPair(similarSets, (sets) => listObservations(sets, measure, timeZone));
-    if (sides.some((side) => countDays(side) < MIN_DAY_COUNT)) return null;
+    const samples = mapPair(sides, ({ sets, loadWeights }) => {
+        const observations = listObservations(sets, measure, timeZone);
+        const matches = observations.filter(({ loadKg }) => loadWeights.get(loadKg));
+        return { observations, matches, mean: getWeightedMean(matches, loadWeights) };
+    });
+    if (samples.some(({ matches }) => countDays(matches) < MIN_DAY_COUNT)) return null;
 
-    const means = mapPair(sides, (side) => getMean(side.map(({ value }) => value)));
-    const comparison = { measure, means, setCounts: mapPair(sides, ({ length }) => length) };
+    const means = mapPair(samples, ({ mean }) => mean);
+    const setCounts = mapPair(samples, ({ matches }) => matches.length);
+    const comparison = { measure, means, setCounts };
     const difference = means[0] - means[1];
     const minDifference = getMinMeanDifference(measure);
     if (!reachesThreshold(difference, minDifference)) return { ...comparison, isClear: false };
 
-    const [tagged, others] = mapPair(allSets, (sets) => listObservations(sets, measure, timeZone));
+    const [tagged, others] = mapPair(samples, ({ observations }) => observations);
     const { size, pValue } = estimateEffect(
         createDayModel([...tagged, ...others], minDifference, new Set(tagged)),
     );
@@ -143,7 +180,13 @@ export const compareTags = (
     const allSets = mapPair([hasTag, hasOtherTag], (isIncluded, isExcluded) =>
         workSets.filter((set) => isIncluded(set) && !isExcluded(set)),
     );
-    const similarSets = mapPair(allSets, filterBySimilarLoad);
+    const sides = mapPair(allSets, (ownSets, otherSets) => ({
+        sets: ownSets,
+        loadWeights: getLoadWeights(ownSets, otherSets),
+    }));
+    const similarSets = mapPair(sides, (side) =>
+        side.sets.filter(({ loadKg }) => side.loadWeights.get(loadKg)),
+    );
 
     const countMissingDays = (side: SessionSet[]): number =>
         Math.max(0, MIN_DAY_COUNT - groupItemsByDay(side, timeZone).size);
@@ -155,7 +198,7 @@ export const compareTags = (
     }
 
     const measures = FOCUS_MEASURES.flatMap(
-        (measure) => compareMeasure(measure, allSets, similarSets, timeZone) ?? [],
+        (measure) => compareMeasure(measure, sides, timeZone) ?? [],
     );
     // What the heels gain, the toes lose, so the two are one finding.
     const isHeelClear = measures.some(({ measure, isClear }) => isClear && measure === 'heel');
