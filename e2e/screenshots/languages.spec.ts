@@ -1,6 +1,6 @@
 import { DEFAULT_LANGUAGE, LANGUAGES } from '@solemap/core';
 
-import { planDemoSessions } from '../../dev/demo/training-plan';
+import { getDemoFocus, planDemoSessions } from '../../dev/demo/training-plan';
 import { i18n } from '../../src/locale/i18n';
 import { captureScreen, expect, getButton, openTab, test } from '../support';
 
@@ -26,6 +26,22 @@ for (const language of LANGUAGES.filter((code) => code !== DEFAULT_LANGUAGE)) {
             await getButton(page, t('setDetail:compare.title')).click();
             await expect(page.getByTestId('cog-later')).toBeVisible();
             await captureScreen(page, `${language}-compare`);
+        });
+
+        test('focus and tags', async ({ account, app, clock, page }) => {
+            await account.seedSessions(planDemoSessions(clock.now()));
+            await account.api.patch('/me', { focus: getDemoFocus(clock.now()) });
+            await app.launchSignedIn(account);
+            await expect(page.getByTestId('focus-chart')).toBeVisible();
+            await captureScreen(page, `${language}-home-focus`);
+
+            await page.getByTestId('focus-chart').click();
+            await expect(getButton(page, t('focus:form.remove'))).toBeVisible();
+            await captureScreen(page, `${language}-focus`);
+
+            await app.launch('/tag-comparison?tag=Belt');
+            await expect(page.getByTestId('tag-comparison')).toBeVisible();
+            await captureScreen(page, `${language}-tag-comparison`);
         });
 
         test('tabs', async ({ account, app, clock, page }) => {

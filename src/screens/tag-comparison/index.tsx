@@ -102,12 +102,17 @@ export const TagComparisonScreen: FC = () => {
                             {t('trends:unsaved', { count: history.missingMonthKeys.length })}
                         </Text>
                     )}
-                    <Heading style={styles.heading}>
-                        {t('list', {
-                            tag,
-                            sets: t('common:count.sets', { count: taggedSets.length }),
-                        })}
-                    </Heading>
+                    <View style={styles.heading}>
+                        <Heading>
+                            {t('list', {
+                                tag,
+                                sets: t('common:count.sets', { count: taggedSets.length }),
+                            })}
+                        </Heading>
+                        <Text variant="caption" tone="muted">
+                            {t('listHint')}
+                        </Text>
+                    </View>
                 </>
             ) : (
                 <StateMessage icon={Tags} title={t('empty.title')} description={t('empty.hint')} />

@@ -34,7 +34,7 @@ import { FocusChart } from './focus-chart';
 const styles = StyleSheet.create((theme) => ({
     card: { gap: theme.space(2) },
     header: { flexDirection: 'row', gap: theme.space(2) },
-    title: { flexGrow: 1, flexShrink: 1 },
+    title: { flex: 1 },
 }));
 
 const FocusTitle: FC<{ focus: Focus }> = ({ focus: { exercise, measure, startDay } }) => {
@@ -46,7 +46,7 @@ const FocusTitle: FC<{ focus: Focus }> = ({ focus: { exercise, measure, startDay
     };
     const period = t(startDay > useToday() ? 'period.future' : 'period.past', values);
     return (
-        <Text variant="caption" tone="muted" style={styles.title}>
+        <Text variant="caption" tone="muted">
             {joinFacts(t('title'), t(`common:mode.${exercise}`), period)}
         </Text>
     );
@@ -70,7 +70,9 @@ const ProgressCard: FC<ProgressCardProps> = ({ focus, progress, missingMonthCoun
         >
             <View>
                 <View style={styles.header}>
-                    <FocusTitle focus={focus} />
+                    <View style={styles.title}>
+                        <FocusTitle focus={focus} />
+                    </View>
                     <Icon source={ChevronRight} size={18} tone="muted" />
                 </View>
                 <Text variant={progress.finding.kind === 'change' ? 'title' : 'metric'}>
