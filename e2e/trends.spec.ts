@@ -29,7 +29,7 @@ test('selects the point nearest to a tap, and opens its set on a second tap', as
 
     await tapTopLeftPoint();
     await expect(page.getByRole('heading', { name: '80 kg × 5' })).toBeVisible();
-    await expect(page.getByText('Set 3 · Nov 2, 2026')).toBeVisible();
+    await expect(page.getByText('Set 2 · Nov 2, 2026')).toBeVisible();
 });
 
 test('says offline how many months are missing, and loads them on reconnection', async ({
