@@ -1,4 +1,4 @@
-import { GRAVITY_MPS2 } from '@solemap/kiosk/detection/gravity';
+import { GRAVITY_MPS2 } from '@solemap/kiosk/detection/trajectory';
 
 import type { Random } from '../sets/random';
 

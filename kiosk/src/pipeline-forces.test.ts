@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
-import { GRAVITY_MPS2 } from './detection/gravity';
+import { GRAVITY_MPS2 } from './detection/trajectory';
 import { describeFault } from './forces/fault-monitor';
 import {
     expectSimilarSets,

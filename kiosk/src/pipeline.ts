@@ -1,7 +1,7 @@
 import type { Exercise, SetMeasurement } from '@solemap/core';
 
 import { createSetDetector } from './detection/set-detector';
-import type { DetectorEvent } from './detection/types';
+import type { DetectorEvent } from './detection/set-tracker';
 import type { SensorFault } from './forces/fault-monitor';
 import { createForceStage } from './forces/force-stage';
 import { createLivePressure } from './frames/live-pressure';
@@ -61,16 +61,9 @@ export const createPipeline = ({
                 onEvent({ type: 'frame', timeMs, isOccupied, pressure: getLivePressure(frame) });
             }
 
-            const total = sumLoad(platform.sensors, forcesN);
+            const totalN = sumLoad(platform.sensors, forcesN).forceN;
             const leftN = sumLoad(platform.sensors, forcesN, 'left').forceN;
-            detector.pushSample({
-                timeMs,
-                totalN: total.forceN,
-                leftN,
-                rightN: total.forceN - leftN,
-                copXMm: total.xMm,
-                copYMm: total.yMm,
-            });
+            detector.pushSample({ timeMs, totalN, leftN });
         },
     });
 

@@ -1,12 +1,11 @@
 import { roundMassForDisplay, sumValues } from '@solemap/core';
 
-import { GRAVITY_MPS2 } from '../detection/gravity';
+import { GRAVITY_MPS2 } from '../detection/trajectory';
 import type { Platform, PlatformSensor } from '../platform/platform';
 import { parseMassKg } from './answers';
-import { solveGains } from './gains';
 import { askLayout, type Layout } from './layout';
 import type { Prompter } from './prompter';
-import { type Baseline, readBaseline, type Reading, readLoad } from './readings';
+import { type Baseline, readBaseline, type Reading, readLoad, solveGains } from './readings';
 import type { Row, RowCollector } from './row-collector';
 import { measureTiming, type Timing } from './timing';
 

@@ -54,11 +54,15 @@ const expectAccurateSets = (listEvents, expectedSets, exercise) => {
     );
 };
 
-const expectPromptCounts = (listEvents, expectedSets) =>
-    expectedSets[0]?.reps.forEach(({ endMs }, index) => {
-        const count = listEvents('repCounted').find(({ repCount }) => repCount === index + 1);
-        expect(count.atMs).toBeLessThanOrEqual(endMs + 500);
-    });
+const expectPromptCounts = (listEvents, [expectedSet]) => {
+    if (!expectedSet) return;
+    expect(listEvents('repCounted')).toMatchObject(
+        expectedSet.reps.map(({ endMs }, index) => ({
+            repCount: index + 1,
+            atMs: matchWithin(endMs, 500),
+        })),
+    );
+};
 
 const playMovement = (movement, exercise, options) => {
     const { platform, rows, sets } = generateRows({
@@ -87,6 +91,15 @@ describe.each(Object.entries(MOVEMENTS))('generated %s', (movement, { exercise }
         const { sets, listEvents } = playMovement(movement, otherExercise, { seed: 43 });
         expectAccurateSets(listEvents, sets, exercise);
     });
+});
+
+it.each([
+    ['failedSquat', { seed: 1007, bodyMassKg: 119.3, loadKg: 109.3 }],
+    ['changingPlates', { seed: 1011, bodyMassKg: 111.5 }],
+])('invents no rep where drift closes the path of %s', (movement, { loadKg, ...options }) => {
+    const visits = [{ movement, loadKg }];
+    const { sets, listEvents } = playMovement(movement, 'squat', { ...options, visits });
+    expectAccurateSets(listEvents, sets, 'squat');
 });
 
 describe.skipIf(!streamsDirectory)('recordings in STREAMS_DIR', () => {

@@ -1,11 +1,12 @@
 import { countSamples } from './force-history';
-import { GRAVITY_MPS2 } from './gravity';
 import { getRelativeError } from './reps';
 import { FULL_WINDOW_RADIUS, type RestPoint } from './rest-points';
-import type { Trajectory } from './trajectory';
+import { GRAVITY_MPS2, type Trajectory } from './trajectory';
 
 /** Less than the lightest bar. */
 export const MIN_LOAD_N = 7 * GRAVITY_MPS2;
+/** Anyone who steps on with a higher weight is assumed to carry a bar. */
+export const MAX_BODY_WEIGHT_N = 160 * GRAVITY_MPS2;
 /** Hands on a bar or a rack take up to 20 kg off the plates. */
 export const MAX_LEAN_N = 21 * GRAVITY_MPS2;
 /** Free standing sways less than this. */

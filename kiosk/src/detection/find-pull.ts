@@ -76,7 +76,8 @@ const findUnheldPull = (
         lastTopIndex,
         (index) => (estimatePull(index)?.displacementM ?? 0) >= expectedM,
     );
-    return topIndex > firstTopIndex && topIndex < lastTopIndex ? estimatePull(topIndex) : null;
+    const pull = topIndex > firstTopIndex && topIndex < lastTopIndex && estimatePull(topIndex);
+    return pull && getHeight(pull.top, lastTopIndex) > -expectedM ? pull : null;
 };
 
 const getLastTopIndex = (history: ForceHistory): number =>
@@ -164,7 +165,5 @@ export const findNextPull = (lockout: Trajectory, expectedM: number): Provisiona
     if (isFullPull(held)) return held;
     if (!hasSupportJustResumed(lockout)) return null;
     const unheld = findUnheldPull(estimatePull, getLastTopIndex(history), expectedM);
-    return unheld && isFullPull(unheld) && getHeight(unheld.top, history.lastIndex) > -expectedM
-        ? unheld
-        : null;
+    return isFullPull(unheld) ? unheld : null;
 };

@@ -1,8 +1,13 @@
 import { countSamples, type ForceHistory, SAMPLE_INTERVAL_S } from './force-history';
-import { GRAVITY_MPS2 } from './gravity';
 import { findMinIndex } from './index-search';
 import { getCenterIndex, type Span } from './phases';
-import { createTrajectory, getRise, getVelocity, type Trajectory } from './trajectory';
+import {
+    createTrajectory,
+    getRise,
+    getVelocity,
+    GRAVITY_MPS2,
+    type Trajectory,
+} from './trajectory';
 
 /** With uneven gains, the weight reads differently as the load moves between the sensors. */
 const WEIGHT_TOLERANCE_RATIO = 0.004;

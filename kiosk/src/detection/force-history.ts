@@ -13,6 +13,8 @@ export const countSamples = (durationS: number): number => Math.round(durationS 
  */
 export class ForceHistory {
     lastIndex = -1;
+    /** The number of samples in which the lifter stepped on: 0 if that preceded the input. */
+    entryLength = 0;
     private lastForceN = 0;
     private readonly impulses = new Float64Array(CAPACITY);
     private readonly impulseSums = new Float64Array(CAPACITY);
@@ -35,6 +37,7 @@ export class ForceHistory {
 
     clear(): void {
         this.lastIndex = -1;
+        this.entryLength = 0;
     }
 
     getImpulse(index: number): number {

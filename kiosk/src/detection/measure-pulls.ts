@@ -18,6 +18,8 @@ const PASS_COUNT = 3;
 const MAX_REFINEMENT_M = 0.1;
 /** The sway of a whipping bar at lockout. */
 const MAX_HOLD_SAG_M = 0.035;
+/** The hold at lockout is the only weighing of a pull, so all of a usual one counts. */
+const MAX_HOLD_SAMPLES = countSamples(2);
 /** The speed of tremor. */
 const REST_TOLERANCE_MPS = 0.005;
 /** How much the posture differs between liftoff and touchdown. */
@@ -43,7 +45,9 @@ const describePull = (trajectory: Trajectory, topIndex: number, bounds: Span): M
     const { history, weightN } = trajectory;
     const liftoffIndex = bounds.startIndex;
     const { startIndex, endIndex } = findPhase(trajectory, liftoffIndex, topIndex, bounds);
-    const hold = findStillSpan(trajectory, endIndex, bounds.endIndex);
+    const hold = findStillSpan(trajectory, endIndex, bounds.endIndex, {
+        maxLength: MAX_HOLD_SAMPLES,
+    });
     const index = getCenterIndex(hold);
     const radius = index - hold.startIndex;
     const impulse = radius > 0 ? history.getMeanImpulse(index - radius, index + radius) : undefined;
@@ -84,7 +88,7 @@ const findRelease = ({ trajectory, endIndex }: MeasuredPull, limitIndex: number)
 
 /** Whether the forces fit a bar that was still at the top, at rest, at `releaseIndex`. */
 const isDropped = (
-    { trajectory: { history }, liftoffIndex }: MeasuredPull,
+    { trajectory: { history }, liftoffIndex, endIndex }: MeasuredPull,
     releaseIndex: number,
 ): boolean => {
     const held = createTrajectory(
@@ -94,19 +98,24 @@ const isDropped = (
     );
     const peakIndex = findMinIndex(liftoffIndex, releaseIndex, (index) => -getHeight(held, index));
     return (
-        getHeight(held, peakIndex) < MAX_HOLD_SAG_M && -getHeight(held, liftoffIndex) < MAX_PULL_M
+        Math.max(getHeight(held, peakIndex), -getHeight(held, endIndex)) < MAX_HOLD_SAG_M &&
+        -getHeight(held, liftoffIndex) < MAX_PULL_M
     );
 };
 
 /** The bar starts at rest, stays still at lockout and, if lowered, ends on the floor where it began. */
 const refineFromRest = (pull: MeasuredPull, bounds: Span): MeasuredPull => {
     const { liftoffIndex, hold, lockout } = pull;
+    const releaseIndex = findRelease(pull, bounds.endIndex);
+    const isHeldUntilRelease = releaseIndex !== null && isDropped(pull, releaseIndex);
     const constraints = [
         createRestConstraint(liftoffIndex),
-        ...listStillConstraints(lockout, hold),
+        ...listStillConstraints(
+            lockout,
+            isHeldUntilRelease ? { ...hold, endIndex: releaseIndex } : hold,
+        ),
     ];
-    const releaseIndex = findRelease(pull, bounds.endIndex);
-    if (releaseIndex !== null && !isDropped(pull, releaseIndex)) {
+    if (releaseIndex !== null && !isHeldUntilRelease) {
         constraints.push({
             startIndex: liftoffIndex,
             endIndex: releaseIndex,

@@ -1,7 +1,7 @@
 import { getMean } from '@solemap/core';
 
 import { fitTrajectory, listStillConstraints } from './fit-trajectory';
-import { findMinIndex } from './index-search';
+import { findFirstIndex, findMinIndex } from './index-search';
 import { findPhase, findStillSpan, getCenterIndex, getPauseLength, type Span } from './phases';
 import type { MeasuredRep, ProvisionalRep } from './reps';
 import { getHeight, getRise, type Trajectory } from './trajectory';
@@ -10,6 +10,8 @@ import { getHeight, getRise, type Trajectory } from './trajectory';
 const PASS_COUNT = 3;
 /** How much the upright posture differs before and after a rep. */
 const UPRIGHT_TOLERANCE_M = 0.005;
+/** More than the sway of a pause. A stall after a higher rebound belongs to the ascent. */
+const MAX_BOTTOM_RISE_M = 0.015;
 
 export interface MeasuredSquat extends MeasuredRep {
     /** The number of samples between descent and ascent. */
@@ -26,7 +28,11 @@ const measureSquat = (trajectory: Trajectory, tops: Span, bounds: Span): Measure
     return {
         pauseLength: getPauseLength(trajectory, descent, ascent),
         startIndex: descent.startIndex,
-        bottomIndex: ascent.startIndex - 1,
+        bottomIndex: findFirstIndex(
+            ascent.startIndex - 1,
+            lowestIndex,
+            (index) => getRise(trajectory, lowestIndex, index) <= MAX_BOTTOM_RISE_M,
+        ),
         endIndex: ascent.endIndex,
         displacementM: getRise(trajectory, lowestIndex, tops.endIndex),
         trajectory,
@@ -36,8 +42,10 @@ const measureSquat = (trajectory: Trajectory, tops: Span, bounds: Span): Measure
 /** A squatter stands at the same height, at rest, before and after a rep. */
 const refineSquat = (rep: MeasuredSquat, bounds: Span, weightN: number): MeasuredSquat => {
     const phaseLength = (rep.endIndex - rep.startIndex - rep.pauseLength) / 2;
-    const before = findStillSpan(rep.trajectory, rep.startIndex, bounds.startIndex, phaseLength);
-    const after = findStillSpan(rep.trajectory, rep.endIndex, bounds.endIndex, phaseLength);
+    const before = findStillSpan(rep.trajectory, rep.startIndex, bounds.startIndex, {
+        phaseLength,
+    });
+    const after = findStillSpan(rep.trajectory, rep.endIndex, bounds.endIndex, { phaseLength });
     const tops = { startIndex: getCenterIndex(before), endIndex: getCenterIndex(after) };
     const trajectory = fitTrajectory(rep.trajectory.history, weightN, [
         { ...tops, riseM: 0, toleranceM: UPRIGHT_TOLERANCE_M },

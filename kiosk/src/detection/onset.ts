@@ -1,5 +1,5 @@
 import { countSamples, type ForceHistory } from './force-history';
-import { ENTRY_SAMPLES, LOAD_RAMP_SAMPLES, MAX_SETUP_RATIO } from './pull-load';
+import { LOAD_RAMP_SAMPLES, MAX_SETUP_RATIO } from './pull-load';
 import { getRelativeError, isWeightSupported, MAX_FALL_M } from './reps';
 import { FULL_WINDOW_RADIUS, type RestPoint } from './rest-points';
 import { getHeight, getVelocity } from './trajectory';
@@ -71,7 +71,7 @@ export const getSustainedForce = (history: ForceHistory): number => {
 /** Whether the force has just risen to a sustained level above both its earlier one and `minForceN`. */
 export const isTakingLoad = (history: ForceHistory, minForceN: number): boolean => {
     const setupIndex = history.lastIndex - LOAD_RAMP_SAMPLES;
-    if (setupIndex < ENTRY_SAMPLES) return false;
+    if (setupIndex < Math.max(history.entryLength, LOAD_WINDOW_SAMPLES)) return false;
     const setupN = history.getMeanForce(setupIndex - LOAD_WINDOW_SAMPLES, setupIndex);
     return getSustainedForce(history) > Math.max(minForceN, setupN / MAX_SETUP_RATIO);
 };

@@ -9,14 +9,14 @@ const PAUSE_SPEED_RATIO = 0.4;
 /** A sticking point can be slower than that, but lies at least this far inside the travel. */
 const CORE_MARGIN_RATIO = 0.2;
 
-const MAX_STILL_SAMPLES = countSamples(1);
+/** Longer than a period of whip or the steady sinking of a failed rep. Further from a rep, posture changes. */
+export const UPRIGHT_SAMPLES = countSamples(0.7);
 /** Breathing, whip and steps keep an upright lifter within this height. */
 const MAX_STILL_RISE_M = 0.025;
 /** The time that a movement takes to leave `MAX_STILL_RISE_M`. */
 const MOVEMENT_ONSET_SAMPLES = countSamples(0.3);
 /** The time in which the speed decays from a phase's boundary to 0. */
 const PHASE_TAIL_SAMPLES = countSamples(0.1);
-
 /** The same, as a fraction of a slow phase. */
 const PHASE_TAIL_RATIO = 0.12;
 
@@ -62,17 +62,17 @@ export const findPhase = (
     };
 };
 
-/** The number of samples between a descent and an ascent. */
+/** The number of samples between a descent and an ascent, which excludes a sticking point. */
 export const getPauseLength = (trajectory: Trajectory, descent: Phase, ascent: Phase): number => {
-    const findSlowIndex = (from: Phase, to: Phase): number =>
-        findFirstIndex(
-            from.peakIndex,
-            to.peakIndex,
-            (index) =>
-                getVelocity(trajectory, index) / getVelocity(trajectory, from.peakIndex) <
-                PAUSE_SPEED_RATIO,
-        );
-    return findSlowIndex(ascent, descent) - findSlowIndex(descent, ascent);
+    const isFast = ({ peakIndex }: Phase, index: number): boolean =>
+        getVelocity(trajectory, index) / getVelocity(trajectory, peakIndex) >= PAUSE_SPEED_RATIO;
+    const { peakIndex } = ascent;
+    const startIndex = findFirstIndex(
+        descent.peakIndex,
+        peakIndex,
+        (index) => !isFast(descent, index),
+    );
+    return findFirstIndex(startIndex, peakIndex, (index) => isFast(ascent, index)) - startIndex;
 };
 
 /** Finds the time upright between a phase's boundary and `limitIndex`, on either side. It may be empty. */
@@ -80,7 +80,7 @@ export const findStillSpan = (
     trajectory: Trajectory,
     boundaryIndex: number,
     limitIndex: number,
-    phaseLength = 0,
+    { phaseLength = 0, maxLength = UPRIGHT_SAMPLES } = {},
 ): Span => {
     const direction = Math.sign(limitIndex - boundaryIndex);
     const gapLength = Math.abs(limitIndex - boundaryIndex);
@@ -89,10 +89,7 @@ export const findStillSpan = (
         gapLength >> 1,
     );
     const nearIndex = boundaryIndex + direction * tailLength;
-    const searchLength = Math.min(
-        gapLength - 2 * tailLength,
-        MAX_STILL_SAMPLES + MOVEMENT_ONSET_SAMPLES,
-    );
+    const searchLength = Math.min(gapLength - 2 * tailLength, maxLength + MOVEMENT_ONSET_SAMPLES);
     const exitIndex = findFirstIndex(
         nearIndex,
         nearIndex + direction * searchLength,
@@ -102,7 +99,7 @@ export const findStillSpan = (
     const length =
         exitLength < searchLength
             ? Math.max(0, exitLength - MOVEMENT_ONSET_SAMPLES)
-            : Math.min(exitLength, MAX_STILL_SAMPLES);
+            : Math.min(exitLength, maxLength);
     const farIndex = nearIndex + direction * length;
     return { startIndex: Math.min(nearIndex, farIndex), endIndex: Math.max(nearIndex, farIndex) };
 };

@@ -1,15 +1,17 @@
 import { findEarlierLockout, findNextPull, findPull } from './find-pull';
-import { findLowered } from './floor-contact';
+import { findLowered, isDeadStop } from './floor-contact';
 import { countSamples, SAMPLE_INTERVAL_S } from './force-history';
 import { type MeasuredPull, measurePull, measurePulls } from './measure-pulls';
 import type { Span } from './phases';
 import {
     isRisingPastTop,
     isWeightReleased,
+    MAX_STALL_RATIO,
     type MeasuredRep,
     MIN_DISPLACEMENT_M,
     type ProvisionalRep,
 } from './reps';
+import { createTrajectory, getHeight } from './trajectory';
 
 /** The last pull is measured again at this interval while its lockout and lowering arrive. */
 const MEASURE_INTERVAL_SAMPLES = countSamples(0.3);
@@ -21,7 +23,9 @@ const MIN_REVISION_COST = 0.2;
 const LOCKOUT_RETRY_RATIO = 0.8;
 /** Drift over a walk-out can mimic a pull that is shorter or slower than this. */
 const MIN_DISTINCT_M = 0.22;
-const MIN_DISTINCT_SPEED_MPS = 0.16;
+const MIN_DISTINCT_SPEED_MPS = 0.14;
+/** A failed pull is back on the floor within this time of its peak speed. */
+const MAX_SINKING_SAMPLES = countSamples(1);
 
 /**
  * Unracking and then descending has the forces of a pull, up to the peak speed of the descent.
@@ -31,6 +35,8 @@ type PullStatus = 'tentative' | 'confirmed' | 'refuted';
 
 export interface PullCounter {
     readonly reps: readonly ProvisionalRep[];
+    /** Omits a pull that is likely to turn out as failed. */
+    getRepCount: () => number;
     getStatus: () => PullStatus;
     update: () => void;
     measureReps: (bounds: Span) => MeasuredRep[];
@@ -39,13 +45,25 @@ export interface PullCounter {
 const classifyFirstPull = (
     { top }: ProvisionalRep,
     { lockout, displacementM, bottomIndex, endIndex }: MeasuredPull,
+    isPullExpected: boolean,
 ): PullStatus => {
     if (isRisingPastTop(top) || displacementM < MIN_DISPLACEMENT_M) return 'refuted';
     const speedMps = displacementM / ((endIndex - bottomIndex) * SAMPLE_INTERVAL_S);
-    const isDistinct = displacementM > MIN_DISTINCT_M && speedMps > MIN_DISTINCT_SPEED_MPS;
+    const isDistinct =
+        displacementM > MIN_DISTINCT_M && (isPullExpected || speedMps > MIN_DISTINCT_SPEED_MPS);
     const { lastIndex } = top.history;
     const isLowered = findLowered(lockout, displacementM, lastIndex) < lastIndex;
     return (isDistinct && isLowered) || isWeightReleased(lockout) ? 'confirmed' : 'tentative';
+};
+
+/** A bar that sinks steadily mimics the lockout of a lighter one, until the sinking is braked. */
+const mayHaveFailed = ({ top, bottomIndex }: ProvisionalRep, previous: MeasuredPull): boolean => {
+    const known = createTrajectory(top.history, bottomIndex, previous.lockout.weightN);
+    return (
+        top.history.lastIndex - top.index < MAX_SINKING_SAMPLES &&
+        isDeadStop(previous.lockout, top) &&
+        getHeight(known, top.index) < MAX_STALL_RATIO * previous.displacementM
+    );
 };
 
 /** Counts the pulls of a set that begins with `firstPull`, and uses no sample before `firstIndex`. */
@@ -91,6 +109,12 @@ export const createPullCounter = (
     setPull(0, firstPull);
     return {
         reps,
+        getRepCount: () => {
+            const previous = measured.at(-2);
+            return (
+                reps.length - (previous && mayHaveFailed(reps[reps.length - 1], previous) ? 1 : 0)
+            );
+        },
         getStatus: () => status,
         update: () => {
             reviseLastPull();
@@ -100,7 +124,7 @@ export const createPullCounter = (
                     isPullExpected && lowerM >= MIN_DISTINCT_M && isRisingPastTop(reps[0].top);
                 const earlier = canRetry && findEarlierLockout(reps[0], lowerM);
                 if (earlier) setPull(0, earlier);
-                status = classifyFirstPull(reps[0], measured[0]);
+                status = classifyFirstPull(reps[0], measured[0], isPullExpected);
             } else if (reps.length > 1 && isRisingPastTop(reps[reps.length - 1].top)) {
                 reps.pop();
                 measured.pop();

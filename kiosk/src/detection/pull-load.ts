@@ -2,7 +2,7 @@ import { clampValue } from '@solemap/core';
 
 import { MAX_LEAN_N, MIN_LOAD_N } from './body-weight';
 import { countSamples } from './force-history';
-import { GRAVITY_MPS2 } from './gravity';
+import { GRAVITY_MPS2 } from './trajectory';
 import { findMinIndex } from './index-search';
 import { type ProvisionalRep, TREMOR_SAMPLES } from './reps';
 
@@ -11,9 +11,6 @@ export const MAX_SETUP_RATIO = 0.87;
 const SETUP_WINDOW_SAMPLES = countSamples(1);
 /** The bar's weight reaches the plates within this time. */
 export const LOAD_RAMP_SAMPLES = countSamples(2);
-/** Stepping on also raises the force. A stay that begins at a higher one began before the input. */
-export const ENTRY_SAMPLES = countSamples(1);
-const MAX_ENTRY_FORCE_N = 600;
 /** Longer than a tug. */
 const MIN_HOLD_SAMPLES = countSamples(0.6);
 /** Mistaking a descent for rest overestimates the weight by up to 9%. */
@@ -23,14 +20,14 @@ const DESCENT_FORCE_RATIO = 0.96;
 /** The heaviest weight plate is 25 kg. */
 export const MAX_PLATE_N = 28 * GRAVITY_MPS2;
 /** A bar is lifted from between the feet, and its plates from one side. */
-const MAX_BAR_IMBALANCE = 0.2;
+export const MAX_BAR_IMBALANCE = 0.2;
 
 /** A `light` load is an empty bar or a weight plate, whose forces are the same. */
 export type PullLoad = 'none' | 'light' | 'heavy';
 
 /** The lowest sustained force before a pull: the lifter without the bar. */
 const getSetupForce = ({ top, bottomIndex }: ProvisionalRep): number => {
-    const entryLength = top.history.getMeanForce(0, 1) < MAX_ENTRY_FORCE_N ? ENTRY_SAMPLES : 0;
+    const { entryLength } = top.history;
     const fromIndex = Math.max(entryLength, bottomIndex - LOAD_RAMP_SAMPLES - SETUP_WINDOW_SAMPLES);
     const length = Math.min(SETUP_WINDOW_SAMPLES, bottomIndex - fromIndex);
     if (length < TREMOR_SAMPLES) return top.weightN;

@@ -24,8 +24,11 @@ const MAX_FALSE_SQUAT_RATIO = 0.8;
 
 export interface RepCounter {
     getReps: () => readonly ProvisionalRep[];
-    /** The kind of the reps so far, while they could also be the preparation for the other kind. */
-    getTentativeKind: () => 'squat' | 'pull' | null;
+    /**
+     * The count to show. Only the chosen exercise tells bending to the bar from a first squat, and
+     * unracking from a first pull.
+     */
+    getRepCount: (isPullExpected: boolean) => number;
     /** Returns whether the load has changed, which ends the set. */
     update: (restPoints: RestPoint[], firstIndex: number, isPullExpected: boolean) => boolean;
     /** Counts a rep that ends at the last sample, when no more will follow. */
@@ -81,9 +84,9 @@ export const createRepCounter = (history: ForceHistory, bodyScale: BodyScale): R
     return {
         getReps,
         flush: squats.flush,
-        getTentativeKind: () => {
-            if (pulls) return isPullTentative() ? 'pull' : null;
-            return squats.isTentative() ? 'squat' : null;
+        getRepCount: (isPullExpected) => {
+            if (pulls) return isPullTentative() && !isPullExpected ? 0 : pulls.getRepCount();
+            return squats.isTentative() && isPullExpected ? 0 : squats.reps.length;
         },
         update: (restPoints, firstIndex, isPullExpected) => {
             pulls?.update();

@@ -11,6 +11,8 @@ export const MIN_PEAK_SPEED_MPS = 0.14;
 export const TREMOR_SAMPLES = countSamples(0.1);
 /** Two standard deviations of standing below the weight. */
 export const MIN_SUPPORT_RATIO = 0.985;
+/** A failed rep stalls below this fraction of its travel. */
+export const MAX_STALL_RATIO = 0.5;
 
 /** A descent is braking before it is this deep and this fast. */
 export const MAX_FALL_M = 0.6;

@@ -1,6 +1,6 @@
 import { countSamples, type ForceHistory, SAMPLE_INTERVAL_S } from './force-history';
-import { GRAVITY_MPS2 } from './gravity';
-import { createTrajectory, getVelocity, type Trajectory } from './trajectory';
+import { getRelativeError } from './reps';
+import { createTrajectory, getVelocity, GRAVITY_MPS2, type Trajectory } from './trajectory';
 
 /** Two periods of bar whip or gait, which therefore cancel in its mean. */
 export const FULL_WINDOW_RADIUS = countSamples(0.5);
@@ -14,6 +14,8 @@ const WINDOWS = [
 const GAIN_TOLERANCE = 0.01;
 /** The fraction of a window's sway that remains in its mean force. */
 const SWAY_LEAKAGE = 0.4;
+const INITIAL_INDEXES = [0, 0.08, 0.16, 0.24].map(countSamples);
+const MAX_WHIP_RATIO = 0.15;
 
 /**
  * The center of a window of steady force, where a rep may begin. Motion at a constant velocity
@@ -35,6 +37,18 @@ export const createTopRestPoint = (top: Trajectory): RestPoint => ({
     speedMps: 0,
     weightTolerance: 2 * GAIN_TOLERANCE,
 });
+
+/**
+ * An input can begin too shortly before a descent for a steady window. The lifter was then at rest
+ * within its first half period of whip, and the mean force up to `topIndex` is the weight.
+ */
+export const listInitialRestPoints = (history: ForceHistory, topIndex: number): RestPoint[] =>
+    INITIAL_INDEXES.filter((index) => index < topIndex)
+        .map((index) => createTrajectory(history, index, history.getMeanForce(index, topIndex)))
+        .filter(
+            ({ weightN }) => getRelativeError(history.getMeanForce(0, 1), weightN) < MAX_WHIP_RATIO,
+        )
+        .map(createTopRestPoint);
 
 /** Returns the longest steady window that ends at the last sample and follows `firstIndex`. */
 export const findRestPoint = (history: ForceHistory, firstIndex: number): RestPoint | null => {

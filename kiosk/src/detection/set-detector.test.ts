@@ -151,6 +151,25 @@ describe('an imperfect recording', () => {
         ]);
     });
 
+    it('keeps a single squat with no standing around it', () => {
+        const lifter = createLifter();
+        const fromMs = lifter.getTimeMs() - 100;
+        lifter.addSquats(1);
+        expect(detectSets(lifter, { fromMs, toMs: fromMs + 2100 }).sets).toMatchObject([
+            { reps: [{ displacementM: matchWithin(0.4, 0.02) }] },
+        ]);
+    });
+
+    it('keeps the pull of a light lifter who already grips the bar', () => {
+        const lifter = createLifter(55);
+        const fromMs = 1000 * lifter.addKeyframe(1.2, { heightM: -0.3 });
+        lifter.addKeyframe(0.4);
+        lifter.addKeyframe(0.8, { massKg: 130 });
+        lifter.addKeyframe(1.6, { heightM: 0 });
+        lifter.addKeyframe(1);
+        expect(detectSets(lifter, { exercise: 'deadlift', fromMs }).repCounts).toEqual([1]);
+    });
+
     it('omits a squat that is cut off during its ascent', () => {
         const lifter = createLifter();
         lifter.addSquats(3);
@@ -173,6 +192,36 @@ describe('an imperfect recording', () => {
         const { sets } = detectSets(lifter, { getGain: (timeMs) => (timeMs < startMs ? gain : 1) });
         expect(sets).toMatchObject([
             { reps: Array(3).fill({ displacementM: matchWithin(0.4, 0.02) }) },
+        ]);
+    });
+});
+
+describe('slow pulls', () => {
+    const addSlowPulls = (lifter, repCount, { pullS, holdS, loweringS, velocityMps }) => {
+        lifter.addKeyframe(1.2, { heightM: -0.28 });
+        lifter.addKeyframe(2);
+        lifter.addKeyframe(1, { massKg: 250 });
+        for (let index = 0; index < repCount; index++) {
+            lifter.addKeyframe(pullS, { heightM: 0 });
+            lifter.addKeyframe(holdS);
+            lifter.addKeyframe(loweringS, { heightM: -0.28, velocityMps });
+            lifter.addKeyframe(0);
+        }
+        lifter.addKeyframe(0.3, { massKg: BODY_MASS_KG });
+        lifter.addKeyframe(2);
+    };
+
+    it('include the first of a touch-and-go set', () => {
+        const lifter = createLifter();
+        addSlowPulls(lifter, 3, { pullS: 2.3, holdS: 1, loweringS: 1.3, velocityMps: 0 });
+        expect(detectSets(lifter, { exercise: 'deadlift' }).repCounts).toEqual([3]);
+    });
+
+    it('end at lockout when a gradual lowering resembles a hold', () => {
+        const lifter = createLifter();
+        addSlowPulls(lifter, 1, { pullS: 1.5, holdS: 0.3, loweringS: 2.2, velocityMps: -0.2 });
+        expect(detectSets(lifter, { exercise: 'deadlift' }).sets).toMatchObject([
+            { reps: [{ displacementM: matchWithin(0.28, 0.02) }] },
         ]);
     });
 });

@@ -1,14 +1,13 @@
-import { getMean, MAX_FRAME_COUNT, MAX_REP_COUNT } from '@solemap/core';
+import { type Exercise, getMean, MAX_FRAME_COUNT, MAX_REP_COUNT } from '@solemap/core';
 
 import { createBodyScale, MIN_LOAD_N } from './body-weight';
 import { countSamples, type ForceHistory, SAMPLE_INTERVAL_S } from './force-history';
-import { GRAVITY_MPS2 } from './gravity';
 import { findDescentOrigin, isMoving, isTakingLoad } from './onset';
 import type { Span } from './phases';
 import { createRepCounter } from './rep-counter';
 import type { MeasuredRep } from './reps';
 import { createTopRestPoint, findRestPoint, type RestPoint } from './rest-points';
-import type { DetectedSet, SetDetectorOptions } from './types';
+import { GRAVITY_MPS2 } from './trajectory';
 
 /** Fine enough to catch the top of a fast rep that has no pause. */
 const UPDATE_INTERVAL_SAMPLES = countSamples(0.04);
@@ -26,6 +25,41 @@ const LEAD_IN_SAMPLES = countSamples(2);
 const MARGIN_SAMPLES = countSamples(0.5);
 /** Above any drift of the zeros, and below the force of the lightest lifter in any squat. */
 const MAX_AIRBORNE_N = 60;
+/** How much frame history a consumer needs when `setStarted` arrives. */
+export const MAX_START_DELAY_MS = 20_000;
+
+/** Times are sample times. `startMs` equals `bottomMs` in a pull that no lowering precedes. */
+interface DetectedRep {
+    startMs: number;
+    bottomMs: number;
+    endMs: number;
+    /** The rise of the center of gravity of lifter and bar. */
+    displacementM: number;
+}
+
+export interface DetectedSet {
+    startMs: number;
+    endMs: number;
+    reps: DetectedRep[];
+    systemMassKg: number;
+    /** Undefined unless the lifter stood on the platform without the load. */
+    bodyMassKg: number | undefined;
+}
+
+/**
+ * `setStarted` is followed by any number of `repCounted`, then by `setCanceled` or `setEnded`.
+ * `repCount` is provisional: it falls again if a rep turns out to have failed.
+ */
+export type DetectorEvent =
+    | { type: 'setStarted'; startMs: number }
+    | { type: 'repCounted'; repCount: number }
+    | { type: 'setCanceled' }
+    | ({ type: 'setEnded' } & DetectedSet);
+
+export interface SetDetectorOptions {
+    getExercise: () => Exercise;
+    onEvent: (event: DetectorEvent) => void;
+}
 
 export interface SetTracker {
     /** Call after each sample has been added to the history. */
@@ -91,21 +125,21 @@ export const createSetTracker = (
         });
     };
 
-    const closeSet = (): void => {
+    /** With `isPullStarting`, a set without reps stays open for that pull. */
+    const closeSet = (isPullStarting = false): void => {
         const bounds = getBounds();
         const reps = counter.measureReps(bounds);
-        if (reps.length > 0) {
-            openSet();
-            onEvent({ type: 'setEnded', ...describeSet(reps, bounds) });
-        } else if (reportedCount !== null) {
-            onEvent({ type: 'setCanceled' });
-        }
         const top = counter.getReps().at(-1)?.top;
         if (top && reps.length > 0) {
+            openSet();
+            onEvent({ type: 'setEnded', ...describeSet(reps, bounds) });
+            reportedCount = null;
             firstIndex = Math.max(firstIndex, top.index);
             restPoints.push(createTopRestPoint(top));
+        } else if (reportedCount !== null && !isPullStarting) {
+            onEvent({ type: 'setCanceled' });
+            reportedCount = null;
         }
-        reportedCount = null;
         counter = createRepCounter(history, bodyScale);
     };
 
@@ -123,17 +157,14 @@ export const createSetTracker = (
         }
     };
 
-    /** Only the chosen exercise tells bending to the bar from a squat, and unracking from a pull. */
-    const reportProgress = (): void => {
-        const expectedKind = getExercise() === 'deadlift' ? 'pull' : 'squat';
+    const reportProgress = (isPullExpected: boolean): void => {
         const descentOrigin = findDescentOrigin(history, restPoints);
         const isLoading = isTakingLoad(history, (bodyScale.getWeight() ?? 0) + MIN_LOAD_N);
         if (descentOrigin) bodyScale.pushDescent(descentOrigin);
         if (descentOrigin || isLoading) onsetIndex = history.lastIndex;
-        if (expectedKind === 'pull' ? isLoading : descentOrigin) openSet();
+        if (isPullExpected ? isLoading : descentOrigin) openSet();
 
-        const isExpected = (counter.getTentativeKind() ?? expectedKind) === expectedKind;
-        const repCount = isExpected ? counter.getReps().length : 0;
+        const repCount = counter.getRepCount(isPullExpected);
         if (repCount === (reportedCount ?? 0)) return;
         openSet();
         reportedCount = repCount;
@@ -175,13 +206,10 @@ export const createSetTracker = (
             updateRestPoints();
             if (isMoving(history)) movementIndex = lastIndex;
             if (lastIndex - movementIndex < ACTIVE_SAMPLES) {
-                const hasLoadChanged = counter.update(
-                    restPoints,
-                    firstIndex,
-                    getExercise() === 'deadlift',
-                );
-                if (hasLoadChanged) closeSet();
-                else reportProgress();
+                const isPullExpected = getExercise() === 'deadlift';
+                const hasLoadChanged = counter.update(restPoints, firstIndex, isPullExpected);
+                if (hasLoadChanged) closeSet(isPullExpected && reportedCount === 0);
+                else reportProgress(isPullExpected);
             }
             if (hasTimedOut() || isFull()) closeSet();
         },

@@ -3,9 +3,9 @@ import { getMean } from '@solemap/core';
 import { findSquat } from './find-squat';
 import { countSamples, type ForceHistory } from './force-history';
 import { type MeasuredSquat, measureSquats } from './measure-squats';
-import { findStillSpan, type Span } from './phases';
+import { findStillSpan, type Span, UPRIGHT_SAMPLES } from './phases';
 import { isRisingPastTop, isWeightReleased, isWeightSupported, TREMOR_SAMPLES } from './reps';
-import { createTopRestPoint, type RestPoint } from './rest-points';
+import { createTopRestPoint, listInitialRestPoints, type RestPoint } from './rest-points';
 import { traceSquats } from './trace-squats';
 import { alignHeights, type Trajectory } from './trajectory';
 import { type Squat, verifySquat } from './verify-squat';
@@ -16,10 +16,12 @@ const REVISION_SAMPLES = countSamples(0.7);
 const FIRST_CONFIRMATION_SAMPLES = countSamples(0.36);
 /** Earlier reps have shown the gain error, so a failed rep is the likelier cause. */
 const LATER_CONFIRMATION_SAMPLES = countSamples(1.2);
-/** Longer than the steady sinking of a failed rep, and shorter than a walk to the rack. */
-const MIN_UPRIGHT_SAMPLES = countSamples(0.7);
 /** Bounds the work of tracing a set that has no pause. */
 const MAX_TRACED_SET_SAMPLES = countSamples(90);
+/** A descent that begins later in the input follows a full window of standing. */
+const MAX_INITIAL_START_SAMPLES = countSamples(1.3);
+/** That time, and a slow squat. */
+const MAX_INITIAL_REP_SAMPLES = countSamples(7);
 
 export interface SquatCounter {
     readonly reps: readonly Squat[];
@@ -40,14 +42,23 @@ const getLastTop = (reps: Squat[]): Trajectory | undefined => {
     return last && alignHeights({ ...last.top, weightN }, last.startIndex);
 };
 
+const findInitialSquat = (history: ForceHistory, topRadius: number): Squat | null => {
+    if (history.lastIndex > MAX_INITIAL_REP_SAMPLES) return null;
+    const origins = listInitialRestPoints(history, history.lastIndex - topRadius);
+    const squat = findSquat(history, origins, topRadius);
+    if (!squat || squat.startIndex > MAX_INITIAL_START_SAMPLES) return null;
+    const hasInputEnded = topRadius < TREMOR_SAMPLES;
+    return hasInputEnded || isWeightSupported(squat.top) ? verifySquat(squat, []) : null;
+};
+
 const isFollowedByStanding = (
     { trajectory, endIndex }: MeasuredSquat,
     lastIndex: number,
 ): boolean => {
     const upright = findStillSpan(trajectory, endIndex, lastIndex);
     return (
-        upright.endIndex - upright.startIndex >= MIN_UPRIGHT_SAMPLES ||
-        lastIndex - upright.endIndex <= MIN_UPRIGHT_SAMPLES
+        upright.endIndex - upright.startIndex >= UPRIGHT_SAMPLES ||
+        lastIndex - upright.endIndex <= UPRIGHT_SAMPLES
     );
 };
 
@@ -74,7 +85,8 @@ export const createSquatCounter = (history: ForceHistory): SquatCounter => {
         firstIndex: number,
         topRadius: number,
     ): Squat | null => {
-        const top = getLastTop(reps.filter((rep) => getAge(rep) > REVISION_SAMPLES));
+        const finalReps = reps.filter((rep) => getAge(rep) > REVISION_SAMPLES);
+        const top = getLastTop(finalReps);
         const origins =
             top && top.index >= firstIndex
                 ? [
@@ -83,7 +95,9 @@ export const createSquatCounter = (history: ForceHistory): SquatCounter => {
                   ]
                 : restPoints;
         const best = findSquat(history, origins, topRadius);
-        return best && verifySquat(best, origins, top?.weightN);
+        const squat =
+            best && verifySquat(best, origins, top?.weightN, finalReps.at(-1)?.displacementM);
+        return squat ?? (top || firstIndex > 0 ? null : findInitialSquat(history, topRadius));
     };
 
     const resolvePending = (squat: Squat): void => {

@@ -1,8 +1,8 @@
-import { type BodyScale, MIN_LOAD_N } from './body-weight';
+import { type BodyScale, MAX_BODY_WEIGHT_N, MIN_LOAD_N } from './body-weight';
 import { countSamples, type ForceHistory, SAMPLE_INTERVAL_S } from './force-history';
 import type { MeasuredSquat } from './measure-squats';
 import type { Span } from './phases';
-import { MAX_PLATE_N } from './pull-load';
+import { MAX_BAR_IMBALANCE, MAX_PLATE_N } from './pull-load';
 import { getRelativeError, isWeightReleased, type ProvisionalRep, TREMOR_SAMPLES } from './reps';
 import type { RestPoint } from './rest-points';
 import { createSquatCounter, type SquatCounter } from './squat-counter';
@@ -38,6 +38,13 @@ const isRiseFromCrouch = (rep: MeasuredSquat, standing: Trajectory): boolean => 
     );
 };
 
+const isLeaningSideways = ({
+    trajectory: { history },
+    bottomIndex,
+    endIndex,
+}: MeasuredSquat): boolean =>
+    history.getImbalance(bottomIndex) - history.getImbalance(endIndex) > MAX_BAR_IMBALANCE;
+
 /** Decides whether counted squats are a set or the preparation for one, and when the set ends. */
 export const createSquatSet = (history: ForceHistory, bodyScale: BodyScale): SquatSet => {
     const counter = createSquatCounter(history);
@@ -47,9 +54,14 @@ export const createSquatSet = (history: ForceHistory, bodyScale: BodyScale): Squ
     /** By rep index, the steady standing that followed the rep. */
     const standings = new Map<number, Trajectory>();
 
-    const mayBeSetup = (maxLoadN = MAX_PLATE_N): boolean =>
+    const isUnloaded = (maxLoadN = MAX_PLATE_N): boolean => {
+        const bodyWeightN = Math.min(bodyScale.getWeight() ?? Infinity, MAX_BODY_WEIGHT_N);
+        return reps.every(({ top }) => top.weightN < bodyWeightN + maxLoadN);
+    };
+
+    const mayBeSetup = (maxLoadN?: number): boolean =>
         reps.filter(({ isAmbiguous }) => !isAmbiguous).length <= MAX_SETUP_REP_COUNT &&
-        reps.every(({ top }) => top.weightN < (bodyScale.getWeight() ?? Infinity) + maxLoadN);
+        isUnloaded(maxLoadN);
 
     const isTentative = (): boolean => standings.size === 0 && mayBeSetup();
 
@@ -67,6 +79,7 @@ export const createSquatSet = (history: ForceHistory, bodyScale: BodyScale): Squ
 
     const isBend = (rep: MeasuredSquat, repIndex: number): boolean =>
         rep.pauseLength > MAX_SETUP_PAUSE_SAMPLES ||
+        (reps[repIndex].isAmbiguous && isLeaningSideways(rep)) ||
         isRiseFromCrouch(rep, standings.get(repIndex) ?? rep.trajectory);
 
     return {
@@ -88,6 +101,7 @@ export const createSquatSet = (history: ForceHistory, bodyScale: BodyScale): Squ
             );
         },
         measureReps: (bounds, hasGainedLoad) => {
+            if (hasGainedLoad && standings.size === 0 && isUnloaded()) return [];
             const measured = counter.measureReps(bounds);
             if (!mayBeSetup()) return measured;
             const isCutOff = measured.some(

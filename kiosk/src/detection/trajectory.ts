@@ -1,5 +1,6 @@
 import { type ForceHistory, SAMPLE_INTERVAL_S } from './force-history';
-import { GRAVITY_MPS2 } from './gravity';
+
+export const GRAVITY_MPS2 = 9.80665;
 
 /**
  * The vertical motion that the forces imply if the plates support `weightN` throughout, and its

@@ -1,7 +1,7 @@
 import { hasVisiblePhases } from './find-squat';
 import { countSamples } from './force-history';
 import { findPhase, getPauseLength } from './phases';
-import { getRelativeError, type ProvisionalRep } from './reps';
+import { getRelativeError, MAX_STALL_RATIO, type ProvisionalRep } from './reps';
 import type { RestPoint } from './rest-points';
 import { getRise, getVelocity, type Trajectory } from './trajectory';
 
@@ -10,9 +10,7 @@ export const MAX_PAUSE_SAMPLES = countSamples(3.9);
 /** The standing before a descent, as far as it has the weight of the rep. */
 const STANDING_SAMPLES = countSamples(2.5);
 const STANDING_WEIGHT_TOLERANCE = 0.03;
-/** A failed rep stalls below this fraction of its depth. */
-const MAX_STALL_RATIO = 0.5;
-/** That fraction, plus a margin for drift. */
+/** `MAX_STALL_RATIO`, plus a margin for drift. */
 const MIN_RETURN_RATIO = 0.65;
 /** A failed rep sinks faster than this fraction of the speed at which it rose. */
 const MAX_DRIFT_RATIO = 0.3;
@@ -38,11 +36,15 @@ const findMedianStanding = (
     return standing[standing.length >> 1];
 };
 
-/** Compares `squat` with the motion under `setWeightN` or, in a first rep, the standing weight. */
+/**
+ * Compares `squat` with the motion under `setWeightN` or, in a first rep, the standing weight, and
+ * with `setDisplacementM`, that of the previous rep.
+ */
 export const verifySquat = (
     squat: ProvisionalRep,
     restPoints: RestPoint[],
     setWeightN?: number,
+    setDisplacementM = 0,
 ): Squat | null => {
     const { startIndex, bottomIndex, endIndex, top } = squat;
     const standing = findMedianStanding(squat, restPoints) ?? top;
@@ -57,8 +59,9 @@ export const verifySquat = (
     const hasStopped =
         Math.abs(getVelocity(known, top.index)) <
         MAX_DRIFT_RATIO * getVelocity(known, ascent.peakIndex);
+    const isShallow = squat.displacementM < MIN_RETURN_RATIO * setDisplacementM;
     return {
         ...squat,
-        isAmbiguous: returnRatio < (hasStopped ? MAX_STALL_RATIO : MIN_RETURN_RATIO),
+        isAmbiguous: returnRatio < (hasStopped && !isShallow ? MAX_STALL_RATIO : MIN_RETURN_RATIO),
     };
 };

@@ -1,6 +1,6 @@
 import { type Foot, FRAME_RATE_HZ, MAX_FRAME_COUNT, type SetMeasurement } from '@solemap/core';
 
-import { type DetectedSet, MAX_START_DELAY_MS } from '../detection/types';
+import { type DetectedSet, MAX_START_DELAY_MS } from '../detection/set-tracker';
 import type { ForceFrame } from '../forces/force-stage';
 import { FRAME_INTERVAL_MS } from '../forces/resampler';
 import { hasZoneSensors, type Platform } from '../platform/platform';

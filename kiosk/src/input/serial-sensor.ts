@@ -2,8 +2,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 
 import { SerialPort } from 'serialport';
 
-import { createOutageMonitor, type OutageMonitor } from './outage-monitor';
-import type { Sensor } from './sensor';
+import { createOutageMonitor, type OutageMonitor, type Sensor } from './sensor';
 
 const RECONNECT_DELAY_MS = 500;
 const HANGUP_CHECK_INTERVAL_MS = 500;

@@ -1,7 +1,6 @@
 import type { Readable } from 'node:stream';
 
-import { createOutageMonitor } from './outage-monitor';
-import type { Sensor } from './sensor';
+import { createOutageMonitor, type Sensor } from './sensor';
 
 /** Reads a pipe or a file as fast as it delivers. */
 export const createStreamSensor = (inputName: string, openStream: () => Readable): Sensor => {

@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import { createInterface } from 'node:readline';
 
 import { createRandom } from '../../../../dev/sets/random';
-import { GRAVITY_MPS2 } from '../../detection/gravity';
+import { GRAVITY_MPS2 } from '../../detection/trajectory';
 import type { VirtualPort } from '../../input/testing/virtual-port';
 import type { Platform } from '../../platform/platform';
 import { getSensorPosition } from '../../platform/sensor-position';

@@ -1,1 +1,0 @@
-export const GRAVITY_MPS2 = 9.80665;
