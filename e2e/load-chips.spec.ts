@@ -89,3 +89,22 @@ test('shows the last loads and coach note offline after a relaunch', async ({
     await expect(chips.first()).toBeDisabled();
     await expect(page.getByText(COACH_NOTE)).toBeVisible();
 });
+
+test('opens a long ramp at the current load, with the next one in view', async ({
+    account,
+    app,
+    kiosk,
+    page,
+}) => {
+    const sets = [20, 60, 80, 100, 120, 140, 160, 180].map((loadKg, index) => ({
+        recordedAt: `2027-01-06T18:0${index}:00Z`,
+        loadKg,
+    }));
+    await account.seedSessions([{ sets }]);
+    await kiosk.pairAccount(account, { loadKg: 160 });
+
+    await app.launchSignedIn(account, '/live');
+
+    await expect(page.getByRole('radio', { name: '160 kg' })).toBeChecked();
+    await expect(page.getByRole('radio', { name: '180 kg' })).toBeInViewport({ ratio: 1 });
+});

@@ -12,7 +12,7 @@ import { useTags } from '@/queries/tags';
 
 import { TagDialog } from './tag-dialog';
 
-/** In a narrower window, a single row has no room for both a tag and the labeled button. */
+/** At a font scale of 1. A narrower window has no room for a tag and the labeled button in a row. */
 const MIN_LABELED_WIDTH = 360;
 
 const styles = StyleSheet.create((theme) => ({
@@ -57,7 +57,7 @@ export const TagPicker: FC<TagPickerProps> = ({
     onChange,
 }) => {
     const { t } = useTranslation('tags');
-    const { width } = useWindowDimensions();
+    const { width, fontScale } = useWindowDimensions();
     const { data: tags = [] } = useTags();
     const [isDialogOpen, setIsDialogOpen] = useState(false);
     // A chip that is turned off keeps its position, so that one tap turns it on again.
@@ -81,7 +81,7 @@ export const TagPicker: FC<TagPickerProps> = ({
             onPress={() => toggleName(name)}
         />
     ));
-    const isIconOnly = isSingleRow && chips.length > (width < MIN_LABELED_WIDTH ? 0 : 1);
+    const isIconOnly = isSingleRow && (chips.length > 1 || width < MIN_LABELED_WIDTH * fontScale);
     const buttonProps = { disabled, onPress: () => setIsDialogOpen(true) };
 
     return (

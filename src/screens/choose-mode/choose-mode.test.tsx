@@ -5,7 +5,8 @@ import {
     pressButton,
     selectOption,
 } from '@solemap/dev/app/testing';
-import { screen } from '@testing-library/react-native';
+import { focusManager } from '@tanstack/react-query';
+import { act, screen } from '@testing-library/react-native';
 
 import * as pairingApi from '@/api/pairings';
 
@@ -17,8 +18,11 @@ test('keeps stored kilograms exact through ten unchanged confirmations in pounds
     await launchSignedIn('/live');
 
     for (let index = 0; index < 10; index++) {
+        // An ended pairing is polled only every 15 s, but a return to the foreground polls at once.
+        act(() => focusManager.setFocused(false));
         await kiosk.endPairing();
         await kiosk.pairAccount(account, { mode: undefined });
+        act(() => focusManager.setFocused(true));
         await pressButton('Choose mode');
         await screen.findByDisplayValue('176.4');
         await screen.findByDisplayValue('135.0');

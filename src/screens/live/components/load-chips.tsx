@@ -5,9 +5,9 @@ import {
     type Pairing,
     type TrainingSession,
 } from '@solemap/core';
-import type { FC } from 'react';
+import { type FC, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { type LayoutRectangle, ScrollView, useWindowDimensions, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { ChoiceChip } from '@/components/buttons/choice-chip';
@@ -51,11 +51,24 @@ export const LoadChips: FC<LoadChipsProps> = ({ pairing, exercise, sessions }) =
     const lastSessionParts = earlierSessions.filter(({ id }) => id === earlierSessions.at(0)?.id);
     const presets = listLoadPresets(listSessionSets([...lastSessionParts, ...sessions]), exercise);
 
+    const isSelected = (preset: LoadPreset): boolean =>
+        getPresetKey(preset) === getPresetKey({ loadKg, isWarmup });
+
+    // Runs on layout and not on a tap, which would move another chip under a second tap.
+    const scrollRef = useRef<ScrollView>(null);
+    const { width: windowWidth } = useWindowDimensions();
+    const centerChip = ({ x, width }: LayoutRectangle): void =>
+        scrollRef.current?.scrollTo({
+            x: Math.max(0, x + (width - windowWidth) / 2),
+            animated: false,
+        });
+
     const formatPreset = (preset: LoadPreset): string =>
         (preset.isWarmup ? `${t('common:set.shortWarmup')} ` : '') + formatMassValue(preset.loadKg);
 
     return (
         <ScrollView
+            ref={scrollRef}
             horizontal
             tabIndex={0}
             showsHorizontalScrollIndicator={false}
@@ -73,8 +86,11 @@ export const LoadChips: FC<LoadChipsProps> = ({ pairing, exercise, sessions }) =
                             preset.isWarmup && t('common:set.warmup'),
                             formatMass(preset.loadKg),
                         )}
-                        isSelected={getPresetKey(preset) === getPresetKey({ loadKg, isWarmup })}
+                        isSelected={isSelected(preset)}
                         disabled={!isOnline}
+                        onLayout={({ nativeEvent }) =>
+                            isSelected(preset) && centerChip(nativeEvent.layout)
+                        }
                         onPress={() => changeSetup(preset)}
                     />
                 ))}

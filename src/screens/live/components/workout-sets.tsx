@@ -46,12 +46,15 @@ const styles = StyleSheet.create((theme) => ({
     },
 }));
 
-const NextSetTags: FC<{ pairingId: string }> = ({ pairingId }) => {
+const NextSetTags: FC<{ pairingId: string; isSingleRow: boolean }> = ({
+    pairingId,
+    isSingleRow,
+}) => {
     const { t } = useTranslation('live');
     const changeSetup = useChangeSetup(pairingId);
     return (
         <TagPicker
-            isSingleRow
+            isSingleRow={isSingleRow}
             label={t('tags.label')}
             names={useNextSetup().tags}
             disabled={!useIsOnline()}
@@ -119,7 +122,9 @@ export const WorkoutSets: FC<WorkoutSetsProps> = ({ pairing, sessions }) => {
                 <SetupError pairing={pairing} />
                 <View style={styles.restRow}>
                     {restSet ? <RestTimer key={restSet.id} set={restSet} /> : null}
-                    {isActive ? <NextSetTags pairingId={pairing.id} /> : null}
+                    {isActive ? (
+                        <NextSetTags pairingId={pairing.id} isSingleRow={Boolean(restSet)} />
+                    ) : null}
                 </View>
                 <UnconfirmedSetsCard />
                 {session && newestSet ? (
