@@ -90,7 +90,7 @@ test('shows the last loads and coach note offline after a relaunch', async ({
     await expect(page.getByText(COACH_NOTE)).toBeVisible();
 });
 
-test('opens a long ramp at the current load, with the next one in view', async ({
+test('opens a long ramp at its start, and after a set at the current load', async ({
     account,
     app,
     kiosk,
@@ -106,5 +106,11 @@ test('opens a long ramp at the current load, with the next one in view', async (
     await app.launchSignedIn(account, '/live');
 
     await expect(page.getByRole('radio', { name: '160 kg' })).toBeChecked();
+    await expect(page.getByRole('radio').first()).toBeInViewport({ ratio: 1 });
+
+    await kiosk.postSet();
+    await expect(page.getByTestId('newest-set')).toBeVisible();
+    await getButton(page, 'Leave Live').click();
+    await getButton(page, 'Linked to Rack 2').click();
     await expect(page.getByRole('radio', { name: '180 kg' })).toBeInViewport({ ratio: 1 });
 });

@@ -10,13 +10,14 @@ import { fetchRecentSets, fetchSession } from '@/api/records';
 
 import { useEarlierHistory } from './history';
 import { queryKeys } from './keys';
+import { getCachedWorkout } from './workout';
 
-/** Resolves to the newest session with `exercise` outside `workoutSessions`, or to none. */
+/** Resolves to the newest session with `exercise` outside the cached workout, or to none. */
 const fetchLastSessions = async (
     exercise: Exercise,
-    workoutSessions: TrainingSession[],
     signal: AbortSignal,
 ): Promise<TrainingSession[]> => {
+    const workoutSessions = getCachedWorkout().sessions;
     const limit = Math.min(listSessionSets(workoutSessions).length + 1, MAX_SET_LIST_LIMIT);
     const sets = await fetchRecentSets({ limit, exercise }, signal);
     const set = sets.find(({ sessionId }) => workoutSessions.every(({ id }) => id !== sessionId));
@@ -47,7 +48,7 @@ export const useEarlierSessions = ({
     const hasNoRecentSession = history.data !== undefined && recentSessions.length === 0;
     const { data: lastSessions = [] } = useQuery({
         queryKey: queryKeys.lastSession(exercise),
-        queryFn: ({ signal }) => fetchLastSessions(exercise, sessions, signal),
+        queryFn: ({ signal }) => fetchLastSessions(exercise, signal),
         enabled: hasNoRecentSession,
     });
     return hasNoRecentSession ? lastSessions.filter(isEarlier) : recentSessions;

@@ -54,6 +54,9 @@ export const LoadChips: FC<LoadChipsProps> = ({ pairing, exercise, sessions }) =
     const isSelected = (preset: LoadPreset): boolean =>
         getPresetKey(preset) === getPresetKey({ loadKg, isWarmup });
 
+    // Before the first set, the load is the last work load, but the warm-ups come next.
+    const hasSet = listSessionSets(sessions).some((set) => set.exercise === exercise);
+
     // Runs on layout and not on a tap, which would move another chip under a second tap.
     const scrollRef = useRef<ScrollView>(null);
     const { width: windowWidth } = useWindowDimensions();
@@ -89,7 +92,7 @@ export const LoadChips: FC<LoadChipsProps> = ({ pairing, exercise, sessions }) =
                         isSelected={isSelected(preset)}
                         disabled={!isOnline}
                         onLayout={({ nativeEvent }) =>
-                            isSelected(preset) && centerChip(nativeEvent.layout)
+                            hasSet && isSelected(preset) && centerChip(nativeEvent.layout)
                         }
                         onPress={() => changeSetup(preset)}
                     />

@@ -1,5 +1,6 @@
 import { getWorkSetNumber, joinFacts, type SessionSet, type TrainingSession } from '@solemap/core';
 import { router } from 'expo-router';
+import TagIcon from 'lucide-react-native/icons/tag';
 import type { FC } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
@@ -9,6 +10,7 @@ import { StyleSheet } from 'react-native-unistyles';
 import { SolePair } from '@/components/charts/sole-pair';
 import { Metric } from '@/components/layout/metric-row';
 import { PressableCard } from '@/components/primitives/card';
+import { Icon } from '@/components/primitives/icon';
 import { Text } from '@/components/primitives/text';
 import { SetActionsButton } from '@/components/sets/set-actions-button';
 import { useFormat } from '@/hooks/use-format';
@@ -30,6 +32,8 @@ const styles = StyleSheet.create((theme) => ({
         alignItems: 'baseline',
         columnGap: theme.space(2),
     },
+    marks: { flexDirection: 'row', alignItems: 'center', gap: theme.space(2) },
+    marksText: { flexShrink: 1 },
     body: {
         flexDirection: 'row',
         flexWrap: 'wrap',
@@ -125,9 +129,14 @@ export const NewestSetCard: FC<NewestSetCardProps> = ({ set, session }) => {
                     </Text>
                 ) : null}
                 {marks ? (
-                    <Text variant="label" tone="muted">
-                        {marks}
-                    </Text>
+                    <View style={styles.marks}>
+                        {set.tags.length > 0 ? (
+                            <Icon source={TagIcon} size={16} tone="muted" />
+                        ) : null}
+                        <Text variant="label" tone="muted" style={styles.marksText}>
+                            {marks}
+                        </Text>
+                    </View>
                 ) : null}
             </PressableCard>
             <View style={styles.actions}>
