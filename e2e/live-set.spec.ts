@@ -144,6 +144,31 @@ test('leaves a coach note uncovered and focused until its editing ends', async (
     await expect(note).toHaveValue('Whole foot down');
 });
 
+test('gives way to the result at the top of a list that was scrolled down', async ({
+    account,
+    app,
+    kiosk,
+    page,
+    server,
+}) => {
+    await kiosk.pairAccount(account);
+    for (let setIndex = 0; setIndex < 4; setIndex++) await kiosk.postSet();
+    await page.setViewportSize({ width: 320, height: 568 });
+    await app.launchSignedIn(account, '/live');
+    await page.getByText('Session volume').scrollIntoViewIfNeeded();
+    await expect(page.getByTestId('set-result')).not.toBeInViewport();
+    const stream = new FakeLiveStream(server);
+    stream.repeatFrame();
+    await expect(page.getByTestId('live-set')).toBeVisible();
+    await expect(page.getByText('Session volume')).toBeHidden();
+
+    stream.repeatFrame({ activity: 'standing', repCount: 0 });
+    await kiosk.postSet();
+
+    await expect(page.getByTestId('live-set')).toBeHidden();
+    await expect(page.getByTestId('set-result')).toBeInViewport({ ratio: 1 });
+});
+
 test('shows an outage as a stall, and resumes after it', async ({
     account,
     app,

@@ -26,6 +26,7 @@ import { SoleMask } from './sole-shape';
 /** In the units of a sole's box. */
 const SOLE_GAP = 28;
 const BAR_HEIGHT = 18;
+const DOT_SIZE = 17;
 
 const GRADIENT_WIDTH = 64;
 const GRADIENT_PADDING = 0.05;
@@ -126,7 +127,7 @@ const AnimatedDot: FC<FrameProps & { scale: number }> = ({ frame, scale }) => {
             testID="sole-dot"
             style={[{ position: 'absolute', left: '50%', top: '50%' }, animatedStyle]}
         >
-            <CogDot />
+            <CogDot size={Math.round(DOT_SIZE * scale)} />
         </Animated.View>
     );
 };

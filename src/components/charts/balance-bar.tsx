@@ -61,9 +61,10 @@ export const BalanceBar: FC<BalanceProps & { height: number }> = ({ leftShare, h
 };
 
 /** "Left 55" and "45 Right" under the ends of a bar, with the lighter foot muted. */
-export const BalanceLabels: FC<BalanceProps & { variant: TextVariant }> = ({
+export const BalanceLabels: FC<BalanceProps & { variant: TextVariant; maxFontScale?: number }> = ({
     leftShare,
     variant,
+    maxFontScale = MAX_PINNED_FONT_SCALE,
 }) => {
     const { formatBalanceLabel } = useFormat();
     const shares = splitBalance(leftShare);
@@ -75,7 +76,7 @@ export const BalanceLabels: FC<BalanceProps & { variant: TextVariant }> = ({
                     isTabular
                     variant={variant}
                     tone={(shares[foot] ?? 0) < 0.5 ? 'muted' : 'default'}
-                    maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
+                    maxFontSizeMultiplier={maxFontScale}
                 >
                     {formatBalanceLabel(foot, leftShare)}
                 </Text>

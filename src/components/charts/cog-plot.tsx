@@ -14,22 +14,24 @@ import { ChartLine, type ChartLineProps } from './chart-line';
 /** Room for the direction labels on each side of the plotted square. */
 const MARGIN = 18;
 const LABEL_BASELINE_OFFSET = 4;
-const DOT_SIZE = 14;
+const MIN_DOT_SIZE = 14;
 
 const styles = StyleSheet.create((theme) => ({
-    dot: {
-        width: DOT_SIZE,
-        height: DOT_SIZE,
-        transform: [{ translateX: -DOT_SIZE / 2 }, { translateY: -DOT_SIZE / 2 }],
+    dot: (size: number) => ({
+        width: size,
+        height: size,
+        transform: [{ translateX: -size / 2 }, { translateY: -size / 2 }],
         borderWidth: 2,
         borderRadius: theme.radius.pill,
         borderColor: theme.colors.card,
         backgroundColor: theme.colors.text,
-    },
+    }),
 }));
 
 /** The center of gravity at one instant, centered on the top left corner of its parent. */
-export const CogDot: FC = () => <View style={styles.dot} />;
+export const CogDot: FC<{ size?: number }> = ({ size = 0 }) => (
+    <View style={styles.dot(Math.max(size, MIN_DOT_SIZE))} />
+);
 
 export interface CogTrace extends Omit<ChartLineProps, 'pathData' | 'testID'> {
     /** Unique within a plot. The path's test id is `cog-<id>`. */

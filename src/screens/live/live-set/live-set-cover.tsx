@@ -6,7 +6,9 @@ import { LiveSetView } from './live-set-view';
 import type { LiveSet } from './use-live-set';
 
 const styles = StyleSheet.create({
-    content: (isHidden: boolean) => ({ flex: 1, display: isHidden ? 'none' : 'flex' }),
+    content: { flex: 1 },
+    // Under `display: 'none'`, iOS and browsers would ignore the scroll to an arriving result.
+    hidden: { opacity: 0, pointerEvents: 'none', _web: { visibility: 'hidden' } },
 });
 
 /** Shows `liveSet` in place of `children`, which stay mounted and so keep their state. */
@@ -14,8 +16,14 @@ export const LiveSetCover: FC<PropsWithChildren<{ liveSet: LiveSet | null }>> = 
     liveSet,
     children,
 }) => (
-    <>
-        <View style={styles.content(liveSet !== null)}>{children}</View>
+    <View style={styles.content}>
+        <View
+            collapsable={false}
+            aria-hidden={liveSet !== null}
+            style={[styles.content, liveSet !== null && styles.hidden]}
+        >
+            {children}
+        </View>
         {liveSet ? <LiveSetView frame={liveSet.frame} /> : null}
-    </>
+    </View>
 );

@@ -25,7 +25,8 @@ const CHARACTER_WIDTH_RATIO = 0.58;
 
 const styles = StyleSheet.create((theme) => ({
     view: {
-        flex: 1,
+        position: 'absolute',
+        inset: 0,
         gap: theme.space(2),
         paddingTop: theme.space(2),
         paddingHorizontal: theme.size.screenPadding,
@@ -120,17 +121,15 @@ const LiveSoles: FC<LiveSet> = ({ frame }) => {
 const LiveBalanceLabels: FC = () => {
     const { formatBalanceLabel } = useFormat();
     const { typography, size } = useAppTheme();
-    const { width, fontScale } = useWindowDimensions();
+    const { width } = useWindowDimensions();
     const leftShare = useLiveSetStore((state) => state.leftShare);
 
     const characterCount = FEET.map((foot) => formatBalanceLabel(foot, 0.5)).join('').length;
-    const maxFontSize =
-        (width - 2 * size.screenPadding) /
-        (characterCount * CHARACTER_WIDTH_RATIO * Math.min(fontScale, MAX_PINNED_FONT_SCALE));
+    const maxFontSize = (width - 2 * size.screenPadding) / (characterCount * CHARACTER_WIDTH_RATIO);
     const variant = (['title', 'metric'] as const).find(
         (name) => typography[name].fontSize <= maxFontSize,
     );
-    return <BalanceLabels leftShare={leftShare} variant={variant ?? 'heading'} />;
+    return <BalanceLabels leftShare={leftShare} variant={variant ?? 'heading'} maxFontScale={1} />;
 };
 
 export const LiveSetView: FC<LiveSet> = ({ frame }) => {
