@@ -67,7 +67,7 @@ test('profile input survives a range error, the back button and a failed save', 
     page,
 }) => {
     await app.launchSignedIn(account, '/settings');
-    await getButton(page, 'Name').click();
+    await getButton(page, /^Name/).click();
     await getField(page, 'Name').fill('Lifter');
     await getField(page, 'Body weight').fill('29');
     await getButton(page, 'Save').click();
