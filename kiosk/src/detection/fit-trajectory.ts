@@ -92,11 +92,7 @@ export const fitTrajectory = (
         }),
     ]);
     const massKg = expectedWeightN / GRAVITY_MPS2;
-    return {
-        history,
-        index,
-        impulse: initial.impulse - (massKg * velocityMps) / SAMPLE_INTERVAL_S,
-        weightN: expectedWeightN - massKg * accelerationMps2,
-        jerkMps3,
-    };
+    const weightN = expectedWeightN - massKg * accelerationMps2;
+    const impulse = initial.impulse - (massKg * velocityMps) / SAMPLE_INTERVAL_S;
+    return createTrajectory(history, index, weightN, impulse, jerkMps3);
 };

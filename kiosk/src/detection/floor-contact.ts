@@ -1,3 +1,6 @@
+import { clampValue } from '@solemap/core';
+
+import { SAMPLE_INTERVAL_S } from './force-history';
 import { findFirstIndex, findMinIndex } from './index-search';
 import { getHeight, getVelocity, type Trajectory } from './trajectory';
 
@@ -32,15 +35,16 @@ const getFloorImpulse = (before: Trajectory, after: Trajectory): number => {
 export const isDeadStop = (before: Trajectory, after: Trajectory): boolean =>
     getFloorImpulse(before, after) >= DEAD_STOP_IMPULSE_MPS;
 
-/** Lockouts are equally high, so the paths from one and to the next cross where the floor acts. */
-export const findContact = (before: Trajectory, after: Trajectory): number | null =>
-    getFloorImpulse(before, after) < MIN_CONTACT_IMPULSE_MPS
-        ? null
-        : findFirstIndex(
-              before.index,
-              after.index,
-              (index) => getHeight(after, index) >= getHeight(before, index),
-          );
+/**
+ * Lockouts are equally high, so the paths from one and to the next cross where the floor acts. With
+ * equal weights, the paths converge at a constant speed.
+ */
+export const findContact = (before: Trajectory, after: Trajectory): number | null => {
+    const speedMps = getFloorImpulse(before, after);
+    if (speedMps < MIN_CONTACT_IMPULSE_MPS) return null;
+    const sampleCount = Math.ceil(-getHeight(after, before.index) / speedMps / SAMPLE_INTERVAL_S);
+    return clampValue(before.index + sampleCount, before.index, after.index);
+};
 
 /** Where the bar turns around in a touch-and-go rep, which it need not do from rest. */
 export const findTurnaround = (

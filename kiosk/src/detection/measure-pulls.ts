@@ -10,7 +10,14 @@ import {
     MIN_SUPPORT_RATIO,
     type ProvisionalRep,
 } from './reps';
-import { createTrajectory, getHeight, getRise, getVelocity, type Trajectory } from './trajectory';
+import {
+    createTrajectory,
+    getHeight,
+    getRise,
+    getVelocity,
+    replaceWeight,
+    type Trajectory,
+} from './trajectory';
 
 /** Boundaries and drift depend on each other, and converge within this many passes. */
 const PASS_COUNT = 3;
@@ -138,7 +145,7 @@ const refineTouchAndGo = (
     previous: MeasuredPull,
     endIndex: number,
 ): MeasuredPull => {
-    const lockout = { ...pull.lockout, weightN: previous.lockout.weightN };
+    const lockout = replaceWeight(pull.lockout, previous.lockout.weightN);
     const startIndex = findTurnaround(previous.lockout, lockout, previous.displacementM);
     const refined = describePull(lockout, lockout.index, { startIndex, endIndex });
     const differenceM = refined.displacementM - previous.displacementM;

@@ -1,6 +1,6 @@
 import { countSamples } from './force-history';
 import { findFirstIndex, findMinIndex } from './index-search';
-import { getRise, getVelocity, type Trajectory } from './trajectory';
+import { getHeight, getRise, getVelocity, type Trajectory } from './trajectory';
 
 /** A phase starts and ends where the speed passes this fraction of its peak. */
 const BOUNDARY_SPEED_RATIO = 0.1;
@@ -37,8 +37,9 @@ export const findPhase = (
     toIndex: number,
     bounds: Span = { startIndex: fromIndex, endIndex: toIndex },
 ): Phase => {
-    const travelM = getRise(trajectory, fromIndex, toIndex);
-    const getProgress = (index: number): number => getRise(trajectory, fromIndex, index) / travelM;
+    const fromM = getHeight(trajectory, fromIndex);
+    const travelM = getHeight(trajectory, toIndex) - fromM;
+    const getProgress = (index: number): number => (getHeight(trajectory, index) - fromM) / travelM;
     const getSpeed = (index: number): number => Math.sign(travelM) * getVelocity(trajectory, index);
     const coreEndIndex = findFirstIndex(
         fromIndex,

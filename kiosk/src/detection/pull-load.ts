@@ -2,9 +2,9 @@ import { clampValue } from '@solemap/core';
 
 import { MAX_LEAN_N, MIN_LOAD_N } from './body-weight';
 import { countSamples } from './force-history';
-import { GRAVITY_MPS2 } from './trajectory';
 import { findMinIndex } from './index-search';
 import { type ProvisionalRep, TREMOR_SAMPLES } from './reps';
+import { GRAVITY_MPS2 } from './trajectory';
 
 /** An empty bar is 14% of the weight with a 120 kg lifter. No descent unloads as much for 1 s. */
 export const MAX_SETUP_RATIO = 0.87;

@@ -7,7 +7,7 @@ import { findStillSpan, type Span, UPRIGHT_SAMPLES } from './phases';
 import { isRisingPastTop, isWeightReleased, isWeightSupported, TREMOR_SAMPLES } from './reps';
 import { createTopRestPoint, listInitialRestPoints, type RestPoint } from './rest-points';
 import { traceSquats } from './trace-squats';
-import { alignHeights, type Trajectory } from './trajectory';
+import { alignHeights, replaceWeight, type Trajectory } from './trajectory';
 import { type Squat, verifySquat } from './verify-squat';
 
 /** How long after its end a better estimate may replace a rep. No rep is shorter. */
@@ -39,7 +39,7 @@ export interface SquatCounter {
 const getLastTop = (reps: Squat[]): Trajectory | undefined => {
     const last = reps.at(-1);
     const weightN = getMean(reps.map(({ top }) => top.weightN));
-    return last && alignHeights({ ...last.top, weightN }, last.startIndex);
+    return last && alignHeights(replaceWeight(last.top, weightN), last.startIndex);
 };
 
 const findInitialSquat = (history: ForceHistory, topRadius: number): Squat | null => {

@@ -3,7 +3,13 @@ import { countSamples } from './force-history';
 import { findFirstIndex, findMinIndex } from './index-search';
 import { findPhase } from './phases';
 import { MIN_DISPLACEMENT_M, MIN_PEAK_SPEED_MPS, type ProvisionalRep } from './reps';
-import { alignHeights, getHeight, getVelocity, type Trajectory } from './trajectory';
+import {
+    alignHeights,
+    createTrajectory,
+    getHeight,
+    getVelocity,
+    type Trajectory,
+} from './trajectory';
 
 /** Integrating for longer from one rest point drifts by more than the permitted gap. */
 const MAX_TRACE_SAMPLES = countSamples(6);
@@ -41,7 +47,10 @@ export const traceSquats = (rest: Trajectory, firstIndex: number): ProvisionalRe
     let squat = findPrecedingSquat(rest, firstIndex);
     while (squat) {
         squats.unshift(squat);
-        const top = alignHeights({ ...rest, index: squat.startIndex }, squat.endIndex);
+        const top = alignHeights(
+            createTrajectory(rest.history, squat.startIndex, rest.weightN),
+            squat.endIndex,
+        );
         squat = findPrecedingSquat(top, firstIndex);
     }
     return squats.length > 1 ? squats : [];

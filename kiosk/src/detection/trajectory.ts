@@ -15,12 +15,19 @@ export interface Trajectory {
     jerkMps3: number;
 }
 
+/** A spread copy has another hidden class in V8, which slows every function that reads it. */
 export const createTrajectory = (
     history: ForceHistory,
     index: number,
     weightN: number,
     impulse = history.getImpulse(index),
-): Trajectory => ({ history, index, impulse, weightN, jerkMps3: 0 });
+    jerkMps3 = 0,
+): Trajectory => ({ history, index, impulse, weightN, jerkMps3 });
+
+export const replaceWeight = (
+    { history, index, impulse }: Trajectory,
+    weightN: number,
+): Trajectory => createTrajectory(history, index, weightN, impulse);
 
 /** In m/s, positive upward. */
 export const getVelocity = (trajectory: Trajectory, atIndex: number): number => {

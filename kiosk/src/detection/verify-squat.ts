@@ -3,7 +3,7 @@ import { countSamples } from './force-history';
 import { findPhase, getPauseLength } from './phases';
 import { getRelativeError, MAX_STALL_RATIO, type ProvisionalRep } from './reps';
 import type { RestPoint } from './rest-points';
-import { getRise, getVelocity, type Trajectory } from './trajectory';
+import { getRise, getVelocity, replaceWeight, type Trajectory } from './trajectory';
 
 /** A count of three at the bottom. Someone who stays down for longer is doing something else. */
 export const MAX_PAUSE_SAMPLES = countSamples(3.9);
@@ -48,7 +48,7 @@ export const verifySquat = (
 ): Squat | null => {
     const { startIndex, bottomIndex, endIndex, top } = squat;
     const standing = findMedianStanding(squat, restPoints) ?? top;
-    const known = { ...standing, weightN: setWeightN ?? standing.weightN };
+    const known = replaceWeight(standing, setWeightN ?? standing.weightN);
     const descent = findPhase(top, startIndex, bottomIndex);
     const ascent = findPhase(top, bottomIndex, endIndex);
     if (!hasVisiblePhases(known, descent, ascent)) return null;

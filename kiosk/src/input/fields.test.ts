@@ -9,7 +9,9 @@ const parseFields = (line) => splitFields(line, ';').map(parseNumber);
 
 describe('scanPlainNumbers', () => {
     it('reads decimal numbers exactly as the general parser does', () => {
-        const fieldArbitrary = fc.stringMatching(/^-?\d{1,9}(\.\d{1,6})?$/);
+        const fieldArbitrary = fc.stringMatching(
+            /^(-?\d{1,9}([.,]\d{1,6})?|"-?\d{1,9}([.,]\d{1,6})?")$/,
+        );
         fc.assert(
             fc.property(fc.array(fieldArbitrary, { minLength: 1 }), (fields) => {
                 const line = fields.join(';');
@@ -19,8 +21,17 @@ describe('scanPlainNumbers', () => {
         );
     });
 
-    it.each(['1;;2', '-', '.', '1.2.3', '1-2', '1e3', '1,5', '0.1234567890123456'])(
-        'leaves %j to the general parser',
-        (line) => expect(scanPlainNumbers(line, ';')).toBeNull(),
-    );
+    it.each([
+        '1;;2',
+        '-',
+        '.',
+        '1.2.3',
+        '1-2',
+        '1e3',
+        '1,',
+        '"1',
+        '"1"2',
+        '"1;2"',
+        '0.1234567890123456',
+    ])('leaves %j to the general parser', (line) => expect(scanPlainNumbers(line, ';')).toBeNull());
 });

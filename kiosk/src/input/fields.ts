@@ -4,7 +4,7 @@ import { parse } from 'csv-parse/sync';
 export const DELIMITERS = [';', '\t', ',', ' '] as const;
 export type Delimiter = (typeof DELIMITERS)[number];
 
-const [ZERO_CODE, POINT_CODE, MINUS_CODE] = Buffer.from('0.-');
+const [ZERO_CODE, POINT_CODE, COMMA_CODE, MINUS_CODE, QUOTE_CODE] = Buffer.from('0.,-"');
 const MAX_EXACT_DIGIT_COUNT = 15;
 const QUOTED_NUMBER = /"(-?\d+)(?:[.,](\d+))?"/g;
 
@@ -43,13 +43,16 @@ export const parseNumber = (field: string | undefined): number => {
 };
 
 /**
- * Parses a line of nothing but plain decimal numbers, and returns null for any other. It gives the
- * values of `splitFields` and `parseNumber` without a string per field, which dominates their time.
+ * Parses a line of nothing but decimal numbers, quoted or not, and returns null for any other. It gives
+ * the values of `splitFields` and `parseNumber` without a string per field, which dominates their time.
  */
 export const scanPlainNumbers = (line: string, delimiter: Delimiter): number[] | null => {
     const delimiterCode = delimiter.charCodeAt(0);
     const values: number[] = [];
     for (let index = 0; index < line.length; index++) {
+        const isQuoted = line.charCodeAt(index) === QUOTE_CODE;
+        if (isQuoted) index++;
+        const endCode = isQuoted ? QUOTE_CODE : delimiterCode;
         const isNegative = line.charCodeAt(index) === MINUS_CODE;
         if (isNegative) index++;
         let mantissa = 0;
@@ -61,15 +64,18 @@ export const scanPlainNumbers = (line: string, delimiter: Delimiter): number[] |
                 mantissa = mantissa * 10 + (code - ZERO_CODE);
                 divisor *= 10;
                 digitCount++;
-            } else if (code === delimiterCode) {
+            } else if (code === endCode) {
                 break;
-            } else if (code === POINT_CODE && divisor === 0) {
+            } else if ((code === POINT_CODE || code === COMMA_CODE) && divisor === 0) {
                 divisor = 1;
             } else {
                 return null;
             }
         }
-        if (digitCount === 0 || digitCount > MAX_EXACT_DIGIT_COUNT) return null;
+        if (digitCount === 0 || digitCount > MAX_EXACT_DIGIT_COUNT || divisor === 1) return null;
+        if (isQuoted && ++index !== line.length && line.charCodeAt(index) !== delimiterCode) {
+            return null;
+        }
         values.push((isNegative ? -mantissa : mantissa) / (divisor || 1));
     }
     return values;
