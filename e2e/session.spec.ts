@@ -69,6 +69,7 @@ test('a draft survives a failed save and a relaunch, and leaves a newer note int
     const [{ id }] = await account.seedSessions([{ ...PT_SESSION, coachNote: 'First note' }]);
     await app.launchSignedIn(account, '/history');
     await getButton(page, 'PT · 2 sets').click();
+    await getButton(page, 'Edit coach note · First note').click();
     await expect(getCoachNoteField(page)).toHaveValue('First note');
     await getCoachNoteField(page).fill('Heels down');
 

@@ -50,6 +50,7 @@ test('the next account sees nothing of the previous one', async ({
     await account.api.patch(`/sessions/${sessionId}`, { coachNote: 'Previous note' });
 
     await app.launchSignedIn(account, `/sessions/${sessionId}`);
+    await getButton(page, 'Edit coach note').click();
     // A draft over the length limit is never saved.
     await getField(page, 'Coach note for this session').fill('Previous draft'.padEnd(501, '.'));
     await getButton(page, 'Back').click();

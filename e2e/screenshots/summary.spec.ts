@@ -11,6 +11,7 @@ test('summary', async ({ account, app, network, page }) => {
     await captureScreen(page, 'summary-actions');
     await getButton(page.getByRole('dialog'), 'Close').click();
 
+    await getButton(page, 'Edit coach note').click();
     await getCoachNoteField(page).fill('Heels down. '.repeat(42));
     await network.goOffline();
     await captureScreen(page, 'summary-offline-long-note');
@@ -25,6 +26,17 @@ test('summary of a first visit with two exercises', async ({ account, app, page 
     await app.launchSignedIn(account, `/sessions/${id}`);
     await expect(page.getByText('No visit to compare with')).toBeVisible();
     await captureScreen(page, 'summary-first-visit');
+});
+
+test.describe('in de', () => {
+    test.use({ locale: 'de' });
+
+    test('summary', async ({ account, app, page }) => {
+        const [, { id }] = await account.seedSessions([LAST_VISIT, COACHED_VISIT]);
+        await app.launchSignedIn(account, `/sessions/${id}`);
+        await expect(page.getByRole('img', { name: 'Letztes Mal' })).toBeVisible();
+        await captureScreen(page, 'de-summary');
+    });
 });
 
 test('shared summary', async ({ account, monitor, page, server }) => {

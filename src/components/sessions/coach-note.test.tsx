@@ -22,6 +22,7 @@ const openSession = async () => {
     const path = `/sessions/${id}`;
     const gateway = await startFakeGateway(app.services);
     await app.launchSignedIn(path);
+    await pressButton(/^Edit coach note/);
     await screen.findByDisplayValue('First');
     const fetchNote = async () => (await app.account.api.get(path)).data.coachNote;
     return { ...app, gateway, path, fetchNote };

@@ -14,7 +14,7 @@ test('lists the sets, and saves a coach note that was drafted before a relaunch'
         { mode: 'pt', sets: [{ recordedAt: new Date(2024, 5, 10, 18), loadKg: 60 }] },
     ]);
     await app.launchSignedIn(`/sessions/${id}`);
-    await expectOnScreen(() => screen.getByRole('button', { name: /^Set 1 · 60\skg/ }));
+    await expectOnScreen(() => screen.getByRole('button', { name: /^Set 1 · Squat · 60\skg/ }));
 
     await userEvent.paste(screen.getByLabelText('Coach note for this session'), ' Heels down ');
     await app.launch(`/sessions/${id}`);
@@ -70,7 +70,7 @@ describe('sharing', () => {
         const content = await shareSummary();
 
         expect(Object.keys(content)).toEqual([Platform.OS === 'ios' ? 'url' : 'message']);
-        expect((await fetchPage(content)).data).toMatch(/Jun\s10,\s2024.*60\skg ×\s5/);
+        expect((await fetchPage(content)).data).toMatch(/10\sJun\s2024,\s18:00.*60\skg ×\s5/);
     });
 
     test('reports a failure, and opens no sheet', async () => {

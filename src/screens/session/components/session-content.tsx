@@ -10,7 +10,6 @@ import { DeleteButton } from '@/components/buttons/delete-button';
 import { SegmentedControl } from '@/components/buttons/segmented-control';
 import { ScrollContent } from '@/components/layout/scroll-content';
 import { Heading } from '@/components/primitives/heading';
-import { CoachNote } from '@/components/sessions/coach-note';
 import { DeleteSessionDialog } from '@/components/sessions/delete-session-dialog';
 import { SetRow } from '@/components/sets/set-row';
 import { TotalsRow } from '@/components/sets/totals-row';
@@ -18,6 +17,7 @@ import { useFormat } from '@/hooks/use-format';
 import { useWorkoutSnapshot } from '@/queries/workout';
 
 import { SessionFindings } from './session-findings';
+import { SessionNote } from './session-note';
 
 const styles = StyleSheet.create((theme) => ({
     header: {
@@ -71,7 +71,7 @@ export const SessionContent: FC<{ session: TrainingSession }> = ({ session }) =>
                 <View style={styles.header}>
                     <WorkoutSessionSwitch sessionId={session.id} />
                     <SessionFindings session={session} />
-                    <CoachNote sessionId={session.id} />
+                    <SessionNote key={session.id} session={session} />
                     <View style={styles.totals}>
                         <TotalsRow
                             totals={sumTotals(session.sets)}
