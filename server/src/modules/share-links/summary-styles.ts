@@ -34,6 +34,10 @@ small, .label { display: block; font-size: 0.8125rem; font-weight: 400; letter-s
 .set-text b { display: block; font-weight: 600; }
 .set-balance { font-size: 0.875rem; font-variant-numeric: tabular-nums; }
 footer { padding: 8px 24px; }
+@media screen and (max-width: 480px) {
+    .sets li { display: grid; grid-template-columns: auto auto minmax(0, 1fr); row-gap: 0; }
+    .set-number, .sets .soles { grid-row: span 2; }
+}
 @media print, (min-width: 640px) {
     .exercise { grid-template-columns: minmax(0, 6fr); grid-auto-flow: column; grid-auto-columns: minmax(0, 5fr); }
 }
