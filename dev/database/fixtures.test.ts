@@ -37,7 +37,7 @@ describe.each(readdirSync(FIXTURES_DIRECTORY))('a database written by version %s
         const transport = createInjectTransport(app);
         const user = await logInUser(transport, manifest);
         const kiosk = createKioskActor(transport, manifest.kiosk);
-        return { manifest, clock, user, kiosk };
+        return { manifest, storage, clock, user, kiosk };
     };
 
     it("gives every session's sets the current overview", async () => {
@@ -66,7 +66,10 @@ describe.each(readdirSync(FIXTURES_DIRECTORY))('a database written by version %s
             readFixtureFile('database.sql'),
         );
 
-        expect((await storeSet(endedPairingId, sets[0])).sessionId).toBe(sets[0].sessionId);
+        expect(await storeSet(endedPairingId, sets[0])).toMatchObject({
+            sessionId: sets[0].sessionId,
+            loadKg: sets[0].loadKg,
+        });
         expect(await storeSet(manifest.pairing.id, sets[1])).toMatchObject({
             sessionId: sets[1].sessionId,
             loadKg: manifest.pairing.loadKg,
@@ -90,5 +93,34 @@ describe.each(readdirSync(FIXTURES_DIRECTORY))('a database written by version %s
                 user.post('/auth/password-resets/confirm', { email, resetCode, password }),
             ),
         ).toBe('204');
+    });
+
+    it('shares a stored session', async () => {
+        const { manifest, user } = await openFixture();
+        const [{ sessionId }] = manifest.accountExport.sets;
+
+        const page = await user.get(await user.createSharePath(sessionId));
+
+        expect(page.bytes.toString()).toMatch(/리프터.*Knees out.*135\.0\slb/s);
+    });
+
+    it.skipIf(version === '1.0.0')('keeps tags, unconfirmed sets, links and health', async () => {
+        const { manifest, storage, user } = await openFixture();
+        const { tags, unconfirmedSets, sharePath, csvPath, kioskHealth } = manifest;
+        const readText = async (path) => (await user.get(path)).bytes.toString();
+
+        expect((await user.get('/tags')).body.tags).toMatchObject(tags);
+        expect(await readText(sharePath)).toMatch(/2\.\sMärz\s2026,\s11:00.*Belt/s);
+        expect(await readText(csvPath)).toContain(';61,25;');
+        expect(await storage.repositories.kiosks.listKiosks()).toMatchObject([
+            { health: kioskHealth },
+        ]);
+        expect((await user.get('/unconfirmed-sets')).body.sets).toMatchObject(unconfirmedSets);
+        const confirmation = await user.post(`/unconfirmed-sets/${unconfirmedSets[0].id}/confirm`);
+        expect(confirmation.body).toMatchObject({
+            sessionId: manifest.accountExport.sets[0].sessionId,
+            loadKg: 70,
+            tags: ['Belt', '역도화'],
+        });
     });
 });
