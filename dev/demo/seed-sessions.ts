@@ -43,7 +43,7 @@ const seedSession = async (
     const { userId } = principal;
     let pairingId = '';
     let sessionId = '';
-    for (const { recordedAt, loadKg, isWarmup, tags, displacementM, ...options } of sets) {
+    for (const { recordedAt, loadKg, isWarmup = false, tags, displacementM, ...options } of sets) {
         clock.setTime(recordedAt);
         // A scan before each set continues the workout after a rest that outlasts a pairing.
         const { nonce } = await kiosks.createNonce(kioskId);

@@ -40,5 +40,5 @@ test('shows a focus that starts in a later month', async () => {
     await launchSignedIn();
 
     await expectOnScreen(() => screen.getByText('6 more sessions needed'));
-    expect(screen.getByText(/Deadlift · Speed, from Mar 2, 2099/)).toBeOnTheScreen();
+    expect(screen.getByText(/Deadlift · Speed, from 2 Mar 2099/)).toBeOnTheScreen();
 });

@@ -24,7 +24,7 @@ test('starts Today from zero after a midnight in the background', async () => {
 
     resumeAppAt(midnightMs + 60_000);
     await expectOnScreen(() => screen.getByLabelText(/^Volume: 0\skg/));
-    expect(screen.getByText('Yesterday')).toBeOnTheScreen();
+    expect(screen.getByText(/Squat · Yesterday$/)).toBeOnTheScreen();
     getNow.mockRestore();
 });
 

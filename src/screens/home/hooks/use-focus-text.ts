@@ -24,7 +24,10 @@ export const useFocusText = (measure: FocusMeasure, finding: FocusFinding): Focu
     const { formatMeasureValue } = useMeasureFormat();
 
     if (finding.kind === 'noBaseline' || finding.kind === 'unmeasured') {
-        return { headline: t(`${finding.kind}.title`), sentence: t(`${finding.kind}.hint`) };
+        return {
+            headline: t(`empty.${finding.kind}.title`),
+            sentence: t(`empty.${finding.kind}.hint`),
+        };
     }
     if (finding.kind === 'needsSessions') {
         const { sessionCount, firstCountedDay } = finding;
