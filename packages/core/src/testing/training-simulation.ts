@@ -42,7 +42,7 @@ const SET_TEMPLATES = Array.from({ length: 24 }, (_, sessionIndex) => {
  * 12 weeks of two sessions with five work sets. Each of the seven measures has independent noise,
  * with a standard deviation of 1.5 points between days and between sets.
  */
-export const simulateTraining = (scenario: Scenario, seed: number): SessionSet[] => {
+const simulateTraining = (scenario: Scenario, seed: number): SessionSet[] => {
     const { drawGaussian } = createRandom(seed);
     return SET_TEMPLATES.flatMap((templates, sessionIndex) => {
         const dayMeans = [52, 52, 30, 40, 15, 15, 50].map((mean) => mean + drawGaussian(1.5));
