@@ -58,14 +58,19 @@ export const createTestApp = async () => {
         onlineManager.setOnline(true);
     };
 
-    /** Starts the app at `path` on whatever it has stored, so a second call is a relaunch. */
-    const launch = async (path = '/') => {
+    /**
+     * Starts the app at `path` on whatever it has stored, so a second call is a relaunch. With
+     * `null`, the router asks the system for the launch URL, as it does on a phone.
+     */
+    const launch = async (path: string | null = '/') => {
         await terminateApp();
         uninitializeApp = initializeApp(services);
-        await renderAsync(<ExpoRoot context={getMockContext('src/routes')} location={path} />);
+        await renderAsync(
+            <ExpoRoot context={getMockContext('src/routes')} location={path ?? undefined} />,
+        );
     };
 
-    const launchSignedIn = async (path = '/') => {
+    const launchSignedIn = async (path: string | null = '/') => {
         await services.tokenStore.saveTokens(await account.createTokens());
         accountStorage.set('userId', account.user.id);
         await launch(path);
