@@ -2,17 +2,22 @@ import { queryKeys } from '@/queries/keys';
 import { readPersistedData } from '@/queries/persistence';
 
 import { accountStorage, clearUserStorage, deviceStorage } from '.';
-import fixture from './fixtures/1.0.0.json';
+import firstFixture from './fixtures/1.0.0.json';
+import secondFixture from './fixtures/1.1.0.json';
 import { migrateStorage } from './migrations';
 import { restoreStorage } from './testing/storage-fixture';
 
 beforeEach(() => {
     clearUserStorage();
     deviceStorage.clearAll();
-    restoreStorage(fixture.instances);
+    restoreStorage(firstFixture.instances);
 });
 
-test('every query of 1.0.0 opens whole, with the defaults of later fields', () => {
+test.each([
+    ['1.0.0', firstFixture],
+    ['1.1.0', secondFixture],
+])('every query of %s opens whole', (_version, fixture) => {
+    restoreStorage(fixture.instances);
     migrateStorage();
 
     for (const [key, json] of Object.entries(fixture.instances.account)) {
@@ -20,6 +25,11 @@ test('every query of 1.0.0 opens whole, with the defaults of later fields', () =
         if (prefix !== 'query') continue;
         expect(readPersistedData(queryKey as never)).toMatchObject(JSON.parse(json as string));
     }
+});
+
+test('a query of 1.0.0 gets the defaults of later fields', () => {
+    migrateStorage();
+
     expect(readPersistedData(queryKeys.user)).toMatchObject({ focus: null });
     expect(readPersistedData(queryKeys.month('2026-03'))).toMatchObject([
         { sets: [{ utcOffsetMinutes: null, tags: [], zoneSource: 'measured' }] },

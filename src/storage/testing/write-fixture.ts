@@ -1,5 +1,5 @@
 // Drives the app and saves what it stored. It needs Jest's React Native environment:
-//     npx jest --selectProjects iOS --testMatch '**/write-fixture.ts'
+//     npx jest --selectProjects ios --testMatch '**/write-fixture.ts'
 import { writeFileSync } from 'node:fs';
 
 import {
@@ -12,7 +12,8 @@ import {
     selectOption,
     startFakeGateway,
 } from '@solemap/dev/app/testing';
-import { waitFor } from '@testing-library/react-native';
+import { createAccount } from '@solemap/dev/testing/account';
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { version } from '../../../package.json';
 import { accountStorage, frameStorage } from '..';
@@ -24,7 +25,23 @@ test('writes the storage fixture of this version', async () => {
     const gateway = await startFakeGateway(services);
     server.clock.setTime(FROZEN_TIME);
     await account.api.patch('/me', { displayName: '리프터', bodyWeightKg: 80 });
-    await kiosk.pairAccount(account, { mode: 'pt', loadKg: 60 });
+
+    // An offline kiosk stamps a set for another user after this user's scan: an unconfirmed set.
+    await kiosk.pairAccount(await createAccount(server, 'other@solemap.test'));
+    await kiosk.postSet();
+    const { nonce } = await kiosk.createNonce();
+    await kiosk.setSwitches({ isNetworkEnabled: false });
+    const { data: pairing } = await account.api.post('/pairings', {
+        nonce,
+        mode: 'pt',
+        loadKg: 60,
+    });
+    await account.api.patch(`/pairings/${pairing.id}`, { tags: ['Belt'] });
+    server.clock.advanceTime(30_000);
+    await kiosk.postSet({ reps: 3 });
+    await kiosk.setSwitches({ isNetworkEnabled: true });
+    server.clock.advanceTime(30_000);
+
     const { setId, sessionId } = await kiosk.postSet({
         reps: 2,
         pattern: 'forefoot',
@@ -46,10 +63,18 @@ test('writes the storage fixture of this version', async () => {
     await fillFields({ 'Coach note for this session': 'Unsaved draft text' });
     await waitForKey(`query:session:${sessionId}`);
 
+    await launch('/live');
+    await waitForKey('query:unconfirmedSets');
+    await launch('/tags');
+    await waitForKey('query:tags');
+
     gateway.injectFault(FAULTS.reset);
     await launch('/settings');
     await selectOption('lb');
     await selectOption('Dark');
+    await userEvent.press(screen.getByRole('switch', { name: /^Speak each result/ }));
+    await pressButton(/^Rest time/);
+    await selectOption('2:30');
     await pressButton(/^Language/);
     await selectOption('English');
 
