@@ -4,7 +4,11 @@ import { join, resolve } from 'node:path';
 
 import { checkAndroidProject } from './native/android-project';
 import { checkIosProject } from './native/ios-project';
-import { checkReleaseBundle, checkUrlRefusal } from './native/release-bundles';
+import {
+    checkChangedSettings,
+    checkReleaseBundle,
+    checkUrlRefusal,
+} from './native/release-bundles';
 import { runExpo } from './native/run-expo';
 
 /** Prebuild rewrites package.json, android/ and ios/, so it runs on a copy of its inputs. */
@@ -25,6 +29,8 @@ const runChecks = async (directory: string): Promise<void> => {
 
     checkUrlRefusal(join(directory, 'bundle'));
     console.log('Release build: refuses a missing or non-HTTPS API or privacy policy address');
+    checkChangedSettings(join(directory, 'bundle'));
+    console.log('Release build: a changed address replaces the cached one');
     for (const platform of ['ios', 'android']) {
         const summary = checkReleaseBundle(platform, join(directory, 'bundle'));
         console.log(`Release bundle for ${platform}: ${summary}, none from dev/`);

@@ -7,8 +7,10 @@ import { PLACEHOLDER_URLS, runExpo } from './run-expo';
 /** The Hermes compiler has no build for Linux on Arm. */
 const HAS_HERMES_COMPILER = !(process.platform === 'linux' && process.arch === 'arm64');
 
+export const BUNDLE_FORMAT = HAS_HERMES_COMPILER ? 'Hermes bytecode' : 'JavaScript';
+
 const DEVELOPMENT_SOURCE_PATTERN =
-    /^\/(dev|e2e|bench|server)\/|\/node_modules\/(react-native-web|barcode-detector)\//;
+    /^\/(dev|e2e|bench|server|kiosk)\/|\/node_modules\/(react-native-web|barcode-detector)\//;
 
 const REFUSED_URLS = [
     ['EXPO_PUBLIC_API_URL', ''],
@@ -32,21 +34,62 @@ export const checkUrlRefusal = (outputDirectory: string): void => {
     }
 };
 
-/** Exports the production entry, checks what went into it and returns a line with its size. */
-export const checkReleaseBundle = (platform: string, outputDirectory: string): string => {
+/** Bundles again with one setting changed, while Metro's cache holds the previous value. */
+export const checkChangedSettings = (outputDirectory: string): void => {
+    const bundlePath = join(outputDirectory, 'settings.js');
+    const changes = Object.keys(PLACEHOLDER_URLS).map((name) => ({
+        [name]: 'https://changed.solemap.example',
+    }));
+    for (const urls of [{}, ...changes]) {
+        runExpo(
+            [
+                ...['export:embed', '--dev', 'false', '--platform', 'ios'],
+                ...[
+                    '--entry-file',
+                    join(__dirname, 'settings-entry.ts'),
+                    '--bundle-output',
+                    bundlePath,
+                ],
+            ],
+            { urls },
+        );
+        assert.deepEqual(
+            readFileSync(bundlePath, 'utf8').match(/https:[^"']*solemap\.example[^"']*/g),
+            Object.values({ ...PLACEHOLDER_URLS, ...urls }),
+        );
+    }
+};
+
+/** Exports the production entry and returns the bundle's path. */
+export const exportBundle = (
+    platform: string,
+    outputDirectory: string,
+    flags: string[] = [],
+): string => {
     runExpo([
         'export',
-        ...['--platform', platform, '--output-dir', outputDirectory, '--source-maps'],
+        ...['--platform', platform, '--output-dir', outputDirectory, ...flags],
         ...(HAS_HERMES_COMPILER ? [] : ['--no-bytecode']),
     ]);
-    const readOutput = (path: string): Buffer => readFileSync(join(outputDirectory, path));
-    const { fileMetadata } = JSON.parse(readOutput('metadata.json').toString());
-    const bundlePath: string = fileMetadata[platform].bundle;
-    const bundle = readOutput(bundlePath);
-    const sources: string[] = JSON.parse(readOutput(`${bundlePath}.map`).toString()).sources;
+    const { fileMetadata } = JSON.parse(
+        readFileSync(join(outputDirectory, 'metadata.json'), 'utf8'),
+    );
+    return join(outputDirectory, fileMetadata[platform].bundle);
+};
+
+/** Checks what goes into a store build's bundle, and returns a line with its size. */
+export const checkReleaseBundle = (platform: string, outputDirectory: string): string => {
+    const bundlePath = exportBundle(platform, outputDirectory, ['--source-maps']);
+    const bundle = readFileSync(bundlePath);
+    const sources: string[] = JSON.parse(readFileSync(`${bundlePath}.map`, 'utf8')).sources;
 
     assert.ok(sources.includes('/index.ts'), 'The bundle lacks the production entry.');
     assert.ok(sources.includes('/src/routes/_layout.tsx'), 'The bundle lacks the routes.');
+    assert.ok(
+        sources.includes('/node_modules/react/compiler-runtime.js'),
+        'The bundle lacks the runtime of React Compiler.',
+    );
+    assert.equal(sources.filter((source) => source.includes('/react-hook-form/')).length, 1);
     for (const [name, url] of Object.entries(PLACEHOLDER_URLS)) {
         assert.ok(bundle.includes(url), `The bundle lacks ${name}.`);
     }
@@ -55,6 +98,5 @@ export const checkReleaseBundle = (platform: string, outputDirectory: string): s
         [],
     );
 
-    const format = HAS_HERMES_COMPILER ? 'Hermes bytecode' : 'JavaScript';
-    return `${(bundle.length / 1e6).toFixed(2)} MB of ${format}, ${sources.length} modules`;
+    return `${(bundle.length / 1e6).toFixed(2)} MB of ${BUNDLE_FORMAT}, ${sources.length} modules`;
 };
