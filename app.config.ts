@@ -1,17 +1,33 @@
 import type { ExpoConfig } from 'expo/config';
-import { CodeGenerator, type ConfigPlugin, withAppDelegate } from 'expo/config-plugins';
+import {
+    CodeGenerator,
+    type ConfigPlugin,
+    withAppBuildGradle,
+    withAppDelegate,
+    withXcodeProject,
+} from 'expo/config-plugins';
 
 import { version } from './package.json';
 
 const DARK_BACKGROUND = '#0a0a0a';
 const LIGHT_BACKGROUND = '#ffffff';
 const LOGO_PATH = './assets/logo.png';
+const SOURCE_MAP_DIRECTORY = 'source-maps';
 
 const CAMERA_PERMISSION_TEXTS = {
     en: 'Solemap uses the camera only to scan the QR code on the kiosk.',
     de: 'Solemap nutzt die Kamera nur, um den QR-Code am Kiosk zu scannen.',
     es: 'Solemap usa la cámara solo para escanear el código QR del quiosco.',
     ko: 'Solemap은 키오스크의 QR 코드를 스캔할 때만 카메라를 사용합니다.',
+};
+
+// Firebase's RNFBUtilsModule and expo-file-system link PhotoKit. The app calls neither path, but
+// the App Store can refuse a binary that references it without a purpose string (ITMS-90683).
+const PHOTO_PERMISSION_TEXTS: Record<string, string> = {
+    en: 'Solemap does not read your photos. Software that it includes requires this notice.',
+    de: 'Solemap liest deine Fotos nicht. Enthaltene Software erfordert diesen Hinweis.',
+    es: 'Solemap no lee tus fotos. El software que incluye requiere este aviso.',
+    ko: 'Solemap은 사진을 읽지 않습니다. 앱에 포함된 소프트웨어 때문에 필요한 안내입니다.',
 };
 
 const INTER_FONTS = ['400Regular', '500Medium', '600SemiBold', '700Bold', '800ExtraBold'].map(
@@ -74,6 +90,58 @@ if (!/^[1-9]\d*$/.test(buildNumber)) {
     throw new Error(`APP_BUILD_NUMBER must be a positive integer, but is "${buildNumber}".`);
 }
 
+/** Relative to the repository root, and outside what `expo prebuild --clean` deletes. */
+const getSourceMapPath = (platform: string): string =>
+    `${SOURCE_MAP_DIRECTORY}/${platform}-${version}-${buildNumber}.map`;
+
+/** Xcode's bundle phase writes a source map only if SOURCEMAP_FILE is set. */
+const IOS_BUNDLE_SCRIPT = `\
+mkdir -p "$PROJECT_ROOT/${SOURCE_MAP_DIRECTORY}"
+export SOURCEMAP_FILE="$PROJECT_ROOT/${getSourceMapPath('ios')}"`;
+
+const withIosBundlePhase: ConfigPlugin = (expoConfig) =>
+    withXcodeProject(expoConfig, (modConfig) => {
+        const phase = modConfig.modResults.pbxItemByComment(
+            'Bundle React Native code and images',
+            'PBXShellScriptBuildPhase',
+        );
+        const { contents } = CodeGenerator.mergeContents({
+            tag: 'source-map',
+            src: JSON.parse(phase.shellScript),
+            newSrc: IOS_BUNDLE_SCRIPT,
+            anchor: /export PROJECT_ROOT=/,
+            offset: 1,
+            comment: '#',
+        });
+        phase.shellScript = JSON.stringify(contents);
+        return modConfig;
+    });
+
+/** The task's inputs omit the environment, so Gradle would reuse a bundle with stale settings. */
+const ANDROID_BUNDLE_SCRIPT = `\
+tasks.matching { it.name == "createBundleReleaseJsAndAssets" }.configureEach { task ->
+    task.outputs.upToDateWhen { false }
+    def generatedMap = file("build/generated/sourcemaps/react/release/index.android.bundle.map")
+    def archivedMap = file("../../${getSourceMapPath('android')}")
+    task.doLast {
+        archivedMap.parentFile.mkdirs()
+        archivedMap.bytes = generatedMap.bytes
+    }
+}`;
+
+const withAndroidBundleTask: ConfigPlugin = (expoConfig) =>
+    withAppBuildGradle(expoConfig, (modConfig) => {
+        modConfig.modResults.contents = CodeGenerator.mergeContents({
+            tag: 'bundle-task',
+            src: modConfig.modResults.contents,
+            newSrc: ANDROID_BUNDLE_SCRIPT,
+            anchor: /^dependencies \{/,
+            offset: 0,
+            comment: '//',
+        }).contents;
+        return modConfig;
+    });
+
 const config: ExpoConfig = {
     name: process.env.APP_NAME || 'Solemap',
     slug: 'solemap',
@@ -87,7 +155,12 @@ const config: ExpoConfig = {
     locales: Object.fromEntries(
         Object.entries(CAMERA_PERMISSION_TEXTS).map(([language, text]) => [
             language,
-            { ios: { NSCameraUsageDescription: text } },
+            {
+                ios: {
+                    NSCameraUsageDescription: text,
+                    NSPhotoLibraryUsageDescription: PHOTO_PERMISSION_TEXTS[language],
+                },
+            },
         ]),
     ),
     ios: {
@@ -96,7 +169,10 @@ const config: ExpoConfig = {
         appleTeamId: process.env.APPLE_TEAM_ID || undefined,
         googleServicesFile: process.env.GOOGLE_SERVICES_PLIST,
         config: { usesNonExemptEncryption: false },
-        infoPlist: { CFBundleAllowMixedLocalizations: true },
+        infoPlist: {
+            CFBundleAllowMixedLocalizations: true,
+            NSPhotoLibraryUsageDescription: PHOTO_PERMISSION_TEXTS.en,
+        },
         privacyManifests: {
             NSPrivacyTracking: false,
             NSPrivacyCollectedDataTypes: COLLECTED_DATA_TYPES.map((dataType) => ({
@@ -189,7 +265,7 @@ const getConfig = (): ExpoConfig => {
             process.env.EXPO_PUBLIC_PRIVACY_POLICY_URL,
         );
     }
-    return withBackupExclusion({ ...config });
+    return withAndroidBundleTask(withIosBundlePhase(withBackupExclusion({ ...config })));
 };
 
 export default getConfig;

@@ -5,6 +5,8 @@ import { join } from 'node:path';
 
 import { AndroidConfig, XML } from 'expo/config-plugins';
 
+import { version } from '../../../package.json';
+
 const { getMainApplicationOrThrow, readAndroidManifestAsync } = AndroidConfig.Manifest;
 
 /** Protection level "normal": Android grants these at installation, without a prompt. */
@@ -73,6 +75,12 @@ export const checkAndroidProject = async (projectDirectory: string): Promise<voi
         ['android.permission.CAMERA'],
     );
 
+    // From Android 11, an app sees no text-to-speech engine without this query.
+    assert.match(
+        JSON.stringify(manifests.map(({ manifest }) => manifest.queries)),
+        /"android\.intent\.action\.TTS_SERVICE"/,
+    );
+
     const [appManifest] = manifests;
     assert.ok(AndroidConfig.Scheme.hasScheme('solemap', appManifest), 'No solemap:// filter.');
 
@@ -93,4 +101,11 @@ export const checkAndroidProject = async (projectDirectory: string): Promise<voi
     const [fontFamilyPath] = findSourceFiles(moduleDirectories, 'res/font/xml_inter.xml');
     const fontWeights = readFileSync(fontFamilyPath, 'utf8').match(/(?<=fontWeight=")\d+/g);
     assert.deepEqual(fontWeights, ['400', '500', '600', '700', '800']);
+
+    const buildScript = readFileSync(join(projectDirectory, 'app/build.gradle'), 'utf8');
+    assert.match(buildScript, /createBundleReleaseJsAndAssets.+\n.+upToDateWhen \{ false \}/);
+    assert.ok(
+        buildScript.includes(`/source-maps/android-${version}-1.map`),
+        'app/build.gradle does not archive the source map.',
+    );
 };
