@@ -33,6 +33,20 @@ test('opencap-squat-09 leads with its drift, and names the peak of its balance',
     await expect(soles).toHaveText(/^More load on the left footAverage of rep 5.*Left\s57/);
 });
 
+test('the rep table has an arrow for each rep that the sentence counts', async ({
+    openSet,
+    page,
+}) => {
+    await openSet({ pattern: 'forefoot' });
+    const rows = page.getByTestId('rep-row');
+
+    await expect(page.getByTestId('directions-descent')).toContainText(
+        'To the right in 3 of 5 reps',
+    );
+    await expect(rows.filter({ hasText: '→' })).toHaveCount(3);
+    await expect(rows.nth(2)).toHaveAccessibleName(/Side 0\.01/);
+});
+
 test.describe('a weighed set', () => {
     test.beforeEach(async ({ account, app, kiosk }) => {
         await kiosk.pairAccount(account);
