@@ -95,6 +95,7 @@ describe.each(Object.entries(MOVEMENTS))('generated %s', (movement, { exercise }
 
 it.each([
     ['failedSquat', { seed: 1007, bodyMassKg: 119.3, loadKg: 109.3 }],
+    ['failedSquat', { seed: 7013, bodyMassKg: 83.6, loadKg: 115.4 }],
     ['changingPlates', { seed: 1011, bodyMassKg: 111.5 }],
 ])('invents no rep where drift closes the path of %s', (movement, { loadKg, ...options }) => {
     const visits = [{ movement, loadKg }];

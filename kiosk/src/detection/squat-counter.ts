@@ -85,8 +85,7 @@ export const createSquatCounter = (history: ForceHistory): SquatCounter => {
         firstIndex: number,
         topRadius: number,
     ): Squat | null => {
-        const finalReps = reps.filter((rep) => getAge(rep) > REVISION_SAMPLES);
-        const top = getLastTop(finalReps);
+        const top = getLastTop(reps.filter((rep) => getAge(rep) > REVISION_SAMPLES));
         const origins =
             top && top.index >= firstIndex
                 ? [
@@ -95,8 +94,7 @@ export const createSquatCounter = (history: ForceHistory): SquatCounter => {
                   ]
                 : restPoints;
         const best = findSquat(history, origins, topRadius);
-        const squat =
-            best && verifySquat(best, origins, top?.weightN, finalReps.at(-1)?.displacementM);
+        const squat = best && verifySquat(best, origins, top?.weightN);
         return squat ?? (top || firstIndex > 0 ? null : findInitialSquat(history, topRadius));
     };
 

@@ -36,15 +36,11 @@ const findMedianStanding = (
     return standing[standing.length >> 1];
 };
 
-/**
- * Compares `squat` with the motion under `setWeightN` or, in a first rep, the standing weight, and
- * with `setDisplacementM`, that of the previous rep.
- */
+/** Compares `squat` with the motion under `setWeightN` or, in a first rep, the standing weight. */
 export const verifySquat = (
     squat: ProvisionalRep,
     restPoints: RestPoint[],
     setWeightN?: number,
-    setDisplacementM = 0,
 ): Squat | null => {
     const { startIndex, bottomIndex, endIndex, top } = squat;
     const standing = findMedianStanding(squat, restPoints) ?? top;
@@ -59,9 +55,9 @@ export const verifySquat = (
     const hasStopped =
         Math.abs(getVelocity(known, top.index)) <
         MAX_DRIFT_RATIO * getVelocity(known, ascent.peakIndex);
-    const isShallow = squat.displacementM < MIN_RETURN_RATIO * setDisplacementM;
+    const mayBeGainError = hasStopped && setWeightN === undefined;
     return {
         ...squat,
-        isAmbiguous: returnRatio < (hasStopped && !isShallow ? MAX_STALL_RATIO : MIN_RETURN_RATIO),
+        isAmbiguous: returnRatio < (mayBeGainError ? MAX_STALL_RATIO : MIN_RETURN_RATIO),
     };
 };
