@@ -6,7 +6,7 @@ import type { RestPoint } from './rest-points';
 import { getRise, getVelocity, replaceWeight, type Trajectory } from './trajectory';
 
 /** A count of three at the bottom. Someone who stays down for longer is doing something else. */
-export const MAX_PAUSE_SAMPLES = countSamples(3.9);
+const MAX_PAUSE_SAMPLES = countSamples(3.9);
 /** The standing before a descent, as far as it has the weight of the rep. */
 const STANDING_SAMPLES = countSamples(2.5);
 const STANDING_WEIGHT_TOLERANCE = 0.03;
