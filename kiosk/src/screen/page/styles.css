@@ -102,9 +102,11 @@ h2.message {
 }
 
 footer {
-    display: grid;
+    display: flex;
+    flex-wrap: wrap;
     grid-area: footer;
-    justify-items: start;
+    align-items: center;
+    justify-content: space-between;
     gap: 2rem;
 }
 
@@ -221,9 +223,7 @@ p.tile {
     }
 
     footer {
-        grid-auto-flow: column;
-        align-items: center;
-        justify-content: space-between;
+        flex-wrap: nowrap;
     }
 
     button {
