@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
-import { createStandingStream } from '../../dev/kiosk/sensor-streams';
+import { createLiftStream, createStandingStream } from '../../dev/kiosk/sensor-streams';
 import { LIFT, listSets, MINUTE_MS, setUpKiosk } from '../testing/set-up-kiosk';
 
 it('shows the count, then the result until the next user links, and never a weighed mass', async () => {
@@ -54,6 +54,35 @@ it.each(['rescan', 'takeover'])('keeps a set with its lifter through a %s', asyn
 
     await finishLift();
     expect(await listSets(user)).toMatchObject([{ reps: 3, loadKg: 40 }]);
+});
+
+it.each([
+    ['before', 1],
+    ['during', 0],
+])('gives a scan %s the first rep, read during it, %d set', async (scanTime, setCount) => {
+    const { kiosk, user, scanCode } = await setUpKiosk();
+    await kiosk.setNetworkEnabled(false);
+    if (scanTime === 'before') await scanCode();
+    const lines = [...LIFT.lines];
+    const playHalfSecond = () =>
+        kiosk.playStream({ ...LIFT, lines: lines.splice(0, LIFT.sampleRateHz / 2) });
+    while (lines.length > 0 && kiosk.getScreenState().activity !== 'lifting')
+        await playHalfSecond();
+    await playHalfSecond();
+    if (scanTime === 'during') await scanCode();
+    await kiosk.setNetworkEnabled(true);
+
+    await kiosk.playStream({ ...LIFT, lines });
+    expect(await listSets(user)).toHaveLength(setCount);
+});
+
+it('keeps sets in order that arrive faster than real time', async () => {
+    const { kiosk, user, scanCode, advanceTime } = await setUpKiosk();
+    await scanCode();
+    await advanceTime(MINUTE_MS);
+    for (const reps of [1, 4]) kiosk.sensor.writeLines(createLiftStream({ seed: 1, reps }).lines);
+    await advanceTime(1000);
+    expect(await listSets(user)).toMatchObject([{ reps: 4 }, { reps: 1 }]);
 });
 
 describe('offline', () => {

@@ -49,6 +49,8 @@ export class SetTracker {
     private isOccupied = false;
     /** Uptime minus sample time, at the latest frame. */
     private sampleTimeOffsetMs = 0;
+    /** Keeps sets in order when their samples arrive faster than real time, as from a file. */
+    private minStartUptimeMs = -Infinity;
 
     constructor(private readonly options: SetTrackerOptions) {
         options.queue.on('settled', (uploadId, outcome) => {
@@ -74,9 +76,7 @@ export class SetTracker {
     handleEvent(event: PipelineEvent): void {
         switch (event.type) {
             case 'frame':
-                this.isOccupied = event.isOccupied;
-                if (this.lastSet && !event.isOccupied) this.lastSet.hasLifterLeft = true;
-                this.sampleTimeOffsetMs = this.options.clock.getUptimeMs() - event.timeMs;
+                this.handleFrame(event.timeMs, event.isOccupied);
                 break;
             case 'setStarted':
                 this.stamp = this.createStamp();
@@ -93,6 +93,14 @@ export class SetTracker {
             case 'setCanceled':
                 this.closeSet();
         }
+    }
+
+    private handleFrame(timeMs: number, isOccupied: boolean): void {
+        const uptimeMs = this.options.clock.getUptimeMs();
+        this.sampleTimeOffsetMs = uptimeMs - timeMs;
+        if (!this.isOccupied) this.minStartUptimeMs = Math.max(this.minStartUptimeMs, uptimeMs);
+        this.isOccupied = isOccupied;
+        if (this.lastSet && !isOccupied) this.lastSet.hasLifterLeft = true;
     }
 
     private createStamp(): SetStamp {
@@ -113,14 +121,21 @@ export class SetTracker {
     private queueSet(startUptimeMs: number, measurement: SetMeasurement): void {
         const { pairings, queue, serverClock } = this.options;
         const { pairing, changeUptimeMs, uptimeMs } = this.stamp ?? this.createStamp();
+        const { reps, frames, repBoundaries, zoneSource, hasSensorFault } = measurement;
+        const firstFrameUptimeMs = Math.max(startUptimeMs, this.minStartUptimeMs);
+        // Only the server knows whether a scan that was read after the first rep began preceded it.
+        const isReadLate = changeUptimeMs > firstFrameUptimeMs + repBoundaries[0].startT;
         // The frames begin before the first rep, and so perhaps before the stamped pairing.
-        const timestamp = serverClock.createTimestamp(Math.max(startUptimeMs, changeUptimeMs));
-        const entry = createQueueEntry(pairing, measurement, timestamp);
+        const recordedUptimeMs = isReadLate
+            ? firstFrameUptimeMs
+            : Math.max(firstFrameUptimeMs, changeUptimeMs);
+        this.minStartUptimeMs = recordedUptimeMs + 1;
+        const timestamp = serverClock.createTimestamp(recordedUptimeMs);
+        const entry = createQueueEntry(isReadLate ? null : pairing, measurement, timestamp);
         // An offline kiosk cannot know whether someone has scanned its last code.
         const isUnowned = !pairing && pairings.isConnectedSince(uptimeMs);
         if (!isUnowned) void queue.enqueue(entry);
 
-        const { reps, frames, repBoundaries, zoneSource, hasSensorFault } = measurement;
         const analysis = analyzeSet(toFrameChannels(frames), repBoundaries, measurement);
         this.lastSet = {
             uploadId: entry.upload.uploadId,

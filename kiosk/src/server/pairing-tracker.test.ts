@@ -93,6 +93,22 @@ it('unlinks at once while offline, and gives no later set to that user', async (
     expect(kiosk.getScreenState().result?.delivery).toBe('unowned');
 });
 
+it("keeps the user's set when reboots have lost the time of a later unlink", async () => {
+    const { kiosk, user, advanceTime, scanCode } = await setUpKiosk();
+    const { id } = await scanCode();
+    await kiosk.setNetworkEnabled(false);
+    await advanceTime(5 * MINUTE_MS);
+    await kiosk.playStream(LIFT);
+    kiosk.wallClockOffsetMs = -60 * MINUTE_MS;
+    await kiosk.reboot();
+    await kiosk.program.endPairing(id);
+    await kiosk.reboot();
+
+    await kiosk.setNetworkEnabled(true);
+    expect(await listSets(user)).toHaveLength(1);
+    expect((await user.api.get('/pairings/active')).data.pairing).toBeNull();
+});
+
 it('ignores an unlink that arrives after the next user has linked', async () => {
     const { kiosk, scanCode, createUser } = await setUpKiosk();
     const first = await scanCode();

@@ -112,7 +112,11 @@ export class PairingTracker {
 
         if (this.pendingUnlink) {
             const { pairingId, timestamp } = this.pendingUnlink;
-            const { serverTimeMs } = serverClock.correctTimestamp(timestamp);
+            const corrected = serverClock.correctTimestamp(timestamp);
+            // An estimate may precede the user's own sets. The start of this boot cannot.
+            const { serverTimeMs } = corrected.isEstimated
+                ? serverClock.createTimestamp(0)
+                : corrected;
             await client.endPairing(pairingId, new Date(serverTimeMs).toISOString());
             this.pendingUnlink = null;
             await this.saveState();
