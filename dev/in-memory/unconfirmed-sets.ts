@@ -19,6 +19,10 @@ export const createUnconfirmedSetRepository = (tables: Tables): UnconfirmedSetRe
                 exercise,
                 reps,
             })),
+    listContestedSets: async (pairingId) =>
+        tables.unconfirmedSets.filterRows(
+            (row) => row.pairingId === pairingId && row.reason === 'other_pairing',
+        ),
     findSessionId: async (key) => {
         const hasKey = (row: typeof key): boolean =>
             row.workoutId === key.workoutId && row.mode === key.mode;

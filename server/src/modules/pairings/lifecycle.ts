@@ -36,6 +36,11 @@ export const isPhoneAbsent = (pairing: PairingRow, instant: Date): boolean => {
     return timeMs - (gap?.fromMs ?? pairing.lastPhoneHeartbeatAt.getTime()) > HEARTBEAT_TIMEOUT_MS;
 };
 
+/** Whether the phone was absent at `instant`, or at any time before. */
+export const hasPhoneBeenAbsent = (pairing: PairingRow, instant: Date): boolean =>
+    isPhoneAbsent(pairing, instant) ||
+    pairing.phoneHeartbeatGaps.some(({ toMs }) => toMs <= instant.getTime());
+
 /** Returns the latest instant up to which the phone is known to have been present throughout. */
 export const getFirstAbsenceStart = ({
     phoneHeartbeatGaps,

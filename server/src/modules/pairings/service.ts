@@ -7,7 +7,8 @@ import type {
 } from '@solemap/core';
 
 import { ApiError, requireFound } from '../../api-error';
-import type { Dependencies } from '../../dependencies';
+import type { PairingRow } from '../../db/schema';
+import type { Dependencies, Repositories } from '../../dependencies';
 import { clampInstant } from '../../time';
 import type { Principal } from '../accounts/token-service';
 import { isKioskOnline } from '../kiosks/service';
@@ -39,6 +40,19 @@ interface PairingService {
     getKioskStatus(kioskId: string): Promise<KioskStatus>;
     receiveKioskHeartbeat(kioskId: string, pairingId: string): Promise<void>;
 }
+
+/** An offline kiosk knows of no rescan, so the pairing that it names stands for its user's next. */
+const lockPairingToClose = async (
+    { pairings }: Repositories,
+    owner: PairingOwner,
+    pairingId: string,
+    reportedEnd: Date | undefined,
+): Promise<PairingRow> => {
+    const named = requireFound(await pairings.lockPairing(owner, pairingId));
+    if (!reportedEnd || !named.endedAt) return named;
+    const [latest] = await pairings.lockUnendedPairings(owner);
+    return latest?.userId === named.userId && latest.startedAt <= reportedEnd ? latest : named;
+};
 
 export const createPairingService = ({
     repositories,
@@ -95,12 +109,12 @@ export const createPairingService = ({
 
     closePairing: async (owner, pairingId, reportedEnd) => {
         const userId = await runInTransaction(async (transaction) => {
-            const record = requireFound(await transaction.pairings.lockPairing(owner, pairingId));
+            const record = await lockPairingToClose(transaction, owner, pairingId, reportedEnd);
             const endReason = 'userId' in owner ? 'user' : 'kiosk';
             const now = clock.now();
             if (reportedEnd && reportedEnd < (getEndedAt(record, now) ?? now)) {
                 const endedAt = clampInstant(reportedEnd, record.startedAt, now);
-                await transaction.pairings.updatePairing(pairingId, {
+                await transaction.pairings.updatePairing(record.id, {
                     endedAt,
                     endReason,
                     endReadAt: endedAt,

@@ -3,6 +3,7 @@ import { and, eq, type SQL, sql } from 'drizzle-orm';
 
 import type { Database } from '../../db/database';
 import { sessions, type UnconfirmedSetRow, unconfirmedSets } from '../../db/schema';
+import type { WeighedSet } from '../uploads/weighed-mass';
 
 type ListedRow = Omit<UnconfirmedSet, 'recordedAt'> & { recordedAt: Date };
 type SessionKey = Pick<UnconfirmedSetRow, 'userId' | 'workoutId' | 'mode'>;
@@ -11,6 +12,8 @@ export interface UnconfirmedSetRepository {
     insertRows(rows: UnconfirmedSetRow[]): Promise<void>;
     /** Oldest first. */
     listUserRows(userId: string): Promise<ListedRow[]>;
+    /** The sets that either this pairing's user or another linked user has lifted. */
+    listContestedSets(pairingId: string): Promise<WeighedSet[]>;
     /** Returns the id of the session, or else the one that an unconfirmed set has reserved for it. */
     findSessionId(key: SessionKey): Promise<string | undefined>;
     /** Deletes the set's row of every user, and returns them. */
@@ -30,6 +33,14 @@ export const createUnconfirmedSetRepository = (db: Database): UnconfirmedSetRepo
             .from(unconfirmedSets)
             .where(eq(unconfirmedSets.userId, userId))
             .orderBy(recordedAt, id);
+    },
+    listContestedSets: (pairingId) => {
+        const { recordedAt, loadKg, systemMassKg, bodyMassKg, hasSensorFault, reason } =
+            unconfirmedSets;
+        return db
+            .select({ recordedAt, loadKg, systemMassKg, bodyMassKg, hasSensorFault })
+            .from(unconfirmedSets)
+            .where(and(eq(unconfirmedSets.pairingId, pairingId), eq(reason, 'other_pairing')));
     },
     findSessionId: async ({ userId, workoutId, mode }) => {
         const hasKey = (table: typeof sessions | typeof unconfirmedSets): SQL | undefined =>

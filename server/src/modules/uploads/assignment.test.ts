@@ -144,6 +144,17 @@ describe.each(STORAGE_KINDS)('the assignment of sets on %s storage', (kind) => {
         expect(await assignSetAt(25, { ...UNSTAMPED, isTimeEstimated: true })).toBe('asked user');
     });
 
+    it('asks the previous user too about a set without stamp or time that a scan overtakes', async () => {
+        const { otherUser, kiosk, advanceTo, assignSetAt } = await startPairing();
+        await advanceTo(60);
+        await otherUser.scanKiosk(kiosk);
+        const fields = { ...UNSTAMPED, isTimeEstimated: true };
+        expect(await assignSetAt(1, fields)).toBe(BOTH_ASKED);
+
+        await advanceTo(71);
+        expect(await assignSetAt(61, fields)).toBe('asked otherUser');
+    });
+
     it('ends a pairing as of the time at which an offline kiosk ended it', async () => {
         const { user, kiosk, pairingPath, advanceTo, assignSetAt } = await startPairing();
         await advanceTo(20);
@@ -156,6 +167,21 @@ describe.each(STORAGE_KINDS)('the assignment of sets on %s storage', (kind) => {
         });
         expect(await assignSetAt(1)).toBe('user');
         expect(await assignSetAt(3, UNSTAMPED)).toBe(REFUSED);
+    });
+
+    it('ends a rescan that an offline kiosk had not read, unless it follows the unlink', async () => {
+        const { user, kiosk, pairingPath, advanceTo } = await startPairing();
+        await advanceTo(1);
+        await user.scanKiosk(kiosk);
+        await advanceTo(3);
+
+        for (const [minute, state] of [
+            [0.9, 'active'],
+            [2, 'ended'],
+        ]) {
+            await kiosk.delete(`/kiosk${pairingPath}?endedAt=${getInstant(minute * MINUTE_MS)}`);
+            expect((await user.pollWorkout()).pairing.state).toBe(state);
+        }
     });
 
     it('assigns a set that is stamped for an erased account by its time alone', async () => {
@@ -246,6 +272,28 @@ describe.each(STORAGE_KINDS)('the assignment of sets on %s storage', (kind) => {
         ]) {
             expect(await assignSetAt(15, fields), JSON.stringify(fields)).toBe(expected);
         }
+    });
+
+    it('asks about another weight after the phone is back, until the user confirms it', async () => {
+        const { user, listUnconfirmedIds, assignSetAt } = await startAbsence({ bodyMassKg: 80 });
+        await user.pollWorkout();
+        expect(await assignSetAt(15, { bodyMassKg: 80 })).toBe('user');
+        expect(await assignSetAt(15, { bodyMassKg: 95 })).toBe('asked user');
+
+        await user.post(`/unconfirmed-sets/${await listUnconfirmedIds(user)}/confirm`);
+
+        expect(await assignSetAt(15, { bodyMassKg: 95 })).toBe('user');
+    });
+
+    it("takes the user's weight from their unanswered sets after an offline takeover", async () => {
+        const { otherUser, kiosk, advanceTo, assignSetAt } = await startPairing();
+        const { id: pairingId } = await otherUser.scanKiosk(kiosk);
+        await advanceTo(9);
+        expect(await assignSetAt(1, { bodyMassKg: 80 })).toBe(BOTH_ASKED);
+        expect(await assignSetAt(9, { pairingId, bodyMassKg: 95 })).toBe('otherUser');
+        await advanceTo(12);
+
+        expect(await assignSetAt(12, { pairingId, bodyMassKg: 95 })).toBe('asked otherUser');
     });
 
     it('keeps a pairing open without its phone for as long as the same lifter trains', async () => {

@@ -134,17 +134,24 @@ const assignByTime = ({ timeline }: AssignmentContext, recordedAt: Date): Assign
     return { recordedAt, pairings: isExpiryUnread ? [pairing] : [], reason: 'closed_pairing' };
 };
 
+const assignToRecentUsers = ({ upload, timeline, now }: AssignmentContext): Assignment => {
+    const estimate = upload.isTimeEstimated ? upload.recordedAt : null;
+    const pairingsByUser = new Map(timeline.map((pairing) => [pairing.userId, pairing]));
+    return {
+        recordedAt: clampInstant(estimate ?? now, timeline.at(0)?.startedAt ?? now, now),
+        // A set that is stamped for an erased account, and has no time, is offered to nobody else.
+        pairings: upload.pairingId ? [] : [...pairingsByUser.values()],
+        reason: 'closed_pairing',
+    };
+};
+
 /** Decides whose set an upload is, from its stamp and its time. */
 export const assignSet = (context: AssignmentContext): Assignment => {
-    const { upload, stampedPairing, timeline, now } = context;
+    const { stampedPairing } = context;
     const recordedAt = getTrustedTime(context);
     if (stampedPairing && recordedAt) {
         return assignByStampAndTime(context, stampedPairing, recordedAt);
     }
     if (stampedPairing) return assignByStamp(context, stampedPairing);
-    if (recordedAt) return assignByTime(context, recordedAt);
-
-    // A set that is stamped for an erased account, and has no time, is offered to nobody else.
-    const pairings = upload.pairingId ? [] : timeline.slice(-1);
-    return { recordedAt: now, pairings, reason: 'closed_pairing' };
+    return recordedAt ? assignByTime(context, recordedAt) : assignToRecentUsers(context);
 };

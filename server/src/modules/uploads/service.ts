@@ -5,14 +5,22 @@ import { analyzeSet, toSetOverview, type UploadReceipt } from '@solemap/core';
 import { ApiError, requireFound } from '../../api-error';
 import { OVERVIEW_VERSION } from '../../db/schema';
 import type { Dependencies, Repositories } from '../../dependencies';
-import { recordConfirmedUpload, recordKioskHeartbeat } from '../pairings/lifecycle';
+import { addMs, MINUTE_MS } from '../../time';
+import {
+    hasPhoneBeenAbsent,
+    recordConfirmedUpload,
+    recordKioskHeartbeat,
+} from '../pairings/lifecycle';
 import { compressFrames } from '../records/compressed-frames';
 import { storeUnconfirmedSet } from '../unconfirmed-sets/service';
 import { type Assignment, type AssignmentContext, assignSet } from './assignment';
 import type { ParsedUpload } from './parse-upload';
 import type { NewSet, PairingHistory } from './repository';
 import { resolveSetSetup } from './set-setup';
-import { getMeasuredLoadKg, hasSameLifterMass } from './weighed-mass';
+import { compareLifterMass, getMeasuredLoadKg } from './weighed-mass';
+
+/** How long a kiosk that is back online may need to send its queue. */
+const MAX_QUEUE_DELAY_MS = 10 * MINUTE_MS;
 
 interface UploadResult {
     receipt: UploadReceipt;
@@ -34,8 +42,9 @@ const loadTimeline = async (
     }: Omit<AssignmentContext, 'timeline'>,
 ): Promise<PairingHistory[]> => {
     if (!stampedPairing) {
-        const instant = recordedAt && !isTimeEstimated && recordedAt < now ? recordedAt : now;
-        return uploads.listKioskPairings(kioskId, instant, instant);
+        return recordedAt && !isTimeEstimated && recordedAt < now
+            ? uploads.listKioskPairings(kioskId, recordedAt, recordedAt)
+            : uploads.listKioskPairings(kioskId, addMs(now, -MAX_QUEUE_DELAY_MS));
     }
     // The usual upload needs no query: an unended pairing is its kiosk's latest.
     const { startedAt, endedAt } = stampedPairing;
@@ -97,13 +106,20 @@ export const createUploadService = ({
     changeNotifier,
     clock,
 }: Dependencies): UploadService => {
-    const isLifterRecognized = async (set: NewSet, pairing: PairingHistory): Promise<boolean> => {
+    /** After an absence of the phone, the weight decides: the app may have been opened at home. */
+    const isConfirmed = async (
+        set: NewSet,
+        { pairings: [pairing], reason }: Assignment,
+    ): Promise<boolean> => {
+        if (reason && reason !== 'absent_phone') return false;
+        if (!reason && !hasPhoneBeenAbsent(pairing, set.recordedAt)) return true;
         const sessions = await repositories.sessions.listWorkoutSessions(set.userId, set.workoutId);
-        return hasSameLifterMass(
-            set,
-            pairing,
-            sessions.flatMap(({ sets }) => sets),
-        );
+        const comparison = compareLifterMass(set, pairing, [
+            ...sessions.flatMap(({ sets }) => sets),
+            // After a takeover of an offline kiosk, only a stranger's sets may be confirmed yet.
+            ...(await repositories.unconfirmedSets.listContestedSets(pairing.id)),
+        ]);
+        return comparison === 'unknown' ? !reason : comparison === 'same';
     };
 
     /** Returns `undefined` if a concurrent request has stored the upload. */
@@ -113,17 +129,14 @@ export const createUploadService = ({
     ): Promise<UploadReceipt | undefined> => {
         const { pairings, reason } = assignment;
         const sets = createCandidateSets(context, assignment);
-        if (
-            !reason ||
-            (reason === 'absent_phone' && (await isLifterRecognized(sets[0], pairings[0])))
-        ) {
+        if (await isConfirmed(sets[0], assignment)) {
             await recordConfirmedUpload(repositories, pairings[0], context.now);
             return repositories.uploads.insertSet(sets[0]);
         }
         for (const pairing of pairings) {
             await recordKioskHeartbeat(repositories, pairing, context.now);
         }
-        const rows = sets.map((set) => ({ ...set, reason }));
+        const rows = sets.map((set) => ({ ...set, reason: reason ?? 'absent_phone' }));
         return runInTransaction((transaction) => storeUnconfirmedSet(transaction, rows));
     };
 

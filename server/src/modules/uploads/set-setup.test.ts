@@ -74,6 +74,24 @@ describe.each(STORAGE_KINDS)('the setup of a set on %s storage', (kind) => {
         ]);
     });
 
+    it('takes the setup nearest to the weighed load if the time is an estimate', async () => {
+        const { user, kiosk, pairingPath, postSetAt, advanceTo, listSets } = await startPairing();
+        await advanceTo(2);
+        await user.patch(pairingPath, { loadKg: 62.5 });
+        await advanceTo(4);
+        await user.scanKiosk(kiosk, { mode: 'deadlift', loadKg: 140 });
+
+        for (const [index, systemMassKg] of [142.3, 221, 180].entries()) {
+            await postSetAt(index / 2, { isTimeEstimated: true, bodyMassKg: 80, systemMassKg });
+        }
+
+        expect(await listSets()).toMatchObject([
+            { exercise: 'squat', loadKg: 62.5 },
+            { exercise: 'deadlift', loadKg: 140 },
+            { exercise: 'squat', loadKg: 60 },
+        ]);
+    });
+
     it('gives a late set the tags, warm-up mark and UTC offset of its time', async () => {
         const { user, kiosk, pairingPath, postSetAt, advanceTo, listSets } = await startPairing();
         const setups = [

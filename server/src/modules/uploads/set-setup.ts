@@ -5,6 +5,7 @@ import { resolveExercise } from '../pairings/lifecycle';
 import type { StampedField } from '../pairings/setup';
 import type { AssignmentContext } from './assignment';
 import type { PairingHistory } from './repository';
+import { getMeasuredLoadKg, isSameMass } from './weighed-mass';
 
 /** A kiosk may round the load that it read, as a 32-bit float does. */
 const LOAD_TOLERANCE_KG = 0.005;
@@ -28,8 +29,7 @@ const isSameValue = (first: unknown, second: unknown): boolean =>
         ? Math.abs(first - second) <= LOAD_TOLERANCE_KG
         : first === second;
 
-/** Returns the values of a set at `recordedAt`, if it belongs to `pairing`. */
-export const resolveSetSetup = (
+const resolveSetupByTime = (
     { upload, stampedPairing }: AssignmentContext,
     pairing: PairingHistory,
     recordedAt: Date,
@@ -53,4 +53,27 @@ export const resolveSetSetup = (
     const mode = resolveField('mode') ?? 'squat';
     const exercise = resolveExercise(mode, resolveField('exercise'));
     return { ...setup, mode, exercise, loadKg: resolveField('loadKg') };
+};
+
+/** Returns the values of a set at `recordedAt`, if it belongs to `pairing`. */
+export const resolveSetSetup = (
+    context: AssignmentContext,
+    pairing: PairingHistory,
+    recordedAt: Date,
+): SetSetup => {
+    const { upload, timeline } = context;
+    const setup = resolveSetupByTime(context, pairing, recordedAt);
+    const measuredLoadKg = getMeasuredLoadKg(upload.measurement, pairing.bodyWeightKg);
+    if (!upload.isTimeEstimated || measuredLoadKg === null) return setup;
+
+    // The weighed load tells better than an estimated time which of the user's setups applied.
+    const getErrorKg = ({ loadKg }: SetSetup): number => Math.abs(loadKg - measuredLoadKg);
+    const userSetups = timeline
+        .filter(({ userId }) => userId === pairing.userId)
+        .flatMap((other) => [...other.changes.map(({ previousSetup }) => previousSetup), other])
+        .filter((other): other is SetSetup => other.mode !== null);
+    const [nearest] = [setup, ...userSetups.reverse()].sort(
+        (first, second) => getErrorKg(first) - getErrorKg(second),
+    );
+    return isSameMass(nearest.loadKg, measuredLoadKg, nearest.loadKg) ? nearest : setup;
 };

@@ -1,16 +1,22 @@
 import { sumValues } from '@solemap/core';
 
 import type { PairingRow, SetContent } from '../../db/schema';
-import { getFirstAbsenceStart } from '../pairings/lifecycle';
+import { getFirstAbsenceStart, hasPhoneBeenAbsent } from '../pairings/lifecycle';
 import { type ParsedUpload, roundToStoredPrecision } from './parse-upload';
 
 const MASS_TOLERANCE_KG = 2;
 const MASS_TOLERANCE_PER_LOAD_KG = 0.02;
 
-type WeighedSet = Pick<
+export type WeighedSet = Pick<
     SetContent,
     'recordedAt' | 'loadKg' | 'systemMassKg' | 'bodyMassKg' | 'hasSensorFault'
 >;
+
+/** Whether two masses that were weighed under `loadKg` may be the same. */
+export const isSameMass = (firstKg: number, secondKg: number, loadKg: number): boolean => {
+    const toleranceKg = MASS_TOLERANCE_KG + MASS_TOLERANCE_PER_LOAD_KG * loadKg;
+    return roundToStoredPrecision(Math.abs(firstKg - secondKg) - toleranceKg) <= 0;
+};
 
 export const getMeasuredLoadKg = (
     { systemMassKg, bodyMassKg, hasSensorFault }: ParsedUpload['measurement'],
@@ -33,12 +39,9 @@ const getLifterMassKg = ({
  * Returns the most central mass of the sets that the phone attended, or else the first mass.
  * Later sets are no reference: a stranger's are confirmed for 10 minutes after the user leaves.
  */
-const getReferenceMassKg = (
-    pairing: PairingRow,
-    confirmedSets: WeighedSet[],
-): number | undefined => {
+const getReferenceMassKg = (pairing: PairingRow, workoutSets: WeighedSet[]): number | undefined => {
     const absenceStart = getFirstAbsenceStart(pairing);
-    const masses = confirmedSets
+    const masses = workoutSets
         .filter((set) => getLifterMassKg(set) !== null)
         .sort((first, second) => first.recordedAt.getTime() - second.recordedAt.getTime())
         .filter(({ recordedAt }, index) => index === 0 || recordedAt <= absenceStart)
@@ -49,15 +52,20 @@ const getReferenceMassKg = (
     return masses[distances.indexOf(Math.min(...distances))];
 };
 
-/** Whether the lifter of `set` weighs the same as that of the workout's `confirmedSets`. */
-export const hasSameLifterMass = (
+/** Compares the weight of the lifter of `set` with that in the user's `workoutSets`. */
+export const compareLifterMass = (
     set: WeighedSet,
     pairing: PairingRow,
-    confirmedSets: WeighedSet[],
-): boolean => {
+    workoutSets: WeighedSet[],
+): 'same' | 'different' | 'unknown' => {
     const massKg = getLifterMassKg(set);
-    const referenceMassKg = getReferenceMassKg(pairing, confirmedSets);
-    if (massKg === null || referenceMassKg === undefined) return false;
-    const toleranceKg = MASS_TOLERANCE_KG + MASS_TOLERANCE_PER_LOAD_KG * set.loadKg;
-    return roundToStoredPrecision(Math.abs(massKg - referenceMassKg) - toleranceKg) <= 0;
+    const referenceMassKg = getReferenceMassKg(pairing, workoutSets);
+    if (massKg === null || referenceMassKg === undefined) return 'unknown';
+    if (isSameMass(massKg, referenceMassKg, set.loadKg)) return 'same';
+    const hasUserConfirmedMass = workoutSets.some(
+        (other) =>
+            hasPhoneBeenAbsent(pairing, other.recordedAt) &&
+            isSameMass(massKg, getLifterMassKg(other) ?? Infinity, set.loadKg),
+    );
+    return hasUserConfirmedMass ? 'unknown' : 'different';
 };
