@@ -29,7 +29,7 @@ const enforceResponseSchemas = (app: FastifyInstance) =>
     });
 
 const startTestServer = async (
-    { storage, dumpTables }: TestStorage,
+    { storage, ...storageTools }: TestStorage,
     { mailer, ...options }: TestServerOptions,
 ) => {
     const clock = new FakeClock(getInstant());
@@ -52,7 +52,7 @@ const startTestServer = async (
         storage,
         services,
         routes,
-        dumpTables,
+        ...storageTools,
         createKiosk,
         anonymous: createClient(transport),
         user: await signUpUser(transport),

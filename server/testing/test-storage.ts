@@ -16,6 +16,8 @@ export interface TestStorage {
     storage: Storage;
     /** Returns every stored row, by the table's name in the Drizzle schema. */
     dumpTables(): Promise<Record<string, unknown[]>>;
+    /** Only on PostgreSQL. It closes the storage's connections, as a failover does. */
+    setReadOnly?: (isReadOnly: boolean) => Promise<void>;
 }
 
 const TABLE_NAMES = Object.entries(schema).flatMap(([key, table]) =>
@@ -44,9 +46,11 @@ export const setUpStorage = (kind: StorageKind): (() => Promise<TestStorage>) =>
     let client: pg.Client;
     beforeAll(async () => {
         database = await createScratchDatabase();
-        storage = await createPostgresStorage(database.url);
         client = new pg.Client(database.url);
         await client.connect();
+        // PostgreSQL crashes in no test, so a commit need not wait for the disk.
+        await client.query(`alter database ${client.database} set synchronous_commit = off`);
+        storage = await createPostgresStorage(database.url);
     });
     afterAll(async () => {
         await client?.end();
@@ -65,6 +69,15 @@ export const setUpStorage = (kind: StorageKind): (() => Promise<TestStorage>) =>
         return {
             storage,
             dumpTables: async () => (await client.query(`select ${columns.join()}`)).rows[0],
+            setReadOnly: async (isReadOnly) => {
+                await client.query(
+                    `alter database ${client.database} set default_transaction_read_only = ${isReadOnly}`,
+                );
+                await client.query(
+                    'select pg_terminate_backend(pid, 10000) from pg_stat_activity ' +
+                        'where datname = current_database() and pid <> pg_backend_pid()',
+                );
+            },
         };
     };
 };
