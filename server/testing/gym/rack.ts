@@ -23,6 +23,7 @@ interface Visit {
 export class Rack {
     private visit?: Visit;
     private nextSetTimeMs = 0;
+    private scannedNonce?: string;
     /** Who walked away from an open link, and when their 10 minutes are over. */
     private forgottenLink?: { member: Member; timeoutMs: number };
 
@@ -103,11 +104,12 @@ export class Rack {
         }
     }
 
-    /** Does nothing if the screen shows no code. */
+    /** Does nothing if the screen shows no code or, while offline, a used one. */
     private async scanCode(visit: Visit): Promise<void> {
         const { gym, kiosk } = this;
         const { nonce, pairing } = kiosk.getScreenState();
-        if (!nonce) return;
+        if (!nonce || nonce.nonce === this.scannedNonce) return;
+        this.scannedNonce = nonce.nonce;
         const networkState = this.getNetworkState();
         if (pairing) gym.countFault(`${visit.isLinked ? 'rescan' : 'takeover'} ${networkState}`);
         else if (networkState === 'offline') gym.countFault('scan offline');

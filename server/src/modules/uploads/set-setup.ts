@@ -62,14 +62,17 @@ export const resolveSetSetup = (
     recordedAt: Date,
 ): SetSetup => {
     const { upload, timeline } = context;
-    const setup = resolveSetupByTime(context, pairing, recordedAt);
+    if (!upload.isTimeEstimated) return resolveSetupByTime(context, pairing, recordedAt);
+
+    const userPairings = timeline.filter(({ userId }) => userId === pairing.userId);
+    const estimatedPairing = userPairings.findLast(({ startedAt }) => startedAt <= recordedAt);
+    const setup = resolveSetupByTime(context, estimatedPairing ?? pairing, recordedAt);
     const measuredLoadKg = getMeasuredLoadKg(upload.measurement, pairing.bodyWeightKg);
-    if (!upload.isTimeEstimated || measuredLoadKg === null) return setup;
+    if (measuredLoadKg === null) return setup;
 
     // The weighed load tells better than an estimated time which of the user's setups applied.
     const getErrorKg = ({ loadKg }: SetSetup): number => Math.abs(loadKg - measuredLoadKg);
-    const userSetups = timeline
-        .filter(({ userId }) => userId === pairing.userId)
+    const userSetups = userPairings
         .flatMap((other) => [...other.changes.map(({ previousSetup }) => previousSetup), other])
         .filter((other): other is SetSetup => other.mode !== null);
     const [nearest] = [setup, ...userSetups.reverse()].sort(
