@@ -104,16 +104,23 @@ export class Rack {
         }
     }
 
-    /** Does nothing if the screen shows no code or, while offline, a used one. */
+    /** An offline kiosk keeps showing a code after its scan. */
+    private getUnusedNonce(): string | undefined {
+        const nonce = this.kiosk.getScreenState().nonce?.nonce;
+        return nonce === this.scannedNonce ? undefined : nonce;
+    }
+
+    /** Does nothing without an unused code. */
     private async scanCode(visit: Visit): Promise<void> {
         const { gym, kiosk } = this;
-        const { nonce, pairing } = kiosk.getScreenState();
-        if (!nonce || nonce.nonce === this.scannedNonce) return;
-        this.scannedNonce = nonce.nonce;
+        const nonce = this.getUnusedNonce();
+        if (!nonce) return;
+        this.scannedNonce = nonce;
+        const { pairing } = kiosk.getScreenState();
         const networkState = this.getNetworkState();
         if (pairing) gym.countFault(`${visit.isLinked ? 'rescan' : 'takeover'} ${networkState}`);
         else if (networkState === 'offline') gym.countFault('scan offline');
-        await visit.member.scanCode(nonce.nonce, visit.setup);
+        await visit.member.scanCode(nonce, visit.setup);
         // A member's own forgotten link still has its earlier setup.
         if (!visit.isLinked) await visit.member.sendSetup(visit.setup);
         await kiosk.synchronize();
@@ -202,7 +209,7 @@ export class Rack {
             await kiosk.setNetworkEnabled(false);
         }
         const isLastSet = --visit.remainingSetCount === 0;
-        if (isLastSet && kiosk.getScreenState().nonce && gym.drawBoolean(0.1)) {
+        if (isLastSet && this.getUnusedNonce() && gym.drawBoolean(0.1)) {
             gym.countFault('takeover during a set');
             this.visit = await this.startVisit(true);
             gym.absentMembers.add(member);
