@@ -116,7 +116,7 @@ deploymentTest.describe('the built kiosk, the built server and the app', () => {
     deploymentTest.skip(!hasSocat, 'socat is not installed');
 
     deploymentTest(
-        'take five squats from the serial port to the phone',
+        `take five ${process.env.STREAMS_DIR ? 'recorded' : 'generated'} squats from the serial port to the phone`,
         async ({ account, app, camera, page, kioskPage, serialPort, stream }) => {
             const [left, right] = process.env.STREAMS_DIR ? [55, 45] : [59, 41];
             await expect(kioskPage.getByRole('alert')).toContainText('No signal from the platform');

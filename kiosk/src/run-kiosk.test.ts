@@ -83,10 +83,11 @@ const sliceLiftAtRep = (repCount: number) => {
     return { ...LIFT, lines: LIFT.lines.slice(0, lastIndex + LIFT.sampleRateHz / 2) };
 };
 
-it.skipIf(!hasSocat)(
+it(
     'is calibrated and run on a serial port, and loses no set to a pulled cable or a kill',
     { timeout: 120_000 },
-    async () => {
+    async ({ skip }) => {
+        skip(!hasSocat, 'socat is not installed');
         const { user, environment } = await startLinkedServer();
         const port = await createVirtualPort();
         onTestFinished(port.close);

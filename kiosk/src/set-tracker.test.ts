@@ -66,8 +66,9 @@ it.each([
     const lines = [...LIFT.lines];
     const playHalfSecond = () =>
         kiosk.playStream({ ...LIFT, lines: lines.splice(0, LIFT.sampleRateHz / 2) });
-    while (lines.length > 0 && kiosk.getScreenState().activity !== 'lifting')
+    while (lines.length > 0 && kiosk.getScreenState().activity !== 'lifting') {
         await playHalfSecond();
+    }
     await playHalfSecond();
     if (scanTime === 'during') await scanCode();
     await kiosk.setNetworkEnabled(true);
