@@ -26,7 +26,7 @@ describe.each(['the kiosk program', 'a kiosk on the protocol of 1.0'])('%s', (ki
 
     /** Links `user` for squats at 60 kg. */
     const startWorkout = async () => {
-        const server = await startServer();
+        const server = await startServer({ logLevel: 'silent' });
         const { clock } = server;
         const url = await server.app.listen({ host: '127.0.0.1', port: 0 });
         const kiosk = isProgram

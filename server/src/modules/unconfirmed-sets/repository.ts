@@ -3,10 +3,13 @@ import { and, eq, type SQL, sql } from 'drizzle-orm';
 
 import type { Database } from '../../db/database';
 import { sessions, type UnconfirmedSetRow, unconfirmedSets } from '../../db/schema';
-import type { WeighedSet } from '../uploads/weighed-mass';
 
 type ListedRow = Omit<UnconfirmedSet, 'recordedAt'> & { recordedAt: Date };
 type SessionKey = Pick<UnconfirmedSetRow, 'userId' | 'workoutId' | 'mode'>;
+export type WeighedSet = Pick<
+    UnconfirmedSetRow,
+    'recordedAt' | 'loadKg' | 'systemMassKg' | 'bodyMassKg' | 'hasSensorFault'
+>;
 
 export interface UnconfirmedSetRepository {
     insertRows(rows: UnconfirmedSetRow[]): Promise<void>;

@@ -1,16 +1,12 @@
 import { sumValues } from '@solemap/core';
 
-import type { PairingRow, SetContent } from '../../db/schema';
+import type { PairingRow } from '../../db/schema';
 import { getFirstAbsenceStart, hasPhoneBeenAbsent } from '../pairings/lifecycle';
+import type { WeighedSet } from '../unconfirmed-sets/repository';
 import { type ParsedUpload, roundToStoredPrecision } from './parse-upload';
 
 const MASS_TOLERANCE_KG = 2;
 const MASS_TOLERANCE_PER_LOAD_KG = 0.02;
-
-export type WeighedSet = Pick<
-    SetContent,
-    'recordedAt' | 'loadKg' | 'systemMassKg' | 'bodyMassKg' | 'hasSensorFault'
->;
 
 /** Whether two masses that were weighed under `loadKg` may be the same. */
 export const isSameMass = (firstKg: number, secondKg: number, loadKg: number): boolean => {
