@@ -38,7 +38,6 @@ export type Mode = z.infer<typeof modeSchema>;
 export const recordedExerciseSchema = z.enum([...EXERCISES, 'other']);
 export type RecordedExercise = z.infer<typeof recordedExerciseSchema>;
 export const recordedModeSchema = z.enum([...MODES, 'other']);
-export type RecordedMode = z.infer<typeof recordedModeSchema>;
 
 const hasLoneSurrogate = (text: string): boolean =>
     Array.from(text).some((codePoint) => /^[\ud800-\udfff]$/.test(codePoint));
