@@ -17,6 +17,10 @@ export const toTrainingSession = (record: SessionRecord, now: Date): TrainingSes
         ...fields,
         recordedAt: fields.recordedAt.toISOString(),
         ...overview,
+        // A 1.0 instance stores overviews without these, until the next start recomputes them.
+        ascentLeftShare: overview.ascentLeftShare ?? null,
+        meanSpeedMps: overview.meanSpeedMps ?? null,
+        repChanges: overview.repChanges ?? [],
     }));
     return {
         id: record.id,

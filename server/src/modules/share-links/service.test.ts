@@ -60,6 +60,23 @@ describe.each(STORAGE_KINDS)('a share link on %s storage', (kind) => {
         expect(await readText(path)).toMatch(/No visit to compare.*Heels down.*220.5 lb × 5.*Belt/);
     });
 
+    it('shows a set that a 1.0 instance stored after the migration', async () => {
+        const { user, storage, sessionId, setId, readText } = await startSharing();
+        const { sets } = storage.repositories;
+        const { flags, meanShares, leftMeanShares, rightMeanShares, leftShare } = (
+            await sets.findSet(user.id, setId)
+        ).overview;
+        await sets.updateSet(user.id, setId, {
+            overview: { flags, meanShares, leftMeanShares, rightMeanShares, leftShare },
+            overviewVersion: 1,
+        });
+
+        expect(await readText()).toContain('More load on the forefoot');
+        expect((await user.get(`/sessions/${sessionId}`)).body.sets).toMatchObject([
+            { ascentLeftShare: null, meanSpeedMps: null, repChanges: [] },
+        ]);
+    });
+
     it('has a token of 256 bits, which is not stored', async () => {
         const { path, dumpTables } = await startSharing();
         const { shareLinks } = await dumpTables();
