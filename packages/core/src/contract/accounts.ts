@@ -133,18 +133,23 @@ export type ChangeEmailRequest = z.infer<typeof changeEmailRequestSchema>;
 export const deletionResponseSchema = z.object({ erasureAt: instantSchema });
 export type DeletionResponse = z.infer<typeof deletionResponseSchema>;
 
+const canonicalizeTimeZone = (timeZone: string): string =>
+    new Intl.DateTimeFormat('en', { timeZone }).resolvedOptions().timeZone;
+
 const isTimeZone = (timeZone: string): boolean => {
     try {
-        return Boolean(new Intl.DateTimeFormat('en', { timeZone }));
+        return Boolean(canonicalizeTimeZone(timeZone));
     } catch {
         return false;
     }
 };
 
+/** Parses to one spelling per zone, which bounds the cache of `getUtcOffsetMinutes`. */
 export const timeZoneSchema = z
     .string()
     .trim()
-    .refine(isTimeZone, 'Must be an IANA time zone such as Europe/Berlin');
+    .refine(isTimeZone, { error: 'Must be an IANA time zone such as Europe/Berlin', abort: true })
+    .overwrite(canonicalizeTimeZone);
 
 /** These affect only the CSV format. */
 export const exportOptionsSchema = z.object({

@@ -62,11 +62,9 @@ const EXTENDED_COLUMNS: Columns = {
 };
 
 const createLocalTimeColumns = (timeZone: string): Columns => {
-    // Core caches a formatter for each spelling of a zone.
-    const zoneKey = timeZone.toLowerCase();
     const formatLocalTime = ({ recordedAt, utcOffsetMinutes }: ExportedSet): string => {
         const time = { recordedAt: recordedAt.toISOString(), utcOffsetMinutes };
-        return new Date(getLocalTimeMs(time, zoneKey)).toISOString();
+        return new Date(getLocalTimeMs(time, timeZone)).toISOString();
     };
     return {
         localDate: (set) => formatLocalTime(set).slice(0, 10),

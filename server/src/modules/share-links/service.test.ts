@@ -229,6 +229,7 @@ describe('the shared page', () => {
         [undefined, {}, /lang="en".*Mar 2, 2026, 10:00 AM UTC.*62.5 kg/],
         [undefined, { 'accept-language': 'ko' }, /lang="ko".*앞꿈치에 더 실렸어요/],
         [{ language: ' DE ', timeZone: 'Europe/Berlin' }, {}, /2. März 2026, 11:00 ·.*62,5 kg/],
+        [{ timeZone: 'etc/utc' }, {}, /Mar 2, 2026, 10:00 AM UTC/],
         [{ language: 'es-MX', uses24hourClock: true }, {}, /lang="es".*10:00 UTC.*62.5 kg/],
     ])('follows the body %j and the headers %j', async (body, headers, expected) => {
         const { user, linksPath, readPage } = await startSharing();
