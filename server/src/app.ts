@@ -22,7 +22,7 @@ import { createServices } from './services';
 import { MINUTE_MS, SECOND_MS } from './time';
 
 export interface AppOptions extends LogOptions, Pick<FastifyServerOptions, 'trustProxy'> {
-    /** The base of export links, without a trailing slash. Defaults to the request's origin. */
+    /** The base of export and share links, without a trailing slash. See `getLinkBaseUrl`. */
     publicUrl?: string;
 }
 

@@ -14,7 +14,8 @@ import { DRAIN_TIMEOUT_MS } from './plugins/drain';
 import { serverSettingsSchema } from './settings';
 import { SECOND_MS, systemClock } from './time';
 
-const EXIT_TIMEOUT_MS = DRAIN_TIMEOUT_MS + 5 * SECOND_MS;
+/** Below the 30 s after which Kubernetes and ECS send SIGKILL by default. */
+const EXIT_TIMEOUT_MS = DRAIN_TIMEOUT_MS + 4 * SECOND_MS;
 /** After a restart, every phone and kiosk reconnects at once. */
 const CONNECTION_BACKLOG = 4096;
 

@@ -85,9 +85,10 @@ describe('an export that is never read', () => {
         onTestFinished(() => vi.useRealTimers());
         const closing = app.close();
         while (app.server.listening) await setImmediate();
+        vi.advanceTimersByTime(24_999);
         expect(socket.destroyed).toBe(false);
 
-        vi.advanceTimersByTime(20_000);
+        vi.advanceTimersByTime(1);
 
         expect(socket.destroyed).toBe(true);
         await closing;

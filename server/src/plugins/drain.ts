@@ -7,7 +7,7 @@ import type { Services } from '../services';
 import { SECOND_MS } from '../time';
 
 /** After this, `app.close` aborts the transfers that remain. Their clients retry. */
-export const DRAIN_TIMEOUT_MS = 20 * SECOND_MS;
+export const DRAIN_TIMEOUT_MS = 25 * SECOND_MS;
 
 type Method = (...parameters: unknown[]) => unknown;
 
