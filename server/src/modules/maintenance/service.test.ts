@@ -7,7 +7,9 @@ import { DAY_MS, HOUR_MS } from '../../time';
 const mailer = { sendMail: async () => {} };
 
 const createRowsInEveryTable = async (user, kiosk) => {
-    await kiosk.storeSet((await user.scanKiosk(kiosk)).id);
+    const { id } = await user.scanKiosk(kiosk);
+    await user.patch(`/pairings/${id}`, { tags: ['Belt'] });
+    await user.createSharePath((await kiosk.storeSet(id)).sessionId);
     await kiosk.createNonce();
     await user.createExportPath('csv');
     await user.post('/auth/password-resets', { email: user.email });
@@ -37,7 +39,9 @@ describe.each(STORAGE_KINDS)('the cleanup on %s storage', (kind) => {
         const tables = await dumpTables();
         expect(listUserRows(tables, user)).toEqual([]);
         expect(listUserRows(tables, otherUser)).toEqual(otherRows);
-        expect(tables.setFrames).toHaveLength(1);
+        for (const tableName of ['setFrames', 'pairingChanges', 'tags', 'shareLinks']) {
+            expect(tables[tableName], tableName).toHaveLength(1);
+        }
     });
 
     it('removes nonces, codes, links and tokens only once they have expired', async () => {
