@@ -2,8 +2,7 @@ import { type KioskHealth, sumValues } from '@solemap/core';
 import fastify, { type FastifyInstance } from 'fastify';
 import { collectDefaultMetrics, Counter, Gauge, Histogram, Registry } from 'prom-client';
 
-import type { KioskService } from './modules/kiosks/service';
-import { getKioskStatus, KIOSK_STATUSES } from './modules/maintenance/kiosk-status';
+import { getKioskStatus, KIOSK_STATUSES, type KioskService } from './modules/kiosks/service';
 import { SECOND_MS } from './time';
 
 const UPLOAD_OUTCOMES = ['stored', 'repeated', 'refused', 'deferred'] as const;

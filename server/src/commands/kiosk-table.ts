@@ -1,4 +1,4 @@
-import { getKioskStatus, type KioskSummary } from '../modules/maintenance/kiosk-status';
+import { getKioskStatus, type KioskSummary } from '../modules/kiosks/service';
 
 /** The name comes last, since the width of its characters depends on the terminal. */
 const COLUMNS: Record<string, (kiosk: KioskSummary) => string | number | undefined> = {

@@ -20,7 +20,9 @@ export interface KioskCredentials {
     key: string;
 }
 
-type KioskSummary = Omit<KioskRow, 'keyHash'> & { isRevoked: boolean; isOnline: boolean };
+export const KIOSK_STATUSES = ['online', 'offline', 'revoked'] as const;
+
+export type KioskSummary = Omit<KioskRow, 'keyHash'> & { isRevoked: boolean; isOnline: boolean };
 
 export interface KioskService {
     createKiosk(details: Pick<KioskRow, 'name' | 'location'>): Promise<KioskCredentials>;
@@ -36,6 +38,14 @@ export interface KioskService {
 
 export const isKioskOnline = ({ lastSeenAt }: Pick<KioskRow, 'lastSeenAt'>, now: Date): boolean =>
     lastSeenAt !== null && getElapsedMs(lastSeenAt, now) < OFFLINE_TIMEOUT_MS;
+
+export const getKioskStatus = ({
+    isRevoked,
+    isOnline,
+}: KioskSummary): (typeof KIOSK_STATUSES)[number] => {
+    if (isRevoked) return 'revoked';
+    return isOnline ? 'online' : 'offline';
+};
 
 const setKeyHash = async (
     { kiosks }: Repositories,
