@@ -4,6 +4,8 @@ import '@expo/metro-runtime';
 import '../../unistyles';
 
 import { registerRootComponent } from 'expo';
+import { ExpoRoot } from 'expo-router';
+import type { FC } from 'react';
 import { Linking, Platform } from 'react-native';
 
 import { initializeApp } from '@/initialize-app';
@@ -11,8 +13,6 @@ import { secureTokenStore } from '@/services/secure-token-store';
 
 import { openBrowserSettings, prepareBrowser } from './browser-environment';
 import { browserTokenStore } from './browser-token-store';
-import { DevRoot } from './dev-root';
-import { noopCrashReporter } from './noop-crash-reporter';
 
 declare global {
     /** Set by the browser tests, each of which starts an API server on its own port. */
@@ -30,10 +30,13 @@ initializeApp({
     privacyPolicyUrl:
         process.env.EXPO_PUBLIC_PRIVACY_POLICY_URL || 'https://solemap.example/privacy',
     tokenStore: isBrowser ? browserTokenStore : secureTokenStore,
-    crashReporter: noopCrashReporter,
+    crashReporter: { setUserId: () => {}, recordError: () => {} },
     openSystemSettings: isBrowser
         ? openBrowserSettings
         : (): Promise<void> => Linking.openSettings(),
 });
+
+const routeContext = require.context('../../src/routes');
+const DevRoot: FC = () => <ExpoRoot context={routeContext} />;
 
 registerRootComponent(DevRoot);

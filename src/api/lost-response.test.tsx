@@ -1,6 +1,7 @@
 import {
     createTestApp,
     expectOnScreen,
+    expectText,
     FAULTS,
     fillFields,
     pressButton,
@@ -10,8 +11,6 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 const NETWORK_ERROR = 'No connection. Check your network and try again.';
 const UNCONFIRMED_ERROR = `${NETWORK_ERROR} It may already have gone through.`;
-
-const expectText = (text: string) => expectOnScreen(() => screen.getByText(text));
 
 const createApp = async () => {
     const app = await createTestApp();

@@ -1,4 +1,4 @@
-export { expectOnScreen } from './expect-on-screen';
+export { expectOnScreen, expectText } from './expect-on-screen';
 export { FAULTS, startFakeGateway } from './fake-gateway';
 export { freezeDate, FROZEN_TIME } from './freeze-date';
 export { createTestApp } from './test-app';

@@ -1,6 +1,6 @@
 import {
     createTestApp,
-    expectOnScreen,
+    expectText,
     FAULTS,
     pressButton,
     startFakeGateway,
@@ -31,8 +31,6 @@ const launchWithQuestion = async () => {
     const setPaths: string[] = sets.map(({ id }: { id: string }) => `/unconfirmed-sets/${id}`);
     return { ...app, friend, gateway, setPaths };
 };
-
-const expectText = (text: string | RegExp) => expectOnScreen(() => screen.getByText(text));
 
 const expectNoQuestion = () =>
     waitFor(() => expect(screen.queryAllByText(QUESTION).length).toBe(0));

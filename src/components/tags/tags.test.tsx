@@ -1,6 +1,7 @@
 import {
     createTestApp,
     expectOnScreen,
+    expectText,
     FAULTS,
     fillFields,
     pressButton,
@@ -25,8 +26,6 @@ const createTaggedSet = async (tags: string[]) => {
         fetchSetTags: async () => (await api.get(`${setPath}?frames=false`)).data.tags,
     };
 };
-
-const expectText = (text: string | RegExp) => expectOnScreen(() => screen.getByText(text));
 
 const addTag = async (text: string) => {
     await fillFields({ 'New tag': text });

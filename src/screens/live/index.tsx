@@ -1,3 +1,4 @@
+import { useKeepAwake } from 'expo-keep-awake';
 import { useIsFocused } from 'expo-router';
 import type { FC } from 'react';
 
@@ -6,7 +7,6 @@ import { Screen } from '@/components/layout/screen';
 import { NoPairingContent } from '@/components/pairing/no-pairing-content';
 import { findNewestSet, useWorkoutSnapshot } from '@/queries/workout';
 
-import { KeepAwake } from './components/keep-awake';
 import { LiveFooter } from './components/live-footer';
 import { LiveHeader } from './components/live-header';
 import { WorkoutSets } from './components/workout-sets';
@@ -14,6 +14,13 @@ import { useRestSignal } from './feedback/use-rest-signal';
 import { useNewSetFeedback } from './hooks/use-new-set-feedback';
 import { LiveSetCover } from './live-set/live-set-cover';
 import { useLiveSet } from './live-set/use-live-set';
+
+/** Keeps the display on while it is mounted. */
+const KeepAwake: FC = () => {
+    // On Android, deactivation rejects once the activity is gone.
+    useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+    return null;
+};
 
 export const LiveScreen: FC = () => {
     const isFocused = useIsFocused();

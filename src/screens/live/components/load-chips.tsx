@@ -1,8 +1,10 @@
 import {
     type Exercise,
+    getLoadKey,
     joinFacts,
     listSessionSets,
     type Pairing,
+    type SessionSet,
     type TrainingSession,
 } from '@solemap/core';
 import { type FC, useRef } from 'react';
@@ -17,7 +19,6 @@ import { useEarlierSessions } from '@/queries/earlier-sessions';
 import { useNextSetup } from '@/queries/pairing-setup';
 
 import { useChangeSetup } from '../hooks/use-change-setup';
-import { getPresetKey, listLoadPresets, type LoadPreset } from '../load-presets';
 
 const styles = StyleSheet.create((theme) => ({
     content: { flexGrow: 1, justifyContent: 'center' },
@@ -29,6 +30,22 @@ const styles = StyleSheet.create((theme) => ({
         paddingBottom: theme.space(3),
     },
 }));
+
+type LoadPreset = Pick<SessionSet, 'loadKg' | 'isWarmup'>;
+
+const getPresetKey = ({ loadKg, isWarmup }: LoadPreset): string =>
+    `${getLoadKey(loadKg)}:${isWarmup}`;
+
+/** The distinct loads of the `exercise` sets: warm-ups before work sets, each ascending. */
+const listLoadPresets = (sets: SessionSet[], exercise: Exercise): LoadPreset[] => {
+    const presets = sets
+        .filter((set) => set.exercise === exercise)
+        .map(({ loadKg, isWarmup }) => ({ loadKg, isWarmup }));
+    return [...new Map(presets.map((preset) => [getPresetKey(preset), preset])).values()].sort(
+        (first, second) =>
+            Number(second.isWarmup) - Number(first.isWarmup) || first.loadKg - second.loadKg,
+    );
+};
 
 interface LoadChipsProps {
     pairing: Pairing;

@@ -14,8 +14,8 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '@/hooks/use-format';
 import { useMeasureFormat } from '@/hooks/use-measure-format';
-import { useFocus } from '@/queries/focus';
 import { useEarlierSets } from '@/queries/history';
+import { useUser } from '@/queries/user';
 
 const DETAIL_COUNT = 2;
 
@@ -35,7 +35,7 @@ export const useSetHighlights = (set: SessionSet, session: TrainingSession): Set
     const { t } = useTranslation('live');
     const { formatRecency, formatRepChangeParts } = useFormat();
     const { formatMeasureName, formatMeasureValue } = useMeasureFormat();
-    const focus = useFocus();
+    const focus = useUser().data?.focus;
     const focusMeasure = focus?.exercise === set.exercise ? focus.measure : null;
     const referenceSet = findReferenceSet(set, [...session.sets, ...useEarlierSets(set)]);
     const difference = referenceSet && findMainDifference(set, referenceSet);

@@ -1,6 +1,0 @@
-import type { CrashReporter } from '@/services';
-
-export const noopCrashReporter: CrashReporter = {
-    setUserId: () => {},
-    recordError: () => {},
-};
