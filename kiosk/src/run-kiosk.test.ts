@@ -164,7 +164,7 @@ it('records a stream from stdin, and serves a page with its fonts and without th
 
 it.each(['KIOSK_KEY', 'KIOSK_DATA_DIR', 'PORT'])('does not start with a bad %s', async (name) => {
     const proxyUrl = await startFailingProxy();
-    const badValues = {
+    const invalidValues = {
         KIOSK_KEY: '',
         KIOSK_DATA_DIR: 'platform.json',
         PORT: new URL(proxyUrl).port,
@@ -173,7 +173,7 @@ it.each(['KIOSK_KEY', 'KIOSK_DATA_DIR', 'PORT'])('does not start with a bad %s',
         SOLEMAP_URL: proxyUrl,
         KIOSK_KEY: 'key',
         KIOSK_DATA_DIR: 'data',
-        [name]: badValues[name],
+        [name]: invalidValues[name],
     });
     expect(await kiosk.stderr).toMatch(new RegExp(`^${name} must be .*\n$`));
     expect(await kiosk.exitCode).toBe(1);

@@ -35,7 +35,7 @@ export const createBodyScale = (): BodyScale => {
     let weightN: number | undefined;
     let level: Trajectory | undefined;
     let hasDescended = false;
-    let isInDoubt = false;
+    let isAmbiguous = false;
 
     return {
         pushRestPoint: (restPoint) => {
@@ -53,18 +53,18 @@ export const createBodyScale = (): BodyScale => {
             if (weightN - trajectory.weightN > MAX_LEAN_N) weightN = trajectory.weightN;
             // A smaller loss is either a plate that was put away or a hand on the rack.
             if (getRelativeError(trajectory.weightN, weightN) <= SAME_WEIGHT_TOLERANCE) {
-                isInDoubt = false;
-            } else if (trajectory.weightN < weightN && !hasDescended) isInDoubt = true;
+                isAmbiguous = false;
+            } else if (trajectory.weightN < weightN && !hasDescended) isAmbiguous = true;
         },
         pushDescent: (origin) => {
             const isLighter =
                 origin.trajectory.weightN < (weightN ?? Infinity) * (1 - SAME_WEIGHT_TOLERANCE);
             if (!hasDescended && isStanding(origin) && isLighter) {
                 weightN = origin.trajectory.weightN;
-                isInDoubt = false;
+                isAmbiguous = false;
             }
             hasDescended = true;
         },
-        getWeight: () => (isInDoubt ? undefined : weightN),
+        getWeight: () => (isAmbiguous ? undefined : weightN),
     };
 };
