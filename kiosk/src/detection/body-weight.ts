@@ -21,7 +21,7 @@ export interface BodyScale {
     pushRestPoint: (restPoint: RestPoint) => void;
     /** `origin` is where a descent began, so the lifter stood freely there. */
     pushDescent: (origin: RestPoint) => void;
-    /** The lightest weight that stood freely on the plates, unless that is in doubt. */
+    /** The lightest weight that stood freely on the plates, unless it is ambiguous. */
     getWeight: () => number | undefined;
 }
 

@@ -19,7 +19,7 @@ const entrySchema = z.object({
     formatVersion: z.literal(FORMAT_VERSION),
     /** The checksum of gzip finds damage, and the server validates the fields. */
     upload: z.custom<SetUpload>((upload) => z.object({}).safeParse(upload).success),
-    /** What the kiosk last read. The server knows better, as long as the set's time is exact. */
+    /** What the kiosk last read. The server's record takes precedence if the set's time is exact. */
     setup: setUploadSchema.pick({ mode: true, exercise: true, loadKg: true }),
     timestamp: timestampSchema,
 });

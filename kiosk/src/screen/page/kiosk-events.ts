@@ -16,7 +16,7 @@ const publishEvent = <Name extends keyof ScreenEvents>(
     changes.dispatchEvent(new Event(name));
 };
 
-/** Clears the state and reconnects whenever the kiosk falls silent. */
+/** Clears the state and reconnects whenever the kiosk's events time out. */
 export const connectToKiosk = (): void => {
     const source = new EventSource('events');
     const reconnect = (): void => {

@@ -12,7 +12,7 @@ const WINDOW_DAY_COUNT = 14;
 /** A focus reads this many days at each of its ends, so its cost does not grow with its age. */
 const SPAN_DAY_COUNT = 84;
 const MIN_DAY_COUNT = 6;
-/** Of `MIN_DAY_COUNT`, these many follow the first window. */
+/** Of `MIN_DAY_COUNT`, this many follow the first window. */
 const MIN_LATER_DAY_COUNT = 3;
 
 /**

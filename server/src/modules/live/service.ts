@@ -38,7 +38,7 @@ export const createLiveService = (dependencies: Dependencies): LiveService => {
     const { authenticateUser } = createTokenService(dependencies);
     const socketsByOwner = new Map<string, Set<WebSocket>>();
 
-    /** The oldest socket gives way, because its peer may have left without closing it. */
+    /** The oldest socket is evicted, because its peer may have left without closing it. */
     const limitSockets = (ownerId: string, socket: WebSocket): void => {
         const sockets = socketsByOwner.get(ownerId) ?? new Set();
         socketsByOwner.set(ownerId, sockets.add(socket));

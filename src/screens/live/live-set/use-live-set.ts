@@ -26,7 +26,7 @@ const useIsShown = (): boolean => {
     return isShown;
 };
 
-/** Watches `pairing` while the screen is in sight. Returns `null` unless there is a set to show. */
+/** Watches `pairing` while the screen is visible. Returns `null` unless there is a set to show. */
 export const useLiveSet = (
     pairing: Pairing | null,
     newestSet: SessionSet | undefined,

@@ -11,7 +11,7 @@ import { ActionRow } from './action-row';
 interface ChoiceRowProps<Option> {
     icon: IconSource;
     title: string;
-    /** Stands above the options. */
+    /** Rendered above the `options`. */
     hint?: string;
     options: readonly Option[];
     value: Option;

@@ -28,7 +28,7 @@ const styles = StyleSheet.create((theme) => ({
     },
 }));
 
-/** Only a picture: the whole row is the control. */
+/** Decorative: the whole row is the control. */
 const SwitchIndicator: FC<{ isOn: boolean }> = ({ isOn }) => (
     <View style={styles.track(isOn)}>
         <View style={styles.thumb} />
