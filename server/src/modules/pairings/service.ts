@@ -43,15 +43,18 @@ interface PairingService {
 
 /** An offline kiosk knows of no rescan, so the pairing that it names stands for its user's next. */
 const lockPairingToClose = async (
-    { pairings }: Repositories,
+    { pairings, uploads }: Repositories,
     owner: PairingOwner,
     pairingId: string,
     reportedEnd: Date | undefined,
 ): Promise<PairingRow> => {
     const named = requireFound(await pairings.lockPairing(owner, pairingId));
     if (!reportedEnd || !named.endedAt) return named;
-    const [latest] = await pairings.lockUnendedPairings(owner);
-    return latest?.userId === named.userId && latest.startedAt <= reportedEnd ? latest : named;
+    const timeline = await uploads.listKioskPairings(named.kioskId, reportedEnd, reportedEnd);
+    const latest = timeline.at(-1);
+    return latest?.userId === named.userId && latest.sequence > named.sequence
+        ? requireFound(await pairings.lockPairing(owner, latest.id))
+        : named;
 };
 
 export const createPairingService = ({

@@ -184,6 +184,20 @@ describe.each(STORAGE_KINDS)('the assignment of sets on %s storage', (kind) => {
         }
     });
 
+    it('ends an unread rescan as of the unlink after its user has scanned elsewhere', async () => {
+        const { user, kiosk, createKiosk, pairingPath, advanceTo, assignSetAt } =
+            await startPairing();
+        await advanceTo(1);
+        await user.scanKiosk(kiosk);
+        await advanceTo(5);
+        await user.scanKiosk(await createKiosk());
+
+        await kiosk.delete(`/kiosk${pairingPath}?endedAt=${getInstant(2 * MINUTE_MS)}`);
+
+        expect(await assignSetAt(1.5)).toBe('user');
+        expect(await assignSetAt(3, UNSTAMPED)).toBe(REFUSED);
+    });
+
     it('assigns a set that is stamped for an erased account by its time alone', async () => {
         const { user, otherUser, kiosk, clock, services, postSetAt, advanceTo, listSets } =
             await startPairing();
