@@ -1,5 +1,5 @@
 import { FEET, type Foot, getBalanceBarFill, getHeavierFoot, splitBalance } from '@solemap/core';
-import type { FC, PropsWithChildren } from 'react';
+import type { FC, PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
@@ -60,11 +60,19 @@ export const BalanceBar: FC<BalanceProps & { height: number }> = ({ leftShare, h
     );
 };
 
+interface BalanceLabelsProps extends BalanceProps {
+    variant: TextVariant;
+    maxFontScale?: number;
+    /** Replaces the text of `leftShare`, which then sets only the tones. */
+    renderLabel?: (foot: Foot) => ReactNode;
+}
+
 /** "Left 55" and "45 Right" under the ends of a bar, with the lighter foot muted. */
-export const BalanceLabels: FC<BalanceProps & { variant: TextVariant; maxFontScale?: number }> = ({
+export const BalanceLabels: FC<BalanceLabelsProps> = ({
     leftShare,
     variant,
     maxFontScale = MAX_PINNED_FONT_SCALE,
+    renderLabel,
 }) => {
     const { formatBalanceLabel } = useFormat();
     const shares = splitBalance(leftShare);
@@ -78,7 +86,7 @@ export const BalanceLabels: FC<BalanceProps & { variant: TextVariant; maxFontSca
                     tone={(shares[foot] ?? 0) < 0.5 ? 'muted' : 'default'}
                     maxFontSizeMultiplier={maxFontScale}
                 >
-                    {formatBalanceLabel(foot, leftShare)}
+                    {renderLabel ? renderLabel(foot) : formatBalanceLabel(foot, leftShare)}
                 </Text>
             ))}
         </View>

@@ -85,9 +85,24 @@ const SoleLabels: FC<FootProps> = (props) => {
     );
 };
 
-const PlaybackBalanceLabels: FC<FrameProps> = ({ getFrame }) => {
+const BalanceText: FC<FrameProps & { foot: Foot }> = ({ getFrame, foot }) => {
+    const { formatBalanceLabel } = useFormat();
     const leftShare = usePlayback(({ timeMs }) => splitBalance(getFrame(timeMs).leftShare).left);
-    return <BalanceLabels leftShare={leftShare} variant="heading" />;
+    return formatBalanceLabel(foot, leftShare);
+};
+
+const PlaybackBalanceLabels: FC<FrameProps> = ({ getFrame }) => {
+    // Near 50 / 50 the tones would flicker, so neither foot is muted while the clock moves.
+    const leftShare = usePlayback(({ isPlaying, isScrubbing, timeMs }) =>
+        isPlaying || isScrubbing ? 0.5 : getFrame(timeMs).leftShare,
+    );
+    return (
+        <BalanceLabels
+            leftShare={leftShare}
+            variant="heading"
+            renderLabel={(foot) => <BalanceText getFrame={getFrame} foot={foot} />}
+        />
+    );
 };
 
 type FrameReader = ReturnType<typeof createSoleFrameReader>;

@@ -48,11 +48,11 @@ test('animates the clock to the end at the chosen speed, then shows the means', 
     expect(player.getState()).toMatchObject({ isPlaying: false, timeMs: null });
 });
 
-test('samples the clock for text every 125 ms, and at once on a pause', () => {
+test('samples the clock for text every 200 ms, and at once on a pause', () => {
     const { clock, ...player } = createPlayer();
     player.startScrubbing();
     clock.timeMs = 300;
-    jest.advanceTimersByTime(124);
+    jest.advanceTimersByTime(199);
     expect(player.getState().timeMs).toBeNull();
     jest.advanceTimersByTime(1);
     expect(player.getState().timeMs).toBe(300);

@@ -6,7 +6,7 @@ import { createStore, type StoreApi } from 'zustand';
 const SPEEDS = [1, 0.5, 0.25];
 
 /** Numbers that change more often cannot be read. */
-const TEXT_INTERVAL_MS = 125;
+const TEXT_INTERVAL_MS = 200;
 
 /** The playback time in milliseconds, on the UI thread. `null` stands for the means. */
 export type PlaybackClock = SharedValue<number | null>;
