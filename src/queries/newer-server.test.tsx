@@ -31,7 +31,7 @@ test('shows and counts a set whose exercise, mode, flag and fields are unknown',
 
     await launchSignedIn();
     await expectOnScreen(() => screen.getByLabelText(/^Volume: 300\skg/));
-    await expectOnScreen(() => screen.getByText('Other exercise'));
+    await expectOnScreen(() => screen.getByText(/· Other exercise ·/));
     expect(screen.getByText('More load on the heels')).toBeOnTheScreen();
 
     await launch(`/sets/${setId}`);
