@@ -40,7 +40,11 @@ export interface GenerateSetOptions {
 }
 
 /** Returns 1 while the right foot is down and 0 while it is off the platform. */
-export const getRightFootContact = (pattern: SetPattern, timeline: Timeline, timeMs: number): number => {
+export const getRightFootContact = (
+    pattern: SetPattern,
+    timeline: Timeline,
+    timeMs: number,
+): number => {
     if (pattern !== 'liftedFoot') return pattern === 'oneFootOff' ? 0 : 1;
     const { endT } = timeline.repBoundaries[(timeline.repBoundaries.length - 1) >> 1];
     const distanceMs = Math.abs(timeMs - (endT + FOOT_LIFT_MS / 4));
