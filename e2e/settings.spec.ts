@@ -166,6 +166,7 @@ test('a deletion request clears the phone, and signing in can cancel it', async 
 
     await submitSignIn(page, account);
     await getButton(page, 'Cancel').click();
+    await expect(page.getByRole('dialog')).toBeHidden();
     await expect(account.createTokens()).rejects.toThrow('deletion_pending');
 
     await getButton(page, 'Sign in').click();
