@@ -32,6 +32,8 @@ export const SetRow: FC<SetRowProps> = ({ set, session, listKind = 'day', onPres
     const format = useFormat();
     const setNumber = getWorkSetNumber(set, session?.sets ?? []);
 
+    // As a string, so that a new set in `session` does not render this row's elements again.
+    const shortNumber = session && format.formatShortSetNumber(setNumber);
     const title = joinFacts(
         set.exercise !== session?.mode && t(`mode.${set.exercise}`),
         format.formatSetTitle(set),
@@ -58,7 +60,7 @@ export const SetRow: FC<SetRowProps> = ({ set, session, listKind = 'day', onPres
             description={description}
             leading={
                 <>
-                    {session ? (
+                    {shortNumber ? (
                         <Text
                             isCentered
                             isTabular
@@ -66,7 +68,7 @@ export const SetRow: FC<SetRowProps> = ({ set, session, listKind = 'day', onPres
                             tone="muted"
                             style={styles.index}
                         >
-                            {format.formatShortSetNumber(setNumber)}
+                            {shortNumber}
                         </Text>
                     ) : null}
                     <SolePair shares={set} height={SOLE_HEIGHT} />
