@@ -27,7 +27,7 @@ export type PhoneHeartbeat = Pick<
     PairingRow,
     'lastHeartbeatAt' | 'lastPhoneHeartbeatAt' | 'phoneHeartbeatGaps'
 >;
-type KioskPairingRecord = PairingRow & Pick<UserRow, 'displayName' | 'unit'>;
+type KioskPairingRecord = Pick<PairingRow & UserRow, keyof typeof kioskPairingColumns>;
 
 /** An "unended" pairing has no stored `endedAt`. It may have expired all the same. */
 export interface PairingRepository {
@@ -59,6 +59,20 @@ const recordColumns = {
     ...pairingColumns,
     kioskName: kiosks.name,
     tags: selectTagNames(pairings.tagIds).as('tags'),
+};
+/** Every kiosk reads these each second, so they are only those that its status needs. */
+const kioskPairingColumns = {
+    id: pairings.id,
+    mode: pairings.mode,
+    exercise: pairings.exercise,
+    loadKg: pairings.loadKg,
+    lastHeartbeatAt: pairings.lastHeartbeatAt,
+    unreadSince: pairings.unreadSince,
+    endedAt: pairings.endedAt,
+    endReason: pairings.endReason,
+    endReadAt: pairings.endReadAt,
+    displayName: users.displayName,
+    unit: users.unit,
 };
 const isPairingKiosk = eq(kiosks.id, pairings.kioskId);
 const isUnended = isNull(pairings.endedAt);
@@ -205,7 +219,7 @@ export const createPairingRepository = (db: Database): PairingRepository => {
             keyType: 'uuid',
             selectRow: (kioskId) =>
                 db
-                    .select({ ...pairingColumns, displayName: users.displayName, unit: users.unit })
+                    .select(kioskPairingColumns)
                     .from(pairings)
                     .innerJoin(users, eq(users.id, pairings.userId))
                     .where(isLatestPairing(eq(pairings.kioskId, kioskId)))
