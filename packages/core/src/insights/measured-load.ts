@@ -1,6 +1,6 @@
 import { LOAD_RANGE_KG, type SessionSet, type Unit } from '../contract';
 import { clampValue } from '../statistics';
-import { convertToKg, LOAD_STEPS } from '../units/mass';
+import { roundToLoadStep } from '../units/mass';
 
 const MAX_LOAD_DIFFERENCE_KG = 5;
 
@@ -16,6 +16,5 @@ export const findSuggestedLoadKg = (
     const clampLoad = (kg: number): number => clampValue(kg, LOAD_RANGE_KG.min, LOAD_RANGE_KG.max);
     if (Math.abs(clampLoad(measuredLoadKg) - loadKg) <= MAX_LOAD_DIFFERENCE_KG) return null;
 
-    const stepCount = Math.round(measuredLoadKg / convertToKg(LOAD_STEPS[unit], unit));
-    return clampLoad(convertToKg(stepCount * LOAD_STEPS[unit], unit));
+    return clampLoad(roundToLoadStep(measuredLoadKg, unit));
 };
